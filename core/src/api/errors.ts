@@ -1,0 +1,61 @@
+import type {AmountRefusal} from '../money/parseAmount';
+
+/** Every error code with its HTTP status. The app translates each one. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  wrong_code: 400,
+  own_code: 400,
+  unauthorized: 401,
+  not_creator: 403,
+  not_found: 404,
+  no_store: 404,
+  code_not_recognised: 404,
+  over_limit: 409,
+  balance_too_large: 409,
+  id_reused: 409,
+  account_archived: 409,
+  photo_missing: 409,
+  card_entry: 409,
+  edit_window_closed: 409,
+  confirm_link: 409,
+  already_linked: 409,
+  customer_deleted: 409,
+  stale_version: 409,
+  currency_locked: 409,
+  keys_missing: 409,
+  live_unavailable: 409,
+  payments_off: 409,
+  payments_open: 409,
+  too_large: 413,
+  not_an_image: 415,
+  rate_limited: 429,
+  internal: 500,
+  gateway_unavailable: 502,
+  mail_unavailable: 503,
+  unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+/** Why one field was refused, in a form or in an error's `fields`. */
+export type FieldCode =
+  | AmountRefusal
+  | 'required'
+  | 'invalid'
+  | 'too_long'
+  | 'zero'
+  | 'invalid_email'
+  | 'invalid_code'
+  | 'invalid_phone'
+  | 'invalid_due_day'
+  | 'below_minimum'
+  | 'above_balance';
+
+export interface ErrorBody {
+  error: {
+    code: ErrorCode;
+    message: string;
+    fields?: Record<string, FieldCode>;
+    /** With `confirm_link`: the scanned person, and the customer that they may be. */
+    link?: {displayName: string; accountId: string; accountName: string};
+  };
+}
