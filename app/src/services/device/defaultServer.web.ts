@@ -1,0 +1,1 @@
+export const defaultServer: string = window.location.origin;
