@@ -5,7 +5,6 @@ import {plainTyping} from '../text/digits';
 import type {DecimalMark} from '../text/numberStyle';
 import {parsePhone, tidyPhone, type CountryCode} from '../text/phone';
 import type {Parsed} from '../parsed';
-import type {FieldCode} from './errors';
 import {NOTE_MAX} from './vocabulary';
 
 // Each input's rule, for forms and the server alike. Messages are field codes.
@@ -13,7 +12,6 @@ import {NOTE_MAX} from './vocabulary';
 type TextField<Output = string> = z.ZodType<Output, string>;
 
 /** Control characters, direction overrides and halves of surrogate pairs. */
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE =
   /[\0-\x08\x0b-\x1f\x7f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
 
@@ -37,8 +35,9 @@ export function line(most: number): z.ZodString {
   return paragraph(most).overwrite(value => value.replace(/\s+/g, ' '));
 }
 
-function parsedBy<Value>(
-  parse: (typed: string) => Parsed<Value, FieldCode>,
+/** A field read by one of our parsers. */
+export function parsedBy<Value>(
+  parse: (typed: string) => Parsed<Value, string>,
 ): TextField<Value> {
   return text().transform((typed, context) => {
     const parsed = parse(typed);

@@ -1,0 +1,167 @@
+import Input from '@rneui/themed/dist/Input';
+import {
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import {
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
+import {usePalette} from '../context/Look';
+import {useReader} from '../context/Reader';
+import {useErrorText} from '../hooks/useErrorText';
+import {space, TOUCH} from '../theme/metrics';
+import {textStyles} from '../theme/textStyles';
+import {Icon, type IconName} from './Icon';
+import {Txt} from './Txt';
+
+/** The keypad and direction that each kind of text needs. */
+const KINDS = {
+  text: {},
+  email: {
+    inputMode: 'email',
+    autoComplete: 'email',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
+  phone: {inputMode: 'tel', autoComplete: 'off'},
+  amount: {inputMode: 'decimal', autoComplete: 'off'},
+  number: {inputMode: 'numeric', autoComplete: 'off'},
+  address: {inputMode: 'url', autoCapitalize: 'none', autoCorrect: false},
+  secret: {
+    secureTextEntry: true,
+    autoComplete: 'off',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** For a field that explains itself, such as a search box. */
+  hideLabel?: boolean;
+  icon: IconName;
+  kind?: keyof typeof KINDS;
+  help?: string;
+  error?: string;
+  /** Inside the box, after the text. */
+  end?: ReactElement<object>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  icon,
+  kind = 'text',
+  help,
+  error,
+  end,
+  ref,
+  ...input
+}: TextFieldProps): ReactNode {
+  const palette = usePalette();
+  const {rtl} = useReader();
+  const [focused, setFocused] = useState(false);
+  const noteId = useId();
+  const note = error ?? help;
+  const edge = focused ? palette.ink.accent : palette.outline;
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Txt kind="label" tone="neutral" aria-hidden>
+          {label}
+        </Txt>
+      )}
+      <Input
+        aria-label={label}
+        {...{
+          'aria-invalid': Boolean(error),
+          'aria-describedby': note && noteId,
+        }}
+        {...KINDS[kind]}
+        {...input}
+        ref={ref as never}
+        onFocus={event => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        leftIcon={<Icon name={icon} />}
+        rightIcon={end}
+        inputContainerStyle={{borderColor: error ? palette.ink.danger : edge}}
+        inputStyle={[
+          textStyles.body,
+          styles.input,
+          rtl ? styles.right : styles.left,
+          kind !== 'text' && styles.unmirrored,
+        ]}
+      />
+      {note ? (
+        <Txt
+          id={noteId}
+          kind="detail"
+          tone={error ? 'danger' : undefined}
+          role={error ? 'alert' : undefined}>
+          {note}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+interface FormFieldProps<
+  Typed extends FieldValues,
+  Checked,
+> extends TextFieldProps {
+  control: Control<Typed, unknown, Checked>;
+  name: Path<Typed>;
+}
+
+/** A text field of a form, with its error under it. */
+export function FormField<Typed extends FieldValues, Checked>({
+  control,
+  name,
+  ...text
+}: FormFieldProps<Typed, Checked>): ReactNode {
+  const {field, fieldState} = useController({control, name});
+  const errorText = useErrorText();
+  return (
+    <TextField
+      {...text}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error && errorText.field(fieldState.error.message)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: space.xs},
+  input: {
+    minWidth: 0,
+    minHeight: TOUCH + 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.sm,
+    outlineWidth: 0,
+  },
+  left: {textAlign: 'left'},
+  right: {textAlign: 'right'},
+  unmirrored: {writingDirection: 'ltr'},
+});

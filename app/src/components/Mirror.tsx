@@ -1,0 +1,16 @@
+import {useEffect, type ReactNode} from 'react';
+import {I18nManager, View, type ViewProps} from 'react-native';
+import {useReader} from '../context/Reader';
+
+/** Turns the layout at once, and sets the system's own parts for the next launch. */
+export function Mirror({style, ...view}: ViewProps): ReactNode {
+  const {rtl} = useReader();
+  useEffect(() => {
+    // Both, or an Arabic phone would mirror the app in English.
+    I18nManager.allowRTL(rtl);
+    I18nManager.forceRTL(rtl);
+    I18nManager.swapLeftAndRightInRTL(false);
+  }, [rtl]);
+  const direction = rtl ? 'rtl' : 'ltr';
+  return <View {...view} style={[style, {direction}]} />;
+}

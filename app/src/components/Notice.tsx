@@ -1,0 +1,103 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '../context/Look';
+import {useReader} from '../context/Reader';
+import {useErrorText} from '../hooks/useErrorText';
+import {openAppSettings} from '../services/device/appSettings';
+import {RADIUS, space} from '../theme/metrics';
+import type {Tone} from '../theme/palette';
+import {Button} from './Button';
+import {Icon, type IconName} from './Icon';
+import {Txt} from './Txt';
+
+interface Props extends PropsWithChildren {
+  text: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** A tinted message in the flow of a screen. Its children are its buttons. */
+export function Notice({
+  text,
+  tone = 'accent',
+  icon,
+  children,
+}: Props): ReactNode {
+  const palette = usePalette();
+  const failure = tone === 'danger';
+  return (
+    <View
+      role={failure ? 'alert' : undefined}
+      style={[styles.notice, {backgroundColor: palette.wash[tone]}]}>
+      <View style={styles.line}>
+        <Icon
+          name={icon ?? (failure ? 'error-outline' : 'info-outline')}
+          tone={tone}
+          size={20}
+        />
+        <Txt kind="detail" tone={tone} style={styles.text}>
+          {text}
+        </Txt>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Why a save failed. Nothing while there is no error. */
+export function FailureNotice({error}: {error: unknown}): ReactNode {
+  const errorText = useErrorText();
+  return error ? (
+    <Notice tone="danger" text={errorText.request(error)} />
+  ) : null;
+}
+
+/** How old a saved copy is. Nothing unless refreshing it has failed. */
+export function StaleNotice({
+  query,
+}: {
+  query: Pick<UseQueryResult, 'isRefetchError' | 'dataUpdatedAt'>;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {format, timeZone} = useReader();
+  if (!query.isRefetchError) return null;
+  const when = format.moment(query.dataUpdatedAt, timeZone);
+  return (
+    <Notice tone="warning" icon="cloud-off" text={t('common.stale', {when})} />
+  );
+}
+
+/** Why a refused permission is wanted, and the way to allow it. */
+export function PermissionNotice({
+  need,
+}: {
+  need: 'camera' | 'gallery' | 'location';
+}): ReactNode {
+  const {t} = useTranslation();
+  const why = t(`common.permission.${need}`);
+  if (!openAppSettings)
+    return (
+      <Notice
+        tone="warning"
+        text={`${why} ${t('common.permission.inBrowser')}`}
+      />
+    );
+  return (
+    <Notice tone="warning" text={why}>
+      <Button
+        look="plain"
+        icon="settings"
+        title={t('common.permission.openSettings')}
+        onPress={openAppSettings}
+      />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {gap: space.xs, padding: space.md, borderRadius: RADIUS},
+  line: {flexDirection: 'row', gap: space.sm},
+  text: {flex: 1},
+});

@@ -1,0 +1,53 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {pickPhoto} from '../services/device/photoPicker';
+import type {LocalPhoto} from '../services/device/types';
+import {Button} from './Button';
+import {Dialog} from './Dialog';
+import {Notice, PermissionNotice} from './Notice';
+import {Row} from './Row';
+
+type Source = 'camera' | 'gallery';
+
+interface Props {
+  onPicked(photo: LocalPhoto): void;
+  /** Also called after a pick. */
+  onClose(): void;
+}
+
+/** Camera or gallery. It stays open to explain a refusal. */
+export function PhotoChooser({onPicked, onClose}: Props): ReactNode {
+  const {t} = useTranslation();
+  const [trouble, setTrouble] = useState<Source | 'failed'>();
+
+  async function pick(source: Source): Promise<void> {
+    const result = await pickPhoto(source);
+    if (result.status === 'picked') {
+      onPicked(result.photo);
+      onClose();
+    } else if (result.status !== 'cancelled') {
+      setTrouble(result.status === 'denied' ? source : 'failed');
+    }
+  }
+
+  return (
+    <Dialog title={t('common.photo.choose')} onClose={onClose}>
+      <Row
+        icon="photo-camera"
+        title={t('common.photo.camera')}
+        onPress={() => pick('camera')}
+      />
+      <Row
+        icon="photo-library"
+        title={t('common.photo.gallery')}
+        onPress={() => pick('gallery')}
+      />
+      {trouble === 'failed' ? (
+        <Notice tone="danger" text={t('common.photo.failed')} />
+      ) : (
+        trouble && <PermissionNotice need={trouble} />
+      )}
+      <Button look="tinted" title={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  numberStyleFor,
+  type DecimalMark,
+  type Language,
+} from '@credit-book/core';
+import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {createTranslator} from '../i18n';
+import {createFormat, type Format} from '../i18n/format';
+import {deviceLocale} from '../services/device/deviceLocale';
+import {usePreferences} from './Preferences';
+import {requiredContext} from './requiredContext';
+
+/** The person reading the screen. */
+export interface Reader {
+  language: Language;
+  rtl: boolean;
+  region: string | undefined;
+  decimalMark: DecimalMark;
+  /** The device's zone. A store's dates go by the store's. */
+  timeZone: string;
+  format: Format;
+}
+
+const [Context, useReader] = requiredContext<Reader>('ReaderProvider');
+export {useReader};
+
+export function useFormat(): Format {
+  return useReader().format;
+}
+
+export function ReaderProvider({children}: PropsWithChildren): ReactNode {
+  const {locale} = usePreferences().preferences;
+
+  const {reader, translator} = useMemo(() => {
+    const device = deviceLocale();
+    const language =
+      (locale === 'system' ? device.language : locale) === 'ar' ? 'ar' : 'en';
+    const style = numberStyleFor(language, device);
+    const i18n = createTranslator(language, style);
+    const format = createFormat(i18n.t, language, device.region, style);
+    return {
+      translator: i18n,
+      reader: {...device, language, rtl: language === 'ar', format} as const,
+    };
+  }, [locale]);
+
+  return (
+    <Context value={reader}>
+      <I18nextProvider i18n={translator}>{children}</I18nextProvider>
+    </Context>
+  );
+}

@@ -1,0 +1,29 @@
+import type {
+  AccountStatus,
+  HistoryFilter,
+  MediaSize,
+  Point,
+} from '@credit-book/core';
+import type {QueryKey} from '@tanstack/react-query';
+
+/** Every cached need. A ledger sits under its account, so invalidating that reaches both. */
+export const keys = {
+  user: ['user'],
+  store: ['store'],
+  shops: ['shops'],
+  customers: (status?: AccountStatus): QueryKey =>
+    status ? ['customers', status] : ['customers'],
+  account: (id: string): QueryKey => ['account', id],
+  ledger: (accountId: string): QueryKey => ['account', accountId, 'ledger'],
+  entry: (accountId: string, id: string): QueryKey => [
+    'account',
+    accountId,
+    'entry',
+    id,
+  ],
+  history: (filter?: HistoryFilter): QueryKey =>
+    filter ? ['history', filter] : ['history'],
+  nearby: (position: Point): QueryKey => ['nearby', position],
+  payment: (id: string): QueryKey => ['payment', id],
+  picture: (key: string, size: MediaSize): QueryKey => ['picture', key, size],
+} as const;

@@ -1,0 +1,37 @@
+import {MIN_CARD_PAYMENT} from '@credit-book/core';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../context/Reader';
+import type {errors} from '../i18n/en/errors';
+import {ApiError} from '../services/http/ApiError';
+
+const EXAMPLE_FILS = 1250;
+
+interface ErrorText {
+  /** Why a request failed. */
+  request(error: unknown): string;
+  /** Why a field was refused, from its code. */
+  field(code: string | undefined): string;
+}
+
+export function useErrorText(): ErrorText {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return {
+    request: error =>
+      t([
+        `errors.request.${error instanceof ApiError ? error.code : 'internal'}`,
+        'errors.request.internal',
+      ]),
+    field: code =>
+      t(
+        [
+          `errors.field.${code as keyof typeof errors.field}`,
+          'errors.field.invalid',
+        ],
+        {
+          example: format.amount(EXAMPLE_FILS),
+          minimum: format.amount(MIN_CARD_PAYMENT),
+        },
+      ),
+  };
+}

@@ -1,0 +1,33 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../context/Prompts';
+
+/** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
+export function useLeaveGuard(
+  unsaved: boolean,
+  onDiscard?: () => void,
+): () => void {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const saved = useRef(false);
+
+  usePreventRemove(unsaved, async ({data}) => {
+    if (!saved.current) {
+      if (
+        !(await confirm({
+          ...t('common.leave', {returnObjects: true}),
+          danger: true,
+        }))
+      )
+        return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return () => {
+    saved.current = true;
+  };
+}

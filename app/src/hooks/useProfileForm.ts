@@ -1,0 +1,19 @@
+import {nameField, orBlank, ownPhoneField} from '@credit-book/core';
+import * as z from 'zod';
+import {useCheckedForm, type CheckedForm} from './useCheckedForm';
+import {useUser} from './useUser';
+
+const schema = z.object({
+  displayName: nameField,
+  phone: orBlank(ownPhoneField),
+});
+
+export type ProfileForm = CheckedForm<
+  z.input<typeof schema>,
+  z.output<typeof schema>
+>;
+
+export function useProfileForm(): ProfileForm {
+  const {displayName, phone} = useUser();
+  return useCheckedForm(schema, {displayName, phone: phone ?? ''});
+}

@@ -1,0 +1,32 @@
+import type {Role, UserChange} from '@credit-book/core';
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {usePreferences} from '../context/Preferences';
+import {useUser, useUserChange} from './useUser';
+
+/** The side of the book that is open. Undefined until the user has given a name and picked one. */
+export function useRole(): Role | undefined {
+  const {roles, displayName} = useUser();
+  const {role} = usePreferences().preferences;
+  if (displayName === '') return undefined;
+  return roles.includes(role) ? role : roles[0];
+}
+
+type Switch = {role: Role; profile?: UserChange};
+
+/** Needs the server only for a role that the user does not hold yet, or with a profile. */
+export function useRoleSwitch(): UseMutationResult<void, Error, Switch> {
+  const {roles} = useUser();
+  const {prefer} = usePreferences();
+  const change = useUserChange();
+  return useMutation({
+    async mutationFn({role, profile}: Switch) {
+      if (profile || !roles.includes(role)) {
+        await change.mutateAsync({
+          ...profile,
+          roles: [...new Set([...roles, role])],
+        });
+      }
+      prefer({role});
+    },
+  });
+}

@@ -1,0 +1,25 @@
+import {auth} from './auth';
+import {book} from './book';
+import {common} from './common';
+import {errors} from './errors';
+import {map} from './map';
+import {owner} from './owner';
+import {pay} from './pay';
+import {qr} from './qr';
+import {settings} from './settings';
+import {shops} from './shops';
+import {store} from './store';
+
+export const en = {
+  auth,
+  book,
+  common,
+  errors,
+  map,
+  owner,
+  pay,
+  qr,
+  settings,
+  shops,
+  store,
+};

@@ -1,0 +1,37 @@
+export const settings = {
+  profile: 'Profile',
+  editProfile: 'Name and phone',
+  switchTo: {owner: 'Switch to my shop', customer: 'Switch to customer'},
+  switchHelp: {
+    owner: 'Keep a book for your own customers',
+    customer: 'See the shops where you hold credit',
+  },
+  language: 'Language',
+  locale: {system: 'Device language', ar: 'العربية', en: 'English'},
+  theme: 'Theme',
+  appearance: {system: 'Device theme', light: 'Light', dark: 'Dark'},
+  account: 'Account',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutHelp: 'You will need a new code to sign in again.',
+  unsent_one:
+    '{{count, digits}} entry has not been sent. It stays on this device and is sent when you sign in here again.',
+  unsent_other:
+    '{{count, digits}} entries have not been sent. They stay on this device and are sent when you sign in here again.',
+  erase: {
+    title: 'Delete my data',
+    you: 'Your account, name, phone and e-mail address are deleted, and this device is cleared.',
+    asCustomer:
+      'Shops keep the amounts and dates in their books under “Deleted customer”. Notes and photos are deleted.',
+    asOwner:
+      'Your store, payment keys, photos and the customers that you added by hand are deleted. Linked customers keep a list of amounts under “Closed shop”.',
+    openBalances:
+      'You still have a balance at these shops. Deleting your data does not settle it.',
+    unsent_one: '{{count, digits}} entry has not been sent and will be lost.',
+    unsent_other:
+      '{{count, digits}} entries have not been sent and will be lost.',
+    confirmTitle: 'Delete everything?',
+    confirmHelp: 'This cannot be undone.',
+    confirm: 'Delete for good',
+  },
+};

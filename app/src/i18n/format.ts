@@ -1,0 +1,123 @@
+import {
+  addDays,
+  dayIn,
+  formatAmount,
+  formatPhone,
+  localDigits,
+  toFils,
+  wallClock,
+  type Amount,
+  type Currency,
+  type Day,
+  type Fils,
+  type Language,
+  type NumberStyle,
+} from '@credit-book/core';
+import dayjs from 'dayjs';
+import 'dayjs/locale/ar';
+import 'dayjs/locale/ar-iq';
+import 'dayjs/locale/ar-tn';
+import type {TFunction} from 'i18next';
+import {serverNow} from '../services/serverClock';
+
+/** Figures, dates and names as the reader writes them. Amounts never show a sign. */
+export interface Format {
+  number(value: number | string): string;
+  /** 12.500 */
+  amount(amount: Amount | Fils): string;
+  /** KD 12.500 */
+  money(amount: Amount | Fils, currency: Currency): string;
+  /** 10 May, with the year unless it is this one. */
+  date(day: Day): string;
+  /** A date by a dayjs pattern. */
+  datePattern(day: Day, pattern: string): string;
+  /** Today, Yesterday or the date. */
+  day(day: Day, today: Day): string;
+  /** 8 am, 8:30 pm, from minutes since midnight. */
+  time(minutes: number): string;
+  /** Today, 8:30 pm */
+  moment(instant: string | number, timeZone: string): string;
+  phone(phone: string): string;
+  customerName(name: string, deleted: boolean): string;
+  /** The one of a store's names that is in the reader's script. */
+  storeName(store: {
+    name: string;
+    altName: string | null;
+    closed?: boolean;
+  }): string;
+}
+
+/** Regions whose Arabic has other names for the months. */
+const MONTH_NAMES: Record<string, string> = {
+  IQ: 'ar-iq',
+  JO: 'ar-iq',
+  LB: 'ar-iq',
+  PS: 'ar-iq',
+  SY: 'ar-iq',
+  TN: 'ar-tn',
+  DZ: 'ar-tn',
+};
+const ARABIC_LETTER = /[\u0621-\u064a]/;
+
+export function createFormat(
+  t: TFunction,
+  language: Language,
+  region: string | undefined,
+  style: NumberStyle,
+): Format {
+  const calendar =
+    language === 'ar' ? (MONTH_NAMES[region ?? ''] ?? 'ar') : 'en';
+  const inScript = (name: string): boolean =>
+    ARABIC_LETTER.test(name) === (language === 'ar');
+
+  const format: Format = {
+    number: value => localDigits(value, style),
+    amount: amount =>
+      formatAmount(typeof amount === 'string' ? toFils(amount) : amount, style),
+    money: (amount, currency) =>
+      t('common.money', {
+        amount: format.amount(amount),
+        currency: t(`common.currency.${currency}`),
+      }),
+    datePattern: (day, pattern) =>
+      format.number(dayjs(day).locale(calendar).format(pattern)),
+    date(day) {
+      const thisYear = day.startsWith(
+        String(new Date(serverNow()).getFullYear()),
+      );
+      return format.datePattern(
+        day,
+        thisYear ? 'D\u00a0MMMM' : 'D\u00a0MMMM YYYY',
+      );
+    },
+    day(day, today) {
+      if (day === today) return t('common.today');
+      return day === addDays(today, -1)
+        ? t('common.yesterday')
+        : format.date(day);
+    },
+    time(minutes) {
+      const hour = Math.floor(minutes / 60) % 24;
+      const past =
+        minutes % 60 === 0 ? '' : `:${String(minutes % 60).padStart(2, '0')}`;
+      return t(hour < 12 ? 'common.am' : 'common.pm', {
+        time: format.number(`${hour % 12 || 12}${past}`),
+      });
+    },
+    moment(instant, timeZone) {
+      const {day, minutes} = wallClock(new Date(instant).getTime(), timeZone);
+      return t('common.dayAndTime', {
+        day: format.day(day, dayIn(serverNow(), timeZone)),
+        time: format.time(minutes),
+      });
+    },
+    phone: formatPhone,
+    customerName: (name, deleted) =>
+      deleted ? t('book.deletedCustomer') : name,
+    storeName({name, altName, closed}) {
+      if (closed) return t('book.closedShop');
+      return altName && !inScript(name) && inScript(altName) ? altName : name;
+    },
+  };
+  return format;
+}

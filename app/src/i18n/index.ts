@@ -1,0 +1,35 @@
+import './plurals';
+import {localDigits, type Language, type NumberStyle} from '@credit-book/core';
+import {createInstance, type i18n} from 'i18next';
+import {isolate} from '../utils/isolate';
+import {ar} from './ar';
+import {en} from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+/**
+ * In a phrase, `{{n, digits}}` writes a number in the reader's digits, and
+ * `{{name, isolate}}` keeps a user's text from reordering the words around it.
+ */
+export function createTranslator(
+  language: Language,
+  numberStyle: NumberStyle,
+): i18n {
+  const translator = createInstance();
+  void translator.init({
+    lng: language,
+    fallbackLng: false,
+    initAsync: false,
+    resources: {ar: {translation: ar}, en: {translation: en}},
+    interpolation: {escapeValue: false},
+  });
+  translator.services.formatter?.add('digits', value =>
+    localDigits(value, numberStyle),
+  );
+  translator.services.formatter?.add('isolate', isolate);
+  return translator;
+}

@@ -1,0 +1,61 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {usePalette} from '../context/Look';
+import {useReader} from '../context/Reader';
+import {backButton, blueHeader} from './header';
+import type {BookRoutes} from './routes';
+import {Stack} from './Stack';
+
+/** A browser's Back button follows the screens, and the address never names a customer. */
+const browserHistory: LinkingOptions<BookRoutes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/app/',
+  getStateFromPath: () => undefined,
+};
+
+/** The themed stack. Its children are its screens. */
+export function Frame({children}: PropsWithChildren): ReactNode {
+  const {t} = useTranslation();
+  const {rtl} = useReader();
+  const palette = usePalette();
+  const theme = useMemo(() => {
+    const base = palette.dark ? DarkTheme : DefaultTheme;
+    const {ground: background, card, text, line: border} = palette;
+    return {
+      ...base,
+      colors: {
+        ...base.colors,
+        primary: palette.ink.accent,
+        background,
+        card,
+        text,
+        border,
+      },
+    };
+  }, [palette]);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      direction={rtl ? 'rtl' : 'ltr'}
+      linking={browserHistory}
+      documentTitle={{formatter: () => t('common.appName')}}>
+      <Stack.Navigator
+        screenOptions={{
+          ...blueHeader(palette),
+          headerBackVisible: false,
+          headerLeft: backButton,
+        }}>
+        {children}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,46 @@
+import {ROLES} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {FailureNotice} from '../../components/Notice';
+import {ProfileFields} from '../../components/ProfileFields';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {Txt} from '../../components/Txt';
+import {useDoor} from '../../context/Session';
+import {useProfileForm} from '../../hooks/useProfileForm';
+import {useRoleSwitch} from '../../hooks/useRole';
+
+export function RoleChoice(): ReactNode {
+  const {t} = useTranslation();
+  const {sessions} = useDoor();
+  const form = useProfileForm();
+  const roleSwitch = useRoleSwitch();
+  return (
+    <Screen>
+      <ProfileFields form={form} />
+      <Card title={t('auth.howUse')}>
+        {ROLES.map(role => (
+          <Row
+            key={role}
+            icon={role === 'owner' ? 'storefront' : 'shopping-basket'}
+            title={t(`auth.${role}`)}
+            detail={t(`auth.${role}Help`)}
+            disabled={form.busy}
+            onPress={form.submit(profile =>
+              roleSwitch.mutateAsync({role, profile}),
+            )}
+          />
+        ))}
+        <FailureNotice error={form.failure} />
+        <Txt kind="detail">{t('auth.laterToo')}</Txt>
+      </Card>
+      <Button
+        look="plain"
+        title={t('settings.signOut')}
+        onPress={sessions.signOut}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import {parsedBy} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {Button, ButtonRow} from '../../components/Button';
+import {Dialog} from '../../components/Dialog';
+import {FormField} from '../../components/Field';
+import {FailureNotice} from '../../components/Notice';
+import {useCheckedForm} from '../../hooks/useCheckedForm';
+import {useSignIn} from '../../hooks/useSignIn';
+import {parseServerAddress} from '../../utils/serverAddress';
+
+const schema = z.object({server: parsedBy(parseServerAddress)});
+
+export function ServerDialog({onClose}: {onClose(): void}): ReactNode {
+  const {t} = useTranslation();
+  const {server, changeServer} = useSignIn();
+  const form = useCheckedForm(schema, {server});
+  const save = form.submit(values => changeServer(values.server).then(onClose));
+  return (
+    <Dialog title={t('auth.server')} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="server"
+        kind="address"
+        icon="dns"
+        label={t('auth.serverAddress')}
+        help={t('auth.serverHelp')}
+        onSubmitEditing={save}
+      />
+      <FailureNotice error={form.failure} />
+      <ButtonRow>
+        <Button
+          grow
+          look="tinted"
+          title={t('common.cancel')}
+          onPress={onClose}
+        />
+        <Button grow title={t('common.save')} busy={form.busy} onPress={save} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,62 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {Placard} from '../../components/States';
+import {usePreferences} from '../../context/Preferences';
+import {useReader} from '../../context/Reader';
+import {useSignIn} from '../../hooks/useSignIn';
+import {CodeStep} from './CodeStep';
+import {EmailStep} from './EmailStep';
+import {ServerDialog} from './ServerDialog';
+
+export function SignIn(): ReactNode {
+  const {t} = useTranslation();
+  const {rtl} = useReader();
+  const {prefer} = usePreferences();
+  const {server} = useSignIn();
+  const [{email, sent}, setStep] = useState({email: '', sent: false});
+  const [changingServer, setChangingServer] = useState(false);
+
+  return (
+    <Screen>
+      <Placard
+        icon="menu-book"
+        title={t('common.appName')}
+        text={t('auth.tagline')}
+      />
+      {sent ? (
+        <CodeStep
+          email={email}
+          onOtherEmail={() => setStep({email, sent: false})}
+        />
+      ) : (
+        <>
+          <EmailStep
+            email={email}
+            onSent={to => setStep({email: to, sent: true})}
+          />
+          <Card>
+            <Row
+              icon="dns"
+              title={t('auth.server')}
+              detail={server}
+              onPress={() => setChangingServer(true)}
+            />
+          </Card>
+        </>
+      )}
+      <Button
+        look="plain"
+        icon="translate"
+        title={t('auth.otherLanguage')}
+        onPress={() => prefer({locale: rtl ? 'en' : 'ar'})}
+      />
+      {changingServer && (
+        <ServerDialog onClose={() => setChangingServer(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+export function Customers(): ReactNode {
+  return null;
+}

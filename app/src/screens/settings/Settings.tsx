@@ -1,0 +1,75 @@
+import {LOCALES} from '@credit-book/core';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {Chips} from '../../components/Chips';
+import {FailureNotice} from '../../components/Notice';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {usePreferences} from '../../context/Preferences';
+import {useFormat} from '../../context/Reader';
+import {useRole, useRoleSwitch} from '../../hooks/useRole';
+import {useUser, useUserChange} from '../../hooks/useUser';
+import {APPEARANCES} from '../../services/preferences';
+import {AccountCard} from './AccountCard';
+
+export function Settings(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const user = useUser();
+  const {preferences, prefer} = usePreferences();
+  const userChange = useUserChange();
+  const roleSwitch = useRoleSwitch();
+  const otherRole = useRole() === 'owner' ? 'customer' : 'owner';
+
+  return (
+    <Screen>
+      <Card title={t('settings.profile')}>
+        <Row
+          icon="person"
+          title={user.displayName}
+          detail={
+            user.phone ? format.phone(user.phone) : t('settings.editProfile')
+          }
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <Row
+          icon="swap-horiz"
+          title={t(`settings.switchTo.${otherRole}`)}
+          detail={t(`settings.switchHelp.${otherRole}`)}
+          disabled={roleSwitch.isPending}
+          onPress={() => roleSwitch.mutate({role: otherRole})}
+        />
+        <FailureNotice error={roleSwitch.error} />
+      </Card>
+      <Card title={t('settings.language')} icon="translate">
+        <Chips
+          label={t('settings.language')}
+          options={LOCALES.map(value => ({
+            value,
+            label: t(`settings.locale.${value}`),
+          }))}
+          value={preferences.locale}
+          onChange={locale => {
+            prefer({locale});
+            userChange.mutate({locale});
+          }}
+        />
+      </Card>
+      <Card title={t('settings.theme')} icon="contrast">
+        <Chips
+          label={t('settings.theme')}
+          options={APPEARANCES.map(value => ({
+            value,
+            label: t(`settings.appearance.${value}`),
+          }))}
+          value={preferences.appearance}
+          onChange={appearance => prefer({appearance})}
+        />
+      </Card>
+      <AccountCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type {SignInReply} from '@credit-book/core';
+import type {Credentials} from './credentials';
+import {authorised} from './http/authorised';
+import {httpRepository} from './http/httpRepository';
+import {transportTo} from './http/transport';
+import type {Repository} from './repository';
+
+/** The way in to a server. */
+export interface Backend {
+  /** Fails unless a server answers there. */
+  reach(server: string): Promise<void>;
+  sendCode(server: string, email: string): Promise<void>;
+  verifyCode(server: string, email: string, code: string): Promise<SignInReply>;
+  signOut(credentials: Credentials): Promise<void>;
+  /** `onEnded` is called once the server no longer accepts the credentials. */
+  open(credentials: Credentials, onEnded: () => void): Repository;
+}
+
+export const httpBackend: Backend = {
+  reach: server => transportTo(server)({url: '/health'}),
+  sendCode: (server, email) =>
+    transportTo(server)({method: 'POST', url: '/auth/code', data: {email}}),
+  verifyCode: (server, email, code) =>
+    transportTo(server)({
+      method: 'POST',
+      url: '/auth/verify',
+      data: {email, code},
+    }),
+  signOut: ({server, refreshToken, accessToken}) =>
+    transportTo(server)({
+      method: 'POST',
+      url: '/auth/sign-out',
+      data: {refreshToken},
+      headers: {Authorization: `Bearer ${accessToken}`},
+    }),
+  open: (credentials, onEnded) =>
+    httpRepository(
+      credentials.server,
+      authorised(transportTo(credentials.server), credentials, onEnded),
+    ),
+};

@@ -1,0 +1,117 @@
+import {
+  coarsePoint,
+  NEARBY_KM,
+  PAGE,
+  type BookEvent,
+  type Page,
+  type Store,
+} from '@credit-book/core';
+import {openEventStream} from '../device/eventStream';
+import type {Repository} from '../repository';
+import {failedWith} from './ApiError';
+import type {Authorised} from './authorised';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+function toDataUri(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+export function httpRepository(
+  server: string,
+  {send, accessToken}: Authorised,
+): Repository {
+  const get = <Reply>(url: string, params?: object): Promise<Reply> =>
+    send({url, params});
+  const write = <Reply>(
+    method: string,
+    url: string,
+    data: object = {},
+  ): Promise<Reply> => send({method, url, data});
+  const remove = <Reply>(url: string): Promise<Reply> =>
+    send({method: 'DELETE', url});
+
+  async function everyPage<Item>(url: string, params: object): Promise<Item[]> {
+    const items: Item[] = [];
+    let cursor: string | null = null;
+    do {
+      const page: Page<Item> = await get(url, {
+        ...params,
+        cursor,
+        limit: PAGE.most,
+      });
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return items;
+  }
+
+  return {
+    user: () => get('/me'),
+    changeUser: change => write('PATCH', '/me', change),
+    resetQrToken: () => write('POST', '/me/qr-token'),
+    deleteUser: () => remove('/me'),
+
+    ownStore: () =>
+      get<Store>('/stores/me').catch(error => {
+        if (failedWith(error, 'no_store')) return null;
+        throw error;
+      }),
+    saveStore: store => write('PUT', '/stores/me', store),
+    changePaymentSettings: change => write('PUT', '/stores/me/payment', change),
+    storesAround: position =>
+      everyPage('/stores/nearby', {...coarsePoint(position), km: NEARBY_KM}),
+
+    accounts: status => everyPage('/accounts', {status}),
+    account: id => get(`/accounts/${id}`),
+    openAccount: account => write('POST', '/accounts', account),
+    changeAccount: (id, change) => write('PATCH', `/accounts/${id}`, change),
+    link: request => write('POST', '/accounts/link', request),
+    unlink: accountId => remove(`/accounts/${accountId}/link`),
+
+    ledger: (accountId, cursor) =>
+      get(`/accounts/${accountId}/entries`, {cursor}),
+    history: (filter, cursor) => get('/history', {...filter, cursor}),
+    entry: id => get(`/entries/${id}`),
+    postEntry: entry => write('POST', '/entries', entry),
+    changeEntry: (id, change) => write('PATCH', `/entries/${id}`, change),
+    deleteEntry: id => remove(`/entries/${id}`),
+
+    shopAccounts: () => everyPage('/me/accounts', {}),
+    markSeen: (accountId, revision) =>
+      write('POST', `/accounts/${accountId}/seen`, {revision}),
+    startPayment: payment => write('POST', '/payments', payment),
+    payment: id => get(`/payments/${id}`),
+
+    uploadPicture: form =>
+      send<{key: string}>({
+        method: 'POST',
+        url: '/media',
+        data: form,
+        headers: {'Content-Type': 'multipart/form-data'},
+        timeout: UPLOAD_TIMEOUT_MS,
+      }).then(reply => reply.key),
+    picture: (key, size) =>
+      send<Blob>({
+        url: `/media/${key}`,
+        params: {size},
+        responseType: 'blob',
+      }).then(toDataUri),
+
+    watch: watcher =>
+      openEventStream(`${server}/events`, accessToken(), {
+        onOpen: watcher.onOpen,
+        onMessage: data => watcher.onEvent(JSON.parse(data) as BookEvent),
+        onClose: status => {
+          // Any request renews an expired token, or finds that the session has ended.
+          if (status === 401) get('/me').then(watcher.onClose, watcher.onClose);
+          else watcher.onClose();
+        },
+      }),
+  };
+}

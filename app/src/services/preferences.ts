@@ -1,0 +1,38 @@
+import type {Locale, Role} from '@credit-book/core';
+import {defaultServer} from './device/defaultServer';
+import {deviceShelf} from './shelves';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export interface Preferences {
+  locale: Locale;
+  appearance: (typeof APPEARANCES)[number];
+  /** The side of the book last opened, for a user who holds both roles. */
+  role: Role;
+  /** An address entered in place of the built-in one. */
+  server: string | null;
+}
+
+const KEY = 'preferences';
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  locale: 'system',
+  appearance: 'system',
+  role: 'owner',
+  server: null,
+};
+
+export async function readPreferences(): Promise<Preferences> {
+  return {
+    ...DEFAULT_PREFERENCES,
+    ...(await deviceShelf.read<Preferences>(KEY)),
+  };
+}
+
+export function savePreferences(preferences: Preferences): Promise<void> {
+  return deviceShelf.write(KEY, preferences);
+}
+
+export function chosenServer(preferences: Preferences): string {
+  return preferences.server ?? defaultServer;
+}

@@ -1,0 +1,68 @@
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
+import {QueryClient, type Query} from '@tanstack/react-query';
+import {cacheShelf} from './shelves';
+
+export interface ReadCache {
+  queries: QueryClient;
+  /** Stops saving, so that an answer still on its way cannot outlive a sign-out. */
+  close(): void;
+}
+
+/** Raise this when a reply's shape changes: older copies are then dropped and fetched again. */
+const SHAPE = '1';
+
+const isSaved = (query: Query): boolean => query.meta?.saved !== false;
+
+/**
+ * One user's server data. Each query opens from its saved copy, however old, and
+ * is then fetched again. A query opts out with `meta: {saved: false}`.
+ */
+export function openReadCache(scope: string): ReadCache {
+  let open = true;
+  const persister = experimental_createQueryPersister<PersistedQuery>({
+    storage: {
+      getItem: key => cacheShelf.read<PersistedQuery>(key),
+      setItem: (key, copy) => open && cacheShelf.write(key, copy),
+      removeItem: key => cacheShelf.remove(key),
+    },
+    serialize: copy => copy,
+    deserialize: copy => copy,
+    prefix: scope,
+    buster: SHAPE,
+    maxAge: Infinity,
+    filters: {predicate: isSaved},
+  });
+
+  // Offline, a request should fail and say so rather than wait.
+  const queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        persister: persister.persisterFn,
+        networkMode: 'always',
+        retry: false,
+      },
+      mutations: {networkMode: 'always'},
+    },
+  });
+
+  // The persister saves what was fetched; this adds what `setQueryData` was given.
+  queries.getQueryCache().subscribe(event => {
+    const setByHand =
+      event.type === 'updated' &&
+      event.action.type === 'success' &&
+      event.action.manual;
+    if (setByHand && isSaved(event.query))
+      persister.persistQuery(event.query).catch(() => {});
+  });
+
+  return {
+    queries,
+    close() {
+      open = false;
+      queries.clear();
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import type {
+  Account,
+  AccountChange,
+  AccountRequest,
+  AccountStatus,
+  CardPayment,
+  Entry,
+  EntryChange,
+  EntryDetail,
+  EntryRequest,
+  HistoryEntry,
+  HistoryFilter,
+  LinkRequest,
+  MediaSize,
+  Page,
+  PaymentRequest,
+  PaymentSettingsChange,
+  PaymentStart,
+  Point,
+  Posting,
+  PublicStore,
+  ShopAccount,
+  Store,
+  StoreRequest,
+  User,
+  UserChange,
+  BookEvent,
+} from '@credit-book/core';
+
+export interface BookWatcher {
+  onOpen(): void;
+  onEvent(event: BookEvent): void;
+  onClose(): void;
+}
+
+/** Everything that a signed-in user can ask of the server. Calls fail with an `ApiError`. */
+export interface Repository {
+  user(): Promise<User>;
+  changeUser(change: UserChange): Promise<User>;
+  resetQrToken(): Promise<User>;
+  deleteUser(): Promise<void>;
+
+  /** Null until one is set up. */
+  ownStore(): Promise<Store | null>;
+  saveStore(store: StoreRequest): Promise<Store>;
+  changePaymentSettings(change: PaymentSettingsChange): Promise<Store>;
+  /** Sends the position coarsely, so the answer reaches a little past the radius. */
+  storesAround(position: Point): Promise<PublicStore[]>;
+
+  accounts(status: AccountStatus): Promise<Account[]>;
+  account(id: string): Promise<Account>;
+  openAccount(account: AccountRequest): Promise<Account>;
+  changeAccount(id: string, change: AccountChange): Promise<Account>;
+  link(request: LinkRequest): Promise<Account>;
+  unlink(accountId: string): Promise<void>;
+
+  ledger(accountId: string, cursor: string | null): Promise<Page<Entry>>;
+  history(
+    filter: HistoryFilter,
+    cursor: string | null,
+  ): Promise<Page<HistoryEntry>>;
+  entry(id: string): Promise<EntryDetail>;
+  postEntry(entry: EntryRequest): Promise<Posting>;
+  changeEntry(id: string, change: EntryChange): Promise<Posting>;
+  deleteEntry(id: string): Promise<Posting>;
+
+  shopAccounts(): Promise<ShopAccount[]>;
+  markSeen(accountId: string, revision: number): Promise<void>;
+  startPayment(payment: PaymentRequest): Promise<PaymentStart>;
+  payment(id: string): Promise<CardPayment>;
+
+  /** Resolves to the picture's key. */
+  uploadPicture(form: FormData): Promise<string>;
+  /** Resolves to a data URI. */
+  picture(key: string, size: MediaSize): Promise<string>;
+
+  /** Opens one stream of changes, and returns what closes it. */
+  watch(watcher: BookWatcher): () => void;
+}

@@ -1,0 +1,28 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+export interface Shelf {
+  read<Value>(key: string): Promise<Value | null>;
+  write(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** JSON in a database of its own, so that clearing one shelf cannot touch another. */
+function shelf(name: string): Shelf {
+  const storage = createAsyncStorage(name);
+  return {
+    read: async key => JSON.parse((await storage.getItem(key)) ?? 'null'),
+    write: (key, value) => storage.setItem(key, JSON.stringify(value)),
+    remove: key => storage.removeItem(key),
+    clear: () => storage.clear(),
+  };
+}
+
+/** What belongs to the device, whoever is signed in. */
+export const deviceShelf = shelf('device');
+
+/** Copies of what the server holds. Wiped at sign-out. */
+export const cacheShelf = shelf('cache');
+
+/** Work that the server does not have yet. It outlives sign-out, so keys name their user and server. */
+export const unsentShelf = shelf('unsent');

@@ -1,0 +1,18 @@
+import {PixelRatio, type TextStyle} from 'react-native';
+
+export const fontFamily: string | undefined = undefined;
+
+/** How much the user has enlarged text. */
+export function textScale(): number {
+  return PixelRatio.getFontScale();
+}
+
+/** The size to ask for, given that phones enlarge text by themselves. */
+export function fontSize(points: number): number {
+  return points;
+}
+
+/** In text, phones read `left` as the side where the layout starts. */
+export function textStart(rtl: boolean): TextStyle {
+  return {textAlign: 'left', writingDirection: rtl ? 'rtl' : 'ltr'};
+}

@@ -1,0 +1,69 @@
+import react from '@vitejs/plugin-react';
+import {defineConfig} from 'vite';
+import {compression} from 'vite-plugin-compression2';
+import {VitePWA} from 'vite-plugin-pwa';
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js'];
+
+export default defineConfig(({mode}) => ({
+  root: `${import.meta.dirname}/web`,
+  base: '/app/',
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode !== 'production'),
+  },
+  resolve: {
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    extensions: [
+      ...extensions.map(end => `.web${end}`),
+      ...extensions,
+      '.json',
+    ],
+  },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {
+      // React Native libraries ship JSX in .js files.
+      moduleTypes: {'.js': 'jsx'},
+      // React Native Elements tries each icon set in turn. We draw our own icons.
+      external: [
+        /^react-native-vector-icons\//,
+        /^@react-native-vector-icons\/(?!common|material-icons\/)/,
+      ],
+    },
+  },
+  plugins: [
+    react(),
+    VitePWA({
+      injectRegister: 'script-defer',
+      registerType: 'autoUpdate',
+      manifest: {
+        name: 'Credit Book',
+        short_name: 'Credit Book',
+        theme_color: '#1976d2',
+        background_color: '#1976d2',
+        icons: [192, 512].map(size => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+          purpose: 'any maskable',
+        })),
+      },
+      workbox: {
+        globPatterns: [
+          '**/*.{html,js,css,ttf,svg}',
+          '**/*-{arabic,latin}-[47]00-*.woff2',
+        ],
+        globIgnores: ['**/*maplibre*', '**/*rtl-text*'],
+        navigateFallbackDenylist: [/\/map\//],
+        clientsClaim: true,
+        skipWaiting: true,
+      },
+    }),
+    compression({algorithms: ['gzip'], include: /\.(js|css|ttf)$/}),
+  ],
+}));
