@@ -1,0 +1,21 @@
+import {defineConfig} from '@playwright/test';
+
+export default defineConfig({
+  globalSetup: './harness/buildApp.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {actionTimeout: 20_000, screenshot: 'only-on-failure'},
+  projects: [
+    {name: 'tests', testDir: 'tests'},
+    {
+      name: 'screenshots',
+      testDir: 'shots',
+      testMatch: '*.shots.ts',
+      timeout: 300_000,
+    },
+  ],
+});
