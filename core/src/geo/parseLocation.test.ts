@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {encode} from 'pluscodes';
+import {OpenLocationCode} from 'open-location-code';
 import {describe, expect, it} from 'vitest';
 import {parseLocation} from './parseLocation';
 import {distanceMetres, type Point} from './point';
@@ -95,22 +95,23 @@ describe('parseLocation', () => {
     ['10, 12', 'not_a_location'],
     ['+965 5000 0001', 'not_a_location'],
     ['7HXC0000+', 'not_a_location'],
+    ['XXXC83QG+26', 'not_a_location'],
     ['Salmiya', 'not_a_location'],
   ])('refuses %j as %s', (text, reason) => {
     expect(parseLocation(text)).toEqual({ok: false, reason});
   });
 
   it('finds any point again from its short plus code and a spot nearby', () => {
-    // Off the cells' edges, where the encoder that makes the codes rounds badly.
+    const codes = new OpenLocationCode() as typeof OpenLocationCode;
     const within = (min: number, max: number) =>
-      fc.integer({min: min * 1e5, max: max * 1e5}).map(n => n / 1e5 + 1e-7);
+      fc.integer({min: min * 1e5, max: max * 1e5}).map(n => n / 1e5);
     fc.assert(
       fc.property(
         within(15, 38),
         within(7, 60),
         within(-0.4, 0.4),
         (lat, lng, off) => {
-          const code = encode({latitude: lat, longitude: lng}, 11) ?? '';
+          const code = codes.encode(lat, lng, 11);
           const found = read(code.slice(4), {lat: lat + off, lng: lng - off});
           expect(distanceMetres(found, {lat, lng})).toBeLessThan(3);
         },

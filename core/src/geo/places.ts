@@ -1,8 +1,7 @@
 import {foldText} from '../text/search';
 import {distanceMetres, type Point} from './point';
 
-export const PLACE_KINDS = ['city', 'town', 'area', 'hamlet'] as const;
-export type PlaceKind = (typeof PLACE_KINDS)[number];
+export type PlaceKind = 'city' | 'town' | 'area' | 'hamlet';
 
 export interface Place extends Point {
   ar: string;
