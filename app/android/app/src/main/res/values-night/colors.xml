@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#121212</color>
+</resources>

@@ -1,0 +1,234 @@
+// The native projects cannot be compiled without the phone SDKs, so this reads them.
+import {existsSync, readFileSync, readdirSync} from 'node:fs';
+import path from 'node:path';
+import {parse as parseXcode} from '@bacons/xcode/json';
+import {XMLParser, XMLValidator} from 'fast-xml-parser';
+import sharp from 'sharp';
+import {describe, expect, test} from 'vitest';
+import {linkedLibraries} from './nativeLibraries';
+import {inApp} from './paths';
+
+const read = (file: string) => readFileSync(file, 'utf8');
+const captures = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map(match => match[1]!);
+const filesIn = (folder: string) =>
+  readdirSync(folder, {recursive: true, encoding: 'utf8'}).map(file =>
+    path.join(folder, file),
+  );
+const xml = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  isArray: name => name === 'uses-permission',
+});
+
+const {name: componentName} = JSON.parse(read(inApp('app.json')));
+const libraries = {
+  android: linkedLibraries('android'),
+  ios: linkedLibraries('ios'),
+};
+
+test('each platform links its own map and scanner, and the same other libraries', () => {
+  const [android, ios] = [libraries.android, libraries.ios].map(list =>
+    list.map(({name}) => name).filter(name => !name.includes('firebase')),
+  ) as [string[], string[]];
+  expect(android.filter(name => !ios.includes(name)).sort()).toEqual([
+    '@maplibre/maplibre-react-native',
+    'react-native-vision-camera-barcode-scanner',
+  ]);
+  expect(ios.filter(name => !android.includes(name))).toEqual([
+    'react-native-maps',
+  ]);
+});
+
+test.each([
+  ['android', 'android/app/google-services.json'],
+  ['ios', 'ios/CreditBook/GoogleService-Info.plist'],
+] as const)('%s links Crashlytics only with %s', (platform, config) => {
+  const firebase = libraries[platform].filter(({name}) =>
+    name.includes('firebase'),
+  );
+  expect(firebase).toHaveLength(existsSync(inApp(config)) ? 2 : 0);
+});
+
+describe('Android', () => {
+  const main = inApp('android/app/src/main');
+  const manifestFile = path.join(main, 'AndroidManifest.xml');
+  const resources = filesIn(path.join(main, 'res'));
+  const xmlFiles = [
+    manifestFile,
+    ...resources.filter(file => file.endsWith('.xml')),
+  ];
+  const manifestOf = (file: string) => xml.parse(read(file)).manifest;
+  const permissionsOf = (file: string): Record<string, string>[] =>
+    manifestOf(file)['uses-permission'] ?? [];
+
+  test('has well-formed XML whose resources all exist', () => {
+    const defined = [
+      ...resources.map(
+        file =>
+          `${path.basename(path.dirname(file)).split('-')[0]}/${path.parse(file).name}`,
+      ),
+      ...xmlFiles.flatMap(file =>
+        [...read(file).matchAll(/<(string|color|style) name="(\w+)"/g)].map(
+          ([, kind, name]) => `${kind}/${name}`,
+        ),
+      ),
+    ];
+    for (const file of xmlFiles) {
+      expect(XMLValidator.validate(read(file)), file).toBe(true);
+      // The abc_ resources are AppCompat's.
+      const used = captures(read(file), /[">]@(\w+\/(?!abc_)\w+)/g);
+      expect(
+        used.filter(name => !defined.includes(name)),
+        file,
+      ).toEqual([]);
+    }
+  });
+
+  test("asks for six permissions, once the libraries' manifests are merged in", () => {
+    const ours = permissionsOf(manifestFile);
+    const theirs = libraries.android
+      .flatMap(({platforms}) =>
+        filesIn(path.join(platforms.android!.sourceDir, 'src')),
+      )
+      .filter(file => /main.AndroidManifest\w*\.xml$/.test(file))
+      .flatMap(permissionsOf);
+    const merged = new Set(
+      [...ours, ...theirs].map(entry => entry['android:name']!),
+    );
+    for (const entry of ours) {
+      if (entry['tools:node'] === 'remove')
+        merged.delete(entry['android:name']!);
+    }
+    // Firebase keeps the processor awake while it sends a report.
+    if (existsSync(inApp('android/app/google-services.json')))
+      merged.delete('android.permission.WAKE_LOCK');
+    expect(
+      [...merged].map(name => name.replace('android.permission.', '')).sort(),
+    ).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'INTERNET',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test('mirrors, keeps out of backups, and leaves clear text to the build type', () => {
+    expect(manifestOf(manifestFile).application).toMatchObject({
+      'android:supportsRtl': 'true',
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+      'android:usesCleartextTraffic': '${usesCleartextTraffic}',
+    });
+  });
+
+  test('starts the registered component', () => {
+    expect(
+      read(path.join(main, 'java/app/creditbook/MainActivity.kt')),
+    ).toContain(`"${componentName}"`);
+  });
+
+  test.each(['settings.gradle', 'app/build.gradle'])(
+    '%s points at installed packages',
+    script => {
+      const file = inApp('android', script);
+      const targets = captures(read(file), /"([./]+node_modules[^"]+)"/g);
+      expect(targets.length).toBeGreaterThan(0);
+      expect(
+        targets.filter(
+          target => !existsSync(path.resolve(path.dirname(file), target)),
+        ),
+      ).toEqual([]);
+    },
+  );
+});
+
+describe('iOS', () => {
+  const projectText = read(inApp('ios/CreditBook.xcodeproj/project.pbxproj'));
+  const objects = parseXcode(projectText).objects as Record<
+    string,
+    {path?: string; buildSettings?: Record<string, string>}
+  >;
+  const info = read(inApp('ios/CreditBook/Info.plist'));
+
+  test('has a project whose objects and files all exist', () => {
+    expect(
+      captures(projectText, /\b([0-9A-F]{24})\b/g).filter(id => !objects[id]),
+    ).toEqual([]);
+    const files = Object.values(objects).flatMap(object =>
+      object.path?.startsWith('CreditBook/') ? [object.path] : [],
+    );
+    expect(files).toContain('CreditBook/ar.lproj/InfoPlist.strings');
+    expect(files.filter(file => !existsSync(inApp('ios', file)))).toEqual([]);
+  });
+
+  test("carries the app's version", () => {
+    const {version} = JSON.parse(read(inApp('package.json')));
+    expect(
+      Object.values(objects).flatMap(
+        object => object.buildSettings?.MARKETING_VERSION ?? [],
+      ),
+    ).toEqual([version, version]);
+  });
+
+  test.each([
+    ['en', /^[A-Z]/],
+    ['ar', /^\p{Script=Arabic}/u],
+  ])(
+    'gives its name and the reason for each permission in %s',
+    (language, script) => {
+      const strings = read(
+        inApp(`ios/CreditBook/${language}.lproj/InfoPlist.strings`),
+      );
+      const keys = captures(
+        info,
+        /<key>(CFBundleDisplayName|\w+UsageDescription)</g,
+      );
+      expect(keys).toHaveLength(5);
+      for (const key of keys) {
+        expect(
+          captures(strings, new RegExp(`^"${key}" = "(.+)";$`, 'gm')),
+          key,
+        ).toEqual([expect.stringMatching(script)]);
+      }
+    },
+  );
+
+  test('makes no exception for clear text', () => {
+    expect(
+      captures(
+        info,
+        /<key>(NSAllows\w+|NSExceptionDomains)<\/key>\s*<(?!false)/g,
+      ),
+    ).toEqual([]);
+  });
+
+  test('lists fonts that a linked library ships', () => {
+    const fonts = captures(info, /<string>(\w+\.ttf)</g);
+    expect(fonts).toEqual(['MaterialIcons.ttf']);
+    expect(
+      libraries.ios.some(({root}) =>
+        existsSync(path.join(root, 'fonts', fonts[0]!)),
+      ),
+    ).toBe(true);
+  });
+
+  test('starts the registered component', () => {
+    expect(read(inApp('ios/CreditBook/AppDelegate.swift'))).toContain(
+      `withModuleName: "${componentName}"`,
+    );
+  });
+
+  test('has an icon that the App Store takes', async () => {
+    const icon = inApp(
+      'ios/CreditBook/Images.xcassets/AppIcon.appiconset/icon.png',
+    );
+    expect(await sharp(icon).metadata()).toMatchObject({
+      width: 1024,
+      height: 1024,
+      hasAlpha: false,
+    });
+  });
+});
