@@ -16,6 +16,7 @@ export * from './money/currencies';
 export * from './money/fils';
 export * from './money/formatAmount';
 export * from './money/parseAmount';
+export * from './payments/cardRules';
 export * from './standing/accountStanding';
 export * from './standing/credit';
 export * from './standing/score';
