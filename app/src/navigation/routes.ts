@@ -1,6 +1,7 @@
-import type {EntryType} from '@credit-book/core';
+import type {Currency, Entry, EntryType} from '@credit-book/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PostedLine} from '../components/ledger/entryLine';
 
 export type OwnerTabRoutes = {
   Customers: undefined;
@@ -24,11 +25,19 @@ export type BookRoutes = {
   Owner: NavigatorScreenParams<OwnerTabRoutes> | undefined;
   Ledger: {accountId: string};
   RecordEntry: {accountId: string; type: EntryType};
+  EditEntry: {entry: Entry};
+  AddCustomer: undefined;
+  CustomerSettings: {accountId: string};
+  LinkCustomer: {accountId: string};
+  Outbox: undefined;
+  FixEntry: {itemId: string};
 
   Customer: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopDetail: {accountId: string};
   Pay: {accountId: string};
 
+  /** `entry` is what the list showed, which serves until a newer copy is loaded. */
+  EntryDetail: {entry: PostedLine; currency: Currency; timeZone: string};
   Profile: undefined;
   DeleteData: undefined;
 };

@@ -1,0 +1,156 @@
+import type {Currency, Day} from '@credit-book/core';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View, type ViewToken} from 'react-native';
+import {useFormat} from '../../context/Reader';
+import {newestFirst} from '../../hooks/entryPages';
+import type {PagedEntries} from '../../hooks/useLedger';
+import {useToday} from '../../hooks/useNow';
+import {space} from '../../theme/metrics';
+import {Button} from '../Button';
+import {Notice, StaleNotice} from '../Notice';
+import {Placard, Unloaded, Waiting} from '../States';
+import {Txt} from '../Txt';
+import type {EntryLine, PostedLine, UnsentLine} from './entryLine';
+import {EntryRow} from './EntryRow';
+import {LONG_LIST} from './longList';
+
+export interface EntryListProps {
+  entries: PagedEntries<PostedLine>;
+  currency: Currency;
+  /** The store's. */
+  timeZone: string;
+  emptyText: string;
+  /** Scrolls with the list, which pads it and spaces its children. */
+  header?: ReactNode;
+  unsent?: readonly UnsentLine[];
+  /** What else a pull should refresh. */
+  onRefresh?(): Promise<unknown>;
+  /** For a header that says so itself. */
+  hideStaleNotice?: boolean;
+}
+
+type ListRow = EntryLine | Day;
+
+const keyOf = (row: ListRow): string =>
+  typeof row === 'string' ? row : row.id;
+
+/** Each day, then its entries. One that the server already lists is not shown again as unsent. */
+function byDay(
+  posted: readonly PostedLine[] = [],
+  unsent: readonly UnsentLine[] = [],
+): ListRow[] {
+  const lines = [
+    ...new Map(
+      [...[...unsent].reverse(), ...posted].map(line => [line.id, line]),
+    ).values(),
+  ].sort(newestFirst);
+  const days = new Set<Day>();
+  return lines.flatMap((line): ListRow[] => {
+    if (days.has(line.day)) return [line];
+    days.add(line.day);
+    return [line.day, line];
+  });
+}
+
+export function EntryList({
+  entries,
+  currency,
+  timeZone,
+  emptyText,
+  header,
+  unsent,
+  onRefresh,
+  hideStaleNotice,
+}: EntryListProps): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const today = useToday(timeZone);
+  const navigation = useNavigation();
+  const {query, items, more, loadMore, lookAt} = entries;
+  const rows = useMemo(() => byDay(items, unsent), [items, unsent]);
+  const [pulled, setPulled] = useState(false);
+
+  const open = useCallback(
+    (line: EntryLine) =>
+      'unsent' in line
+        ? navigation.navigate('Outbox')
+        : navigation.navigate('EntryDetail', {entry: line, currency, timeZone}),
+    [navigation, currency, timeZone],
+  );
+  const noteInView = useCallback(
+    ({viewableItems}: {viewableItems: ViewToken<ListRow>[]}) =>
+      lookAt(viewableItems.map(token => token.key)),
+    [lookAt],
+  );
+
+  async function pull(): Promise<void> {
+    setPulled(true);
+    await Promise.allSettled([query.refetch(), onRefresh?.()]);
+    setPulled(false);
+  }
+
+  function foot(): ReactNode {
+    if (!items) return <Unloaded query={query} />;
+    if (more === 'available') return <Waiting />;
+    if (more === 'failed')
+      return (
+        <View style={styles.padded}>
+          <Notice
+            tone="warning"
+            icon="cloud-off"
+            text={t('owner.ledger.older')}>
+            <Button look="plain" title={t('common.retry')} onPress={loadMore} />
+          </Notice>
+        </View>
+      );
+    return (
+      rows.length === 0 && <Placard icon="receipt-long" text={emptyText} />
+    );
+  }
+
+  return (
+    <FlatList
+      {...LONG_LIST}
+      testID="entries"
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({item}) =>
+        typeof item === 'string' ? (
+          <Txt kind="label" tone="neutral" role="heading" style={styles.day}>
+            {format.day(item, today)}
+          </Txt>
+        ) : (
+          <EntryRow
+            line={item}
+            currency={currency}
+            timeZone={timeZone}
+            onOpen={open}
+          />
+        )
+      }
+      ListHeaderComponent={
+        <View style={styles.padded}>
+          {header}
+          {!hideStaleNotice && <StaleNotice query={query} />}
+        </View>
+      }
+      ListFooterComponent={<>{foot()}</>}
+      onEndReached={() => more === 'available' && loadMore()}
+      onEndReachedThreshold={1}
+      onViewableItemsChanged={noteInView}
+      refreshing={pulled}
+      onRefresh={pull}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: {gap: space.md, padding: space.md},
+  day: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
+});

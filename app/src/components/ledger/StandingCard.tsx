@@ -1,0 +1,108 @@
+import {toFils, type Account} from '@credit-book/core';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '../../context/Look';
+import {useFormat} from '../../context/Reader';
+import {space} from '../../theme/metrics';
+import type {Tone} from '../../theme/palette';
+import {isLargeText} from '../../theme/textStyles';
+import {Card} from '../Card';
+import {ScoreBadge} from '../Tag';
+import {Txt} from '../Txt';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+  testID: string;
+}
+
+function Figure({label, value, tone, testID}: FigureProps): ReactNode {
+  return (
+    <View accessible style={isLargeText() ? styles.whole : styles.half}>
+      <Txt kind="detail">{label}</Txt>
+      <Txt kind="title" tone={tone} testID={testID}>
+        {value}
+      </Txt>
+    </View>
+  );
+}
+
+/** An account's figures as given: project it to today first. Children go below them. */
+export function StandingCard({
+  account,
+  children,
+}: PropsWithChildren<{account: Account}>): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const money = (amount: string): string =>
+    format.money(amount, account.currency);
+  const inCredit = toFils(account.balance) < 0;
+  return (
+    <Card testID="standing">
+      <View style={styles.top}>
+        <View accessible style={styles.balance}>
+          <Txt kind="detail" tone={inCredit ? 'success' : undefined}>
+            {t(inCredit ? 'book.inCredit' : 'book.balance')}
+          </Txt>
+          <Txt
+            kind={isLargeText() ? 'heading' : 'figure'}
+            tone={inCredit ? 'success' : undefined}
+            testID="balance">
+            {money(account.balance)}
+          </Txt>
+        </View>
+        <View accessible testID="score" style={styles.score}>
+          <Txt kind="detail">{t('book.score')}</Txt>
+          <ScoreBadge score={account.score} />
+        </View>
+      </View>
+      <View style={[styles.figures, {borderColor: palette.line}]}>
+        <Figure
+          testID="limit"
+          label={t('book.creditLimit')}
+          value={money(account.creditLimit)}
+        />
+        <Figure
+          testID="available"
+          label={t('book.available')}
+          value={money(account.available)}
+        />
+        <Figure
+          testID="next-due"
+          label={t('book.nextDue')}
+          value={format.day(account.nextDueDate, account.asOf)}
+        />
+        <Figure
+          testID="past-due"
+          label={t('book.pastDue')}
+          value={money(account.pastDue)}
+          tone={toFils(account.pastDue) > 0 ? 'danger' : undefined}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  balance: {maxWidth: '100%'},
+  score: {alignItems: 'flex-start', gap: space.sm},
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  half: {flexGrow: 1, minWidth: '47%'},
+  whole: {width: '100%'},
+});
