@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {DAY_MS} from '../time/days';
+import {STRIP_DAYS, summariseShops} from './summary';
+import {NOON, shopAt} from './testing/shopAt';
+
+describe('the summary', () => {
+  const summary = summariseShops([
+    shopAt('grocer', {balance: '20.5', arrears: {'2027-05-10': '12.5'}}),
+    shopAt('baker', {balance: '0.1', dueDay: 5}),
+    shopAt('butcher', {balance: '0.2'}),
+    shopAt('advance', {balance: '-50'}),
+    shopAt('gone', {balance: '7', store: {closed: true}}),
+    shopAt('border', {
+      balance: '9',
+      arrears: {'2027-05-01': '9'},
+      currency: 'BHD',
+    }),
+    shopAt('settled', {currency: 'OMR'}),
+  ]);
+
+  test('adds debts by currency, leaving out credit and closed shops', () => {
+    expect(summary.totals).toEqual([
+      {currency: 'KWD', owed: 20_800, overdue: 12_500, shops: 3},
+      {currency: 'BHD', owed: 9000, overdue: 9000, shops: 1},
+    ]);
+    expect(summary.owing).toBe(4);
+  });
+
+  test('names the oldest overdue debt', () => {
+    expect(summary.payFirst).toMatchObject({
+      shop: {account: {id: 'border'}},
+      due: {amount: 9000},
+    });
+  });
+
+  test('marks only what is not yet overdue', () => {
+    expect(
+      summary.marks.map(({day, quietBefore, dues}) => [
+        day,
+        quietBefore,
+        dues.map(({shop, due}) => `${shop.account.id} ${due.amount}`),
+      ]),
+    ).toEqual([
+      ['2027-06-05', 0, ['baker 100']],
+      ['2027-06-10', 4, ['grocer 8000', 'butcher 200']],
+    ]);
+    expect(summary.quietAfter).toBe(25);
+  });
+
+  test('of no debts is empty', () => {
+    expect(summariseShops([shopAt('advance', {balance: '-1'})])).toMatchObject({
+      totals: [],
+      payFirst: null,
+      marks: [],
+    });
+  });
+
+  test('is exact for 200 of the largest balance', () => {
+    const many = Array.from({length: 200}, (_, n) =>
+      shopAt(`${n}`, {balance: '999999999.999'}),
+    );
+    expect(summariseShops(many).totals[0]?.owed).toBe(199_999_999_999_800);
+  });
+
+  test('starts its strip on the earlier date while zones disagree', () => {
+    const now = Date.parse('2027-06-05T23:30:00+03:00');
+    const {marks} = summariseShops([
+      shopAt('muscat', {balance: '1', dueDay: 6, currency: 'OMR'}, now),
+      shopAt('kuwait', {balance: '1', dueDay: 5}, now),
+    ]);
+    expect(marks.map(mark => [mark.day, mark.quietBefore])).toEqual([
+      ['2027-06-05', 0],
+      ['2027-06-06', 0],
+    ]);
+  });
+
+  test('has every fils either overdue or on a strip of 31 days', () => {
+    fc.assert(
+      fc.property(
+        fc.array(
+          fc.tuple(
+            fc.integer({min: 1, max: 28}),
+            fc.integer({min: 1, max: 999}),
+          ),
+          {minLength: 1},
+        ),
+        fc.nat(40),
+        (terms, later) => {
+          const {totals, marks, quietAfter} = summariseShops(
+            terms.map(([dueDay, balance], n) =>
+              shopAt(
+                `${n}`,
+                {dueDay, balance: `${balance}`},
+                NOON + later * DAY_MS,
+              ),
+            ),
+          );
+          const marked = marks
+            .flatMap(mark => mark.dues)
+            .reduce((sum, {due}) => sum + due.amount, 0);
+          expect(marked + totals[0]!.overdue).toBe(totals[0]!.owed);
+          expect(
+            marks.reduce(
+              (days, mark) => days + mark.quietBefore + 1,
+              quietAfter,
+            ),
+          ).toBe(STRIP_DAYS);
+        },
+      ),
+      {seed: 4},
+    );
+  });
+});

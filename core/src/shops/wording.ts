@@ -1,0 +1,49 @@
+import type {ShopAccount} from '../api/replies';
+import {toFils, type Fils} from '../money/fils';
+import type {Due} from './position';
+
+// Which phrase a figure gets. The app holds the phrases themselves.
+
+export function dueWording({days}: Due): 'today' | 'tomorrow' | 'inDays' {
+  if (days === 0) return 'today';
+  return days === 1 ? 'tomorrow' : 'inDays';
+}
+
+export interface CreditUse {
+  /** `stopped`: the shop has archived the account. `none`: its limit is 0 and nothing is paid in advance. */
+  wording: 'room' | 'nearLimit' | 'overLimit' | 'none' | 'stopped';
+  /** Of the limit, from 0 to 1. */
+  share: number;
+  /** By how much the balance passes the limit. */
+  excess: Fils;
+}
+
+const NEAR_LIMIT = 0.9;
+
+export function creditUse(
+  account: Pick<ShopAccount, 'balance' | 'creditLimit' | 'status'>,
+): CreditUse {
+  const balance = toFils(account.balance);
+  const limit = toFils(account.creditLimit);
+  const share = balance <= 0 ? 0 : Math.min(1, balance / limit);
+  const excess = Math.max(0, balance - limit);
+  const use = (wording: CreditUse['wording']): CreditUse => ({
+    wording,
+    share,
+    excess,
+  });
+  if (account.status === 'archived') return use('stopped');
+  if (limit === 0 && balance >= 0) return use('none');
+  if (excess > 0) return use('overLimit');
+  return use(share >= NEAR_LIMIT ? 'nearLimit' : 'room');
+}
+
+/** The one change to name, the least expected first. */
+export function newsWording(
+  news: ShopAccount['news'],
+): ShopAccount['news'][number] | null {
+  return (
+    (['edit', 'limit', 'entry'] as const).find(kind => news.includes(kind)) ??
+    null
+  );
+}
