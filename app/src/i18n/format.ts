@@ -37,6 +37,8 @@ export interface Format {
   time(minutes: number): string;
   /** Today, 8:30 pm */
   moment(instant: string | number, timeZone: string): string;
+  /** 350 m, 1.2 km */
+  distance(metres: number): string;
   phone(phone: string): string;
   customerName(name: string, deleted: boolean): string;
   /** The one of a store's names that is in the reader's script. */
@@ -110,6 +112,13 @@ export function createFormat(
         day: format.day(day, dayIn(serverNow(), timeZone)),
         time: format.time(minutes),
       });
+    },
+    distance(metres) {
+      const rounded = Math.max(10, Math.round(metres / 10) * 10);
+      if (rounded < 1000) return t('common.metres', {n: rounded});
+      const mark = style.digits === 'arabic' ? '٫' : style.decimalMark;
+      const km = String(Math.round(metres / 100) / 10);
+      return t('common.kilometres', {n: km.replace('.', mark)});
     },
     phone: formatPhone,
     customerName: (name, deleted) =>

@@ -21,6 +21,8 @@ export const common = {
   dayAndTime: '{{day}}، {{time}}',
   am: '{{time}} ص',
   pm: '{{time}} م',
+  metres: '{{n, digits}}\u00a0م',
+  kilometres: '{{n, digits}}\u00a0كم',
   money: '{{amount}}\u00a0{{currency}}',
   leave: {
     title: 'تجاهل التغييرات؟',

@@ -21,6 +21,8 @@ export const common = {
   dayAndTime: '{{day}}, {{time}}',
   am: '{{time}} am',
   pm: '{{time}} pm',
+  metres: '{{n, digits}}\u00a0m',
+  kilometres: '{{n, digits}}\u00a0km',
   money: '{{currency}}\u00a0{{amount}}',
   leave: {
     title: 'Discard your changes?',

@@ -1,0 +1,55 @@
+import {storeInitials, type PublicStore} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {Image, StyleSheet, Text, View} from 'react-native';
+import {usePalette} from '../../context/Look';
+import {useFormat} from '../../context/Reader';
+import {usePicture} from '../../hooks/usePicture';
+import {textStyles} from '../../theme/textStyles';
+import {Icon} from '../Icon';
+
+interface Props {
+  store: Pick<PublicStore, 'name' | 'altName' | 'logoKey'> & {closed?: boolean};
+  size?: number;
+  /** A picture on this device, shown in place of the stored one. */
+  localUri?: string;
+}
+
+/** Decoration beside a shop's name: its logo, or its initials until there is one to show. */
+export function ShopLogo({store, size = 48, localUri}: Props): ReactNode {
+  const palette = usePalette();
+  const format = useFormat();
+  const stored = usePicture(store.logoKey, 'thumb').data;
+  const uri = localUri ?? stored;
+  const tone = store.closed ? 'neutral' : 'accent';
+  const initials = store.closed ? '' : storeInitials(format.storeName(store));
+  const letters = {
+    color: palette.ink[tone],
+    fontSize: size * 0.38,
+    lineHeight: size * 0.7,
+  };
+  const square = {width: size, height: size};
+  return (
+    <View
+      aria-hidden
+      testID={uri ? 'shop-logo' : 'shop-initials'}
+      style={[
+        styles.frame,
+        square,
+        {borderRadius: size / 5, backgroundColor: palette.wash[tone]},
+      ]}>
+      {uri ? (
+        <Image source={{uri}} resizeMode="cover" style={square} />
+      ) : initials ? (
+        <Text allowFontScaling={false} style={[textStyles.title, letters]}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="storefront" size={size / 2} tone={tone} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+});
