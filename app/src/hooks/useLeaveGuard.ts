@@ -1,12 +1,14 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Question} from '../components/ConfirmDialog';
 import {useConfirm} from '../context/Prompts';
 
 /** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
 export function useLeaveGuard(
   unsaved: boolean,
   onDiscard?: () => void,
+  question?: Question,
 ): () => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -17,7 +19,7 @@ export function useLeaveGuard(
     if (!saved.current) {
       if (
         !(await confirm({
-          ...t('common.leave', {returnObjects: true}),
+          ...(question ?? t('common.leave', {returnObjects: true})),
           danger: true,
         }))
       )

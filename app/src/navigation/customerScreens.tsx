@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
+import {Pay} from '../screens/customer/pay/Pay';
 import {Stack} from './Stack';
 import {CustomerTabs} from './Tabs';
 
@@ -10,6 +11,11 @@ export function customerScreens(t: TFunction): ReactNode {
         name="Customer"
         component={CustomerTabs}
         options={{headerShown: false, title: t('common.tabs.shops')}}
+      />
+      <Stack.Screen
+        name="Pay"
+        component={Pay}
+        options={{title: t('pay.title')}}
       />
     </>
   );

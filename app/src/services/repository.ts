@@ -68,6 +68,7 @@ export interface Repository {
   markSeen(accountId: string, revision: number): Promise<void>;
   startPayment(payment: PaymentRequest): Promise<PaymentStart>;
   payment(id: string): Promise<CardPayment>;
+  cancelPayment(id: string): Promise<CardPayment>;
 
   /** Resolves to the picture's key. */
   uploadPicture(form: FormData): Promise<string>;

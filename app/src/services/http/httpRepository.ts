@@ -87,6 +87,7 @@ export function httpRepository(
       write('POST', `/accounts/${accountId}/seen`, {revision}),
     startPayment: payment => write('POST', '/payments', payment),
     payment: id => get(`/payments/${id}`),
+    cancelPayment: id => write('POST', `/payments/${id}/cancel`),
 
     uploadPicture: form =>
       send<{key: string}>({

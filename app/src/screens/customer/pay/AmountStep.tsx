@@ -1,0 +1,94 @@
+import {MIN_CARD_PAYMENT, type ShopAccount} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {FormField} from '../../../components/Field';
+import {FailureNotice, Notice} from '../../../components/Notice';
+import {RadioRow} from '../../../components/Row';
+import {Screen} from '../../../components/Screen';
+import {Txt} from '../../../components/Txt';
+import {useFormat} from '../../../context/Reader';
+import {usePayForm, type PayAttempt} from '../../../hooks/usePayForm';
+
+interface Props {
+  shop: ShopAccount;
+  onAttempt(attempt: PayAttempt): void;
+}
+
+export function AmountStep({shop, onAttempt}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {ready, choice, choose, form, start} = usePayForm(shop, onAttempt);
+  const {currency, openPayment} = shop;
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FailureNotice error={form.failure} />
+          {choice !== 'other' && form.formState.errors.amount && (
+            <Notice tone="danger" text={t('pay.balanceChanged')} />
+          )}
+          <Button
+            icon="credit-card"
+            title={t('pay.toCard')}
+            busy={form.busy}
+            onPress={start}
+          />
+        </>
+      }>
+      {shop.store.payMode === 'test' && (
+        <Notice tone="warning" icon="science" text={t('pay.testMode')} />
+      )}
+      {openPayment && !form.busy && (
+        <Notice
+          icon="hourglass-top"
+          text={t('pay.inProgress', {
+            amount: format.money(openPayment.amount, currency),
+          })}
+        />
+      )}
+      <Card icon="storefront" title={format.storeName(shop.store)}>
+        <View>
+          <Txt kind="detail">{t('pay.youOwe')}</Txt>
+          <Txt kind="figure">{format.money(shop.balance, currency)}</Txt>
+        </View>
+      </Card>
+      <Card title={t('pay.howMuch')}>
+        <View role="radiogroup" aria-label={t('pay.howMuch')}>
+          {ready.map(({kind, amount}) => (
+            <RadioRow
+              key={kind}
+              title={t(`pay.choice.${kind}`)}
+              detail={format.money(amount, currency)}
+              chosen={choice === kind}
+              onPress={() => choose(kind)}
+            />
+          ))}
+          <RadioRow
+            title={t('pay.choice.other')}
+            chosen={choice === 'other'}
+            onPress={() => choose('other')}
+          />
+        </View>
+        {choice === 'other' && (
+          <FormField
+            control={form.control}
+            name="amount"
+            kind="amount"
+            icon="payments"
+            label={t('pay.amount')}
+            help={t('pay.range', {
+              least: format.money(MIN_CARD_PAYMENT, currency),
+              most: format.money(shop.balance, currency),
+            })}
+            autoFocus
+            onSubmitEditing={start}
+          />
+        )}
+      </Card>
+    </Screen>
+  );
+}
