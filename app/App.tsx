@@ -3,6 +3,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Column} from './src/components/Column';
 import {CrashGuard} from './src/components/CrashGuard';
 import {LookProvider} from './src/context/Look';
+import {OutboxProvider} from './src/context/Outbox';
 import {PreferencesProvider} from './src/context/Preferences';
 import {PromptsProvider} from './src/context/Prompts';
 import {ReaderProvider} from './src/context/Reader';
@@ -20,7 +21,9 @@ export function App({backend = httpBackend}: {backend?: Backend}): ReactNode {
               <CrashGuard>
                 <PromptsProvider>
                   <SessionProvider backend={backend} signedOut={<SignedOut />}>
-                    <SignedIn />
+                    <OutboxProvider>
+                      <SignedIn />
+                    </OutboxProvider>
                   </SessionProvider>
                 </PromptsProvider>
               </CrashGuard>

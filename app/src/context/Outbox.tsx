@@ -1,0 +1,65 @@
+import {
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {cachedAccount, keepPosting} from '../hooks/customerCache';
+import {onWake} from '../services/connectivity';
+import {exclusive} from '../services/device/exclusive';
+import * as photos from '../services/device/photoFiles';
+import * as tabs from '../services/device/tabSignal';
+import type {OutboxItem} from '../services/outbox/format';
+import {createOutbox, type Outbox} from '../services/outbox/outbox';
+import type {Snapshot} from '../services/outbox/storage';
+import {serverNow} from '../services/serverClock';
+import type {Session} from '../services/sessions';
+import {unsentShelf} from '../services/shelves';
+import {requiredContext} from './requiredContext';
+import {useSession} from './Session';
+
+interface Unsent extends Snapshot {
+  outbox: Outbox;
+  /** Pending and parked, oldest first. */
+  items: OutboxItem[];
+}
+
+const [Context, useOutbox] = requiredContext<Unsent>('OutboxProvider');
+export {useOutbox};
+
+function outboxOf({scope, repository, cache: {queries}}: Session): Outbox {
+  return createOutbox({
+    scope,
+    shelf: unsentShelf,
+    exclusive,
+    tabs,
+    photos,
+    repository,
+    clock: {
+      now: serverNow,
+      after(ms, run) {
+        const timer = setTimeout(run, ms);
+        return () => clearTimeout(timer);
+      },
+    },
+    cache: {
+      account: id => cachedAccount(queries, id),
+      takeIn: posting => keepPosting(queries, posting),
+    },
+  });
+}
+
+/** Sends the signed-in user's entries in either role. Shows nothing until it has read them, so no figure is ever without them. */
+export function OutboxProvider({children}: PropsWithChildren): ReactNode {
+  const session = useSession();
+  const outbox = useMemo(() => outboxOf(session), [session]);
+  const snapshot = useSyncExternalStore(outbox.subscribe, outbox.snapshot);
+  useEffect(() => outbox.start(), [outbox]);
+  useEffect(() => onWake(outbox.sendNow), [outbox]);
+  const unsent = useMemo(
+    () => snapshot && {...snapshot, outbox, items: snapshot.contents.items},
+    [snapshot, outbox],
+  );
+  return unsent && <Context value={unsent}>{children}</Context>;
+}
