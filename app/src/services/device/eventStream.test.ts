@@ -1,3 +1,4 @@
+/* eslint-disable @react-native/no-deep-imports -- the real XMLHttpRequest is under test */
 // The real react-native-sse on React Native's real XMLHttpRequest; only the native network is played.
 import {afterEach, beforeEach, expect, jest, test} from '@jest/globals';
 import {DeviceEventEmitter} from 'react-native';

@@ -1,3 +1,4 @@
+/* eslint-disable @react-native/no-deep-imports -- React Native's own FormData is under test */
 import * as files from '@dr.pogodin/react-native-fs';
 import {expect, jest, test} from '@jest/globals';
 import {dropKeptPhoto, keepPhoto, openKeptPhoto, photoForm} from './photoFiles';

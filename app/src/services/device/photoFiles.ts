@@ -24,7 +24,7 @@ const formatOf = (photo: LocalPhoto) =>
 
 export const keepPhoto: KeepPhoto = async photo => {
   const ref = `${uuid()}.${formatOf(photo)}`;
-  await mkdir(folder(), {NSURLIsExcludedFromBackupKey: true});
+  await mkdir(folder());
   await copyFile(decodeURI(photo.uri.replace(/^file:\/\//, '')), pathOf(ref));
   return ref;
 };

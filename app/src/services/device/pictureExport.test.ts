@@ -51,13 +51,11 @@ test('shares a file without a prompt, and tells a cancel from a failure', async 
   });
   expect(request).not.toHaveBeenCalled();
 
-  jest
-    .mocked(Share.open)
-    .mockResolvedValueOnce({
-      success: false,
-      dismissedAction: true,
-      message: 'CANCELED',
-    });
+  jest.mocked(Share.open).mockResolvedValueOnce({
+    success: false,
+    dismissedAction: true,
+    message: 'CANCELED',
+  });
   expect(await sharePng('iVBORw==', 'qr.png')).toBe('cancelled');
   jest.mocked(Share.open).mockRejectedValueOnce(new Error('activityError'));
   expect(await sharePng('iVBORw==', 'qr.png')).toBe('failed');
