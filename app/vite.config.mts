@@ -58,7 +58,7 @@ export default defineConfig(({mode}) => ({
           '**/*.{html,js,css,ttf,svg}',
           '**/*-{arabic,latin}-[47]00-*.woff2',
         ],
-        globIgnores: ['**/*maplibre*', '**/*rtl-text*'],
+        globIgnores: ['**/*maplibre*', '**/MapSurface*'],
         navigateFallbackDenylist: [/\/map\//],
         clientsClaim: true,
         skipWaiting: true,

@@ -8,6 +8,7 @@ interface Props {
   value: string;
   onChange(query: string): void;
   autoFocus?: boolean;
+  onSubmit?(): void;
 }
 
 export function SearchBox({
@@ -15,6 +16,7 @@ export function SearchBox({
   value,
   onChange,
   autoFocus,
+  onSubmit,
 }: Props): ReactNode {
   const {t} = useTranslation();
   return (
@@ -28,6 +30,7 @@ export function SearchBox({
       autoFocus={autoFocus}
       value={value}
       onChangeText={onChange}
+      onSubmitEditing={onSubmit}
       end={
         value ? (
           <IconButton

@@ -24,6 +24,8 @@ export const keys = {
   history: (filter?: HistoryFilter): QueryKey =>
     filter ? ['history', filter] : ['history'],
   nearby: (position: Point): QueryKey => ['nearby', position],
+  map: (part: 'atlas' | 'surface' | 'picker'): QueryKey => ['map', part],
+  position: ['position'],
   payment: (id: string): QueryKey => ['payment', id],
   picture: (key: string, size: MediaSize): QueryKey => ['picture', key, size],
 } as const;

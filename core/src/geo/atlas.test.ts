@@ -2,7 +2,7 @@ import {describe, expect, it} from 'vitest';
 import {doubtAbout, spotAt, surroundingsOf, type Atlas} from './atlas';
 import {closestFirst} from './nearby';
 import type {Ring} from './outlines';
-import {parsePastedLocation} from './pastedLocation';
+import {findingFor} from './finding';
 import {searchPlaces, type Place, type PlaceKind} from './places';
 import type {Point} from './point';
 import {indexTiles, tileAt, tileCorner} from './tiles';
@@ -92,8 +92,8 @@ describe('searchPlaces', () => {
 it('completes a short plus code from the town named beside it', () => {
   const manama = {lat: 26.22, lng: 50.58};
   for (const text of ['83QG+26 Salmiya, Kuwait', '83QG+26، السالمية']) {
-    expect(parsePastedLocation(text, PLACES, manama)).toMatchObject({
-      value: {
+    expect(findingFor(text, PLACES, manama)).toMatchObject({
+      point: {
         lat: expect.closeTo(SHOP.lat, 3),
         lng: expect.closeTo(SHOP.lng, 3),
       },
@@ -162,4 +162,14 @@ it('lists what is within 10 km, the closest first', () => {
   const north = (degrees: number) => ({...SHOP, lat: SHOP.lat + degrees});
   const found = closestFirst([north(0.0901), north(0.0899), north(0.01)], SHOP);
   expect(found.map(({metres}) => Math.round(metres))).toEqual([1112, 9996]);
+});
+
+it.each([
+  [' ', {kind: 'nothing'}],
+  ['hawally', {kind: 'places', places: [PLACES[1]]}],
+  ['Zanzibar', {kind: 'places', places: []}],
+  ['29.3375', {kind: 'refused', reason: 'not_a_location'}],
+  ['https://maps.app.goo.gl/x', {kind: 'refused', reason: 'short_link'}],
+])('tells a name from a location in %j', (text, finding) => {
+  expect(findingFor(text, PLACES, SHOP)).toEqual(finding);
 });

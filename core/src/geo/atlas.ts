@@ -40,9 +40,21 @@ const SHORE_METRES = 1500;
 const COASTAL_WATERS_METRES = 25_000;
 const FAR_MOVE_METRES = 1000;
 
+/** Beyond the pack, or without it. */
+export const UNKNOWN_SURROUNDINGS: Surroundings = {
+  place: null,
+  country: null,
+  detail: 'none',
+  atSea: false,
+};
+
+export function hasStreets(atlas: Atlas, point: Point): boolean {
+  return hasTile(atlas.tiles.streets, tileAt(point, STREET_TILE_ZOOM));
+}
+
 export function surroundingsOf(atlas: Atlas, point: Point): Surroundings {
   if (!hasTile(atlas.tiles.base, tileAt(point, BASE_TILE_ZOOM))) {
-    return {place: null, country: null, detail: 'none', atSea: false};
+    return UNKNOWN_SURROUNDINGS;
   }
   const land = nearestLand(atlas.outlines, point);
   const country =
@@ -55,11 +67,10 @@ export function surroundingsOf(atlas: Atlas, point: Point): Surroundings {
     land?.metres ?? Infinity,
     place ? distanceMetres(place, point) : Infinity,
   );
-  const streets = hasTile(atlas.tiles.streets, tileAt(point, STREET_TILE_ZOOM));
   return {
     place,
     country,
-    detail: streets ? 'streets' : 'outline',
+    detail: hasStreets(atlas, point) ? 'streets' : 'outline',
     atSea: fromLand > SHORE_METRES,
   };
 }

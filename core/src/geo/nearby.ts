@@ -1,6 +1,5 @@
+import {NEARBY_KM} from '../api/vocabulary';
 import {distanceMetres, type Point} from './point';
-
-export const NEARBY_METRES = 10_000;
 
 /** What lies within 10 km of `origin`, the closest first. */
 export function closestFirst<Item extends Point>(
@@ -9,6 +8,6 @@ export function closestFirst<Item extends Point>(
 ): {item: Item; metres: number}[] {
   return items
     .map(item => ({item, metres: distanceMetres(origin, item)}))
-    .filter(({metres}) => metres <= NEARBY_METRES)
+    .filter(({metres}) => metres <= NEARBY_KM * 1000)
     .sort((a, b) => a.metres - b.metres);
 }

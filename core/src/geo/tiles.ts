@@ -12,6 +12,8 @@ export type TileIndex = Record<string, number[]>;
 
 /** The deepest level of OpenMapTiles data. Closer views enlarge it. */
 export const STREET_TILE_ZOOM = 14;
+/** The deepest level of the pictures that iOS draws instead. */
+export const RASTER_ZOOM = 16;
 
 export function tileAt({lat, lng}: Point, z: number): Tile {
   const north = Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI;

@@ -1,0 +1,56 @@
+import type {PickedSpot, Point} from '@credit-book/core';
+import {useQuery} from '@tanstack/react-query';
+import {useRef, type ReactNode} from 'react';
+import {Modal} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {BUNDLED, useAtlas} from '../../hooks/map/useAtlas';
+import {keys} from '../../hooks/queryKeys';
+import {Column} from '../Column';
+import {Unloaded} from '../States';
+import {PickerHeader} from './picker/PickerHeader';
+
+export interface PinPickerProps {
+  visible: boolean;
+  /** Where the pin starts. Without one there is no pin until the owner places it. */
+  initial: Point | null;
+  /** The store's saved location. A pin far from it asks first. */
+  saved: Point | null;
+  onCancel(): void;
+  onConfirm(spot: PickedSpot): void;
+}
+
+function OpenPicker(props: PinPickerProps): ReactNode {
+  const {t} = useTranslation();
+  const atlas = useAtlas();
+  const picker = useQuery({
+    queryKey: keys.map('picker'),
+    queryFn: async () => (await import('./picker/Picker')).Picker,
+    ...BUNDLED,
+  });
+  const back = useRef<() => void>(null);
+  const Picker = atlas.isFetched ? picker.data : undefined;
+  return (
+    <Modal
+      aria-label={t('map.picker.title')}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => (back.current ?? props.onCancel)()}>
+      <Column>
+        {Picker ? (
+          <Picker {...props} backRef={back} />
+        ) : (
+          <>
+            <PickerHeader onClose={props.onCancel} />
+            <Unloaded query={picker} />
+          </>
+        )}
+      </Column>
+    </Modal>
+  );
+}
+
+/** The full-screen map on which an owner places the store's pin. It starts afresh each time. */
+export function PinPicker(props: PinPickerProps): ReactNode {
+  return props.visible ? <OpenPicker {...props} /> : null;
+}

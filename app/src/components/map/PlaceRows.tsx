@@ -1,0 +1,45 @@
+import {currencyAt, HOMELANDS, type Place} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useReader} from '../../context/Reader';
+import {isolate} from '../../utils/isolate';
+import {Row} from '../Row';
+import {Txt} from '../Txt';
+
+const MOST_SHOWN = 20;
+
+interface Props {
+  places: Place[];
+  onPick(place: Place): void;
+}
+
+/** What a search of the bundled places found. */
+export function PlaceRows({places, onPick}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {language} = useReader();
+  if (places.length === 0) return <Txt kind="detail">{t('map.noPlace')}</Txt>;
+
+  function detailOf(place: Place): string {
+    const currency = currencyAt(place.country);
+    const country = currency
+      ? t(`map.country.${HOMELANDS[currency].country}`)
+      : place.country;
+    const otherName = place[language === 'ar' ? 'en' : 'ar'];
+    return otherName === place[language]
+      ? country
+      : `${country} – ${isolate(otherName)}`;
+  }
+
+  return places
+    .slice(0, MOST_SHOWN)
+    .map(place => (
+      <Row
+        key={`${place.en} ${place.lat} ${place.lng}`}
+        icon="location-city"
+        title={place[language]}
+        detail={detailOf(place)}
+        end={null}
+        onPress={() => onPick(place)}
+      />
+    ));
+}

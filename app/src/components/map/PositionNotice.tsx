@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {openAppSettings} from '../../services/device/appSettings';
+import type {PositionResult} from '../../services/device/types';
+import {Button} from '../Button';
+import {Notice, PermissionNotice} from '../Notice';
+
+export type PositionFailure = Exclude<PositionResult['status'], 'found'>;
+
+/** Why the device gave no position, and the way to its settings. */
+export function PositionNotice({
+  failure,
+}: {
+  failure: PositionFailure;
+}): ReactNode {
+  const {t} = useTranslation();
+  if (failure === 'denied') return <PermissionNotice need="location" />;
+  return (
+    <Notice
+      tone="warning"
+      icon="location-disabled"
+      text={t(`map.position.${failure}`)}>
+      {openAppSettings && (
+        <Button
+          look="plain"
+          icon="settings"
+          title={t('common.permission.openSettings')}
+          onPress={openAppSettings}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,166 @@
+import {
+  doubtAbout,
+  hasStreets,
+  spotAt,
+  type PinDoubt,
+  type Place,
+  type Point,
+} from '@credit-book/core';
+import zoneLookup from '@photostructure/tz-lookup';
+import {useImperativeHandle, useState, type ReactNode, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePalette} from '../../../context/Look';
+import {useFormat} from '../../../context/Reader';
+import {useAtlas} from '../../../hooks/map/useAtlas';
+import {usePinDraft} from '../../../hooks/map/usePinDraft';
+import {space} from '../../../theme/metrics';
+import {Button} from '../../Button';
+import {ConfirmDialog} from '../../ConfirmDialog';
+import {IconButton} from '../../IconButton';
+import {MapButton} from '../MapButton';
+import {PinMap} from '../PinMap';
+import type {PinPickerProps} from '../PinPicker';
+import {PickerHeader} from './PickerHeader';
+import {PickerSearch} from './PickerSearch';
+import {PinPanel} from './PinPanel';
+
+interface Props extends PinPickerProps {
+  /** Receives what the back button or the Escape key should do. */
+  backRef: Ref<() => void>;
+}
+
+const NO_PLACES: Place[] = [];
+const zoneAt = ({lat, lng}: Point): string => zoneLookup(lat, lng);
+
+export function Picker({
+  initial,
+  saved,
+  onCancel,
+  onConfirm,
+  backRef,
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const format = useFormat();
+  const atlas = useAtlas().data;
+  const draft = usePinDraft(atlas, initial);
+  const {pin, around} = draft;
+  const focus = draft.visiting ?? pin ?? draft.frame.centre;
+  const [text, setText] = useState('');
+  const [doubt, setDoubt] = useState<PinDoubt | null>(null);
+  const [leaving, setLeaving] = useState(false);
+
+  const close = (): void => (draft.changed ? setLeaving(true) : onCancel());
+  useImperativeHandle(backRef, () => (text ? () => setText('') : close));
+
+  function keep(): void {
+    if (pin) onConfirm(spotAt(pin, around, zoneAt));
+  }
+
+  function confirm(): void {
+    const found = pin && doubtAbout(pin, around, saved);
+    if (found) setDoubt(found);
+    else keep();
+  }
+
+  return (
+    <KeyboardAvoidingView style={styles.fill} behavior="padding">
+      <PickerHeader onClose={close}>
+        <IconButton
+          onBrand
+          icon="undo"
+          label={t('map.picker.undo')}
+          disabled={!draft.changed}
+          onPress={draft.undo}
+        />
+      </PickerHeader>
+      <PickerSearch
+        text={text}
+        onText={setText}
+        places={atlas?.places ?? NO_PLACES}
+        near={focus}
+        onPoint={draft.placeAt}
+        onPlace={draft.visit}>
+        <PinMap
+          label={t('map.picker.map')}
+          style={styles.fill}
+          frame={draft.frame}
+          pins={pin ? [{id: 'shop', point: pin, label: t('map.pin')}] : []}
+          selectedId="shop"
+          here={draft.here}
+          onPlacePin={draft.placeByHand}>
+          <MapButton
+            worded
+            icon="my-location"
+            label={t('map.myLocation')}
+            busy={draft.locating === 'waiting'}
+            onPress={draft.locate}
+          />
+        </PinMap>
+        <View
+          style={[
+            styles.panel,
+            {
+              backgroundColor: palette.card,
+              borderColor: palette.line,
+              paddingBottom: insets.bottom + space.md,
+            },
+          ]}>
+          <ScrollView contentContainerStyle={styles.words}>
+            <PinPanel
+              draft={draft}
+              noStreets={
+                atlas !== undefined &&
+                !around.atSea &&
+                !hasStreets(atlas, focus)
+              }
+            />
+          </ScrollView>
+          <Button
+            icon="check"
+            title={t('map.picker.confirm')}
+            // After a jump the pin is out of sight, and not what the owner is looking at.
+            disabled={!pin || draft.visiting !== null}
+            onPress={confirm}
+          />
+        </View>
+      </PickerSearch>
+      {doubt && (
+        <ConfirmDialog
+          title={t(`map.doubt.${doubt.kind}.title`)}
+          message={t(`map.doubt.${doubt.kind}.message`, {
+            distance: format.distance(
+              doubt.kind === 'moved_far' ? doubt.metres : 0,
+            ),
+          })}
+          confirm={t('map.doubt.keep')}
+          cancel={t('map.doubt.lookAgain')}
+          onAnswer={yes => (yes ? keep() : setDoubt(null))}
+        />
+      )}
+      {leaving && (
+        <ConfirmDialog
+          danger
+          title={t('map.picker.discardTitle')}
+          confirm={t('common.leave.confirm')}
+          cancel={t('common.leave.cancel')}
+          onAnswer={yes => (yes ? onCancel() : setLeaving(false))}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  panel: {
+    maxHeight: '50%',
+    gap: space.md,
+    padding: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  words: {gap: space.sm},
+});

@@ -1,0 +1,89 @@
+import type {Point} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useReader} from '../../../context/Reader';
+import type {PinDraft} from '../../../hooks/map/usePinDraft';
+import {space} from '../../../theme/metrics';
+import {isLargeText} from '../../../theme/textStyles';
+import {Icon} from '../../Icon';
+import {Notice} from '../../Notice';
+import {Txt} from '../../Txt';
+import {PositionNotice} from '../PositionNotice';
+
+/** Worse than this, a position may be a neighbour's door. */
+const ROUGH_METRES = 30;
+
+/** In Western digits and left to right in both languages, as map apps write them. */
+export function coordinatesText({lat, lng}: Point): string {
+  return `\u2066${lat.toFixed(6)}, ${lng.toFixed(6)}\u2069`;
+}
+
+function useWording({pin, around, visiting}: PinDraft): {
+  title: string;
+  detail: string;
+} {
+  const {t} = useTranslation();
+  const {language, format} = useReader();
+  if (visiting) {
+    return {
+      title: t('map.picker.findDoorIn', {area: visiting[language]}),
+      detail: t('map.picker.tapDoor'),
+    };
+  }
+  if (!pin) return {title: t('map.picker.where'), detail: t('map.picker.ways')};
+
+  let title = t('map.picker.placed');
+  if (around.place) title = t('map.near', {area: around.place[language]});
+  if (around.atSea) title = t('map.picker.inSea');
+  if (pin.accuracy === undefined)
+    return {title, detail: t('map.picker.adjust')};
+  const phrase = pin.accuracy > ROUGH_METRES ? 'rough' : 'accurate';
+  return {
+    title,
+    detail: t(`map.picker.${phrase}`, {
+      distance: format.distance(Math.max(1, pin.accuracy)),
+    }),
+  };
+}
+
+/** Says where the pin is and what to do next. */
+export function PinPanel({
+  draft,
+  noStreets,
+}: {
+  draft: PinDraft;
+  noStreets: boolean;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {title, detail} = useWording(draft);
+  const {pin, visiting, locating} = draft;
+  const showsPin = pin && !visiting;
+  const failure =
+    locating === 'idle' || locating === 'waiting' ? null : locating;
+  return (
+    <>
+      {failure && <PositionNotice failure={failure} />}
+      <View style={styles.line} aria-live="polite">
+        {!isLargeText() && (
+          <Icon name={showsPin ? 'place' : 'touch-app'} size={28} />
+        )}
+        <View style={styles.words}>
+          <Txt kind="title">{title}</Txt>
+          <Txt kind="detail">{detail}</Txt>
+          {showsPin && (
+            <Txt kind="detail" selectable>
+              {coordinatesText(pin)}
+            </Txt>
+          )}
+        </View>
+      </View>
+      {noStreets && !failure && <Notice text={t('map.picker.noStreets')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  words: {flex: 1},
+});
