@@ -39,6 +39,13 @@ export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
 export const NEWS_KINDS = ['entry', 'edit', 'limit'] as const;
 export type NewsKind = (typeof NEWS_KINDS)[number];
 
+/** A new store's terms, and its currency where the pin suggests none. */
+export const STORE_DEFAULTS = {
+  currency: 'KWD',
+  creditLimit: '50.000',
+  dueDay: 1,
+} as const;
+
 export const NOTE_MAX = 500;
 export const NEARBY_KM = 10;
 export const PAGE = {usual: 50, most: 200} as const;

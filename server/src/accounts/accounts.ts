@@ -1,0 +1,203 @@
+import {randomUUID} from 'node:crypto';
+import {
+  HOMELANDS,
+  orBlank,
+  phoneField,
+  toFils,
+  type Account,
+  type AccountChange,
+  type AccountRequest,
+  type accountsQuery,
+  type AccountStatus,
+  type Currency,
+  type Page,
+} from '@credit-book/core';
+import {sql} from 'kysely';
+import * as z from 'zod';
+import {ownStoreId, permit, type Caller} from '../access';
+import type {Book} from '../book';
+import type {Transaction} from '../db/database';
+import {query} from '../db/query';
+import type {AccountRow, StoreRow} from '../db/schema';
+import {Refusal} from '../errors';
+import {pageFrom, readCursor} from '../http/paging';
+import {readField} from '../http/validation';
+import {holdStore, readStore} from '../stores/stores';
+import {
+  accountView,
+  ledgerView,
+  lockLedger,
+  readLedger,
+  revise,
+  saveLedgers,
+} from './ledger';
+import {changeDueDay, dayAt, openingFigures} from './standing';
+
+export interface Outcome {
+  account: Account;
+  created: boolean;
+}
+
+const cursorKey = z.tuple([z.int(), z.guid()]);
+
+const accountsAfter = query(
+  (
+    db,
+    p: {
+      storeId: string;
+      status: AccountStatus;
+      createdAt: number;
+      id: string;
+      limit: number;
+    },
+  ) =>
+    db
+      .selectFrom('accounts')
+      .selectAll()
+      .where('storeId', '=', p.storeId)
+      .where('status', '=', p.status)
+      .where(sql<boolean>`("createdAt", id) > (${p.createdAt}, ${p.id})`)
+      .orderBy('createdAt')
+      .orderBy('id')
+      .limit(p.limit),
+);
+
+function customerPhone(
+  typed: string | null | undefined,
+  currency: Currency,
+): string | null {
+  const field = orBlank(phoneField(HOMELANDS[currency].country));
+  return readField('phone', field, typed ?? '');
+}
+
+export async function listAccounts(
+  book: Book,
+  caller: Caller,
+  {status, cursor, limit}: z.output<typeof accountsQuery>,
+): Promise<Page<Account>> {
+  const store = await readStore(book.db, ownStoreId(caller));
+  const [createdAt, id] = readCursor(cursorKey, cursor) ?? [0, ''];
+  const rows = await book.db.all(accountsAfter, {
+    storeId: store.id,
+    status,
+    createdAt,
+    id,
+    limit: limit + 1,
+  });
+  const now = book.now();
+  return pageFrom(
+    rows,
+    limit,
+    row => accountView(row, store, now),
+    row => [row.createdAt, row.id],
+  );
+}
+
+/** On the store's default terms, and for nobody in particular, unless `given` says otherwise. */
+export async function openAccount(
+  book: Book,
+  tx: Transaction,
+  store: StoreRow,
+  given: Partial<AccountRow> & {name: string},
+): Promise<Account> {
+  const now = book.now();
+  const account: AccountRow = {
+    id: randomUUID(),
+    storeId: store.id,
+    customerUserId: null,
+    customerDeleted: 0,
+    phone: null,
+    nameFromUserId: null,
+    phoneFromUserId: null,
+    creditLimit: store.defaultCreditLimit,
+    status: 'active',
+    archivedAt: null,
+    news: '[]',
+    revision: 1,
+    createdAt: now,
+    ...openingFigures(given.dueDay ?? store.defaultDueDay, dayAt(store, now)),
+    ...given,
+  };
+  await tx.insertAll('accounts', [account]);
+  book.events.accountChanged(tx, {...account, ownerId: store.ownerId});
+  return accountView(account, store, now);
+}
+
+export function addAccount(
+  book: Book,
+  caller: Caller,
+  {id = randomUUID(), name, phone, creditLimit, dueDay}: AccountRequest,
+): Promise<Outcome> {
+  return book.db.transaction(async tx => {
+    const store = await holdStore(tx, ownStoreId(caller));
+    const known = await readLedger(tx, id);
+    if (known?.storeId === store.id) {
+      return {account: ledgerView(book, known), created: false};
+    }
+    if (known) throw new Refusal('id_reused');
+    const account = await openAccount(book, tx, store, {
+      id,
+      name,
+      phone: customerPhone(phone, store.currency),
+      creditLimit: toFils(creditLimit),
+      dueDay,
+    });
+    return {account, created: true};
+  });
+}
+
+const SETTINGS_COLUMNS = [
+  'name',
+  'nameFromUserId',
+  'phone',
+  'phoneFromUserId',
+  'creditLimit',
+  'dueDay',
+  'dueTerms',
+  'status',
+  'archivedAt',
+] as const;
+
+export function changeAccount(
+  book: Book,
+  caller: Caller,
+  id: string,
+  change: AccountChange,
+): Promise<Account> {
+  return book.db.transaction(async tx => {
+    const before = permit(
+      'owner',
+      caller.userId,
+      await lockLedger(book, tx, id),
+    );
+    const {
+      name = before.name,
+      dueDay = before.dueDay,
+      status = before.status,
+    } = change;
+    const phone =
+      change.phone === undefined
+        ? before.phone
+        : customerPhone(change.phone, before.currency);
+    if (before.customerDeleted && (name !== before.name || phone)) {
+      throw new Refusal('customer_deleted');
+    }
+
+    const ledger = {...before, name, phone, status};
+    if (name !== before.name) ledger.nameFromUserId = null;
+    if (phone !== before.phone) ledger.phoneFromUserId = null;
+    if (change.creditLimit) ledger.creditLimit = toFils(change.creditLimit);
+    if (dueDay !== before.dueDay) changeDueDay(ledger, dueDay);
+    if (status !== before.status) {
+      ledger.archivedAt = status === 'archived' ? book.now() : null;
+    }
+    if (SETTINGS_COLUMNS.some(column => ledger[column] !== before[column])) {
+      revise(
+        ledger,
+        ledger.creditLimit === before.creditLimit ? undefined : 'limit',
+      );
+      await saveLedgers(book, tx, [ledger], SETTINGS_COLUMNS);
+    }
+    return ledgerView(book, ledger);
+  });
+}

@@ -1,0 +1,144 @@
+import {
+  accountFigures,
+  toAmount,
+  type Account,
+  type NewsKind,
+} from '@credit-book/core';
+import type {Kysely} from 'kysely';
+import type {Parties} from '../access';
+import type {Book} from '../book';
+import type {Reader, Transaction} from '../db/database';
+import {query} from '../db/query';
+import {
+  isoOf,
+  type AccountRow,
+  type Instant,
+  type StoreRow,
+  type Tables,
+} from '../db/schema';
+import {
+  dayAt,
+  rollTo,
+  STANDING_COLUMNS,
+  standingOn,
+  type Calendar,
+} from './standing';
+
+/** An account with what it needs of its store. */
+export type Ledger = AccountRow &
+  Calendar &
+  Pick<StoreRow, 'ownerId' | 'currency'>;
+
+const ledgers = (db: Kysely<Tables>) =>
+  db
+    .selectFrom('accounts')
+    .innerJoin('stores', 'stores.id', 'accounts.storeId')
+    .selectAll('accounts')
+    .select(['ownerId', 'currency', 'timeZone', 'formerZones', 'closedAt']);
+
+const ledgerById = query((db, p: {id: string}) =>
+  ledgers(db).where('accounts.id', '=', p.id),
+);
+
+const partiesById = query((db, p: {id: string}) =>
+  db
+    .selectFrom('accounts')
+    .innerJoin('stores', 'stores.id', 'accounts.storeId')
+    .select(['ownerId', 'customerUserId'])
+    .where('accounts.id', '=', p.id),
+);
+
+// In the order of ids, so that two batches cannot deadlock. The store's share lock
+// keeps its currency and zone as they were read.
+const lockByIds = query((db, p: {ids: string[]}, {oneOf}) =>
+  ledgers(db)
+    .where(oneOf('accounts.id', p.ids))
+    .orderBy('accounts.id')
+    .forNoKeyUpdate('accounts')
+    .forShare('stores'),
+);
+
+export function readLedger(
+  db: Reader,
+  id: string,
+): Promise<Ledger | undefined> {
+  return db.first(ledgerById, {id});
+}
+
+export function readParties(
+  db: Reader,
+  id: string,
+): Promise<Parties | undefined> {
+  return db.first(partiesById, {id});
+}
+
+/** Locks ledgers and rolls them to today. Change them in place, then `saveLedgers`. */
+export async function lockLedgers(
+  book: Book,
+  tx: Transaction,
+  ids: readonly string[],
+): Promise<Ledger[]> {
+  const locked = await tx.all(lockByIds, {ids: [...new Set(ids)]});
+  for (const ledger of locked) rollTo(ledger, dayAt(ledger, book.now()));
+  return locked;
+}
+
+export async function lockLedger(
+  book: Book,
+  tx: Transaction,
+  id: string,
+): Promise<Ledger | undefined> {
+  return (await lockLedgers(book, tx, [id]))[0];
+}
+
+/** Counts a change, and marks it as news for the customer if it is of a kind. */
+export function revise(ledger: Ledger, kind?: NewsKind): void {
+  ledger.revision++;
+  if (!kind || !ledger.customerUserId) return;
+  ledger.news = JSON.stringify([
+    ...new Set([...JSON.parse(ledger.news), kind]),
+  ]);
+}
+
+/** Writes the figures and any other `columns`, and tells both sides after the commit. */
+export async function saveLedgers(
+  book: Book,
+  tx: Transaction,
+  changed: readonly Ledger[],
+  columns: readonly (keyof AccountRow)[] = [],
+): Promise<void> {
+  await tx.updateAll(
+    'accounts',
+    [...STANDING_COLUMNS, 'tally', 'news', 'revision', ...columns],
+    changed,
+  );
+  for (const ledger of changed) book.events.accountChanged(tx, ledger);
+}
+
+/** As it stands now, whether or not the daily job has reached it. */
+export function accountView(
+  account: AccountRow,
+  store: Calendar & Pick<StoreRow, 'currency'>,
+  now: Instant,
+): Account {
+  const standing = standingOn(account, dayAt(store, now));
+  return {
+    id: account.id,
+    storeId: account.storeId,
+    customerUserId: account.customerUserId,
+    customerDeleted: account.customerDeleted === 1,
+    name: account.name,
+    phone: account.phone,
+    currency: store.currency,
+    creditLimit: toAmount(account.creditLimit),
+    dueDay: account.dueDay,
+    ...accountFigures(standing, account.creditLimit, account.dueDay),
+    status: account.status,
+    revision: account.revision,
+    createdAt: isoOf(account.createdAt),
+  };
+}
+
+export function ledgerView(book: Book, ledger: Ledger): Account {
+  return accountView(ledger, ledger, book.now());
+}

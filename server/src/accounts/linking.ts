@@ -1,0 +1,167 @@
+import {
+  HOMELANDS,
+  parsePhone,
+  type Account,
+  type LinkRequest,
+} from '@credit-book/core';
+import {ownStoreId, permit, type Caller} from '../access';
+import type {Book} from '../book';
+import type {Transaction} from '../db/database';
+import {query} from '../db/query';
+import type {UserRow} from '../db/schema';
+import {Refusal} from '../errors';
+import {holdStore} from '../stores/stores';
+import {openAccount, type Outcome} from './accounts';
+import {
+  ledgerView,
+  lockLedger,
+  readLedger,
+  revise,
+  saveLedgers,
+  type Ledger,
+} from './ledger';
+
+/** For someone who has given neither a name nor a phone. Their address is not the shop's to see. */
+const NAMELESS = '—';
+
+// The share lock makes a deletion of this user wait for the link, and so see it.
+const holdByQrToken = query((db, p: {qrToken: string}) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('qrToken', '=', p.qrToken)
+    .forShare(),
+);
+
+const linkedAccount = query((db, p: {storeId: string; userId: string}) =>
+  db
+    .selectFrom('accounts')
+    .select('id')
+    .where('customerUserId', '=', p.userId)
+    .where('storeId', '=', p.storeId),
+);
+
+/** An unlinked customer with their phone, or one that an earlier scan of them made. */
+const likelyAccount = query(
+  (db, p: {storeId: string; userId: string; phone: string | null}) =>
+    db
+      .selectFrom('accounts')
+      .select('id')
+      .where('storeId', '=', p.storeId)
+      .where('customerUserId', 'is', null)
+      .where(eb =>
+        eb.or([eb('phone', '=', p.phone), eb('nameFromUserId', '=', p.userId)]),
+      )
+      .orderBy('status')
+      .orderBy('createdAt')
+      .limit(1),
+);
+
+async function scannedUser(
+  tx: Transaction,
+  caller: Caller,
+  qrToken: string,
+): Promise<UserRow> {
+  const user =
+    /^[\w-]+$/.test(qrToken) && (await tx.first(holdByQrToken, {qrToken}));
+  if (!user) throw new Refusal('code_not_recognised');
+  if (user.id === caller.userId) throw new Refusal('own_code');
+  return user;
+}
+
+async function setCustomer(
+  book: Book,
+  tx: Transaction,
+  ledger: Ledger,
+  customerUserId: string | null,
+): Promise<Account> {
+  book.events.accountChanged(tx, ledger);
+  const changed = {...ledger, customerUserId, news: '[]'};
+  revise(changed);
+  await saveLedgers(book, tx, [changed], ['customerUserId']);
+  return ledgerView(book, changed);
+}
+
+export function linkAccount(
+  book: Book,
+  caller: Caller,
+  {qrToken, accountId, confirm}: LinkRequest,
+): Promise<Outcome> {
+  const storeId = ownStoreId(caller);
+  return book.db.transaction(async tx => {
+    const user = await scannedUser(tx, caller, qrToken.trim());
+    const store = await holdStore(tx, storeId);
+    // Two phones that scan one person take turns, and the second finds the link.
+    await tx.lock(`link:${storeId}:${user.id}`);
+    const parsed = parsePhone(
+      user.phone ?? '',
+      HOMELANDS[store.currency].country,
+    );
+    const phone = parsed.ok ? parsed.value : null;
+    const person = {storeId, userId: user.id, phone};
+    const linked = await tx.first(linkedAccount, person);
+    if (linked && (accountId ?? linked.id) === linked.id) {
+      const ledger = permit(
+        'owner',
+        caller.userId,
+        await readLedger(tx, linked.id),
+      );
+      return {account: ledgerView(book, ledger), created: false};
+    }
+
+    const targetId =
+      accountId ??
+      (confirm === false
+        ? undefined
+        : (await tx.first(likelyAccount, person))?.id);
+    if (!targetId) {
+      const account = await openAccount(book, tx, store, {
+        customerUserId: user.id,
+        name: user.displayName || (phone ?? NAMELESS),
+        nameFromUserId: user.id,
+        phone,
+        phoneFromUserId: phone && user.id,
+      });
+      return {account, created: true};
+    }
+
+    const target = permit(
+      'owner',
+      caller.userId,
+      await lockLedger(book, tx, targetId),
+    );
+    if (target.customerDeleted) throw new Refusal('customer_deleted');
+    if (linked || target.customerUserId) throw new Refusal('already_linked');
+    const chosenAndMatching = accountId && phone && phone === target.phone;
+    if (!confirm && !chosenAndMatching) {
+      throw new Refusal('confirm_link', {
+        link: {
+          displayName: user.displayName,
+          accountId: target.id,
+          accountName: target.name,
+        },
+      });
+    }
+    return {
+      account: await setCustomer(book, tx, target, user.id),
+      created: false,
+    };
+  });
+}
+
+export function unlinkAccount(
+  book: Book,
+  caller: Caller,
+  id: string,
+): Promise<Account> {
+  return book.db.transaction(async tx => {
+    const ledger = permit(
+      'either',
+      caller.userId,
+      await lockLedger(book, tx, id),
+    );
+    return ledger.customerUserId
+      ? setCustomer(book, tx, ledger, null)
+      : ledgerView(book, ledger);
+  });
+}

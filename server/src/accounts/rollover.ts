@@ -1,0 +1,72 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import type {Day} from '@credit-book/core';
+import type {Book} from '../book';
+import {query} from '../db/query';
+import {lockLedgers} from './ledger';
+import {dayAt, STANDING_COLUMNS} from './standing';
+
+const STORES_AT_ONCE = 500;
+const ACCOUNTS_AT_ONCE = 200;
+
+const openStoresAfter = query((db, p: {after: string}) =>
+  db
+    .selectFrom('stores')
+    .select(['id', 'timeZone', 'formerZones', 'closedAt', 'rolledTo'])
+    .where('id', '>', p.after)
+    .where('closedAt', 'is', null)
+    .orderBy('id')
+    .limit(STORES_AT_ONCE),
+);
+
+const accountsBehind = query((db, p: {storeId: string; today: Day}) =>
+  db
+    .selectFrom('accounts')
+    .select('id')
+    .where('storeId', '=', p.storeId)
+    .where('asOf', '<', p.today),
+);
+
+const markRolled = query((db, p: {storeId: string; today: Day}) =>
+  db.updateTable('stores').set({rolledTo: p.today}).where('id', '=', p.storeId),
+);
+
+async function rollStore(
+  book: Book,
+  storeId: string,
+  today: Day,
+): Promise<void> {
+  const behind = await book.db.all(accountsBehind, {storeId, today});
+  while (behind.length > 0) {
+    const ids = behind.splice(0, ACCOUNTS_AT_ONCE).map(({id}) => id);
+    await book.db.transaction(async tx =>
+      tx.updateAll(
+        'accounts',
+        STANDING_COLUMNS,
+        await lockLedgers(book, tx, ids),
+      ),
+    );
+    await letRequestsIn();
+  }
+  // Apart, since two processes that each share the store's lock could not both write it.
+  await book.db.transaction(tx => tx.run(markRolled, {storeId, today}));
+  await letRequestsIn();
+}
+
+/** Stores each account's figures for its store's today. A second run changes nothing. */
+export async function rollAccounts(
+  book: Book,
+  stopping: AbortSignal,
+): Promise<void> {
+  let after: string | undefined = '';
+  while (after !== undefined) {
+    const cursor: {after: string} = {after};
+    const stores = await book.db.all(openStoresAfter, cursor);
+    for (const store of stores) {
+      if (stopping.aborted) return;
+      const today = dayAt(store, book.now());
+      if (store.rolledTo < today) await rollStore(book, store.id, today);
+    }
+    after = stores[STORES_AT_ONCE - 1]?.id;
+    await letRequestsIn();
+  }
+}

@@ -1,0 +1,128 @@
+import {
+  accountChange,
+  accountReply,
+  accountRequest,
+  accountsQuery,
+  linkRequest,
+  pageOf,
+  seenRequest,
+  shopAccountReply,
+} from '@credit-book/core';
+import {permit} from '../access';
+import type {Book} from '../book';
+import {idParams as params, NO_CONTENT, type Api} from '../http/api';
+import {addAccount, changeAccount, listAccounts} from './accounts';
+import {ledgerView, readLedger} from './ledger';
+import {linkAccount, unlinkAccount} from './linking';
+import {listShops, markSeen} from './shopList';
+
+export function accountRoutes(api: Api, book: Book): void {
+  const response = {200: accountReply};
+  const newOrKnown = {200: accountReply, 201: accountReply};
+
+  api.get(
+    '/accounts',
+    {
+      schema: {
+        summary: 'The store’s customers, oldest first',
+        querystring: accountsQuery,
+        response: {200: pageOf(accountReply)},
+      },
+    },
+    ({caller, query}) => listAccounts(book, caller, query),
+  );
+
+  api.post(
+    '/accounts',
+    {
+      schema: {
+        summary: 'Add a customer by hand',
+        body: accountRequest,
+        response: newOrKnown,
+      },
+    },
+    async ({caller, body}, reply) => {
+      const {account, created} = await addAccount(book, caller, body);
+      reply.code(created ? 201 : 200);
+      return account;
+    },
+  );
+
+  api.post(
+    '/accounts/link',
+    {
+      schema: {
+        summary: 'Add or link a customer by their QR code',
+        body: linkRequest,
+        response: newOrKnown,
+      },
+    },
+    async ({caller, body}, reply) => {
+      const {account, created} = await linkAccount(book, caller, body);
+      reply.code(created ? 201 : 200);
+      return account;
+    },
+  );
+
+  api.get(
+    '/accounts/:id',
+    {schema: {summary: 'One account', params, response}},
+    async ({caller, params: {id}}) =>
+      ledgerView(
+        book,
+        permit('either', caller.userId, await readLedger(book.db, id)),
+      ),
+  );
+
+  api.patch(
+    '/accounts/:id',
+    {
+      schema: {
+        summary: 'Change, archive or restore a customer',
+        params,
+        body: accountChange,
+        response,
+      },
+    },
+    ({caller, params: {id}, body}) => changeAccount(book, caller, id, body),
+  );
+
+  api.delete(
+    '/accounts/:id/link',
+    {
+      schema: {
+        summary: 'Unlink the customer; the shop keeps its ledger',
+        params,
+        response,
+      },
+    },
+    ({caller, params: {id}}) => unlinkAccount(book, caller, id),
+  );
+
+  api.post(
+    '/accounts/:id/seen',
+    {
+      schema: {
+        summary: 'Clear the customer’s news of an account',
+        params,
+        body: seenRequest,
+        response: NO_CONTENT,
+      },
+    },
+    async ({caller, params: {id}, body}, reply) => {
+      await markSeen(book, caller, id, body.revision);
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/me/accounts',
+    {
+      schema: {
+        summary: 'Every shop where the user holds credit',
+        response: {200: pageOf(shopAccountReply)},
+      },
+    },
+    ({caller}) => listShops(book, caller),
+  );
+}

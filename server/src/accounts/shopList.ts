@@ -1,0 +1,102 @@
+import {toAmount, type Page, type ShopAccount} from '@credit-book/core';
+import {sql} from 'kysely';
+import {permit, type Caller} from '../access';
+import type {Book} from '../book';
+import {query} from '../db/query';
+import {entryView} from '../entries/view';
+import {activePayMode} from '../stores/paymentKeys';
+import {publicStoreView} from '../stores/stores';
+import {accountView, lockLedger} from './ledger';
+
+const heldAccounts = query((db, p: {userId: string}) =>
+  db
+    .selectFrom('accounts')
+    .leftJoin('payments', join =>
+      join
+        .onRef('payments.accountId', '=', 'accounts.id')
+        .on('payments.state', '=', sql.lit('initiated' as const)),
+    )
+    .selectAll('accounts')
+    .select(eb => [
+      'payments.id as paymentId',
+      'payments.amount as paymentAmount',
+      eb
+        .selectFrom('entries')
+        .select('entries.id')
+        .whereRef('entries.accountId', '=', 'accounts.id')
+        .where('isTest', '=', 0)
+        .where('deletedAt', 'is', null)
+        .orderBy('occurredAt', 'desc')
+        .orderBy('position', 'desc')
+        .limit(sql.lit(1))
+        .as('lastEntryId'),
+    ])
+    .where('customerUserId', '=', p.userId)
+    .where(eb => eb('status', '=', 'active').or('balance', '!=', 0))
+    .orderBy('accounts.createdAt')
+    .orderBy('accounts.id'),
+);
+
+const storesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
+  db.selectFrom('stores').selectAll().where(oneOf('id', p.ids)),
+);
+
+const entriesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
+  db.selectFrom('entries').selectAll().where(oneOf('id', p.ids)),
+);
+
+/** The customer's whole list, in three statements however long it is. */
+export async function listShops(
+  book: Book,
+  {userId}: Caller,
+): Promise<Page<ShopAccount>> {
+  const accounts = await book.db.all(heldAccounts, {userId});
+  const [stores, entries] = await Promise.all([
+    book.db.all(storesByIds, {ids: accounts.map(row => row.storeId)}),
+    book.db.all(entriesByIds, {
+      ids: accounts.flatMap(row => row.lastEntryId ?? []),
+    }),
+  ]);
+  const storeById = new Map(stores.map(store => [store.id, store]));
+  const lastEntries = new Map(
+    entries.map(row => [row.accountId, entryView(row)]),
+  );
+  const now = book.now();
+
+  const items = accounts.flatMap((account): ShopAccount[] => {
+    const store = storeById.get(account.storeId);
+    if (!store) return [];
+    const {paymentId, paymentAmount} = account;
+    return [
+      {
+        ...accountView(account, store, now),
+        store: {
+          ...publicStoreView(store),
+          payMode: activePayMode(book, store),
+          closed: store.closedAt !== null,
+        },
+        lastEntry: lastEntries.get(account.id) ?? null,
+        news: JSON.parse(account.news),
+        openPayment:
+          paymentId && paymentAmount
+            ? {id: paymentId, amount: toAmount(paymentAmount)}
+            : null,
+      },
+    ];
+  });
+  return {items, nextCursor: null};
+}
+
+export function markSeen(
+  book: Book,
+  {userId}: Caller,
+  id: string,
+  revision: number,
+): Promise<void> {
+  return book.db.transaction(async tx => {
+    const ledger = permit('customer', userId, await lockLedger(book, tx, id));
+    if (ledger.revision > revision || ledger.news === '[]') return;
+    await tx.updateAll('accounts', ['news'], [{...ledger, news: '[]'}]);
+    book.events.tell(tx, [userId], {storeId: ledger.storeId, accountId: id});
+  });
+}

@@ -1,0 +1,138 @@
+import {randomUUID} from 'node:crypto';
+import {DAY_MS, type SignInReply, type Tokens} from '@credit-book/core';
+import type {Caller} from '../access';
+import {batched} from '../batched';
+import type {Book} from '../book';
+import type {Transaction} from '../db/database';
+import {query} from '../db/query';
+import {Refusal} from '../errors';
+import {findOrCreateUser, userView} from '../users/users';
+import {randomToken, sameDigest} from '../vault';
+
+const ACCESS_MS = 3_600_000;
+/** A device that stays away for this long signs in again. */
+const IDLE_MS = 365 * DAY_MS;
+
+const callersOf = query((db, p: {ids: string[]}, {oneOf}) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('stores', 'stores.ownerId', 'sessions.userId')
+    .select(['sessions.id as sessionId', 'userId', 'stores.id as storeId'])
+    .where(oneOf('sessions.id', p.ids)),
+);
+
+const lockByRefreshHash = query((db, p: {hash: string}) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where(eb => eb.or({refreshHash: p.hash, formerRefreshHash: p.hash}))
+    .forUpdate(),
+);
+
+const deleteSession = query((db, p: {id: string}) =>
+  db.deleteFrom('sessions').where('id', '=', p.id),
+);
+
+const deleteIdle = query((db, p: {before: number}) =>
+  db.deleteFrom('sessions').where('refreshedAt', '<', p.before),
+);
+
+function accessToken(book: Book, sessionId: string): string {
+  const claim = `${sessionId}.${book.now() + ACCESS_MS}`;
+  return `${claim}.${book.vault.digest('access', claim)}`;
+}
+
+/** Asks the database every time, so that a sign-out anywhere holds at once. Callers share the query. */
+export function sessionFinder(
+  book: Book,
+): (sessionId: string) => Promise<Caller | undefined> {
+  return batched(async (ids: string[]) => {
+    const callers = await book.db.all(callersOf, {ids: [...new Set(ids)]});
+    const byId = new Map(callers.map(caller => [caller.sessionId, caller]));
+    return ids.map(id => byId.get(id));
+  });
+}
+
+export function callerFinder(
+  book: Book,
+): (accessToken: string) => Promise<Caller | undefined> | undefined {
+  const findSession = sessionFinder(book);
+  return token => {
+    const cut = token.lastIndexOf('.');
+    const claim = token.slice(0, cut);
+    const [sessionId = '', expiry] = claim.split('.');
+    const good =
+      sameDigest(token.slice(cut + 1), book.vault.digest('access', claim)) &&
+      book.now() < Number(expiry);
+    return good ? findSession(sessionId) : undefined;
+  };
+}
+
+/** Signs a device in as the holder of an address, who becomes a user if new. */
+export async function openSession(
+  book: Book,
+  tx: Transaction,
+  email: string,
+): Promise<SignInReply> {
+  const user = await findOrCreateUser(book, tx, email);
+  const id = randomUUID();
+  const refreshToken = randomToken(32);
+  await tx.insertAll('sessions', [
+    {
+      id,
+      userId: user.id,
+      refreshHash: book.vault.digest('refresh', refreshToken),
+      formerRefreshHash: null,
+      refreshedAt: book.now(),
+    },
+  ]);
+  return {
+    accessToken: accessToken(book, id),
+    refreshToken,
+    user: userView(user),
+  };
+}
+
+/**
+ * A token always has the same successor and stays good until that one is used, so
+ * a lost reply or two refreshes at once sign nobody out.
+ */
+export function refreshSession(book: Book, token: string): Promise<Tokens> {
+  const hash = book.vault.digest('refresh', token);
+  const refreshToken = book.vault.digest('successor', token);
+  return book.db.transaction(async tx => {
+    const session = await tx.first(lockByRefreshHash, {hash});
+    if (!session || book.now() - session.refreshedAt > IDLE_MS) {
+      throw new Refusal('unauthorized');
+    }
+    await tx.updateAll(
+      'sessions',
+      ['refreshHash', 'formerRefreshHash', 'refreshedAt'],
+      [
+        {
+          ...session,
+          refreshHash: book.vault.digest('refresh', refreshToken),
+          formerRefreshHash: hash,
+          refreshedAt: book.now(),
+        },
+      ],
+    );
+    return {accessToken: accessToken(book, session.id), refreshToken};
+  });
+}
+
+export function endSession(book: Book, refreshToken: string): Promise<void> {
+  const hash = book.vault.digest('refresh', refreshToken);
+  return book.db.transaction(async tx => {
+    const session = await tx.first(lockByRefreshHash, {hash});
+    if (!session) return;
+    await tx.run(deleteSession, session);
+    book.events.endStreams(tx, session.userId, session.id);
+  });
+}
+
+export async function forgetIdleSessions(book: Book): Promise<void> {
+  await book.db.transaction(tx =>
+    tx.run(deleteIdle, {before: book.now() - IDLE_MS}),
+  );
+}

@@ -1,0 +1,40 @@
+const BATCH_MOST = 256;
+
+/**
+ * Serves many callers with one call of `serve`, which gives each item its result or
+ * its error. Items gather while the batch before them is served, so a lone one
+ * waits for no timer, and none is ever answered by work begun before it arrived.
+ */
+export function batched<Item, Result>(
+  serve: (items: Item[]) => Promise<(Result | Error)[]>,
+): (item: Item) => Promise<Result> {
+  const waiting: {
+    item: Item;
+    resolve(result: Result): void;
+    reject(error: unknown): void;
+  }[] = [];
+  let busy = false;
+
+  async function serveWaiting(): Promise<void> {
+    const batch = waiting.splice(0, BATCH_MOST);
+    try {
+      const results = await serve(batch.map(({item}) => item));
+      batch.forEach(({resolve, reject}, index) => {
+        const result = results[index];
+        if (result instanceof Error) reject(result);
+        else resolve(result as Result);
+      });
+    } catch (error) {
+      for (const {reject} of batch) reject(error);
+    }
+    busy = waiting.length > 0;
+    if (busy) setImmediate(serveWaiting);
+  }
+
+  return item =>
+    new Promise((resolve, reject) => {
+      waiting.push({item, resolve, reject});
+      if (!busy) setImmediate(serveWaiting);
+      busy = true;
+    });
+}

@@ -1,0 +1,20 @@
+import type {FastifyBaseLogger} from 'fastify';
+import type {Database} from './db/database';
+import type {EventHub} from './events/hub';
+import type {Jobs} from './jobs';
+import type {Settings} from './settings';
+import type {Vault} from './vault';
+
+/** What every part of a running server shares. */
+export interface Book {
+  settings: Settings;
+  db: Database;
+  vault: Vault;
+  events: EventHub;
+  jobs: Jobs;
+  log: FastifyBaseLogger;
+  /** The one clock, in whole milliseconds since 1970. */
+  now(): number;
+  /** Where users reach this server. Known once it listens. */
+  publicUrl(): string;
+}

@@ -1,0 +1,19 @@
+import {rollAccounts} from './accounts/rollover';
+import {forgetOldCodes} from './auth/codes';
+import {forgetIdleSessions} from './auth/sessions';
+import type {Book} from './book';
+import type {Job} from './jobs';
+import {sweepUploads} from './media/media';
+
+/** It is 00:05 in some zone five minutes after each quarter of an hour. */
+export const DAILY_JOB_PATTERN = '5,20,35,50 * * * *';
+
+/** Does whatever has fallen due, so it can run at any time and from any process. */
+export function dailyJob(book: Book): Job {
+  return async stopping => {
+    await rollAccounts(book, stopping);
+    await sweepUploads(book, stopping);
+    await forgetOldCodes(book);
+    await forgetIdleSessions(book);
+  };
+}

@@ -1,0 +1,145 @@
+import {
+  StorageError,
+  type Channel,
+  type ChannelListener,
+  type Connection,
+  type Driver,
+  type Outcome,
+  type Writer,
+} from './driver';
+import type {AnyQuery, Query} from './query';
+import type {Tables} from './schema';
+
+const RACE_TRIES = 4;
+
+interface Meter {
+  statements: number;
+}
+
+export class Reader {
+  constructor(
+    private readonly connection: Connection,
+    protected readonly meter: Meter,
+  ) {}
+
+  async all<Params, Row>(
+    source: Query<Params, Row>,
+    params: NoInfer<Params>,
+  ): Promise<Row[]> {
+    return (await this.execute(source, params, true)).rows as Row[];
+  }
+
+  async first<Params, Row>(
+    source: Query<Params, Row>,
+    params: NoInfer<Params>,
+  ): Promise<Row | undefined> {
+    return (await this.execute(source, params, true)).rows[0] as Row;
+  }
+
+  /** Builds and runs a statement with its values in place, for rare work. */
+  async once<Row>(build: Query<void, Row>['build']): Promise<Row[]> {
+    return (await this.execute({build}, undefined, false)).rows as Row[];
+  }
+
+  protected execute(
+    source: AnyQuery,
+    params: unknown,
+    reuse: boolean,
+  ): Promise<Outcome> {
+    this.meter.statements++;
+    return this.connection.execute(source, params, reuse);
+  }
+}
+
+export class Transaction extends Reader {
+  constructor(
+    private readonly writer: Writer,
+    meter: Meter,
+    /** Runs something once this transaction has committed, and never otherwise. */
+    readonly afterCommit: (effect: () => void) => void,
+  ) {
+    super(writer, meter);
+  }
+
+  /** Returns how many rows it changed. */
+  async run<Params>(
+    source: Query<Params, unknown>,
+    params: NoInfer<Params>,
+  ): Promise<number> {
+    return (await this.execute(source, params, true)).changed;
+  }
+
+  /** Whole rows, in one round trip. */
+  async insertAll<Table extends keyof Tables>(
+    table: Table,
+    rows: readonly Tables[Table][],
+  ): Promise<void> {
+    if (rows.length === 0) return;
+    this.meter.statements++;
+    await this.writer.insertAll(table, rows);
+  }
+
+  /** Those columns of rows found by id, in one round trip. */
+  async updateAll<Table extends keyof Tables>(
+    table: Table,
+    columns: readonly (keyof Tables[Table] & string)[],
+    rows: readonly (Tables[Table] & {id: string})[],
+  ): Promise<void> {
+    if (rows.length === 0) return;
+    this.meter.statements++;
+    await this.writer.updateAll(table, columns, rows);
+  }
+
+  /** Waits for any other transaction that holds this name, where there is no row to lock. */
+  lock(name: string): Promise<void> {
+    return this.writer.lock(name);
+  }
+}
+
+/** Reads committed data by itself. Every write needs a transaction. */
+export class Database extends Reader {
+  constructor(private readonly driver: Driver) {
+    super(driver.reader, {statements: 0});
+  }
+
+  /** How many statements have been run. */
+  get statements(): number {
+    return this.meter.statements;
+  }
+
+  /**
+   * Resolves once the commit is durable. If it loses a race for a unique or foreign
+   * key, `work` runs again, so it may check and then insert. It must wait for nothing
+   * but its own `tx`: SQLite has one writer.
+   */
+  async transaction<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    for (let tries = 1; ; tries++) {
+      const effects: (() => void)[] = [];
+      try {
+        const result = await this.driver.write(writer =>
+          work(new Transaction(writer, this.meter, next => effects.push(next))),
+        );
+        for (const effect of effects) effect();
+        return result;
+      } catch (error) {
+        const raced = error instanceof StorageError && error.trouble === 'race';
+        if (!raced || tries === RACE_TRIES) throw error;
+      }
+    }
+  }
+
+  /** Reads the book as it stood at one moment, while writes go on. */
+  snapshot<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
+    return this.driver.snapshot(reader => work(new Reader(reader, this.meter)));
+  }
+
+  openChannel(listener: ChannelListener): Promise<Channel> {
+    return this.driver.openChannel(listener);
+  }
+
+  close(): Promise<void> {
+    return this.driver.close();
+  }
+}

@@ -1,0 +1,62 @@
+import type {AnyQuery} from './query';
+
+/** What each database provides. Everything else is written once, on top. */
+export interface Driver {
+  /** Sees committed data only. */
+  reader: Connection;
+  write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  snapshot<Result>(
+    work: (reader: Connection) => Promise<Result>,
+  ): Promise<Result>;
+  openChannel(listener: ChannelListener): Promise<Channel>;
+  close(): Promise<void>;
+}
+
+export interface Connection {
+  execute(source: AnyQuery, params: unknown, reuse: boolean): Promise<Outcome>;
+}
+
+export interface Outcome {
+  rows: unknown[];
+  changed: number;
+}
+
+export interface Writer extends Connection {
+  insertAll(table: string, rows: readonly object[]): Promise<void>;
+  updateAll(
+    table: string,
+    columns: readonly string[],
+    rows: readonly {id: string}[],
+  ): Promise<void>;
+  lock(name: string): Promise<void>;
+}
+
+/** Carries lines of text to the other processes that serve the same book. */
+export interface Channel {
+  send(line: string): void;
+  close(): Promise<void>;
+}
+
+export interface ChannelListener {
+  onLine(line: string): void;
+  /** Lines may have been missed. */
+  onGap(): void;
+  onError(error: unknown): void;
+}
+
+/**
+ * `race`: another transaction got there first, and a new try will see its work.
+ * `outage`: the storage cannot work now. `fault`: the statement is wrong.
+ */
+export type StorageTrouble = 'race' | 'outage' | 'fault';
+
+/** Keeps the driver's message only, since its other fields can quote a row. */
+export class StorageError extends Error {
+  constructor(
+    readonly trouble: StorageTrouble,
+    cause: Error & {code?: string},
+  ) {
+    super(cause.message || cause.code);
+    this.name = 'StorageError';
+  }
+}

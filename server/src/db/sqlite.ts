@@ -1,0 +1,164 @@
+import {closeSync, openSync} from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import {
+  sql,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type LimitNode,
+  type SelectModifierNode,
+} from 'kysely';
+import {
+  StorageError,
+  type Connection,
+  type Driver,
+  type Writer,
+} from './driver';
+import {memoized, statementCompiler, type AnyQuery} from './query';
+
+class Compiler extends SqliteQueryCompiler {
+  /** The one writer holds every lock, so FOR UPDATE and its kin are left out. */
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (!node.modifier?.startsWith('For')) super.visitSelectModifier(node);
+  }
+
+  /** SQLite plans a statement again each time that a bare LIMIT parameter is bound. */
+  protected override visitLimit(node: LimitNode): void {
+    this.append('limit +');
+    this.visitNode(node.limit);
+  }
+}
+
+const compile = statementCompiler(
+  {
+    createAdapter: () => new SqliteAdapter(),
+    createIntrospector: db => new SqliteIntrospector(db),
+    createQueryCompiler: () => new Compiler(),
+  },
+  {
+    oneOf: (column, values) =>
+      sql`${sql.ref(column)} in (select value from json_each(${values}))`,
+    keyType: sql`text`,
+    bytesType: sql`blob`,
+  },
+);
+
+const OUTAGE = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|LOCKED|NOMEM|READONLY)/;
+
+function guarded<Result>(call: () => Result): Result {
+  try {
+    return call();
+  } catch (error) {
+    if (!(error instanceof Sqlite.SqliteError)) throw error;
+    throw new StorageError(OUTAGE.test(error.code) ? 'outage' : 'fault', error);
+  }
+}
+
+function connectionTo(handle: Sqlite.Database): Connection {
+  const prepare = (source: AnyQuery) => {
+    const {sql: text, bind} = compile(source);
+    return {statement: handle.prepare(text), bind};
+  };
+  const prepared = memoized(prepare);
+  return {
+    execute: async (source, params, reuse) =>
+      guarded(() => {
+        const {statement, bind} = (reuse ? prepared : prepare)(source);
+        const values = bind(params).map(value =>
+          Array.isArray(value) ? JSON.stringify(value) : value,
+        );
+        if (!statement.reader) {
+          return {rows: [], changed: statement.run(values).changes};
+        }
+        const rows = statement.all(values);
+        return {rows, changed: rows.length};
+      }),
+  };
+}
+
+function writerTo(handle: Sqlite.Database): Writer {
+  const statements = new Map<string, Sqlite.Statement>();
+  const runEach = (
+    text: string,
+    columns: readonly string[],
+    rows: readonly object[],
+  ): void =>
+    guarded(() => {
+      const statement = statements.get(text) ?? handle.prepare(text);
+      statements.set(text, statement);
+      for (const row of rows as Record<string, unknown>[]) {
+        statement.run(columns.map(column => row[column]));
+      }
+    });
+  return {
+    ...connectionTo(handle),
+    async insertAll(table, rows) {
+      const columns = Object.keys(rows[0] ?? {});
+      const names = columns.map(column => `"${column}"`);
+      const marks = columns.map(() => '?');
+      runEach(
+        `insert into "${table}" (${names}) values (${marks})`,
+        columns,
+        rows,
+      );
+    },
+    async updateAll(table, columns, rows) {
+      const changes = columns.map(column => `"${column}" = ?`);
+      runEach(
+        `update "${table}" set ${changes} where id = ?`,
+        [...columns, 'id'],
+        rows,
+      );
+    },
+    lock: async () => {},
+  };
+}
+
+export function openSqlite(file: string): Driver {
+  // SQLite gives its journal files the mode of this one.
+  closeSync(openSync(file, 'a', 0o600));
+  const writing = new Sqlite(file);
+  writing.pragma('journal_mode = WAL');
+  // The driver's default for WAL can lose commits at a power cut.
+  writing.pragma('synchronous = FULL');
+  writing.pragma('fullfsync = ON');
+  writing.pragma('foreign_keys = ON');
+  writing.pragma('secure_delete = ON');
+  const reading = new Sqlite(file, {readonly: true});
+  const writer = writerTo(writing);
+  let lastInLine: Promise<unknown> = Promise.resolve();
+
+  return {
+    reader: connectionTo(reading),
+    write(work) {
+      const turn = lastInLine.then(async () => {
+        guarded(() => writing.exec('begin immediate'));
+        try {
+          const result = await work(writer);
+          guarded(() => writing.exec('commit'));
+          return result;
+        } finally {
+          if (writing.inTransaction) guarded(() => writing.exec('rollback'));
+        }
+      });
+      lastInLine = turn.catch(() => {});
+      return turn;
+    },
+    async snapshot(work) {
+      const handle = new Sqlite(file, {readonly: true});
+      try {
+        handle.exec('begin');
+        return await work(connectionTo(handle));
+      } finally {
+        handle.close();
+      }
+    },
+    // One process serves a SQLite book, so there is nobody to tell.
+    openChannel: async () => ({send() {}, async close() {}}),
+    async close() {
+      await lastInLine;
+      reading.close();
+      writing.close();
+    },
+  };
+}

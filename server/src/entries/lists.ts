@@ -1,0 +1,191 @@
+import {
+  dayField,
+  ENTRY_TYPES,
+  toAmount,
+  type Day,
+  type Entry,
+  type EntryDetail,
+  type HistoryEntry,
+  type historyQuery,
+  type Page,
+  type pageQuery,
+} from '@credit-book/core';
+import {sql} from 'kysely';
+import * as z from 'zod';
+import {ownStoreId, permit, type Caller} from '../access';
+import {readParties} from '../accounts/ledger';
+import type {Book} from '../book';
+import {query} from '../db/query';
+import {isoOf, type EntryRow, type Flag} from '../db/schema';
+import {pageFrom, readCursor} from '../http/paging';
+import {entryView} from './view';
+
+const END_OF_TIME = Number.MAX_SAFE_INTEGER;
+const ledgerKey = z.tuple([z.int(), z.int32()]);
+const historyKey = z.tuple([dayField, z.int(), z.int32(), z.guid()]);
+
+interface Before {
+  occurredAt: number;
+  position: number;
+  limit: number;
+}
+
+const ledgerPage = query((db, p: Before & {accountId: string}) =>
+  db
+    .selectFrom('entries')
+    .selectAll()
+    .where('accountId', '=', p.accountId)
+    .where(
+      sql<boolean>`("occurredAt", "position") < (${p.occurredAt}, ${p.position})`,
+    )
+    .where('deletedAt', 'is', null)
+    .orderBy('occurredAt', 'desc')
+    .orderBy('position', 'desc')
+    .limit(p.limit),
+);
+
+// A store's day never falls as time goes on, so leading with it keeps the order.
+const historyPage = query(
+  (
+    db,
+    p: Before & {
+      storeId: string;
+      types: readonly string[];
+      from: Day;
+      day: Day;
+      id: string;
+    },
+    {oneOf},
+  ) =>
+    db
+      .selectFrom(
+        db
+          .selectFrom('entries')
+          .selectAll()
+          .where('storeId', '=', p.storeId)
+          .where('day', '>=', p.from)
+          .where(
+            sql<boolean>`("day", "occurredAt", "position", id) < (${p.day}, ${p.occurredAt}, ${p.position}, ${p.id})`,
+          )
+          .where(oneOf('type', p.types))
+          .where('deletedAt', 'is', null)
+          .orderBy(sql`"day" desc, "occurredAt" desc, "position" desc, id desc`)
+          .limit(p.limit)
+          .as('page'),
+      )
+      .innerJoin('accounts', 'accounts.id', 'page.accountId')
+      .selectAll('page')
+      .select(['name as customerName', 'customerDeleted'])
+      .orderBy(
+        sql`"day" desc, "occurredAt" desc, "position" desc, page.id desc`,
+      ),
+);
+
+const detailById = query((db, p: {id: string}) =>
+  db
+    .selectFrom('entries')
+    .innerJoin('accounts', 'accounts.id', 'entries.accountId')
+    .innerJoin('stores', 'stores.id', 'entries.storeId')
+    .selectAll('entries')
+    .select([
+      'accounts.name as customerName',
+      'customerDeleted',
+      'customerUserId',
+      'ownerId',
+    ])
+    .where('entries.id', '=', p.id)
+    .where('deletedAt', 'is', null),
+);
+
+const revisionsOf = query((db, p: {id: string}) =>
+  db
+    .selectFrom('entryRevisions')
+    .selectAll()
+    .where('entryId', '=', p.id)
+    .orderBy('edit', 'desc'),
+);
+
+function historyView(
+  row: EntryRow & {customerName: string; customerDeleted: Flag},
+): HistoryEntry {
+  return Object.assign(entryView(row), {
+    customerName: row.customerName,
+    customerDeleted: row.customerDeleted === 1,
+  });
+}
+
+export async function listLedger(
+  book: Book,
+  caller: Caller,
+  accountId: string,
+  {cursor, limit}: z.output<typeof pageQuery>,
+): Promise<Page<Entry>> {
+  permit('either', caller.userId, await readParties(book.db, accountId));
+  const [occurredAt, position] = readCursor(ledgerKey, cursor) ?? [
+    END_OF_TIME,
+    0,
+  ];
+  const rows = await book.db.all(ledgerPage, {
+    accountId,
+    occurredAt,
+    position,
+    limit: limit + 1,
+  });
+  return pageFrom(rows, limit, entryView, row => [
+    row.occurredAt,
+    row.position,
+  ]);
+}
+
+export async function listHistory(
+  book: Book,
+  caller: Caller,
+  {
+    type,
+    from = '',
+    to = '9999-12-31',
+    cursor,
+    limit,
+  }: z.output<typeof historyQuery>,
+): Promise<Page<HistoryEntry>> {
+  const key = readCursor(historyKey, cursor);
+  const [day, occurredAt, position, id] =
+    key && key[0] <= to ? key : [to, END_OF_TIME, 0, ''];
+  const rows = await book.db.all(historyPage, {
+    storeId: ownStoreId(caller),
+    types: type ? [type] : ENTRY_TYPES,
+    from,
+    day,
+    occurredAt,
+    position,
+    id,
+    limit: limit + 1,
+  });
+  return pageFrom(rows, limit, historyView, row => [
+    row.day,
+    row.occurredAt,
+    row.position,
+    row.id,
+  ]);
+}
+
+export async function readEntry(
+  book: Book,
+  caller: Caller,
+  id: string,
+): Promise<EntryDetail> {
+  const row = permit(
+    'either',
+    caller.userId,
+    await book.db.first(detailById, {id}),
+  );
+  const revisions = await book.db.all(revisionsOf, {id});
+  return {
+    ...historyView(row),
+    revisions: revisions.map(({amount, note, replacedAt}) => ({
+      amount: toAmount(amount),
+      note,
+      replacedAt: isoOf(replacedAt),
+    })),
+  };
+}

@@ -1,0 +1,229 @@
+import {
+  signedAmount,
+  toFils,
+  type EntryRequest,
+  type Fils,
+  type Posting,
+} from '@credit-book/core';
+import {permit} from '../access';
+import {
+  ledgerView,
+  lockLedgers,
+  revise,
+  saveLedgers,
+  type Ledger,
+} from '../accounts/ledger';
+import {dayAt, takeIn} from '../accounts/standing';
+import {batched} from '../batched';
+import type {Book} from '../book';
+import type {Transaction} from '../db/database';
+import {StorageError} from '../db/driver';
+import {query} from '../db/query';
+import {flag, type EntryRow, type Instant} from '../db/schema';
+import {Refusal} from '../errors';
+import {
+  dropUnused,
+  requireUpload,
+  uploadersOf,
+  type Uploaders,
+} from '../media/media';
+import {checkBalance, confirmedOverLimit} from './checks';
+import {entryView} from './view';
+
+export interface Draft extends EntryRequest {
+  /** Must be the store's owner, unless a card made the entry. */
+  createdBy: string | null;
+  card?: {paymentId: string; isTest: boolean};
+}
+
+export interface Posted extends Posting {
+  /** False for a repeat of an id. */
+  created: boolean;
+}
+
+/** A locked ledger, and what this batch has added to it so far. */
+interface OpenLedger extends Ledger {
+  runningBalance: Fils;
+  added: EntryRow[];
+}
+
+const entriesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
+  db.selectFrom('entries').selectAll().where(oneOf('id', p.ids)),
+);
+
+function checkRepeat(draft: Draft, stored: EntryRow): void {
+  const same =
+    stored.accountId === draft.accountId &&
+    stored.type === draft.type &&
+    stored.firstAmount === toFils(draft.amount);
+  if (!same) throw new Refusal('id_reused');
+}
+
+/** Adds a draft to its ledger, or refuses it and leaves the ledger as it was. */
+function admit(
+  draft: Draft,
+  ledger: OpenLedger,
+  uploaders: Uploaders,
+  now: Instant,
+): EntryRow {
+  const {type, card} = draft;
+  const amount = toFils(draft.amount);
+  const savedAt = Math.min(
+    now,
+    draft.occurredAt ? Date.parse(draft.occurredAt) : now,
+  );
+  const occurredAt = Math.max(savedAt, ledger.createdAt);
+  if (type === 'charge' && savedAt >= (ledger.archivedAt ?? Infinity)) {
+    throw new Refusal('account_archived');
+  }
+  const balance =
+    ledger.runningBalance + (card?.isTest ? 0 : signedAmount({type, amount}));
+  checkBalance(balance);
+  const overLimit =
+    type === 'charge' &&
+    confirmedOverLimit(
+      amount,
+      ledger.creditLimit,
+      ledger.runningBalance,
+      draft.overLimitConfirmed,
+    );
+  // Nothing more is kept about a customer who has deleted their data.
+  const {note, photoKey} = ledger.customerDeleted ? ({} as Draft) : draft;
+  if (photoKey) requireUpload(uploaders, photoKey, draft.createdBy);
+
+  revise(ledger, card?.isTest ? undefined : 'entry');
+  const entry: EntryRow = {
+    id: draft.id,
+    accountId: ledger.id,
+    storeId: ledger.storeId,
+    position: ledger.revision,
+    type,
+    amount,
+    firstAmount: amount,
+    note: note ?? '',
+    photoKey: photoKey ?? null,
+    paymentId: card?.paymentId ?? null,
+    createdBy: draft.createdBy,
+    overLimit: flag(overLimit),
+    isTest: flag(card?.isTest ?? false),
+    edits: 0,
+    day: dayAt(ledger, occurredAt),
+    occurredAt,
+    createdAt: now,
+    deletedAt: null,
+  };
+  ledger.runningBalance = balance;
+  ledger.added.push(entry);
+  return entry;
+}
+
+/**
+ * Posts drafts in order, with the same few statements for one or for many. A refused
+ * draft leaves the others alone. Each account is as the whole batch leaves it.
+ */
+export async function postEntries(
+  book: Book,
+  tx: Transaction,
+  drafts: readonly Draft[],
+): Promise<(Posted | Refusal)[]> {
+  const ledgers = new Map<string, OpenLedger>();
+  for (const ledger of await lockLedgers(
+    book,
+    tx,
+    drafts.map(draft => draft.accountId),
+  )) {
+    ledgers.set(
+      ledger.id,
+      Object.assign(ledger, {runningBalance: ledger.balance, added: []}),
+    );
+  }
+  const stored = await tx.all(entriesByIds, {
+    ids: drafts.map(draft => draft.id),
+  });
+  const known = new Map(stored.map(entry => [entry.id, entry]));
+  const uploaders = await uploadersOf(
+    tx,
+    drafts.flatMap(draft => draft.photoKey ?? []),
+  );
+  const unwantedPhotos: string[] = [];
+  const now = book.now();
+
+  const outcomes = drafts.map(draft => {
+    try {
+      const found = ledgers.get(draft.accountId);
+      const ledger =
+        draft.card && found ? found : permit('owner', draft.createdBy, found);
+      const repeat = known.get(draft.id);
+      if (repeat) checkRepeat(draft, repeat);
+      const entry = repeat ?? admit(draft, ledger, uploaders, now);
+      known.set(entry.id, entry);
+      const {photoKey} = draft;
+      if (
+        ledger.customerDeleted &&
+        photoKey &&
+        uploaders.get(photoKey) === draft.createdBy
+      ) {
+        unwantedPhotos.push(photoKey);
+      }
+      return {entry, ledger, created: !repeat};
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  });
+
+  const changed = [...ledgers.values()].filter(({added}) => added.length > 0);
+  await tx.insertAll(
+    'entries',
+    changed.flatMap(({added}) => added),
+  );
+  for (const ledger of changed) {
+    await takeIn(
+      tx,
+      ledger,
+      ledger.added.filter(entry => !entry.isTest),
+    );
+  }
+  await saveLedgers(book, tx, changed);
+  await dropUnused(tx, unwantedPhotos);
+
+  return outcomes.map(outcome =>
+    outcome instanceof Refusal
+      ? outcome
+      : {
+          entry: entryView(outcome.entry),
+          account: ledgerView(book, outcome.ledger),
+          created: outcome.created,
+        },
+  );
+}
+
+/** Posts one entry inside the caller's transaction, or throws its refusal. */
+export async function postEntry(
+  book: Book,
+  tx: Transaction,
+  draft: Draft,
+): Promise<Posted> {
+  const [outcome] = await postEntries(book, tx, [draft]);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome as Posted;
+}
+
+/** Entries that arrive together share one commit, and are answered only after it. */
+export function entryPoster(book: Book): (draft: Draft) => Promise<Posted> {
+  async function commit(drafts: Draft[]): Promise<(Posted | Error)[]> {
+    try {
+      return await book.db.transaction(tx => postEntries(book, tx, drafts));
+    } catch (error) {
+      const outage =
+        error instanceof StorageError && error.trouble === 'outage';
+      if (outage || drafts.length === 1)
+        return drafts.map(() => error as Error);
+      // Whichever draft broke the batch must not take the others with it.
+      const outcomes: (Posted | Error)[] = [];
+      for (const draft of drafts) outcomes.push(...(await commit([draft])));
+      return outcomes;
+    }
+  }
+  return batched(commit);
+}

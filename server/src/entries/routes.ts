@@ -1,0 +1,96 @@
+import {
+  entryChange,
+  entryDetailReply,
+  entryReply,
+  entryRequest,
+  historyEntryReply,
+  historyQuery,
+  pageOf,
+  pageQuery,
+  postingReply,
+} from '@credit-book/core';
+import type {Book} from '../book';
+import {idParams as params, type Api} from '../http/api';
+import {deleteEntry, editEntry} from './change';
+import {listHistory, listLedger, readEntry} from './lists';
+import {entryPoster} from './post';
+
+export function entryRoutes(api: Api, book: Book): void {
+  const post = entryPoster(book);
+  const response = {200: postingReply};
+
+  api.post(
+    '/entries',
+    {
+      schema: {
+        summary: 'Record a charge or a payment, once for each id',
+        body: entryRequest,
+        response: {...response, 201: postingReply},
+      },
+    },
+    async ({caller, body}, reply) => {
+      const {entry, account, created} = await post({
+        ...body,
+        createdBy: caller.userId,
+      });
+      reply.code(created ? 201 : 200);
+      return {entry, account};
+    },
+  );
+
+  api.get(
+    '/entries/:id',
+    {
+      schema: {
+        summary: 'One entry with its earlier values',
+        params,
+        response: {200: entryDetailReply},
+      },
+    },
+    ({caller, params: {id}}) => readEntry(book, caller, id),
+  );
+
+  api.patch(
+    '/entries/:id',
+    {
+      schema: {
+        summary: 'Edit an entry within 24 hours',
+        params,
+        body: entryChange,
+        response,
+      },
+    },
+    ({caller, params: {id}, body}) => editEntry(book, caller, id, body),
+  );
+
+  api.delete(
+    '/entries/:id',
+    {schema: {summary: 'Delete an entry within 24 hours', params, response}},
+    ({caller, params: {id}}) => deleteEntry(book, caller, id),
+  );
+
+  api.get(
+    '/accounts/:id/entries',
+    {
+      schema: {
+        summary: 'A ledger, newest first',
+        params,
+        querystring: pageQuery,
+        response: {200: pageOf(entryReply)},
+      },
+    },
+    ({caller, params: {id}, query}) => listLedger(book, caller, id, query),
+  );
+
+  api.get(
+    '/history',
+    {
+      schema: {
+        summary: 'All the store’s entries, newest first',
+        querystring: historyQuery,
+        response: {200: pageOf(historyEntryReply)},
+      },
+    },
+    ({caller, query}) => listHistory(book, caller, query),
+  );
+}

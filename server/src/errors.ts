@@ -1,0 +1,62 @@
+import type {ErrorBody, ErrorCode, FieldCode} from '@credit-book/core';
+
+/** For people who read the API by hand. The app translates the codes. */
+const MESSAGES: Record<ErrorCode, string> = {
+  invalid_request: 'The request is not valid.',
+  wrong_code: 'The code is wrong or has expired.',
+  own_code: 'This is your own code.',
+  unauthorized: 'Sign in, or refresh the access token.',
+  not_creator: 'Only the person who recorded an entry can change it.',
+  not_found: 'Not found.',
+  no_store: 'Set up a store first.',
+  code_not_recognised: 'Code not recognised.',
+  over_limit: 'The charge is over the available credit and needs confirming.',
+  balance_too_large: 'The balance would be larger than the book can hold.',
+  id_reused: 'This id already belongs to something else.',
+  account_archived: 'The customer is archived.',
+  photo_missing: 'The image is not on the server. Upload it again.',
+  card_entry: 'A card entry cannot be changed.',
+  edit_window_closed: 'An entry can be changed for 24 hours only.',
+  confirm_link: 'Confirm that this person is that customer.',
+  already_linked: 'This person or this customer already has another link.',
+  customer_deleted: 'The customer has deleted their data.',
+  stale_version: 'The store was saved from somewhere else in the meantime.',
+  currency_locked: 'The currency is fixed after the first entry.',
+  keys_missing: 'Enter the key for that mode first.',
+  live_unavailable: 'Live payments need a provider module on this server.',
+  payments_off: 'This shop does not take card payments.',
+  payments_open: 'Card payments are still open.',
+  too_large: 'The request or its image is too large.',
+  not_an_image: 'The file is not a JPEG, PNG, WebP or GIF image.',
+  rate_limited: 'Too many requests. Try again later.',
+  internal: 'Something went wrong on the server.',
+  gateway_unavailable: 'The card payment provider did not answer.',
+  mail_unavailable: 'The code could not be sent. Try again later.',
+  unavailable: 'The server cannot reach its storage. Try again shortly.',
+};
+
+type Details = Partial<Omit<ErrorBody['error'], 'code'>>;
+
+/** A request that is answered with an error code. Thrown in a transaction, it undoes it. */
+export class Refusal extends Error {
+  readonly body: ErrorBody;
+
+  constructor(
+    readonly code: ErrorCode,
+    details: Details = {},
+  ) {
+    super(details.message ?? MESSAGES[code]);
+    this.body = {error: {code, ...details, message: this.message}};
+  }
+}
+
+export function invalidFields(fields: Record<string, FieldCode>): Refusal {
+  const named = Object.entries(fields).map(([name, why]) => `${name} (${why})`);
+  return new Refusal('invalid_request', {
+    message: `Check these fields: ${named.join(', ')}.`,
+    fields,
+  });
+}
+
+/** A reason not to start, worded for the operator. */
+export class StartupError extends Error {}

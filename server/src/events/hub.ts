@@ -1,0 +1,96 @@
+import type {BookEvent} from '@credit-book/core';
+import type {FastifyBaseLogger} from 'fastify';
+import type {Parties} from '../access';
+import type {Database, Transaction} from '../db/database';
+import type {Channel} from '../db/driver';
+
+export interface Subscriber {
+  userId: string;
+  sessionId: string;
+  send(event: BookEvent): void;
+  end(): void;
+}
+
+type Notice =
+  | {to: string; event: BookEvent}
+  /** Ends one session's streams, or with null all of the user's. */
+  | {to: string; end: string | null};
+
+/** Tells open streams, in this process and the others, what has been committed. */
+export class EventHub {
+  readonly #byUser = new Map<string, Set<Subscriber>>();
+  #channel: Channel | undefined;
+
+  async connect(db: Database, log: FastifyBaseLogger): Promise<void> {
+    this.#channel = await db.openChannel({
+      onLine: line => this.#deliver(JSON.parse(line)),
+      // Clients fetch afresh whenever they reconnect.
+      onGap: () => this.endAll(),
+      onError: err => log.warn({err}, 'The event channel was interrupted'),
+    });
+  }
+
+  /** Returns the way to unsubscribe. */
+  subscribe(subscriber: Subscriber): () => void {
+    const {userId} = subscriber;
+    const own = this.#byUser.get(userId) ?? new Set();
+    this.#byUser.set(userId, own.add(subscriber));
+    return () => {
+      if (own.delete(subscriber) && own.size === 0) this.#byUser.delete(userId);
+    };
+  }
+
+  /** Oldest first. */
+  subscribersOf(userId: string): Subscriber[] {
+    return [...(this.#byUser.get(userId) ?? [])];
+  }
+
+  tell(
+    tx: Transaction,
+    userIds: readonly (string | null)[],
+    event: BookEvent,
+  ): void {
+    for (const to of userIds) if (to) this.#publish(tx, {to, event});
+  }
+
+  accountChanged(
+    tx: Transaction,
+    ledger: Parties & {id: string; storeId: string},
+  ): void {
+    this.tell(tx, [ledger.ownerId, ledger.customerUserId], {
+      storeId: ledger.storeId,
+      accountId: ledger.id,
+    });
+  }
+
+  /** Of one session, or of all the user's. */
+  endStreams(tx: Transaction, userId: string, sessionId?: string): void {
+    this.#publish(tx, {to: userId, end: sessionId ?? null});
+  }
+
+  endAll(): void {
+    for (const own of this.#byUser.values()) {
+      for (const subscriber of own) subscriber.end();
+    }
+  }
+
+  async close(): Promise<void> {
+    await this.#channel?.close();
+  }
+
+  #publish(tx: Transaction, notice: Notice): void {
+    tx.afterCommit(() => {
+      this.#deliver(notice);
+      this.#channel?.send(JSON.stringify(notice));
+    });
+  }
+
+  #deliver(notice: Notice): void {
+    for (const subscriber of this.#byUser.get(notice.to) ?? []) {
+      if ('event' in notice) subscriber.send(notice.event);
+      else if (notice.end === null || notice.end === subscriber.sessionId) {
+        subscriber.end();
+      }
+    }
+  }
+}

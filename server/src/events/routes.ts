@@ -1,0 +1,64 @@
+import {PassThrough} from 'node:stream';
+import {sessionFinder} from '../auth/sessions';
+import type {Book} from '../book';
+import type {Api} from '../http/api';
+import type {Subscriber} from './hub';
+
+const HEARTBEAT_MS = 25_000;
+const STREAMS_PER_USER = 32;
+
+export function eventRoutes(api: Api, book: Book): void {
+  const findSession = sessionFinder(book);
+
+  api.get(
+    '/events',
+    {
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Server-sent events naming the account or store that changed',
+      },
+    },
+    (request, reply) => {
+      const {userId, sessionId} = request.caller;
+      const stream = new PassThrough();
+      const write = (text: string): void => {
+        // A client that has stopped reading fetches afresh when it comes back.
+        if (stream.writable && !stream.write(text)) stream.destroy();
+      };
+      const subscriber: Subscriber = {
+        userId,
+        sessionId,
+        send: event => write(`data: ${JSON.stringify(event)}\n\n`),
+        end() {
+          unsubscribe();
+          stream.end();
+        },
+      };
+      const unsubscribe = book.events.subscribe(subscriber);
+      const own = book.events.subscribersOf(userId);
+      if (book.settings.rateLimitPerMinute && own.length > STREAMS_PER_USER) {
+        own[0]?.end();
+      }
+
+      // The check catches a sign-out that came just before subscribing, or whose notice was lost.
+      const beat = (): void => {
+        write(':\n\n');
+        findSession(sessionId).then(
+          caller => caller ?? subscriber.end(),
+          subscriber.end,
+        );
+      };
+      const heartbeat = setInterval(beat, HEARTBEAT_MS);
+      stream.once('close', () => {
+        clearInterval(heartbeat);
+        unsubscribe();
+      });
+      beat();
+
+      reply
+        .type('text/event-stream; charset=utf-8')
+        .header('x-accel-buffering', 'no')
+        .send(stream);
+    },
+  );
+}

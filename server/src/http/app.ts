@@ -1,0 +1,75 @@
+import type {Server} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import Fastify, {type FastifyInstance} from 'fastify';
+import {Refusal, StartupError} from '../errors';
+import type {Settings} from '../settings';
+import {sendFailure} from './failures';
+import {useSchemas} from './validation';
+
+const BODY_BYTES = 64 * 1024;
+/** Time enough to send the largest image over a poor connection. */
+const REQUEST_MS = 300_000;
+const DRAIN_MS = 10_000;
+
+/** Where log lines go: standard output, nowhere, or a function. */
+export type LogTarget = boolean | ((line: string) => void);
+
+export function createApp(settings: Settings, log: LogTarget): FastifyInstance {
+  const app = Fastify<Server>({
+    ...(settings.tls && {https: settings.tls}),
+    logger: log !== false && {
+      level: 'warn',
+      stream: log === true ? undefined : {write: log},
+      serializers: {
+        // Other fields of an error or a request can hold what a user sent.
+        err: ({name, message, stack = ''}) => ({type: name, message, stack}),
+        req: ({method}) => ({method}),
+      },
+    },
+    childLoggerFactory: logger => logger,
+    trustProxy: settings.trustProxy,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: REQUEST_MS,
+    return503OnClosing: false,
+    frameworkErrors: sendFailure,
+  });
+  useSchemas(app);
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) =>
+    sendFailure(new Refusal('not_found'), request, reply),
+  );
+  return app;
+}
+
+/** Returns the address that it listens on. */
+export async function listen(
+  app: FastifyInstance,
+  {host, port, tls}: Settings,
+): Promise<string> {
+  await app.ready();
+  await app.listen({host, port}).catch((error: Error) => {
+    throw new StartupError(
+      `HOST and PORT: cannot listen there (${error.message}).`,
+    );
+  });
+  const name = host.includes(':') ? `[${host}]` : host;
+  return `${tls ? 'https' : 'http'}://${name}:${(app.server.address() as AddressInfo).port}`;
+}
+
+/** Takes no more connections, and lets the requests under way finish. */
+export async function drain(
+  app: FastifyInstance,
+  endStreams: () => void,
+): Promise<void> {
+  const release = setInterval(() => {
+    endStreams();
+    app.server.closeIdleConnections();
+  }, 10);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(release);
+    clearTimeout(deadline);
+  }
+}

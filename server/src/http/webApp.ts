@@ -1,0 +1,48 @@
+import {existsSync} from 'node:fs';
+import {join} from 'node:path';
+import files from '@fastify/static';
+import type {FastifyInstance} from 'fastify';
+import type {Settings} from '../settings';
+
+/** Files in `hashedDir` carry their content's hash in their names. */
+function serveFolder(
+  app: FastifyInstance,
+  prefix: string,
+  root: string,
+  hashedDir?: string,
+): void {
+  if (!existsSync(root)) return;
+  app.register(files, {
+    root,
+    prefix,
+    decorateReply: false,
+    preCompressed: true,
+    dotfiles: 'ignore',
+    cacheControl: false,
+    setHeaders(response, path) {
+      const hashed = hashedDir && path.startsWith(join(root, hashedDir));
+      response.setHeader(
+        'cache-control',
+        hashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+      response.setHeader('vary', 'accept-encoding');
+    },
+  });
+}
+
+/** The browser build and its map pack, open to all and outside the rate limit. */
+export function webAppRoutes(
+  app: FastifyInstance,
+  {appDir, mapDir}: Settings,
+): void {
+  app.register(async web => {
+    web.addHook('onRoute', route => {
+      route.config = {...route.config, public: true};
+    });
+    for (const path of ['/', '/app']) {
+      web.get(path, (_request, reply) => reply.redirect('/app/'));
+    }
+    serveFolder(web, '/app/', appDir, 'assets/');
+    serveFolder(web, '/app/map/', mapDir);
+  });
+}

@@ -1,0 +1,6 @@
+export type {Book} from './book';
+export {postEntries, postEntry, type Draft, type Posted} from './entries/post';
+export {Refusal, StartupError} from './errors';
+export {serve} from './serve';
+export {startServer, type Overrides, type RunningServer} from './server';
+export {readSettings, type Settings} from './settings';

@@ -1,0 +1,174 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import {DAY_MS, type MediaSize} from '@credit-book/core';
+import {maySeeImage, type Caller} from '../access';
+import type {Book} from '../book';
+import type {Reader, Transaction} from '../db/database';
+import {query} from '../db/query';
+import {Refusal} from '../errors';
+import {randomToken} from '../vault';
+import {cleanImage} from './image';
+
+/** How long an image may wait for something to refer to it. */
+const GRACE_MS = DAY_MS;
+const SWEPT_AT_ONCE = 20;
+
+/** Who uploaded each key. */
+export type Uploaders = ReadonlyMap<string, string>;
+
+const uploadersByKeys = query((db, p: {keys: string[]}, {oneOf}) =>
+  db
+    .selectFrom('media')
+    .select(['key', 'uploaderId'])
+    .where(oneOf('key', p.keys)),
+);
+
+const bytesOf = (size: MediaSize) =>
+  query((db, p: {key: string}) =>
+    db
+      .selectFrom('media')
+      .select(eb => [
+        'uploaderId',
+        eb.ref(size).as('bytes'),
+        eb
+          .selectFrom('stores')
+          .select('id')
+          .where('logoKey', '=', p.key)
+          .limit(1)
+          .as('logoOf'),
+      ])
+      .where('key', '=', p.key),
+  );
+const imageByKey = {full: bytesOf('full'), thumb: bytesOf('thumb')};
+
+const ledgersShowing = query((db, p: {key: string}) =>
+  db
+    .selectFrom('entries')
+    .innerJoin('accounts', 'accounts.id', 'entries.accountId')
+    .innerJoin('stores', 'stores.id', 'accounts.storeId')
+    .select(['ownerId', 'customerUserId'])
+    .where('photoKey', '=', p.key)
+    .where('deletedAt', 'is', null),
+);
+
+const dueForSweep = query((db, p: {now: number}) =>
+  db
+    .selectFrom('media')
+    .select('key')
+    .where('sweepAt', '<=', p.now)
+    .limit(SWEPT_AT_ONCE),
+);
+
+const setSweep = query(
+  (db, p: {keys: string[]; sweepAt: number | null}, {oneOf}) =>
+    db
+      .updateTable('media')
+      .set({sweepAt: p.sweepAt})
+      .where(oneOf('key', p.keys)),
+);
+
+const deleteUnused = query((db, p: {keys: string[]}, {oneOf}) =>
+  db
+    .deleteFrom('media')
+    .where(oneOf('key', p.keys))
+    .where(({and, not, exists, selectFrom}) =>
+      and(
+        [
+          selectFrom('stores')
+            .select('logoKey')
+            .whereRef('logoKey', '=', 'media.key'),
+          selectFrom('entries')
+            .select('photoKey')
+            .whereRef('photoKey', '=', 'media.key'),
+          selectFrom('entryRevisions')
+            .select('photoKey')
+            .whereRef('photoKey', '=', 'media.key'),
+        ].map(uses => not(exists(uses))),
+      ),
+    ),
+);
+
+export async function saveUpload(
+  book: Book,
+  caller: Caller,
+  upload: Buffer,
+): Promise<string> {
+  const images = await cleanImage(upload);
+  const key = `${randomToken()}.jpg`;
+  await book.db.transaction(tx =>
+    tx.insertAll('media', [
+      {
+        key,
+        uploaderId: caller.userId,
+        sweepAt: book.now() + GRACE_MS,
+        ...images,
+      },
+    ]),
+  );
+  return key;
+}
+
+export async function readImage(
+  book: Book,
+  caller: Caller,
+  key: string,
+  size: MediaSize,
+): Promise<Buffer> {
+  const [image, shownIn] = await Promise.all([
+    book.db.first(imageByKey[size], {key}),
+    book.db.all(ledgersShowing, {key}),
+  ]);
+  const isLogo = Boolean(image?.logoOf);
+  if (image && maySeeImage(caller.userId, {...image, isLogo, shownIn}))
+    return image.bytes;
+  throw new Refusal('not_found');
+}
+
+export async function uploadersOf(
+  db: Reader,
+  keys: string[],
+): Promise<Uploaders> {
+  const rows = keys.length > 0 ? await db.all(uploadersByKeys, {keys}) : [];
+  return new Map(rows.map(({key, uploaderId}) => [key, uploaderId]));
+}
+
+/** Someone else's image is as missing as a swept one. */
+export function requireUpload(
+  uploaders: Uploaders,
+  key: string,
+  userId: string | null,
+): void {
+  if (uploaders.get(key) !== userId) throw new Refusal('photo_missing');
+}
+
+/** For an image that has just lost a use. */
+export async function sweepLater(
+  book: Book,
+  tx: Transaction,
+  key: string,
+): Promise<void> {
+  await tx.run(setSweep, {keys: [key], sweepAt: book.now() + GRACE_MS});
+}
+
+/** Deletes those that nothing refers to. Foreign keys settle a race with a new use. */
+export async function dropUnused(
+  tx: Transaction,
+  keys: string[],
+): Promise<void> {
+  if (keys.length > 0) await tx.run(deleteUnused, {keys});
+}
+
+export async function sweepUploads(
+  book: Book,
+  stopping: AbortSignal,
+): Promise<void> {
+  while (!stopping.aborted) {
+    const due = await book.db.all(dueForSweep, {now: book.now()});
+    if (due.length === 0) return;
+    const keys = due.map(({key}) => key);
+    await book.db.transaction(async tx => {
+      await dropUnused(tx, keys);
+      await tx.run(setSweep, {keys, sweepAt: null});
+    });
+    await letRequestsIn();
+  }
+}

@@ -1,0 +1,87 @@
+import multipart from '@fastify/multipart';
+import {
+  DAY_MS,
+  MEDIA_LIMITS,
+  mediaKeyField,
+  mediaQuery,
+  mediaReply,
+} from '@credit-book/core';
+import type {FastifyRequest} from 'fastify';
+import * as z from 'zod';
+import type {Book} from '../book';
+import {invalidFields, Refusal} from '../errors';
+import type {Api} from '../http/api';
+import {readImage, saveUpload} from './media';
+
+/** An upload costs far more than other requests. */
+const UPLOAD_SHARE_OF_LIMIT = 0.1;
+
+async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
+  let upload: Buffer | undefined;
+  try {
+    const part = request.isMultipart() ? await request.file() : undefined;
+    if (part?.fieldname === 'file') upload = await part.toBuffer();
+    else part?.file.resume();
+  } catch (error) {
+    const {RequestFileTooLargeError} = request.server.multipartErrors;
+    if (error instanceof RequestFileTooLargeError)
+      throw new Refusal('too_large');
+    throw invalidFields({file: 'invalid'});
+  }
+  if (!upload) throw invalidFields({file: 'required'});
+  return upload;
+}
+
+export function mediaRoutes(api: Api, book: Book): void {
+  api.register(async (uploads: Api) => {
+    await uploads.register(multipart, {
+      limits: {
+        fileSize: MEDIA_LIMITS.bytes,
+        files: 1,
+        fields: 8,
+        fieldSize: 1024,
+      },
+    });
+    const max = Math.ceil(
+      book.settings.rateLimitPerMinute * UPLOAD_SHARE_OF_LIMIT,
+    );
+    uploads.post(
+      '/media',
+      {
+        config: {rateLimit: {max}},
+        schema: {
+          summary: 'Upload an image as the multipart field "file"',
+          response: {201: mediaReply},
+        },
+      },
+      async (request, reply) => {
+        const key = await saveUpload(
+          book,
+          request.caller,
+          await uploadedFile(request),
+        );
+        reply.code(201);
+        return {key};
+      },
+    );
+  });
+
+  api.get(
+    '/media/:key',
+    {
+      schema: {
+        summary: 'An image, as JPEG',
+        params: z.object({key: mediaKeyField}),
+        querystring: mediaQuery,
+      },
+    },
+    async ({caller, params, query}, reply) => {
+      const bytes = await readImage(book, caller, params.key, query.size);
+      reply
+        .type('image/jpeg')
+        .header('cache-control', `private, max-age=${DAY_MS / 1000}`)
+        .header('vary', 'authorization');
+      return bytes;
+    },
+  );
+}

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import {accountRoutes} from './accounts/routes';
+import type {CodePost} from './auth/codes';
+import {authRoutes} from './auth/routes';
+import type {Book} from './book';
+import {query} from './db/query';
+import {entryRoutes} from './entries/routes';
+import {eventRoutes} from './events/routes';
+import type {Api} from './http/api';
+import {openApiRoute} from './http/openApi';
+import {mediaRoutes} from './media/routes';
+import {storeRoutes} from './stores/routes';
+import {userRoutes} from './users/routes';
+
+const probe = query(db => db.selectFrom('meta').select('name'));
+
+export async function apiRoutes(
+  api: Api,
+  book: Book,
+  post: CodePost,
+): Promise<void> {
+  openApiRoute(api);
+  api.get(
+    '/health',
+    {
+      config: {public: true, rateLimit: false},
+      schema: {
+        summary: 'Whether the server can reach its book',
+        response: {200: z.object({status: z.literal('ok')})},
+      },
+    },
+    async () => {
+      await book.db.all(probe, undefined);
+      return {status: 'ok' as const};
+    },
+  );
+  authRoutes(api, book, post);
+  userRoutes(api, book);
+  storeRoutes(api, book);
+  accountRoutes(api, book);
+  entryRoutes(api, book);
+  mediaRoutes(api, book);
+  eventRoutes(api, book);
+}

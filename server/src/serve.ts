@@ -1,0 +1,18 @@
+import {StartupError} from './errors';
+import {startServer} from './server';
+import {readSettings} from './settings';
+
+/** Runs the server as this process: settings from the environment, and a drain at SIGINT or SIGTERM. */
+export async function serve(): Promise<void> {
+  try {
+    const server = await startServer(readSettings(process.env));
+    for (const signal of ['SIGINT', 'SIGTERM']) {
+      process.on(signal, () => void server.close());
+    }
+    console.log(`Credit Book is running at ${server.book.publicUrl()}/app/`);
+  } catch (error) {
+    if (!(error instanceof StartupError)) throw error;
+    console.error(`Credit Book cannot start.\n${error.message}`);
+    process.exitCode = 1;
+  }
+}

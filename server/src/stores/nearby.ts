@@ -1,0 +1,73 @@
+import {
+  boundsAround,
+  COARSE_ERROR_METRES,
+  type Bounds,
+  type nearbyQuery,
+  type Page,
+  type Point,
+  type PublicStore,
+} from '@credit-book/core';
+import {sql} from 'kysely';
+import * as z from 'zod';
+import type {Book} from '../book';
+import {query} from '../db/query';
+import {pageFrom, readCursor} from '../http/paging';
+import {publicStoreView} from './stores';
+
+const cursorKey = z.tuple([z.number(), z.guid()]);
+
+interface Search extends Point, Bounds {
+  latRadius: number;
+  lngRadius: number;
+  afterReach: number;
+  afterId: string;
+  limit: number;
+}
+
+/** Chooses a page from the index alone, and reads only those stores. */
+const nearestStores = query((db, p: Search) => {
+  const northward = sql`((lat - ${p.lat}) / ${p.latRadius})`;
+  const eastward = sql`((lng - ${p.lng}) / ${p.lngRadius})`;
+  // The square of the distance in radii: 1 on the edge.
+  const reach = sql<number>`(${northward} * ${northward} + ${eastward} * ${eastward})`;
+  return db
+    .selectFrom(
+      db
+        .selectFrom('stores')
+        .select(['id', reach.as('reach')])
+        .where('listed', '=', 1)
+        .where(eb => eb.between('lat', p.south, p.north))
+        .where(eb => eb.between('lng', p.west, p.east))
+        .where(reach, '<=', 1)
+        .where(sql<boolean>`(${reach}, id) > (${p.afterReach}, ${p.afterId})`)
+        .orderBy('reach')
+        .orderBy('id')
+        .limit(p.limit)
+        .as('near'),
+    )
+    .innerJoin('stores', 'stores.id', 'near.id')
+    .selectAll('stores')
+    .select('reach')
+    .orderBy('reach')
+    .orderBy('near.id');
+});
+
+/** Nearest first. The radius is padded for a rounded position, and the device makes the exact cut. */
+export async function listNearby(
+  book: Book,
+  {lat, lng, km, cursor, limit}: z.output<typeof nearbyQuery>,
+): Promise<Page<PublicStore>> {
+  const bounds = boundsAround({lat, lng}, km * 1000 + COARSE_ERROR_METRES);
+  const [afterReach, afterId] = readCursor(cursorKey, cursor) ?? [-1, ''];
+  const rows = await book.db.all(nearestStores, {
+    ...bounds,
+    lat,
+    lng,
+    latRadius: bounds.north - lat,
+    lngRadius: bounds.east - lng,
+    afterReach,
+    afterId,
+    limit: limit + 1,
+  });
+  return pageFrom(rows, limit, publicStoreView, row => [row.reach, row.id]);
+}

@@ -1,0 +1,160 @@
+import {randomUUID} from 'node:crypto';
+import {
+  currencyAt,
+  HOMELANDS,
+  phoneField,
+  STORE_DEFAULTS,
+  toFils,
+  type Store,
+  type StoreRequest,
+} from '@credit-book/core';
+import zoneAt from '@photostructure/tz-lookup';
+import type {Caller} from '../access';
+import {dayAt} from '../accounts/standing';
+import type {Book} from '../book';
+import {query} from '../db/query';
+import {flag, type Instant, type StoreRow} from '../db/schema';
+import {Refusal} from '../errors';
+import {readField} from '../http/validation';
+import {requireUpload, sweepLater, uploadersOf} from '../media/media';
+import {grantRole, lockUser} from '../users/users';
+import {announceStore, hasEntries, ownStoreView} from './stores';
+
+const lockOwnStore = query((db, p: {userId: string}) =>
+  db
+    .selectFrom('stores')
+    .selectAll()
+    .where('ownerId', '=', p.userId)
+    .forNoKeyUpdate(),
+);
+
+const PROFILE_COLUMNS = [
+  'name',
+  'altName',
+  'category',
+  'phone',
+  'addressText',
+  'area',
+  'hours',
+  'logoKey',
+  'lat',
+  'lng',
+  'currency',
+  'timeZone',
+  'formerZones',
+  'defaultCreditLimit',
+  'defaultDueDay',
+  'listed',
+  'version',
+  'updatedAt',
+] as const;
+
+/** A store before its first save, with the currency and zone that its pin suggests. */
+function unsavedStore(
+  ownerId: string,
+  request: StoreRequest,
+  now: Instant,
+): StoreRow {
+  const {name, category, phone, addressText, lat, lng} = request;
+  const pinZone = zoneAt(lat, lng);
+  const calendar = {
+    timeZone: request.timeZone ?? pinZone,
+    formerZones: '[]',
+    closedAt: null,
+  };
+  return {
+    id: randomUUID(),
+    ownerId,
+    name,
+    altName: null,
+    category,
+    phone,
+    addressText,
+    area: null,
+    hours: '',
+    logoKey: null,
+    lat,
+    lng,
+    currency: currencyAt(pinZone) ?? STORE_DEFAULTS.currency,
+    defaultCreditLimit: toFils(STORE_DEFAULTS.creditLimit),
+    defaultDueDay: STORE_DEFAULTS.dueDay,
+    listed: 1,
+    payMode: 'none',
+    rolledTo: dayAt(calendar, now),
+    version: 0,
+    updatedAt: now,
+    ...calendar,
+  };
+}
+
+function revised(
+  before: StoreRow,
+  request: StoreRequest,
+  now: Instant,
+): StoreRow {
+  const {version, area, defaultCreditLimit, listed, ...plain} = request;
+  const store = {
+    ...before,
+    ...plain,
+    version: before.version + 1,
+    updatedAt: now,
+  };
+  const home = currencyAt(zoneAt(store.lat, store.lng)) ?? store.currency;
+  store.phone = readField(
+    'phone',
+    phoneField(HOMELANDS[home].country),
+    store.phone,
+  );
+  if (area !== undefined) store.area = area && JSON.stringify(area);
+  if (defaultCreditLimit) store.defaultCreditLimit = toFils(defaultCreditLimit);
+  if (listed !== undefined) store.listed = flag(listed);
+  if (store.timeZone !== before.timeZone) {
+    store.formerZones = JSON.stringify([
+      ...JSON.parse(before.formerZones),
+      {timeZone: before.timeZone, until: now},
+    ]);
+  }
+  return store;
+}
+
+export function saveStore(
+  book: Book,
+  {userId}: Caller,
+  request: StoreRequest,
+): Promise<Store> {
+  return book.db.transaction(async tx => {
+    // Two first saves wait for each other on the owner's row.
+    const owner = await lockUser(tx, userId);
+    const saved = await tx.first(lockOwnStore, {userId});
+    const now = book.now();
+    const before = saved ?? unsavedStore(userId, request, now);
+    if (saved && (request.version ?? saved.version) !== saved.version) {
+      throw new Refusal('stale_version');
+    }
+    const store = revised(before, request, now);
+    if (
+      store.currency !== before.currency &&
+      (await hasEntries(tx, store.id))
+    ) {
+      throw new Refusal('currency_locked');
+    }
+    if (store.logoKey !== before.logoKey) {
+      if (store.logoKey)
+        requireUpload(
+          await uploadersOf(tx, [store.logoKey]),
+          store.logoKey,
+          userId,
+        );
+      if (before.logoKey) await sweepLater(book, tx, before.logoKey);
+    }
+
+    if (saved) {
+      await tx.updateAll('stores', PROFILE_COLUMNS, [store]);
+    } else {
+      await tx.insertAll('stores', [store]);
+      await grantRole(tx, owner, 'owner');
+    }
+    await announceStore(book, tx, store);
+    return ownStoreView(book, tx, store);
+  });
+}

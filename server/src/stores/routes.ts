@@ -1,0 +1,62 @@
+import {
+  nearbyQuery,
+  pageOf,
+  paymentSettingsChange,
+  publicStoreReply,
+  storeReply,
+  storeRequest,
+} from '@credit-book/core';
+import {ownStoreId} from '../access';
+import type {Book} from '../book';
+import type {Api} from '../http/api';
+import {listNearby} from './nearby';
+import {changePaymentSettings} from './paymentKeys';
+import {saveStore} from './profile';
+import {ownStoreView, readStore} from './stores';
+
+export function storeRoutes(api: Api, book: Book): void {
+  const response = {200: storeReply};
+
+  api.get(
+    '/stores/me',
+    {schema: {summary: 'The user’s own store', response}},
+    async ({caller}) =>
+      ownStoreView(book, book.db, await readStore(book.db, ownStoreId(caller))),
+  );
+
+  api.put(
+    '/stores/me',
+    {
+      schema: {
+        summary: 'Set up or change the store',
+        body: storeRequest,
+        response,
+      },
+    },
+    ({caller, body}) => saveStore(book, caller, body),
+  );
+
+  api.put(
+    '/stores/me/payment',
+    {
+      schema: {
+        summary: 'Set the card payment keys and mode',
+        body: paymentSettingsChange,
+        response,
+      },
+    },
+    ({caller, body}) => changePaymentSettings(book, caller, body),
+  );
+
+  api.get(
+    '/stores/nearby',
+    {
+      schema: {
+        summary: 'Listed stores around a point',
+        querystring: nearbyQuery,
+        response: {200: pageOf(publicStoreReply)},
+      },
+    },
+    ({query}) => listNearby(book, query),
+  );
+}

@@ -1,0 +1,134 @@
+import {toAmount, type PublicStore, type Store} from '@credit-book/core';
+import type {Kysely} from 'kysely';
+import type {Book} from '../book';
+import type {Reader, Transaction} from '../db/database';
+import {query} from '../db/query';
+import {isoOf, type StoreRow, type Tables} from '../db/schema';
+import {Refusal} from '../errors';
+
+const openStore = (db: Kysely<Tables>, p: {id: string}) =>
+  db
+    .selectFrom('stores')
+    .selectAll()
+    .where('id', '=', p.id)
+    .where('closedAt', 'is', null);
+
+const storeById = query(openStore);
+const holdById = query((db, p: {id: string}) => openStore(db, p).forShare());
+const lockById = query((db, p: {id: string}) =>
+  openStore(db, p).forNoKeyUpdate(),
+);
+
+const secretsOf = query((db, p: {id: string}) =>
+  db.selectFrom('storeSecrets').selectAll().where('storeId', '=', p.id),
+);
+
+const anyEntry = query((db, p: {id: string}) =>
+  db
+    .selectFrom('entries')
+    .select('storeId')
+    .where('storeId', '=', p.id)
+    .orderBy('day')
+    .limit(1),
+);
+
+const customersOf = query((db, p: {id: string}) =>
+  db
+    .selectFrom('accounts')
+    .select('customerUserId')
+    .where('storeId', '=', p.id)
+    .where('customerUserId', 'is not', null),
+);
+
+function found(store: StoreRow | undefined): StoreRow {
+  if (!store) throw new Refusal('no_store');
+  return store;
+}
+
+export async function readStore(db: Reader, id: string): Promise<StoreRow> {
+  return found(await db.first(storeById, {id}));
+}
+
+/** Keeps a store from changing until the transaction ends. */
+export async function holdStore(
+  tx: Transaction,
+  id: string,
+): Promise<StoreRow> {
+  return found(await tx.first(holdById, {id}));
+}
+
+export async function lockStore(
+  tx: Transaction,
+  id: string,
+): Promise<StoreRow> {
+  return found(await tx.first(lockById, {id}));
+}
+
+/** Still sealed. */
+export async function readSecrets(
+  db: Reader,
+  storeId: string,
+): Promise<Tables['storeSecrets']> {
+  const secrets = await db.first(secretsOf, {id: storeId});
+  return secrets ?? {storeId, testSecretKey: null, liveSecretKey: null};
+}
+
+export async function hasEntries(db: Reader, id: string): Promise<boolean> {
+  return (await db.first(anyEntry, {id})) !== undefined;
+}
+
+export function liveAvailable(book: Book): boolean {
+  return book.settings.paymentGateway !== undefined;
+}
+
+/** Tells the owner and every linked customer, after the commit. */
+export async function announceStore(
+  book: Book,
+  tx: Transaction,
+  store: StoreRow,
+): Promise<void> {
+  const customers = await tx.all(customersOf, store);
+  const userIds = [store.ownerId, ...customers.map(row => row.customerUserId)];
+  book.events.tell(tx, userIds, {storeId: store.id});
+}
+
+export function publicStoreView(store: StoreRow): PublicStore {
+  return {
+    id: store.id,
+    name: store.name,
+    altName: store.altName,
+    category: store.category,
+    phone: store.phone,
+    addressText: store.addressText,
+    area: store.area ? JSON.parse(store.area) : null,
+    hours: store.hours,
+    logoKey: store.logoKey,
+    lat: store.lat,
+    lng: store.lng,
+    currency: store.currency,
+    timeZone: store.timeZone,
+  };
+}
+
+export async function ownStoreView(
+  book: Book,
+  db: Reader,
+  store: StoreRow,
+): Promise<Store> {
+  if (!store.ownerId) throw new Refusal('no_store');
+  const secrets = await readSecrets(db, store.id);
+  return {
+    ...publicStoreView(store),
+    ownerId: store.ownerId,
+    defaultCreditLimit: toAmount(store.defaultCreditLimit),
+    defaultDueDay: store.defaultDueDay,
+    listed: store.listed === 1,
+    currencyLocked: await hasEntries(db, store.id),
+    payMode: store.payMode,
+    hasTestKeys: secrets.testSecretKey !== null,
+    hasLiveKeys: secrets.liveSecretKey !== null,
+    liveAvailable: liveAvailable(book),
+    version: store.version,
+    updatedAt: isoOf(store.updatedAt),
+  };
+}

@@ -1,0 +1,94 @@
+import {randomUUID} from 'node:crypto';
+import type {Role, User, UserChange} from '@credit-book/core';
+import type {Book} from '../book';
+import type {Reader, Transaction} from '../db/database';
+import {query} from '../db/query';
+import {isoOf, type UserRow} from '../db/schema';
+import {Refusal} from '../errors';
+import {randomToken} from '../vault';
+
+const userById = query((db, p: {id: string}) =>
+  db.selectFrom('users').selectAll().where('id', '=', p.id),
+);
+
+const lockById = query((db, p: {id: string}) =>
+  db.selectFrom('users').selectAll().where('id', '=', p.id).forNoKeyUpdate(),
+);
+
+const userByEmail = query((db, p: {email: string}) =>
+  db.selectFrom('users').selectAll().where('email', '=', p.email),
+);
+
+export function userView(user: UserRow): User {
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    phone: user.phone,
+    roles: JSON.parse(user.roles),
+    locale: user.locale,
+    qrToken: user.qrToken,
+    createdAt: isoOf(user.createdAt),
+  };
+}
+
+/** A caller can be deleted while their request is under way. */
+function stillThere(user: UserRow | undefined): UserRow {
+  if (!user) throw new Refusal('unauthorized');
+  return user;
+}
+
+export async function readUser(db: Reader, id: string): Promise<User> {
+  return userView(stillThere(await db.first(userById, {id})));
+}
+
+export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
+  return stillThere(await tx.first(lockById, {id}));
+}
+
+export async function findOrCreateUser(
+  book: Book,
+  tx: Transaction,
+  email: string,
+): Promise<UserRow> {
+  const known = await tx.first(userByEmail, {email});
+  if (known) return known;
+  const user: UserRow = {
+    id: randomUUID(),
+    email,
+    displayName: '',
+    phone: null,
+    roles: '[]',
+    locale: 'system',
+    qrToken: randomToken(),
+    createdAt: book.now(),
+  };
+  await tx.insertAll('users', [user]);
+  return user;
+}
+
+export function changeUser(
+  book: Book,
+  id: string,
+  {roles, ...change}: UserChange & {qrToken?: string},
+): Promise<User> {
+  return book.db.transaction(async tx => {
+    const user = {...(await lockUser(tx, id)), ...change};
+    if (roles) user.roles = JSON.stringify([...new Set(roles)]);
+    await tx.updateAll(
+      'users',
+      ['displayName', 'phone', 'roles', 'locale', 'qrToken'],
+      [user],
+    );
+    return userView(user);
+  });
+}
+
+export async function grantRole(
+  tx: Transaction,
+  user: UserRow,
+  role: Role,
+): Promise<void> {
+  const roles = JSON.stringify([...new Set([...userView(user).roles, role])]);
+  await tx.updateAll('users', ['roles'], [{...user, roles}]);
+}
