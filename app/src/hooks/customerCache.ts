@@ -16,7 +16,7 @@ import {keys} from './queryKeys';
 const MOST_ONE_BY_ONE = 20;
 
 function cached(queries: QueryClient): Account[] | undefined {
-  return queries.getQueryData(keys.customers());
+  return queries.getQueryData(keys.customers);
 }
 
 export function cachedAccount(
@@ -58,7 +58,7 @@ export function keepAccounts(
   ...accounts: Account[]
 ): void {
   queries.setQueryData<Account[]>(
-    keys.customers(),
+    keys.customers,
     list => list && merged(list, accounts),
   );
 }
@@ -96,7 +96,7 @@ export function followCustomers(
 
   const fetchAll = (): Promise<void> =>
     queries.invalidateQueries(
-      {queryKey: keys.customers()},
+      {queryKey: keys.customers},
       {cancelRefetch: false},
     );
 
@@ -110,7 +110,7 @@ export function followCustomers(
       if (accounts) return keepAccounts(queries, ...accounts);
     }
     // A fetch already under way may predate the change.
-    if (queries.isFetching({queryKey: keys.customers()})) await fetchAll();
+    if (queries.isFetching({queryKey: keys.customers})) await fetchAll();
     await fetchAll();
   }
 

@@ -1,9 +1,4 @@
-import type {
-  AccountStatus,
-  HistoryFilter,
-  MediaSize,
-  Point,
-} from '@credit-book/core';
+import type {HistoryFilter, MediaSize, Point} from '@credit-book/core';
 import type {QueryKey} from '@tanstack/react-query';
 
 /** Every cached need. A ledger sits under its account, so invalidating that reaches both. */
@@ -11,8 +6,7 @@ export const keys = {
   user: ['user'],
   store: ['store'],
   shops: ['shops'],
-  customers: (status?: AccountStatus): QueryKey =>
-    status ? ['customers', status] : ['customers'],
+  customers: ['customers'],
   account: (id: string): QueryKey => ['account', id],
   ledger: (accountId: string): QueryKey => ['account', accountId, 'ledger'],
   entry: (accountId: string, id: string): QueryKey => [
@@ -26,6 +20,7 @@ export const keys = {
   nearby: (position: Point): QueryKey => ['nearby', position],
   map: (part: 'atlas' | 'surface' | 'picker'): QueryKey => ['map', part],
   position: ['position'],
+  keptPhoto: (ref: string): QueryKey => ['kept-photo', ref],
   payment: (id: string): QueryKey => ['payment', id],
   picture: (key: string, size: MediaSize): QueryKey => ['picture', key, size],
 } as const;

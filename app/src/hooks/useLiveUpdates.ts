@@ -3,11 +3,12 @@ import type {QueryClient, QueryKey} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useSession} from '../context/Session';
 import {followBook} from '../services/liveUpdates';
+import {followCustomers} from './customerCache';
 import {keys} from './queryKeys';
 
 function touchedBy({accountId}: BookEvent): QueryKey[] {
   return accountId
-    ? [keys.shops, keys.account(accountId), keys.history(), keys.customers()]
+    ? [keys.shops, keys.account(accountId), keys.history()]
     : [keys.shops, keys.store];
 }
 
@@ -25,15 +26,16 @@ async function refresh(
 /** Keeps whatever is on screen current for as long as the session lasts. */
 export function useLiveUpdates(): void {
   const {repository, cache} = useSession();
-  useEffect(
-    () =>
-      followBook(repository, {
-        onEvent: event =>
-          touchedBy(event).forEach(
-            queryKey => void refresh(cache.queries, queryKey),
-          ),
-        onGap: () => void refresh(cache.queries),
-      }),
-    [repository, cache],
-  );
+  useEffect(() => {
+    const mergeCustomer = followCustomers(cache.queries, repository);
+    return followBook(repository, {
+      onEvent(event) {
+        touchedBy(event).forEach(
+          queryKey => void refresh(cache.queries, queryKey),
+        );
+        void mergeCustomer(event);
+      },
+      onGap: () => void refresh(cache.queries),
+    });
+  }, [repository, cache]);
 }

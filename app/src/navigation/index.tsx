@@ -4,6 +4,7 @@ import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useOwnStoreQuery} from '../hooks/useOwnStore';
 import {useRole} from '../hooks/useRole';
 import {useUserState} from '../hooks/useUser';
+import {EntryDetail} from '../components/ledger/EntryDetail';
 import {Waiting} from '../components/States';
 import {RoleChoice} from '../screens/auth/RoleChoice';
 import {SignIn} from '../screens/auth/SignIn';
@@ -64,6 +65,11 @@ export function SignedIn(): ReactNode {
   return (
     <Frame key={role}>
       {role === 'owner' ? ownerScreens(t) : customerScreens(t)}
+      <Stack.Screen
+        name="EntryDetail"
+        component={EntryDetail}
+        options={{title: t('owner.entry.title')}}
+      />
       <Stack.Screen
         name="Profile"
         component={Profile}

@@ -1,5 +1,13 @@
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
+import {AddCustomer} from '../screens/owner/customers/AddCustomer';
+import {CustomerSettings} from '../screens/owner/ledger/CustomerSettings';
+import {EditEntry} from '../screens/owner/entry/EditEntry';
+import {FixEntry} from '../screens/owner/entry/FixEntry';
+import {Ledger} from '../screens/owner/ledger/Ledger';
+import {LinkCustomer} from '../screens/owner/ledger/LinkCustomer';
+import {RecordEntry} from '../screens/owner/entry/RecordEntry';
+import {UnsentEntries} from '../screens/owner/outbox/UnsentEntries';
 import {Stack} from './Stack';
 import {OwnerTabs} from './Tabs';
 
@@ -10,6 +18,44 @@ export function ownerScreens(t: TFunction): ReactNode {
         name="Owner"
         component={OwnerTabs}
         options={{headerShown: false, title: t('common.tabs.customers')}}
+      />
+      <Stack.Screen
+        name="AddCustomer"
+        component={AddCustomer}
+        options={{title: t('owner.customers.add')}}
+      />
+      <Stack.Screen name="Ledger" component={Ledger} options={{title: ''}} />
+      <Stack.Screen
+        name="CustomerSettings"
+        component={CustomerSettings}
+        options={{title: t('owner.terms.title')}}
+      />
+      <Stack.Screen
+        name="LinkCustomer"
+        component={LinkCustomer}
+        options={{title: t('owner.terms.link')}}
+      />
+      <Stack.Screen
+        name="RecordEntry"
+        component={RecordEntry}
+        options={({route}) => ({
+          title: t(`owner.entry.new.${route.params.type}`),
+        })}
+      />
+      <Stack.Screen
+        name="EditEntry"
+        component={EditEntry}
+        options={{title: t('owner.entry.edit')}}
+      />
+      <Stack.Screen
+        name="Outbox"
+        component={UnsentEntries}
+        options={{title: t('owner.outbox.title')}}
+      />
+      <Stack.Screen
+        name="FixEntry"
+        component={FixEntry}
+        options={{title: t('owner.entry.edit')}}
       />
     </>
   );

@@ -2,6 +2,7 @@ import type {Currency, Entry, EntryType} from '@credit-book/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {PostedLine} from '../components/ledger/entryLine';
+import type {OutboxItem} from '../services/outbox/format';
 
 export type OwnerTabRoutes = {
   Customers: undefined;
@@ -30,7 +31,7 @@ export type BookRoutes = {
   CustomerSettings: {accountId: string};
   LinkCustomer: {accountId: string};
   Outbox: undefined;
-  FixEntry: {itemId: string};
+  FixEntry: {item: OutboxItem};
 
   Customer: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopDetail: {accountId: string};

@@ -16,6 +16,16 @@ const SHAPE = '1';
 
 const isSaved = (query: Query): boolean => query.meta?.saved !== false;
 
+const SAVED_PAGES = 10;
+
+/** Saves only the newest pages of a long list, so that paging does not slow down as it goes. */
+function shortened(copy: PersistedQuery): PersistedQuery {
+  const pages = (copy.state.data as {pages?: unknown[]} | null)?.pages;
+  if (!pages) return copy;
+  const data = {pages: pages.slice(0, SAVED_PAGES)};
+  return {...copy, state: {...copy.state, data}};
+}
+
 /**
  * One user's server data. Each query opens from its saved copy, however old, and
  * is then fetched again. A query opts out with `meta: {saved: false}`.
@@ -28,7 +38,7 @@ export function openReadCache(scope: string): ReadCache {
       setItem: (key, copy) => open && cacheShelf.write(key, copy),
       removeItem: key => cacheShelf.remove(key),
     },
-    serialize: copy => copy,
+    serialize: shortened,
     deserialize: copy => copy,
     prefix: scope,
     buster: SHAPE,

@@ -1,6 +1,6 @@
 import type {Currency, Day} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {useCallback, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View, type ViewToken} from 'react-native';
 import {useFormat} from '../../context/Reader';
@@ -14,7 +14,7 @@ import {Placard, Unloaded, Waiting} from '../States';
 import {Txt} from '../Txt';
 import type {EntryLine, PostedLine, UnsentLine} from './entryLine';
 import {EntryRow} from './EntryRow';
-import {LONG_LIST} from './longList';
+import {LONG_LIST, usePull} from './longList';
 
 export interface EntryListProps {
   entries: PagedEntries<PostedLine>;
@@ -70,7 +70,9 @@ export function EntryList({
   const navigation = useNavigation();
   const {query, items, more, loadMore, lookAt} = entries;
   const rows = useMemo(() => byDay(items, unsent), [items, unsent]);
-  const [pulled, setPulled] = useState(false);
+  const pull = usePull(() =>
+    Promise.allSettled([query.refetch(), onRefresh?.()]),
+  );
 
   const open = useCallback(
     (line: EntryLine) =>
@@ -84,12 +86,6 @@ export function EntryList({
       lookAt(viewableItems.map(token => token.key)),
     [lookAt],
   );
-
-  async function pull(): Promise<void> {
-    setPulled(true);
-    await Promise.allSettled([query.refetch(), onRefresh?.()]);
-    setPulled(false);
-  }
 
   function foot(): ReactNode {
     if (!items) return <Unloaded query={query} />;
@@ -113,6 +109,7 @@ export function EntryList({
   return (
     <FlatList
       {...LONG_LIST}
+      {...pull}
       testID="entries"
       data={rows}
       keyExtractor={keyOf}
@@ -140,8 +137,6 @@ export function EntryList({
       onEndReached={() => more === 'available' && loadMore()}
       onEndReachedThreshold={1}
       onViewableItemsChanged={noteInView}
-      refreshing={pulled}
-      onRefresh={pull}
     />
   );
 }

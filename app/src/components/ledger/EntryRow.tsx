@@ -71,7 +71,9 @@ export const EntryRow = memo(function Row({
             {format.money(line.amount, currency)}
           </Txt>
         </View>
-        <Txt kind="detail">{name ? `${kind} · ${time}` : time}</Txt>
+        <Txt kind="detail">
+          {name ? t('owner.entry.kindAndTime', {kind, time}) : time}
+        </Txt>
         {line.note ? (
           <Txt kind="detail" numberOfLines={2}>
             {line.note}

@@ -8,7 +8,6 @@ export const owner = {
     empty: "No customers yet. Scan a customer's code or add one by hand.",
     noMatch: 'No customer here matches “{{query, isolate}}”.',
     noneActive: 'All your customers are archived.',
-    noneArchived: 'No archived customers.',
   },
   add: {
     how: 'How to add',
@@ -30,6 +29,7 @@ export const owner = {
     someoneElse: 'No, add as a new customer',
     archived: '{{name, isolate}} is archived',
     archivedHelp: 'Restore this customer to record new charges.',
+    hasLedger: 'This person already has another ledger in your shop.',
     notNow: 'Not now',
     linked: 'Linked. The customer can now see this ledger.',
   },
@@ -58,6 +58,9 @@ export const owner = {
     title: 'Entry',
     new: {charge: 'New charge', payment: 'New payment'},
     edit: 'Edit entry',
+    kindAndTime: '{{kind}}, {{time}}',
+    owes: 'Owes {{balance}}, with {{available}} available',
+    inCredit: '{{balance}} in credit, with {{available}} available',
     amount: 'Amount',
     note: 'Note',
     noteHelp: 'The customer can see the note and the photo.',
@@ -75,14 +78,11 @@ export const owner = {
     whichDay: 'What is the date today?',
     wrongClock:
       'This device’s clock has gone back. Choose today’s date for this entry.',
-    customer: 'Customer',
-    date: 'Date',
     testHelp: 'A test payment. No money moved, and no balance changed.',
     earlier: 'Earlier values',
     replaced: 'Changed: {{when}}',
     deleteTitle: 'Delete this entry?',
     deleteHelp: '{{amount}} will leave the ledger and the balance.',
-    deleted: 'This entry has been deleted.',
   },
   history: {
     type: 'Type of entry',
@@ -108,6 +108,7 @@ export const owner = {
     parked_other:
       '{{count, digits}} entries were refused. They are not counted until you fix them.',
     refused: 'Not counted',
+    hasRefused: 'Entry refused',
     unreadable:
       'The unsent entries on this device could not be read, so figures may leave them out.',
     empty: 'Everything has been sent.',

@@ -22,6 +22,10 @@ export function createSender(
   let failures = 0;
   let cancelWait: (() => void) | undefined;
 
+  function sendLater(failed: number): void {
+    cancelWait ??= ports.clock.after(backOff(failed), sendNow);
+  }
+
   async function drain(): Promise<void> {
     for (;;) {
       const item = nextToSend(await storage.read());
@@ -42,8 +46,8 @@ export function createSender(
       try {
         await ports.exclusive(`${ports.scope}/sending`, drain);
       } catch {
-        if (started)
-          cancelWait = ports.clock.after(backOff(++failures), sendNow);
+        failures += 1;
+        if (started) sendLater(failures);
       }
     }
     busy = false;
@@ -53,8 +57,7 @@ export function createSender(
   async function catchUp(): Promise<void> {
     const work = await storage.read().then(nextToSend, () => true);
     // A failed try is a change too, so answering it at once would defeat the back-off.
-    if (work && started && !cancelWait)
-      cancelWait = ports.clock.after(backOff(failures + 1), sendNow);
+    if (work && started) sendLater(failures + 1);
   }
 
   return {

@@ -1,5 +1,114 @@
-import type {ReactNode} from 'react';
+import type {AccountStatus} from '@credit-book/core';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {Button, ButtonRow} from '../../../components/Button';
+import {Chips} from '../../../components/Chips';
+import {LONG_LIST, usePull} from '../../../components/ledger/longList';
+import {StaleNotice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {SearchBox} from '../../../components/SearchBox';
+import {Placard, Unloaded} from '../../../components/States';
+import {
+  useCustomers,
+  useCustomerSearch,
+  useShownAccount,
+} from '../../../hooks/useCustomers';
+import {space} from '../../../theme/metrics';
+import {isLargeText} from '../../../theme/textStyles';
+import {UnsentNotice} from '../outbox/UnsentNotice';
+import {CustomerRow} from './CustomerRow';
 
 export function Customers(): ReactNode {
-  return null;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const customers = useCustomers(true);
+  const show = useShownAccount();
+  const pull = usePull(customers.refetch);
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState<AccountStatus>('active');
+  const all = customers.data;
+  const anyArchived = all?.some(account => account.status === 'archived');
+  const status = anyArchived ? chosen : 'active';
+  const found = useCustomerSearch(all, status, query);
+
+  function nobody(): ReactNode {
+    if (!all) return <Unloaded query={customers} />;
+    if (all.length === 0)
+      return <Placard icon="group-add" text={t('owner.customers.empty')} />;
+    return query.trim() ? (
+      <Placard icon="search-off" text={t('owner.customers.noMatch', {query})} />
+    ) : (
+      <Placard icon="archive" text={t('owner.customers.noneActive')} />
+    );
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <ButtonRow>
+          <Button
+            grow
+            icon={isLargeText() ? undefined : 'person-add'}
+            title={t('owner.customers.add')}
+            onPress={() => navigation.navigate('AddCustomer')}
+          />
+          <Button
+            grow
+            look="tinted"
+            icon={isLargeText() ? undefined : 'history'}
+            title={t('common.tabs.history')}
+            onPress={() => navigation.navigate('Owner', {screen: 'History'})}
+          />
+        </ButtonRow>
+      }>
+      {all?.length ? (
+        <View style={styles.search}>
+          <SearchBox
+            label={t('owner.customers.search')}
+            value={query}
+            onChange={setQuery}
+          />
+        </View>
+      ) : null}
+      <FlatList
+        {...LONG_LIST}
+        {...pull}
+        // A new search starts at the top, and mounts one screen of rows first.
+        key={`${status} ${query}`}
+        testID="customers"
+        contentContainerStyle={styles.content}
+        data={found}
+        extraData={show}
+        renderItem={({item}) => <CustomerRow account={item} show={show} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <UnsentNotice />
+            <StaleNotice query={customers} />
+            {anyArchived && (
+              <Chips<AccountStatus>
+                label={t('owner.customers.filter')}
+                value={status}
+                onChange={setChosen}
+                options={[
+                  {value: 'active', label: t('owner.customers.active')},
+                  {value: 'archived', label: t('owner.customers.archived')},
+                ]}
+              />
+            )}
+            <View />
+          </View>
+        }
+        ListEmptyComponent={<>{nobody()}</>}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: {padding: space.md},
+  header: {gap: space.md, paddingHorizontal: space.md},
+  content: {flexGrow: 1},
+});

@@ -1,0 +1,66 @@
+import {lazy, Suspense, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import {usePalette} from '../../context/Look';
+import {usePicture} from '../../hooks/usePicture';
+import {RADIUS} from '../../theme/metrics';
+import {Button} from '../Button';
+import {Notice} from '../Notice';
+import {Waiting} from '../States';
+import {Touch} from '../Touch';
+
+const PhotoZoom = lazy(async () => ({
+  default: (await import('./PhotoZoom')).PhotoZoom,
+}));
+
+/** The thumbnail stands in until the whole photo is loaded, and offline. */
+export function EntryPhoto({photoKey}: {photoKey: string}): ReactNode {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const thumb = usePicture(photoKey, 'thumb');
+  const full = usePicture(photoKey, 'full');
+  const [zoomed, setZoomed] = useState(false);
+  const uri = full.data ?? thumb.data;
+  const frame = [styles.frame, {backgroundColor: palette.well}];
+  return (
+    <>
+      {uri ? (
+        <Touch
+          aria-label={t('owner.entry.openPhoto')}
+          onPress={() => setZoomed(true)}>
+          <Image
+            aria-hidden
+            source={{uri}}
+            resizeMode="contain"
+            style={frame}
+          />
+        </Touch>
+      ) : (
+        !full.isError && (
+          <View style={frame}>
+            <Waiting />
+          </View>
+        )
+      )}
+      {full.isError && (
+        <Notice
+          tone="warning"
+          icon="cloud-off"
+          text={t('common.photo.unavailable')}>
+          <Button
+            look="plain"
+            title={t('common.retry')}
+            onPress={() => full.refetch()}
+          />
+        </Notice>
+      )}
+      {zoomed && uri ? (
+        <Suspense>
+          <PhotoZoom uri={uri} onClose={() => setZoomed(false)} />
+        </Suspense>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({frame: {height: 260, borderRadius: RADIUS}});

@@ -1,0 +1,53 @@
+import type {Entry, EntryChange, EntryDetail, Posting} from '@credit-book/core';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useRepository} from '../context/Session';
+import {photoForm} from '../services/device/photoFiles';
+import type {LocalPhoto} from '../services/device/types';
+import {keepPosting} from './customerCache';
+import {keys} from './queryKeys';
+
+export function useEntry({id, accountId}: Entry): UseQueryResult<EntryDetail> {
+  const {entry} = useRepository();
+  return useQuery({
+    queryKey: keys.entry(accountId, id),
+    queryFn: () => entry(id),
+    meta: {saved: false},
+  });
+}
+
+/** A photo left out stays as it is. */
+type Correction = Omit<EntryChange, 'photoKey'> & {photo?: LocalPhoto | null};
+
+export function useEntryChange({
+  id,
+  accountId,
+}: Entry): (change: Correction) => Promise<void> {
+  const queries = useQueryClient();
+  const {changeEntry, uploadPicture} = useRepository();
+  return async ({photo, ...change}) => {
+    const photoKey = photo && (await uploadPicture(await photoForm(photo)));
+    const posting = await changeEntry(id, {...change, photoKey});
+    queries.setQueryData<EntryDetail>(
+      keys.entry(accountId, id),
+      detail => detail && {...detail, ...posting.entry},
+    );
+    keepPosting(queries, posting);
+  };
+}
+
+export function useEntryDelete(
+  id: string,
+): UseMutationResult<Posting, Error, void> {
+  const queries = useQueryClient();
+  const {deleteEntry} = useRepository();
+  return useMutation({
+    mutationFn: () => deleteEntry(id),
+    onSuccess: posting => keepPosting(queries, posting),
+  });
+}

@@ -1,0 +1,32 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {Txt} from '../../../components/Txt';
+import type {DayQuestion} from '../../../hooks/useEntryTime';
+import {DayPicker} from './DayPicker';
+
+export function TodayDialog({earliest, answer}: DayQuestion): ReactNode {
+  const {t} = useTranslation();
+  const [day, setDay] = useState(earliest);
+  return (
+    <Dialog title={t('owner.entry.whichDay')} onClose={() => answer(null)}>
+      <Txt kind="detail">{t('owner.entry.wrongClock')}</Txt>
+      <DayPicker
+        opensAt={earliest}
+        earliest={earliest}
+        from={day}
+        onPick={setDay}
+      />
+      <ButtonRow>
+        <Button
+          grow
+          look="tinted"
+          title={t('common.cancel')}
+          onPress={() => answer(null)}
+        />
+        <Button grow title={t('common.continue')} onPress={() => answer(day)} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

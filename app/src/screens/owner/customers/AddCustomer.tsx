@@ -1,0 +1,79 @@
+import type {Account} from '@credit-book/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {Chips} from '../../../components/Chips';
+import {FailureNotice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {useConfirm, useToast} from '../../../context/Prompts';
+import {useCustomerForm, useOpenAccount} from '../../../hooks/useCustomerForm';
+import {useAccountChange} from '../../../hooks/useCustomers';
+import {useErrorText} from '../../../hooks/useErrorText';
+import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
+import type {RouteProps} from '../../../navigation/routes';
+import {CodeScanner} from './CodeScanner';
+import {CustomerFields} from './CustomerFields';
+
+export function AddCustomer({
+  navigation,
+}: RouteProps<'AddCustomer'>): ReactNode {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const errorText = useErrorText();
+  const [byHand, setByHand] = useState(false);
+  const form = useCustomerForm();
+  const openAccount = useOpenAccount();
+  const change = useAccountChange();
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  function showLedger({id}: Account): void {
+    allowLeaving();
+    navigation.replace('Ledger', {accountId: id});
+  }
+
+  async function scanned(account: Account): Promise<void> {
+    const restore =
+      account.status === 'archived' &&
+      (await confirm({
+        title: t('owner.scan.archived', {name: account.name}),
+        message: t('owner.scan.archivedHelp'),
+        confirm: t('owner.terms.restore'),
+        cancel: t('owner.scan.notNow'),
+      }));
+    if (restore)
+      await change
+        .mutateAsync({id: account.id, status: 'active'})
+        .catch(error => toast(errorText.request(error)));
+    showLedger(account);
+  }
+
+  const save = form.submit(async terms => showLedger(await openAccount(terms)));
+
+  return (
+    <Screen
+      footer={
+        byHand && (
+          <>
+            <FailureNotice error={form.failure} />
+            <Button title={t('common.save')} busy={form.busy} onPress={save} />
+          </>
+        )
+      }>
+      <Chips
+        label={t('owner.add.how')}
+        value={byHand}
+        onChange={setByHand}
+        options={[
+          {value: false, icon: 'qr-code-scanner', label: t('owner.add.scan')},
+          {value: true, icon: 'edit', label: t('owner.add.byHand')},
+        ]}
+      />
+      {byHand ? (
+        <CustomerFields form={form} onSubmit={save} />
+      ) : (
+        <CodeScanner onLinked={scanned} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import {nextDueDate, typedDueDay} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {FormField} from '../../../components/Field';
+import {useFormat} from '../../../context/Reader';
+import type {CustomerForm} from '../../../hooks/useCustomerForm';
+import {useToday} from '../../../hooks/useNow';
+import {useOwnStore} from '../../../hooks/useOwnStore';
+import {CurrencyUnit} from '../CurrencyUnit';
+
+interface Props {
+  form: CustomerForm;
+  onSubmit(): void;
+  /** For a customer who has deleted their data. */
+  anonymous?: boolean;
+}
+
+export function CustomerFields({
+  form: {control},
+  onSubmit,
+  anonymous,
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const today = useToday(useOwnStore().timeZone);
+  const dueDay = typedDueDay.safeParse(
+    useWatch({control, name: 'dueDay'}),
+  ).data;
+  const field = {control, onSubmitEditing: onSubmit};
+  return (
+    <Card>
+      {!anonymous && (
+        <>
+          <FormField
+            {...field}
+            name="name"
+            icon="person"
+            label={t('owner.add.name')}
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+          <FormField
+            {...field}
+            name="phone"
+            kind="phone"
+            icon="phone"
+            label={t('common.optional', {label: t('owner.add.phone')})}
+          />
+        </>
+      )}
+      <FormField
+        {...field}
+        name="creditLimit"
+        kind="amount"
+        icon="credit-score"
+        label={t('book.creditLimit')}
+        end={<CurrencyUnit />}
+        selectTextOnFocus
+      />
+      <FormField
+        {...field}
+        name="dueDay"
+        kind="number"
+        icon="event"
+        label={t('owner.add.dueDay', {first: 1, last: 28})}
+        help={
+          dueDay
+            ? t('owner.add.nextDue', {
+                date: format.day(nextDueDate(today, dueDay), today),
+              })
+            : undefined
+        }
+        selectTextOnFocus
+      />
+    </Card>
+  );
+}

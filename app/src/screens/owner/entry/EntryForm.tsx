@@ -1,0 +1,159 @@
+import {
+  aboveZero,
+  noteField,
+  toFils,
+  typedAmount,
+  type Account,
+  type Amount,
+} from '@credit-book/core';
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import * as z from 'zod';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {FormField} from '../../../components/Field';
+import {FailureNotice, Notice} from '../../../components/Notice';
+import {PhotoChooser} from '../../../components/PhotoChooser';
+import {Screen} from '../../../components/Screen';
+import {Txt} from '../../../components/Txt';
+import {usePalette} from '../../../context/Look';
+import {useReader} from '../../../context/Reader';
+import {useCheckedForm} from '../../../hooks/useCheckedForm';
+import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
+import type {LocalPhoto} from '../../../services/device/types';
+import {ApiError} from '../../../services/http/ApiError';
+import {RADIUS} from '../../../theme/metrics';
+import {CurrencyUnit} from '../CurrencyUnit';
+
+export interface EntryValues {
+  amount: Amount;
+  note: string;
+  /** Undefined if untouched, null if removed. */
+  photo: LocalPhoto | null | undefined;
+}
+
+interface Props {
+  account: Account;
+  /** The entry that is being changed. */
+  from?: {amount: Amount; note: string; hasPhoto: boolean; photoUri?: string};
+  /** Resolves to false if the owner thought better of it. */
+  onSave(values: EntryValues): Promise<boolean>;
+}
+
+/** Goes back once saved. After a failure it keeps what was entered. */
+export function EntryForm({account, from, onSave}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {format, decimalMark} = useReader();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const form = useCheckedForm(
+    z.object({amount: aboveZero(typedAmount(decimalMark)), note: noteField}),
+    {amount: from ? format.amount(from.amount) : '', note: from?.note ?? ''},
+  );
+  const [photo, setPhoto] = useState<LocalPhoto | null>();
+  const [choosing, setChoosing] = useState(false);
+  const allowLeaving = useLeaveGuard(
+    form.formState.isDirty || photo !== undefined,
+  );
+  // The button can still be tapped while the screen slides away.
+  const saved = useRef(false);
+
+  const save = form.submit(async values => {
+    if (saved.current || !(await onSave({...values, photo}))) return;
+    saved.current = true;
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  const hasPhoto = photo === undefined ? from?.hasPhoto : photo !== null;
+  const uri = photo === undefined ? from?.photoUri : photo?.uri;
+  const money = (amount: Amount): string =>
+    format.money(amount, account.currency);
+
+  return (
+    <Screen
+      footer={
+        <>
+          {form.failure && !(form.failure instanceof ApiError) ? (
+            <Notice tone="danger" text={t('owner.entry.notStored')} />
+          ) : (
+            <FailureNotice error={form.failure} />
+          )}
+          <Button title={t('common.save')} busy={form.busy} onPress={save} />
+        </>
+      }>
+      <Card>
+        <View>
+          <Txt kind="title">
+            {format.customerName(account.name, account.customerDeleted)}
+          </Txt>
+          <Txt kind="detail">
+            {t(
+              toFils(account.balance) < 0
+                ? 'owner.entry.inCredit'
+                : 'owner.entry.owes',
+              {
+                balance: money(account.balance),
+                available: money(account.available),
+              },
+            )}
+          </Txt>
+        </View>
+        <FormField
+          control={form.control}
+          name="amount"
+          kind="amount"
+          icon="payments"
+          label={t('owner.entry.amount')}
+          placeholder={format.amount(0)}
+          end={<CurrencyUnit />}
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={save}
+        />
+        {!account.customerDeleted && (
+          <>
+            <FormField
+              control={form.control}
+              name="note"
+              icon="notes"
+              label={t('common.optional', {label: t('owner.entry.note')})}
+              help={t('owner.entry.noteHelp')}
+              multiline
+              numberOfLines={2}
+              blurOnSubmit
+              enterKeyHint="done"
+              onSubmitEditing={save}
+            />
+            {uri ? (
+              <Image
+                role="img"
+                aria-label={t('book.hasPhoto')}
+                source={{uri}}
+                resizeMode="contain"
+                style={[styles.photo, {backgroundColor: palette.well}]}
+              />
+            ) : null}
+            <Button
+              look="tinted"
+              icon={hasPhoto ? 'hide-image' : 'add-a-photo'}
+              title={t(
+                hasPhoto ? 'owner.entry.removePhoto' : 'owner.entry.addPhoto',
+              )}
+              onPress={() => (hasPhoto ? setPhoto(null) : setChoosing(true))}
+            />
+          </>
+        )}
+      </Card>
+      {choosing && (
+        <PhotoChooser onPicked={setPhoto} onClose={() => setChoosing(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {height: 160, borderRadius: RADIUS},
+});

@@ -1,0 +1,134 @@
+import type {Account} from '@credit-book/core';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {FailureNotice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {Txt} from '../../../components/Txt';
+import {useConfirm} from '../../../context/Prompts';
+import {useFormat} from '../../../context/Reader';
+import {editedTerms, useCustomerForm} from '../../../hooks/useCustomerForm';
+import {useAccountChange, useUnlink} from '../../../hooks/useCustomers';
+import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
+import type {RouteProps} from '../../../navigation/routes';
+import {CustomerFields} from '../customers/CustomerFields';
+import {WithCustomer} from '../WithCustomer';
+
+function LinkCard({account}: {account: Account}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const unlinking = useUnlink();
+  const linked = account.customerUserId !== null;
+
+  async function unlink(): Promise<void> {
+    const sure = await confirm({
+      title: t('owner.terms.unlinkTitle'),
+      message: t('owner.terms.unlinkHelp'),
+      confirm: t('owner.terms.unlink'),
+      danger: true,
+    });
+    if (sure) unlinking.mutate(account.id);
+  }
+
+  return (
+    <Card title={t('owner.terms.app')} icon="smartphone">
+      <Txt kind="detail">
+        {t(linked ? 'owner.terms.linked' : 'owner.terms.unlinked')}
+      </Txt>
+      <FailureNotice error={unlinking.error} />
+      {linked ? (
+        <Button
+          look="tinted"
+          icon="link-off"
+          title={t('owner.terms.unlink')}
+          busy={unlinking.isPending}
+          onPress={unlink}
+        />
+      ) : (
+        <Button
+          look="tinted"
+          icon="qr-code-scanner"
+          title={t('owner.terms.link')}
+          onPress={() =>
+            navigation.navigate('LinkCustomer', {accountId: account.id})
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+function Terms({account}: {account: Account}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const form = useCustomerForm(account);
+  const change = useAccountChange();
+  const shelving = useAccountChange();
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const {id} = account;
+  const archived = account.status === 'archived';
+
+  const save = form.submit(async terms => {
+    await change.mutateAsync({id, ...editedTerms(form, terms)});
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  async function shelve(): Promise<void> {
+    const sure =
+      archived ||
+      (await confirm({
+        title: t('owner.terms.archiveTitle', {
+          name: format.customerName(account.name, account.customerDeleted),
+        }),
+        message: t('owner.terms.archiveHelp'),
+        confirm: t('owner.terms.archiveConfirm'),
+        danger: true,
+      }));
+    if (sure)
+      shelving.mutate(
+        {id, status: archived ? 'active' : 'archived'},
+        {onSuccess: () => navigation.goBack()},
+      );
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FailureNotice error={form.failure ?? shelving.error} />
+          <Button title={t('common.save')} busy={form.busy} onPress={save} />
+        </>
+      }>
+      <CustomerFields
+        form={form}
+        onSubmit={save}
+        anonymous={account.customerDeleted}
+      />
+      {!account.customerDeleted && <LinkCard account={account} />}
+      <Button
+        look="tinted"
+        danger={!archived}
+        icon={archived ? 'unarchive' : 'archive'}
+        title={t(archived ? 'owner.terms.restore' : 'owner.terms.archive')}
+        busy={shelving.isPending}
+        onPress={shelve}
+      />
+    </Screen>
+  );
+}
+
+export function CustomerSettings({
+  route,
+}: RouteProps<'CustomerSettings'>): ReactNode {
+  return (
+    <WithCustomer accountId={route.params.accountId}>
+      {account => <Terms account={account} />}
+    </WithCustomer>
+  );
+}

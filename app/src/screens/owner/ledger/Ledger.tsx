@@ -1,0 +1,119 @@
+import type {Account, EntryType} from '@credit-book/core';
+import {useNavigation} from '@react-navigation/native';
+import {useLayoutEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {LedgerList} from '../../../components/ledger/LedgerList';
+import {StandingCard} from '../../../components/ledger/StandingCard';
+import {FailureNotice, Notice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {useFormat} from '../../../context/Reader';
+import {useAccountChange, useAccountRefresh} from '../../../hooks/useCustomers';
+import {useOwnStore} from '../../../hooks/useOwnStore';
+import {useUnsentOf} from '../../../hooks/useUnsentLines';
+import type {RouteProps} from '../../../navigation/routes';
+import {isLargeText} from '../../../theme/textStyles';
+import {UnsentNotice} from '../outbox/UnsentNotice';
+import {WithCustomer} from '../WithCustomer';
+
+function SettingsButton({accountId}: {accountId: string}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      onBrand
+      icon="settings"
+      label={t('owner.ledger.settings')}
+      onPress={() => navigation.navigate('CustomerSettings', {accountId})}
+    />
+  );
+}
+
+const settingsButton = (accountId: string) => () => (
+  <SettingsButton accountId={accountId} />
+);
+
+function OpenLedger({account}: {account: Account}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {timeZone} = useOwnStore();
+  const {id: accountId} = account;
+  const unsent = useUnsentOf(accountId);
+  const change = useAccountChange();
+  const refresh = useAccountRefresh(accountId);
+  const archived = account.status === 'archived';
+  const title = useFormat().customerName(account.name, account.customerDeleted);
+
+  useLayoutEffect(
+    () =>
+      navigation.setOptions({title, headerRight: settingsButton(accountId)}),
+    [navigation, title, accountId],
+  );
+
+  const record = (type: EntryType) => () =>
+    navigation.navigate('RecordEntry', {accountId, type});
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <ButtonRow>
+          {!archived && (
+            <Button
+              grow
+              icon={isLargeText() ? undefined : 'add'}
+              title={t('book.charge')}
+              onPress={record('charge')}
+            />
+          )}
+          <Button
+            grow
+            look="tinted"
+            icon={isLargeText() ? undefined : 'remove'}
+            title={t('book.payment')}
+            onPress={record('payment')}
+          />
+        </ButtonRow>
+      }>
+      <LedgerList
+        accountId={accountId}
+        currency={account.currency}
+        timeZone={timeZone}
+        unsent={unsent}
+        onRefresh={refresh}
+        header={
+          <>
+            <StandingCard account={account}>
+              <UnsentNotice accountId={accountId} />
+            </StandingCard>
+            {archived && (
+              <Notice
+                tone="neutral"
+                icon="archive"
+                text={t('owner.ledger.archived')}>
+                <Button
+                  look="plain"
+                  title={t('owner.terms.restore')}
+                  busy={change.isPending}
+                  onPress={() =>
+                    change.mutate({id: accountId, status: 'active'})
+                  }
+                />
+              </Notice>
+            )}
+            <FailureNotice error={change.error} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function Ledger({route}: RouteProps<'Ledger'>): ReactNode {
+  return (
+    <WithCustomer accountId={route.params.accountId}>
+      {account => <OpenLedger key={account.id} account={account} />}
+    </WithCustomer>
+  );
+}

@@ -1,0 +1,25 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../../components/Screen';
+import {useToast} from '../../../context/Prompts';
+import type {RouteProps} from '../../../navigation/routes';
+import {CodeScanner} from '../customers/CodeScanner';
+
+export function LinkCustomer({
+  route,
+  navigation,
+}: RouteProps<'LinkCustomer'>): ReactNode {
+  const {t} = useTranslation();
+  const toast = useToast();
+  return (
+    <Screen>
+      <CodeScanner
+        accountId={route.params.accountId}
+        onLinked={() => {
+          toast(t('owner.scan.linked'));
+          navigation.goBack();
+        }}
+      />
+    </Screen>
+  );
+}
