@@ -18,6 +18,12 @@ function withPhotoKey(
   };
 }
 
+/** The server sweeps uploads that wait too long. Only a second refusal in a row parks the item. */
+function uploadAgain(item: OutboxItem): Partial<OutboxItem> {
+  const state = item.lastError === 'photo_missing' ? 'parked' : 'queued';
+  return {...withPhotoKey(item, null), state};
+}
+
 /**
  * Tries once to send an item, and stores how that went. Rejects if the queue
  * should wait: the item is then still first in line.
@@ -62,17 +68,12 @@ export async function attempt(
       withPosting(contents, posting, clock.now()),
     );
   } catch (error) {
-    if (photo?.key && failedWith(error, 'photo_missing')) {
-      // The server swept the upload while the entry waited.
-      await change(item => ({...withPhotoKey(item, null), state: 'queued'}));
-      return;
-    }
     const refused = isRefusal(error);
     await change(item => ({
-      ...(failedWith(error, 'photo_missing') && withPhotoKey(item, null)),
       state: refused ? 'parked' : item.state,
       tries: item.tries + 1,
       lastError: error instanceof ApiError ? error.code : 'internal',
+      ...(failedWith(error, 'photo_missing') && uploadAgain(item)),
     }));
     if (refused) return;
     throw error;

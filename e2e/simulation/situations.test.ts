@@ -1,0 +1,250 @@
+import {readFileSync} from 'node:fs';
+import {toFils, type Entry} from '@credit-book/core';
+import {testServer} from '@credit-book/server/testing/testServer';
+import {expect, test} from 'vitest';
+import type {Conditions} from './device';
+import {randomFrom, Scheduler} from './scheduler';
+import {NOT_A_PHOTO, openShop, PHOTO} from './shop';
+
+const offline = () => 'dropped' as const;
+const online = () => undefined;
+
+async function counter() {
+  const server = await testServer();
+  const scheduler = new Scheduler(randomFrom(1));
+  const served: string[] = [];
+  const conditions: Conditions = {
+    fault: online,
+    storageFails: () => false,
+    onServed: ({url}, status) => void served.push(`${url} ${status}`),
+  };
+  const shop = await openShop(server, scheduler, conditions);
+  const account = await shop.owner.addAccount();
+  const device = await shop.newDevice();
+  const tab = device.open([account]);
+
+  async function finish<Result>(call: Promise<Result>) {
+    let done = false;
+    call.catch(() => {}).finally(() => (done = true));
+    await scheduler.runUntil(() => done);
+    return call;
+  }
+
+  return {
+    server,
+    scheduler,
+    served,
+    conditions,
+    shop,
+    account,
+    device,
+    tab,
+    finish,
+    async save(type, amount, more?) {
+      const draft = shop.draft(account, type, amount, more);
+      await finish(tab.outbox.save(draft));
+      return draft.id;
+    },
+    rest: () => scheduler.runUntil(() => false),
+    /** Oldest first. */
+    ledger: async () =>
+      (
+        await shop.owner.list<Entry>(`/accounts/${account.id}/entries`)
+      ).reverse(),
+  };
+}
+
+test('three queued, the first reply lost, then a 401: each is posted once, in order', async () => {
+  const {server, conditions, served, save, rest, ledger} = await counter();
+  conditions.fault = offline;
+  const ids = [
+    await save('charge', '1'),
+    await save('charge', '2'),
+    await save('payment', '3'),
+  ];
+  conditions.fault = () => {
+    if (served.length === 0) return 'reply lost';
+    if (served.length === 1) server.clock.advance({minutes: 61});
+  };
+  await rest();
+  expect(served).toEqual([
+    '/entries 201',
+    '/entries 401',
+    '/auth/refresh 200',
+    '/entries 200',
+    '/entries 201',
+    '/entries 201',
+  ]);
+  expect((await ledger()).map(({id}) => id)).toEqual(ids);
+});
+
+test('an entry whose reply was lost is counted once, and can be neither changed nor discarded', async () => {
+  const {scheduler, conditions, tab, account, save, finish} = await counter();
+  conditions.fault = ({url}) => (url === '/entries' ? 'reply lost' : undefined);
+  const id = await save('charge', '30');
+  await scheduler.runUntil(() => tab.items[0].tries === 2);
+  await finish(tab.refetch());
+  expect(tab.shown(account.id).balance).toBe('30.000');
+  expect(await finish(tab.outbox.amend(id, {amount: '5'}))).toBe(false);
+  expect(await finish(tab.outbox.discard(id))).toBe(false);
+  expect(tab.items).toMatchObject([
+    {lastError: 'network', payload: {amount: '30'}},
+  ]);
+});
+
+test('a parked charge holds back no payment, and counts only once it is confirmed', async () => {
+  const {tab, account, save, rest, finish, ledger} = await counter();
+  const id = await save('charge', '500');
+  await save('payment', '10');
+  await rest();
+  expect(tab.items).toMatchObject([{state: 'parked', lastError: 'over_limit'}]);
+  expect(tab.shown(account.id).balance).toBe('-10.000');
+  await finish(tab.outbox.amend(id, {overLimitConfirmed: true}));
+  expect(tab.shown(account.id).balance).toBe('490.000');
+  await rest();
+  expect((await ledger()).find(entry => entry.id === id).overLimit).toBe(true);
+});
+
+test('cash taken offline on the due day and sent three days later costs no score', async () => {
+  const {server, shop, conditions, account, tab, save, rest} = await counter();
+  await shop.owner.record(account, 'charge', '50');
+  server.clock.set('2027-03-10T15:00:00+03:00');
+  conditions.fault = offline;
+  await save('payment', '50');
+  server.clock.set('2027-03-13T15:00:00+03:00');
+  await server.runDailyJob();
+  conditions.fault = online;
+  await rest();
+  expect(tab.shown(account.id)).toMatchObject({
+    balance: '0.000',
+    pastDue: '0.000',
+    score: 100,
+  });
+});
+
+test('a failed upload leaves the entry pending, and one swept too early is sent again', async () => {
+  const {
+    server,
+    scheduler,
+    conditions,
+    served,
+    device,
+    tab,
+    save,
+    rest,
+    ledger,
+  } = await counter();
+  conditions.fault = () => 503;
+  await save('charge', '1', {photo: PHOTO});
+  await scheduler.runUntil(() => tab.items[0].tries === 3);
+  expect(tab.items[0].state).toBe('queued');
+
+  conditions.fault = ({url}) => (url === '/entries' ? 'dropped' : undefined);
+  await scheduler.runUntil(() => tab.items[0].state === 'in_doubt');
+  server.clock.advance({days: 20});
+  await server.runDailyJob();
+  conditions.fault = online;
+  await rest();
+  expect(served.slice(-3)).toEqual([
+    '/entries 409',
+    '/media 201',
+    '/entries 201',
+  ]);
+  expect((await ledger())[0].photoKey).not.toBeNull();
+  expect(device.photos.size).toBe(0);
+});
+
+test('a photo that is unreadable or gone parks its entry, which can go without it', async () => {
+  const {conditions, device, tab, save, rest, finish, ledger} = await counter();
+  conditions.fault = offline;
+  await save('charge', '1', {photo: PHOTO});
+  device.photos.clear();
+  await save('charge', '2', {photo: NOT_A_PHOTO});
+  conditions.fault = online;
+  await rest();
+  expect(tab.items.map(item => item.lastError)).toEqual([
+    'photo_missing',
+    'not_an_image',
+  ]);
+  for (const {id} of tab.items)
+    await finish(tab.outbox.amend(id, {photo: null}));
+  await rest();
+  expect((await ledger()).map(entry => entry.amount)).toEqual([
+    '1.000',
+    '2.000',
+  ]);
+  expect(device.photos.size).toBe(0);
+});
+
+test('saving does not wait for a request, and a stopped outbox sends no more', async () => {
+  const {scheduler, served, device, tab, save, rest} = await counter();
+  let release;
+  void tab.exclusive(
+    `${device.credentials.userId}/sending`,
+    () => new Promise(resolve => (release = resolve)),
+  );
+  await save('charge', '1');
+  await scheduler.runUntil(() => Boolean(release));
+  await save('charge', '2');
+  tab.stop();
+  release();
+  await rest();
+  expect(tab.items).toHaveLength(2);
+  expect(served).toEqual([]);
+});
+
+test('erasing leaves nothing, even when a reply comes after it', async () => {
+  const {scheduler, served, device, tab, save, rest, finish} = await counter();
+  await save('charge', '1', {photo: PHOTO});
+  await scheduler.runUntil(() => served.includes('/entries 201'));
+  await finish(tab.outbox.erase());
+  await rest();
+  expect([device.shelf.size, device.photos.size]).toEqual([0, 0]);
+});
+
+test('no name is stored, and the figures of sent entries are dropped in time', async () => {
+  const {device, tab, account, save, rest, finish} = await counter();
+  await save('charge', '1');
+  await rest();
+  expect([...device.shelf.values()].join()).not.toContain(account.name);
+  device.now += 2 * 3_600_000;
+  await finish(tab.outbox.tidy());
+  expect(tab.outbox.snapshot().contents).toEqual({
+    format: 1,
+    items: [],
+    bases: {},
+  });
+  expect(tab.shown(account.id).balance).toBe('1.000');
+});
+
+test('an outbox stored in format 1 is shown and sent', async () => {
+  const {shop, device, tab, finish, rest} = await counter();
+  tab.crash();
+  const account = await shop.owner.addAccount({
+    id: '6f0d3c1e-52b7-4c0a-9a51-0c7d1f2e3a4b',
+  });
+  await shop.owner.record(account, 'charge', '40');
+  device.shelf.set(
+    `${device.credentials.userId}/outbox`,
+    readFileSync(new URL('format-1.json', import.meta.url), 'utf8'),
+  );
+  device.photos.set('receipt.jpeg', PHOTO);
+  const upgraded = device.open([account]);
+  await finish(upgraded.outbox.tidy());
+  expect(upgraded.shown(account.id).balance).toBe('32.500');
+  await rest();
+  expect(toFils((await shop.owner.account(account)).balance)).toBe(32_500);
+  expect(upgraded.items).toMatchObject([
+    {state: 'parked', payload: {amount: '500.000'}},
+  ]);
+});
+
+test('an outbox of a later format is never written over', async () => {
+  const {device, tab, save} = await counter();
+  const later = JSON.stringify({format: 2, entries: ['unsent']});
+  device.shelf.set(`${device.credentials.userId}/outbox`, later);
+  await expect(save('charge', '1', {photo: PHOTO})).rejects.toThrow();
+  expect([...device.shelf.values()]).toEqual([later]);
+  expect(device.photos.size).toBe(0);
+  expect(tab.outbox.snapshot().unreadable).toBe(true);
+});
