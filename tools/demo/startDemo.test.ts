@@ -1,0 +1,63 @@
+import {
+  creditUse,
+  shopPosition,
+  URGENCIES,
+  type Page,
+  type ShopAccount,
+} from '@credit-book/core';
+import {expect, test} from 'vitest';
+import {DEMO_CODE, startDemo} from './startDemo';
+
+// No due day falls on the 31st, so on that date nothing can be due today.
+test.each([
+  ['2027-03-05T00:10:00+03:00', URGENCIES],
+  [
+    '2027-01-31T23:00:00+03:00',
+    URGENCIES.filter(urgency => urgency !== 'dueToday'),
+  ],
+])(
+  'a demo started at %s shows every state, to anyone with its code',
+  async (instant, urgencies) => {
+    const now = Date.parse(instant);
+    const demo = await startDemo('0', now);
+    try {
+      const post = (path: string, body: object) =>
+        fetch(demo.url + path, {
+          method: 'POST',
+          headers: {'content-type': 'application/json'},
+          body: JSON.stringify(body),
+        });
+      await post('/auth/code', {email: demo.customer.email});
+      expect(
+        (
+          await post('/auth/verify', {
+            email: demo.customer.email,
+            code: DEMO_CODE,
+          })
+        ).status,
+      ).toBe(200);
+      expect(new URL(demo.url).hostname).toBe('127.0.0.1');
+
+      const {items} = await demo.customer.call<Page<ShopAccount>>(
+        'GET',
+        '/me/accounts',
+      );
+      expect(
+        new Set(items.map(shop => shopPosition(shop, now).urgency)),
+      ).toEqual(new Set(urgencies));
+      expect(new Set(items.flatMap(shop => shop.news))).toEqual(
+        new Set(['entry', 'edit', 'limit']),
+      );
+      expect(new Set(items.map(shop => shop.currency))).toEqual(
+        new Set(['KWD', 'BHD']),
+      );
+      expect(items.map(shop => creditUse(shop).wording)).toEqual(
+        expect.arrayContaining(['room', 'overLimit', 'stopped']),
+      );
+      expect(items.filter(shop => shop.openPayment)).toHaveLength(1);
+    } finally {
+      await demo.close();
+    }
+  },
+  120_000,
+);
