@@ -12,7 +12,8 @@ export function usePicture(
   return useQuery({
     queryKey: keys.picture(key ?? '', size),
     queryFn: key ? () => picture(key, size) : skipToken,
-    staleTime: 'static',
+    // One that failed to load is tried again when the connection returns.
+    staleTime: query => (query.state.data ? 'static' : 0),
     meta: {saved: size === 'thumb'},
   });
 }
