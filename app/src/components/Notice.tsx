@@ -6,6 +6,7 @@ import {usePalette} from '../context/Look';
 import {useReader} from '../context/Reader';
 import {useErrorText} from '../hooks/useErrorText';
 import {openAppSettings} from '../services/device/appSettings';
+import {serverNow} from '../services/serverClock';
 import {RADIUS, space} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {Button} from './Button';
@@ -57,15 +58,20 @@ export function FailureNotice({error}: {error: unknown}): ReactNode {
 /** How old a saved copy is. Nothing unless refreshing it has failed. */
 export function StaleNotice({
   query,
-}: {
+  children,
+}: PropsWithChildren<{
   query: Pick<UseQueryResult, 'isRefetchError' | 'dataUpdatedAt'>;
-}): ReactNode {
+}>): ReactNode {
   const {t} = useTranslation();
   const {format, timeZone} = useReader();
   if (!query.isRefetchError) return null;
-  const when = format.moment(query.dataUpdatedAt, timeZone);
+  // The copy is stamped by the device's clock, which may be wrong.
+  const age = Date.now() - query.dataUpdatedAt;
+  const when = format.moment(serverNow() - age, timeZone);
   return (
-    <Notice tone="warning" icon="cloud-off" text={t('common.stale', {when})} />
+    <Notice tone="warning" icon="cloud-off" text={t('common.stale', {when})}>
+      {children}
+    </Notice>
   );
 }
 

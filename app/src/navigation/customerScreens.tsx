@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {Pay} from '../screens/customer/pay/Pay';
+import {ShopDetail} from '../screens/customer/shops/ShopDetail';
 import {Stack} from './Stack';
 import {CustomerTabs} from './Tabs';
 
@@ -11,6 +12,11 @@ export function customerScreens(t: TFunction): ReactNode {
         name="Customer"
         component={CustomerTabs}
         options={{headerShown: false, title: t('common.tabs.shops')}}
+      />
+      <Stack.Screen
+        name="ShopDetail"
+        component={ShopDetail}
+        options={{title: t('common.tabs.shops')}}
       />
       <Stack.Screen
         name="Pay"

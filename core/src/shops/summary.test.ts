@@ -48,6 +48,20 @@ describe('the summary', () => {
     expect(summary.quietAfter).toBe(25);
   });
 
+  test('keeps currencies apart on a date that they share', () => {
+    const {marks} = summariseShops([
+      shopAt('a', {balance: '1'}),
+      shopAt('b', {balance: '2', currency: 'BHD'}),
+      shopAt('c', {balance: '4'}),
+    ]);
+    expect(marks.map(mark => mark.sums)).toEqual([
+      [
+        {currency: 'KWD', amount: 5000},
+        {currency: 'BHD', amount: 2000},
+      ],
+    ]);
+  });
+
   test('of no debts is empty', () => {
     expect(summariseShops([shopAt('advance', {balance: '-1'})])).toMatchObject({
       totals: [],

@@ -26,6 +26,7 @@ export interface DueMark {
   quietBefore: number;
   /** The most pressing shop first. */
   dues: [ShopDue, ...ShopDue[]];
+  sums: {currency: Currency; amount: Fils}[];
 }
 
 export interface ShopsSummary {
@@ -69,6 +70,15 @@ function totalsOf(debts: readonly ShopPosition[]): CurrencyTotal[] {
     .sort((a, b) => b.shops - a.shops);
 }
 
+function sumsOf(dues: readonly ShopDue[]): DueMark['sums'] {
+  return CURRENCIES.map(currency => ({
+    currency,
+    amount: dues
+      .filter(({shop}) => shop.account.currency === currency)
+      .reduce((sum, {due}) => sum + due.amount, 0),
+  })).filter(sum => sum.amount > 0);
+}
+
 function stripOf(
   debts: readonly ShopPosition[],
 ): Pick<ShopsSummary, 'marks' | 'quietAfter'> {
@@ -90,7 +100,7 @@ function stripOf(
     .map(([day, dues]) => {
       const quietBefore = daysBetween(next, day);
       next = addDays(day, 1);
-      return {day, quietBefore, dues};
+      return {day, quietBefore, dues, sums: sumsOf(dues)};
     });
   return {
     marks,

@@ -1,1 +1,101 @@
-export const shops = {};
+export const shops = {
+  empty: 'Show your QR to a shop to start.',
+  emptyHelp:
+    'Once a shop scans it, you will see here what you owe and when it is due.',
+  summary: {
+    youOwe_one: 'You owe at 1 shop',
+    youOwe_other: 'You owe at {{count, digits}} shops',
+    overdue: '{{amount}} overdue',
+    noneOverdue: 'Nothing overdue',
+    clear: 'Nothing to pay',
+    clearHelp: 'You owe nothing at any open shop.',
+    payFirst: 'Pay first: {{shop, isolate}}',
+    next: 'Next: {{shop, isolate}}',
+    nextMany: 'Next: {{shops}}',
+    shops_one: '1 shop',
+    shops_other: '{{count, digits}} shops',
+    times: '×{{n, digits}}',
+    and: ' and ',
+    strip: 'Next {{days, digits}} days',
+    dueOn: 'Due {{date}}',
+  },
+  find: {
+    search: 'Search shops',
+    none: 'No shop matches “{{query, isolate}}”.',
+    sort: 'Sort by',
+    sortedBy: 'Sort by: {{order}}',
+    due: 'Due date',
+    amount: 'Amount',
+    name: 'Name',
+  },
+  heading: {
+    overdue: 'Overdue',
+    dueToday: 'Due today',
+    upcoming: 'Upcoming',
+    inCredit: 'In credit',
+    settled: 'Settled',
+    closed: 'Closed, not in the totals',
+    all: 'All shops',
+  },
+  row: {
+    owe: 'you owe {{amount}}',
+    inCredit: 'you are {{amount}} in credit',
+    overdue: '{{amount}} overdue since {{date}}',
+    due: {
+      today: '{{amount}} due today, {{date}}',
+      tomorrow: '{{amount}} due tomorrow, {{date}}',
+      inDays_one: '{{amount}} due in 1 day, {{date}}',
+      inDays_other: '{{amount}} due in {{count, digits}} days, {{date}}',
+    },
+    nothingDue: 'Nothing to pay, next due date {{date}}',
+    closed: 'This shop has closed its book',
+    paying: 'Card payment of {{amount}} in progress',
+    latest: '{{day}}: {{kind}} {{amount}}',
+    noEntries: 'No entries yet',
+    pay: 'Pay',
+    actionAt: '{{action}}: {{shop, isolate}}',
+    comma: ', ',
+  },
+  credit: {
+    room: '{{available}} available of {{limit}}',
+    nearLimit: 'Only {{available}} available of {{limit}}',
+    overLimit: 'Nothing available: {{excess}} over the limit',
+    none: 'No credit available: the limit is 0',
+    stopped: 'This shop has stopped new credit',
+  },
+  news: {entry: 'New entry', edit: 'Entry changed', limit: 'New limit'},
+  detail: {
+    changed: 'Since you last looked:',
+    showCard: 'Hours, map and contact',
+    closed:
+      'This shop has closed its book. By its last figures, {{balance}}. That is not in your totals.',
+    gone: 'This shop is no longer on your list.',
+    toList: 'Back to my shops',
+  },
+  score: {
+    title: 'Your score here',
+    full: 'Your score is {{best, digits}}, the best there is.',
+    keep: 'Pay {{amount}} by {{date}} to keep it.',
+    falling:
+      'It is {{score, digits}} and falls {{rise, digits}} points a day, because a payment has been overdue since {{date}}.',
+    lowest:
+      'It is {{score, digits}}, the lowest it goes, because a payment has been overdue since {{date}}.',
+    rising:
+      'It is {{score, digits}} because a payment was late. Nothing is overdue now, so it rises {{fall, digits}} points a day.',
+    ifPaid:
+      'Pay {{amount}} today and it is back to {{best, digits}} on {{date}}.',
+    backOn: 'It is back to {{best, digits}} on {{date}}.',
+    provided: 'For that, also pay {{amount}} by {{date}}.',
+    private: 'Only you and this shop see it.',
+  },
+  unlink: {
+    action: 'Not my shop',
+    title: 'Remove {{shop, isolate}} from your list?',
+    message:
+      'You will no longer see this ledger. The shop keeps it, and anything owed stays owed. To link it again, show the shop your QR.',
+    closedAction: 'Remove from my list',
+    closedMessage: 'You will not be able to see this ledger again.',
+    confirm: 'Remove',
+    done: 'Removed from your list',
+  },
+};

@@ -1,0 +1,112 @@
+import {STRIP_DAYS, type DueMark, type ShopsSummary} from '@credit-book/core';
+import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {ShopLogo} from '../../../components/shop';
+import {Touch} from '../../../components/Touch';
+import {Txt} from '../../../components/Txt';
+import {usePalette} from '../../../context/Look';
+import {useFormat} from '../../../context/Reader';
+import {space} from '../../../theme/metrics';
+import {cappedText} from '../../../theme/textStyles';
+import {useShopWords} from './shopWords';
+
+interface Props {
+  summary: ShopsSummary;
+  onPress(mark: DueMark): void;
+}
+
+const MARK = 28;
+
+/**
+ * The coming month from today on. Thirty-one even cells would be too small to tap,
+ * so a day with a payment is as wide as a thumb and every other day is a tick.
+ */
+export function DueStrip({summary, onPress}: Props): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View testID="due-strip" style={styles.strip}>
+      <Txt kind="tag" tone="neutral" role="heading">
+        {t('shops.summary.strip', {days: STRIP_DAYS})}
+      </Txt>
+      <ScrollView horizontal contentContainerStyle={styles.days}>
+        {summary.marks.map(mark => (
+          <Fragment key={mark.day}>
+            <QuietDays count={mark.quietBefore} />
+            <Mark mark={mark} onPress={() => onPress(mark)} />
+          </Fragment>
+        ))}
+        <QuietDays count={summary.quietAfter} />
+      </ScrollView>
+    </View>
+  );
+}
+
+function QuietDays({count}: {count: number}): ReactNode {
+  const backgroundColor = usePalette().outline;
+  return Array.from({length: count}, (_, day) => (
+    <View key={day} style={styles.quiet}>
+      <View style={[styles.tick, {backgroundColor}]} />
+    </View>
+  ));
+}
+
+function Mark({mark, onPress}: {mark: DueMark; onPress(): void}): ReactNode {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const format = useFormat();
+  const words = useShopWords();
+  const [{shop, due}] = mark.dues;
+  const count = mark.dues.length;
+  const who = count > 1 ? t('shops.summary.shops', {count}) : words.name(shop);
+  const today = due.days === 0;
+  const {style: countStyle, ...cap} = cappedText(12);
+  return (
+    <Touch
+      aria-label={words.join(who, words.mark(mark).text)}
+      style={styles.mark}
+      onPress={onPress}>
+      {count > 1 ? (
+        <View style={[styles.several, {backgroundColor: palette.brand}]}>
+          <Txt
+            kind="tag"
+            {...cap}
+            style={[countStyle, {color: palette.onBrand}]}>
+            {t('shops.summary.times', {n: count})}
+          </Txt>
+        </View>
+      ) : (
+        <ShopLogo store={shop.account.store} size={MARK} />
+      )}
+      <Txt kind="tag" tone={today ? 'warning' : undefined}>
+        {today ? t('common.today') : format.datePattern(mark.day, 'D\u00a0MMM')}
+      </Txt>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {gap: space.sm, paddingTop: space.sm},
+  days: {flexGrow: 1},
+  quiet: {
+    flexGrow: 1,
+    minWidth: 3,
+    height: MARK,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tick: {width: 1, height: 10},
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingHorizontal: 2,
+  },
+  several: {
+    minWidth: MARK,
+    height: MARK,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: MARK / 5,
+  },
+});
