@@ -1,15 +1,18 @@
 import {mkdtempSync, rmSync} from 'node:fs';
+import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {numberStyleFor} from '@credit-book/core';
 import {test as base, expect, type Page} from '@playwright/test';
-import {createTranslator} from '../../app/src/i18n';
 import {findChromium} from '../../tools/setup/chromium.mjs';
 import {holdUpQr} from './camera';
 import {World} from './world';
 
 export {expect};
 export {SALMIYA} from './world';
+
+// The app's package is CommonJS, as React Native's tools expect.
+const {createTranslator} = createRequire(import.meta.url)('../../app/src/i18n');
 
 export function wordsIn(language) {
   return createTranslator(

@@ -1,7 +1,7 @@
 import {signIn} from '../harness';
 import {scenes} from '../harness/scenes';
 
-scenes('sign-in and settings', async ({world, open, snap, t, language}) => {
+scenes('sign-in', async ({world, open, snap, t, language}) => {
   const page = await open();
   await page.getByRole('button', {name: t('auth.sendCode')}).click();
   await page.getByRole('alert').waitFor();
@@ -9,9 +9,29 @@ scenes('sign-in and settings', async ({world, open, snap, t, language}) => {
   await signIn(page, world, 'new@example.com', language);
   await page.getByLabel(t('auth.name')).fill('سارة Demo');
   await snap(page, 'role-choice');
-  await page.getByRole('button', {name: t('auth.customer')}).click();
+});
+
+scenes('QR and settings', async ({world, open, snap, t}) => {
+  const [owner, sara] = [
+    await world.owner(),
+    await world.customer({phone: '+96550000002'}),
+  ];
+  await owner.record(await owner.link(sara), 'charge', '12.5');
+  const page = await open(sara);
+  const press = name => page.getByRole('button', {name}).click();
+
+  await page.getByRole('tab', {name: t('common.tabs.myQr')}).click();
+  await page
+    .getByRole('img', {name: t('qr.label')})
+    .locator('svg path')
+    .waitFor();
+  await snap(page, 'my-qr');
   await page.getByRole('tab', {name: t('common.tabs.settings')}).click();
   await snap(page, 'settings');
-  await page.getByRole('button', {name: t('settings.signOut')}).click();
+  await press(t('settings.signOut'));
   await snap(page, 'sign-out');
+  await press(t('common.cancel'));
+  await press(t('settings.erase.title'));
+  await page.getByText(t('settings.erase.openBalances')).waitFor();
+  await snap(page, 'delete-data');
 });

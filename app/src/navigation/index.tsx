@@ -9,6 +9,7 @@ import {Waiting} from '../components/States';
 import {RoleChoice} from '../screens/auth/RoleChoice';
 import {SignIn} from '../screens/auth/SignIn';
 import {StoreSetup} from '../screens/owner/store/StoreSetup';
+import {DeleteData} from '../screens/settings/DeleteData';
 import {Profile} from '../screens/settings/Profile';
 import {customerScreens} from './customerScreens';
 import {Frame} from './Frame';
@@ -74,6 +75,11 @@ export function SignedIn(): ReactNode {
         name="Profile"
         component={Profile}
         options={{title: t('settings.editProfile')}}
+      />
+      <Stack.Screen
+        name="DeleteData"
+        component={DeleteData}
+        options={{title: t('settings.erase.title')}}
       />
     </Frame>
   );

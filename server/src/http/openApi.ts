@@ -1,7 +1,7 @@
 import {ERROR_STATUS} from '@credit-book/core';
 import Fastify, {type RouteOptions} from 'fastify';
 import * as z from 'zod';
-import {version} from '../../package.json';
+import manifest from '../../package.json' with {type: 'json'};
 import type {Api} from './api';
 
 const errorReply = z.object({
@@ -22,7 +22,7 @@ async function describe(routes: readonly RouteOptions[]): Promise<string> {
   await scribe.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Credit Book', version},
+      info: {title: 'Credit Book', version: manifest.version},
       components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
     },
     transform: jsonSchemaTransform,

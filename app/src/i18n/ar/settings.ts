@@ -39,6 +39,8 @@ export const settings = {
     unsent_few: '{{count, digits}} قيود لم تُرسل وستضيع.',
     unsent_many: '{{count, digits}} قيدًا لم تُرسل وستضيع.',
     unsent_other: '{{count, digits}} قيد لم تُرسل وستضيع.',
+    owed: 'عليك {{amount}}',
+    inCredit: 'لك {{amount}}',
     confirmTitle: 'حذف كل شيء؟',
     confirmHelp: 'لا يمكن التراجع عن ذلك.',
     confirm: 'حذف نهائي',

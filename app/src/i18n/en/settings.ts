@@ -30,6 +30,8 @@ export const settings = {
     unsent_one: '{{count, digits}} entry has not been sent and will be lost.',
     unsent_other:
       '{{count, digits}} entries have not been sent and will be lost.',
+    owed: 'You owe {{amount}}',
+    inCredit: '{{amount}} in credit',
     confirmTitle: 'Delete everything?',
     confirmHelp: 'This cannot be undone.',
     confirm: 'Delete for good',

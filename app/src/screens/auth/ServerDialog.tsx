@@ -10,7 +10,9 @@ import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {useSignIn} from '../../hooks/useSignIn';
 import {parseServerAddress} from '../../utils/serverAddress';
 
-const schema = z.object({server: parsedBy(parseServerAddress)});
+const schema = z.object({
+  server: parsedBy(text => parseServerAddress(text, __DEV__)),
+});
 
 export function ServerDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();

@@ -10,9 +10,9 @@ import {Screen} from '../../components/Screen';
 import {usePreferences} from '../../context/Preferences';
 import {useFormat} from '../../context/Reader';
 import {useRole, useRoleSwitch} from '../../hooks/useRole';
+import {useSignOut} from '../../hooks/useSignOut';
 import {useUser, useUserChange} from '../../hooks/useUser';
 import {APPEARANCES} from '../../services/preferences';
-import {AccountCard} from './AccountCard';
 
 export function Settings(): ReactNode {
   const {t} = useTranslation();
@@ -22,6 +22,7 @@ export function Settings(): ReactNode {
   const {preferences, prefer} = usePreferences();
   const userChange = useUserChange();
   const roleSwitch = useRoleSwitch();
+  const signOut = useSignOut();
   const otherRole = useRole() === 'owner' ? 'customer' : 'owner';
 
   return (
@@ -69,7 +70,20 @@ export function Settings(): ReactNode {
           onChange={appearance => prefer({appearance})}
         />
       </Card>
-      <AccountCard />
+      <Card title={t('settings.account')}>
+        <Row
+          icon="logout"
+          title={t('settings.signOut')}
+          detail={user.email}
+          onPress={signOut}
+        />
+        <Row
+          danger
+          icon="delete-forever"
+          title={t('settings.erase.title')}
+          onPress={() => navigation.navigate('DeleteData')}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -1,5 +1,107 @@
-import type {ReactNode} from 'react';
+import {lazy, Suspense, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, ButtonRow} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {
+  FailureNotice,
+  Notice,
+  PermissionNotice,
+} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {Waiting} from '../../../components/States';
+import {Txt} from '../../../components/Txt';
+import {useConfirm, useToast} from '../../../context/Prompts';
+import {useQrReset, useUser} from '../../../hooks/useUser';
+import {savePng, sharePng} from '../../../services/device/pictureExport';
+import {RADIUS} from '../../../theme/metrics';
+import type {QrHandle} from './QrPicture';
+
+const QrPicture = lazy(() => import('./QrPicture'));
+const SIZE = 264;
+const FILE_NAME = 'credit-book-qr.png';
 
 export function MyQr(): ReactNode {
-  return null;
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const {displayName, qrToken} = useUser();
+  const reset = useQrReset();
+  const picture = useRef<QrHandle>(null);
+  const [outcome, setOutcome] = useState<string>();
+
+  async function sendTo(
+    destination: typeof savePng | typeof sharePng,
+  ): Promise<void> {
+    if (!picture.current) return;
+    const result = await destination(await picture.current.png(), FILE_NAME);
+    setOutcome(result);
+    if (result === 'saved') toast(t('qr.saved'));
+  }
+
+  async function askToReset(): Promise<void> {
+    const question = {
+      title: t('qr.resetTitle'),
+      message: t('qr.resetHelp'),
+      confirm: t('qr.resetConfirm'),
+    };
+    if (await confirm(question))
+      reset.mutate(undefined, {onSuccess: () => toast(t('qr.wasReset'))});
+  }
+
+  return (
+    <Screen>
+      <Card>
+        <Txt kind="heading" align="center">
+          {displayName}
+        </Txt>
+        <View
+          accessible
+          role="img"
+          aria-label={t('qr.label')}
+          style={styles.picture}>
+          <Suspense fallback={<Waiting />}>
+            <QrPicture ref={picture} token={qrToken} size={SIZE} />
+          </Suspense>
+        </View>
+        <Txt kind="detail" align="center">
+          {t('qr.help')}
+        </Txt>
+      </Card>
+      <ButtonRow>
+        <Button
+          grow
+          icon="file-download"
+          title={t('qr.saveToGallery')}
+          onPress={() => sendTo(savePng)}
+        />
+        <Button
+          grow
+          icon="share"
+          title={t('qr.share')}
+          onPress={() => sendTo(sharePng)}
+        />
+      </ButtonRow>
+      {outcome === 'denied' && <PermissionNotice need="gallery" />}
+      {outcome === 'failed' && <Notice tone="danger" text={t('qr.failed')} />}
+      <FailureNotice error={reset.error} />
+      <Button
+        look="plain"
+        icon="autorenew"
+        title={t('qr.reset')}
+        busy={reset.isPending}
+        onPress={askToReset}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  picture: {
+    alignSelf: 'center',
+    width: SIZE,
+    height: SIZE,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+});
