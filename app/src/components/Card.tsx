@@ -24,7 +24,7 @@ export function Card({
   children,
 }: Props): ReactNode {
   return (
-    <KitCard containerStyle={style} {...{testID}}>
+    <KitCard containerStyle={[style]} {...{testID}}>
       {title ? (
         <View style={styles.head}>
           {icon && <Icon name={icon} />}

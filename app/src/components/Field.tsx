@@ -160,6 +160,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.sm,
     outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   left: {textAlign: 'left'},
   right: {textAlign: 'right'},
