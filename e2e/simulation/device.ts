@@ -98,6 +98,7 @@ export class Device {
 export class Tab {
   outbox: Outbox;
   signedOut = false;
+  requestsUnderWay = 0;
   stop: () => void;
   follow: ReturnType<typeof followCustomers>;
   private queries = memoryCache();
@@ -116,7 +117,12 @@ export class Tab {
     );
     this.repository = httpRepository(credentials.server, {
       accessToken,
-      send: request => calling.run(this, () => send(request)),
+      send: request => {
+        this.requestsUnderWay++;
+        return calling
+          .run(this, () => send(request))
+          .finally(() => this.requestsUnderWay--);
+      },
     });
     this.queries.setQueryData(keys.store, device.store);
     this.queries.setQueryData(keys.customers, savedList);

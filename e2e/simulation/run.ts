@@ -160,6 +160,12 @@ export async function simulate(
       status: random.pick(['archived', 'active', 'active']),
     });
 
+  /** Not within a request, where a 401 straight after a refresh rightly ends the session. */
+  function expireTokens() {
+    if (tabs().every(tab => tab.requestsUnderWay === 0))
+      server.clock.advance({minutes: 61});
+  }
+
   const ACTIONS: [number, (tab: Tab) => unknown][] = [
     [0.035, save],
     [0.02, fix],
@@ -167,7 +173,7 @@ export async function simulate(
     [0.01, tab => void tab.refetch()],
     [0.01, tab => void tab.outbox.sendNow()],
     [0.02, tab => tab.device.deliverLateRequests()],
-    [0.004, () => server.clock.advance({minutes: 61})],
+    [0.02, expireTokens],
     [0.003, archiveOrRestore],
   ];
 

@@ -81,3 +81,31 @@ test('a sign-out during a refresh stays a sign-out', async () => {
   });
   expect(await readCredentials()).toBeNull();
 });
+
+test('another tab’s token that has expired too signs nobody out', async () => {
+  const onEnded = jest.fn();
+  const transport = async ({url, headers}) => {
+    if (url === '/auth/refresh')
+      return {accessToken: 'new', refreshToken: 'r3'};
+    if (headers.Authorization !== 'Bearer new') throw refused;
+    return 'served';
+  };
+  const {send} = authorised(transport, sara, onEnded);
+  await saveCredentials({
+    ...sara,
+    accessToken: 'yesterday',
+    refreshToken: 'r2',
+  });
+  expect(await send({url: '/me'})).toBe('served');
+  expect(onEnded).not.toHaveBeenCalled();
+});
+
+test('a 401 straight after a refresh ends the session', async () => {
+  const {send, onRefresh, onEnded} = client(async () => ({
+    accessToken: 'old',
+    refreshToken: 'r2',
+  }));
+  await expect(send({url: '/me'})).rejects.toBe(refused);
+  expect(onRefresh).toHaveBeenCalledTimes(1);
+  expect(onEnded).toHaveBeenCalled();
+});

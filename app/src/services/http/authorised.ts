@@ -24,6 +24,8 @@ export function authorised(
 ): Authorised {
   let held = signedIn;
   let renewal: Promise<void> | null = null;
+  /** The last credentials that were refreshed here, rather than taken from another tab. */
+  let refreshed: Credentials | undefined;
 
   async function stored(): Promise<Credentials> {
     const credentials = await readCredentials();
@@ -48,7 +50,7 @@ export function authorised(
       data: {refreshToken: latest.refreshToken},
     });
     // Read again, so that a sign-out during the request is not undone.
-    held = {...(await stored()), ...tokens};
+    held = refreshed = {...(await stored()), ...tokens};
     await saveCredentials(held);
   }
 
@@ -63,19 +65,23 @@ export function authorised(
           Authorization: `Bearer ${held.accessToken}`,
         },
       });
-    const used = held;
+    const earlier = refreshed;
     try {
-      return await attempt();
-    } catch (error) {
-      if (!failedWith(error, 'unauthorized')) throw error;
-    }
-    try {
-      if (held === used) {
-        await (renewal ??= exclusive('refresh', renew).finally(
-          () => (renewal = null),
-        ));
+      for (;;) {
+        const used = held;
+        // Another tab's token may have expired too, so only one refreshed since this request began is final.
+        const isFinal = used === refreshed && used !== earlier;
+        try {
+          return await attempt();
+        } catch (error) {
+          if (isFinal || !failedWith(error, 'unauthorized')) throw error;
+        }
+        if (held === used) {
+          await (renewal ??= exclusive('refresh', renew).finally(
+            () => (renewal = null),
+          ));
+        }
       }
-      return await attempt();
     } catch (error) {
       if (failedWith(error, 'unauthorized')) onEnded();
       throw error;
