@@ -2,6 +2,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import type {Database} from './db/database';
 import type {EventHub} from './events/hub';
 import type {Jobs} from './jobs';
+import type {PaymentGateway} from './payments/gateway';
 import type {Settings} from './settings';
 import type {Vault} from './vault';
 
@@ -12,6 +13,8 @@ export interface Book {
   vault: Vault;
   events: EventHub;
   jobs: Jobs;
+  /** The operator's card provider, if a module is set. */
+  provider: PaymentGateway | undefined;
   log: FastifyBaseLogger;
   /** The one clock, in whole milliseconds since 1970. */
   now(): number;

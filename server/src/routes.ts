@@ -5,10 +5,12 @@ import {authRoutes} from './auth/routes';
 import type {Book} from './book';
 import {query} from './db/query';
 import {entryRoutes} from './entries/routes';
+import {erasureRoutes} from './erasure/routes';
 import {eventRoutes} from './events/routes';
 import type {Api} from './http/api';
 import {openApiRoute} from './http/openApi';
 import {mediaRoutes} from './media/routes';
+import {paymentRoutes} from './payments/routes';
 import {storeRoutes} from './stores/routes';
 import {userRoutes} from './users/routes';
 
@@ -36,9 +38,11 @@ export async function apiRoutes(
   );
   authRoutes(api, book, post);
   userRoutes(api, book);
+  erasureRoutes(api, book);
   storeRoutes(api, book);
   accountRoutes(api, book);
   entryRoutes(api, book);
+  paymentRoutes(api, book);
   mediaRoutes(api, book);
   eventRoutes(api, book);
 }

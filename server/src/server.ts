@@ -13,6 +13,9 @@ import {createApp, drain, listen, type LogTarget} from './http/app';
 import {limitRate, setHeaders} from './http/protection';
 import {webAppRoutes} from './http/webApp';
 import {Jobs} from './jobs';
+import {keepSandboxFromRealBook} from './payments/gateways';
+import {openProvider} from './payments/provider';
+import {RECONCILE_PATTERN, reconcilePayments} from './payments/reconcile';
 import {apiRoutes} from './routes';
 import type {Settings} from './settings';
 
@@ -21,6 +24,8 @@ export interface Overrides extends Partial<CodePost> {
   now?: () => number;
   log?: LogTarget;
   appDir?: string;
+  /** False leaves payments to polls and `runReconciliation`, with no statement run in the background. */
+  reconcile?: boolean;
 }
 
 export interface RunningServer {
@@ -30,6 +35,7 @@ export interface RunningServer {
   /** Every route but HEAD, such as `GET /accounts/:id`. */
   routes: readonly string[];
   runDailyJob(): Promise<void>;
+  runReconciliation(): Promise<void>;
   /** Signs in without a code, and outside the limits on codes. */
   signIn(email: string): Promise<SignInReply>;
   /** Finishes what is under way, then lets go of the port and the book. */
@@ -55,8 +61,10 @@ export async function startServer(
     makeCode = randomCode,
     deliverCode = codeDelivery(settings),
     appDir = settings.appDir,
+    reconcile = true,
   } = overrides;
   const app = createApp(settings, overrides.log ?? true);
+  const provider = await openProvider(settings);
   const {db, vault} = await openDatabase(settings);
   let url = '';
   const book: Book = {
@@ -65,6 +73,7 @@ export async function startServer(
     vault,
     events: new EventHub(),
     jobs: new Jobs(app.log),
+    provider,
     log: app.log,
     now: () => Math.floor(now()),
     publicUrl: () => settings.publicUrl ?? url,
@@ -82,6 +91,7 @@ export async function startServer(
 
   const routes = listRoutes(app);
   try {
+    await keepSandboxFromRealBook(book);
     await book.events.connect(db, app.log);
     setHeaders(app, book);
     requireSignIn(app, book);
@@ -96,12 +106,20 @@ export async function startServer(
     throw error;
   }
   book.jobs.repeat('The daily job', DAILY_JOB_PATTERN, dailyJob(book));
+  if (reconcile) {
+    book.jobs.repeat(
+      'Reconciliation',
+      RECONCILE_PATTERN,
+      reconcilePayments(book),
+    );
+  }
 
   return {
     url,
     book,
     routes,
     runDailyJob: () => book.jobs.run(dailyJob(book)),
+    runReconciliation: () => book.jobs.run(reconcilePayments(book)),
     signIn: email => db.transaction(tx => openSession(book, tx, email)),
     close: () => (closing ??= close()),
   };

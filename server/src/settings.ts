@@ -193,7 +193,7 @@ export function readSettings(
         : undefined,
     trustProxy: env.TRUST_PROXY,
     paymentGateway: env.PAYMENT_GATEWAY,
-    gatewayTimeoutMs: 10_000,
+    gatewayTimeoutMs: 8000,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
     appDir: besideServer('app/dist'),
     mapDir: besideServer('app/map-pack/web'),

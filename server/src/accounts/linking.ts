@@ -22,7 +22,7 @@ import {
 } from './ledger';
 
 /** For someone who has given neither a name nor a phone. Their address is not the shop's to see. */
-const NAMELESS = '—';
+export const NAMELESS = '—';
 
 // The share lock makes a deletion of this user wait for the link, and so see it.
 const holdByQrToken = query((db, p: {qrToken: string}) =>

@@ -94,6 +94,11 @@ export class Transaction extends Reader {
   lock(name: string): Promise<void> {
     return this.writer.lock(name);
   }
+
+  /** What this transaction removes is to leave the database's files too, where that is ours to do. */
+  shred(): void {
+    this.writer.shred();
+  }
 }
 
 /** Reads committed data by itself. Every write needs a transaction. */

@@ -29,6 +29,7 @@ export interface Writer extends Connection {
     rows: readonly {id: string}[],
   ): Promise<void>;
   lock(name: string): Promise<void>;
+  shred(): void;
 }
 
 /** Carries lines of text to the other processes that serve the same book. */

@@ -76,7 +76,7 @@ function connectionTo(handle: Sqlite.Database): Connection {
   };
 }
 
-function writerTo(handle: Sqlite.Database): Writer {
+function writerTo(handle: Sqlite.Database, shred: () => void): Writer {
   const statements = new Map<string, Sqlite.Statement>();
   const runEach = (
     text: string,
@@ -111,7 +111,21 @@ function writerTo(handle: Sqlite.Database): Writer {
       );
     },
     lock: async () => {},
+    shred,
   };
+}
+
+/** False while a reader, such as a backup, still needs the log. Waiting for it would stop the process. */
+function emptyLog(handle: Sqlite.Database): boolean {
+  const patience = handle.pragma('busy_timeout', {simple: true});
+  handle.pragma('busy_timeout = 0');
+  try {
+    return handle.pragma('wal_checkpoint(truncate)', {simple: true}) === 0;
+  } catch {
+    return false;
+  } finally {
+    handle.pragma(`busy_timeout = ${patience}`);
+  }
 }
 
 export function openSqlite(file: string): Driver {
@@ -125,7 +139,9 @@ export function openSqlite(file: string): Driver {
   writing.pragma('foreign_keys = ON');
   writing.pragma('secure_delete = ON');
   const reading = new Sqlite(file, {readonly: true});
-  const writer = writerTo(writing);
+  // A crash may have come between a deletion and the emptying of the log.
+  let logHoldsDeleted = true;
+  const writer = writerTo(writing, () => (logHoldsDeleted = true));
   let lastInLine: Promise<unknown> = Promise.resolve();
 
   return {
@@ -136,6 +152,7 @@ export function openSqlite(file: string): Driver {
         try {
           const result = await work(writer);
           guarded(() => writing.exec('commit'));
+          if (logHoldsDeleted) logHoldsDeleted = !emptyLog(writing);
           return result;
         } finally {
           if (writing.inTransaction) guarded(() => writing.exec('rollback'));

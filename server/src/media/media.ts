@@ -154,7 +154,7 @@ export async function dropUnused(
   tx: Transaction,
   keys: string[],
 ): Promise<void> {
-  if (keys.length > 0) await tx.run(deleteUnused, {keys});
+  if (keys.length > 0 && (await tx.run(deleteUnused, {keys})) > 0) tx.shred();
 }
 
 export async function sweepUploads(

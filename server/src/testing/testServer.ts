@@ -82,6 +82,7 @@ async function start(
     now: clock.now,
     deliverCode: (email, code) => void codes.set(email, code),
     log: line => logged.push(line),
+    reconcile: false,
     ...overrides,
   });
   onTestFinished(server.close);

@@ -1,0 +1,121 @@
+import {DELETED_CUSTOMER} from '@credit-book/core';
+import {
+  lockLedgers,
+  revise,
+  saveLedgers,
+  type Ledger,
+} from '../accounts/ledger';
+import {NAMELESS} from '../accounts/linking';
+import type {Book} from '../book';
+import type {Transaction} from '../db/database';
+import {query} from '../db/query';
+import {dropUnused} from '../media/media';
+import {blankLedgers, deleteLedgers} from './ledgers';
+
+export const PERSON_COLUMNS = [
+  'name',
+  'nameFromUserId',
+  'phone',
+  'phoneFromUserId',
+] as const;
+
+const accountsNaming = query((db, p: {userId: string}) =>
+  db
+    .selectFrom('accounts')
+    .select('id')
+    .where(eb =>
+      eb.or({
+        customerUserId: p.userId,
+        nameFromUserId: p.userId,
+        phoneFromUserId: p.userId,
+      }),
+    ),
+);
+
+const displayNameOf = query((db, p: {id: string}) =>
+  db.selectFrom('users').select('displayName').where('id', '=', p.id),
+);
+
+const forgetPayer = query((db, p: {userId: string}) =>
+  db
+    .updateTable('payments')
+    .set({payerId: null})
+    .where('payerId', '=', p.userId)
+    .returning('id'),
+);
+
+const forgetCardEntries = query((db, p: {ids: string[]}, {oneOf}) =>
+  db
+    .updateTable('entries')
+    .set({createdBy: null})
+    .where(oneOf('paymentId', p.ids)),
+);
+
+/** Linked to them, or made by a scan of them, still under their name and linked to nobody else. */
+function isTheirs(ledger: Ledger, userId: string): boolean {
+  return (ledger.customerUserId ?? ledger.nameFromUserId) === userId;
+}
+
+function anonymise(ledger: Ledger): void {
+  Object.assign(ledger, {
+    customerUserId: null,
+    customerDeleted: 1,
+    name: DELETED_CUSTOMER,
+    nameFromUserId: null,
+    phone: null,
+    phoneFromUserId: null,
+    news: '[]',
+  } satisfies Partial<Ledger>);
+}
+
+/** From an account that has become someone else's. */
+async function removeCopies(
+  tx: Transaction,
+  ledger: Ledger,
+  userId: string,
+): Promise<void> {
+  if (ledger.phoneFromUserId === userId) {
+    ledger.phone = null;
+    ledger.phoneFromUserId = null;
+  }
+  if (ledger.nameFromUserId === userId && ledger.customerUserId) {
+    const holder = await tx.first(displayNameOf, {id: ledger.customerUserId});
+    ledger.name = holder?.displayName || NAMELESS;
+    ledger.nameFromUserId = ledger.customerUserId;
+  }
+}
+
+/** Takes a person out of every shop's book. No figure changes, and an open payment is still credited. */
+export async function forgetCustomer(
+  book: Book,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  const named = await tx.all(accountsNaming, {userId});
+  const ledgers = await lockLedgers(
+    book,
+    tx,
+    named.map(({id}) => id),
+  );
+  const theirs = ledgers.filter(ledger => isTheirs(ledger, userId));
+  for (const ledger of ledgers) {
+    if (theirs.includes(ledger)) anonymise(ledger);
+    else await removeCopies(tx, ledger, userId);
+    revise(ledger);
+  }
+  await saveLedgers(book, tx, ledgers, [
+    ...PERSON_COLUMNS,
+    'customerUserId',
+    'customerDeleted',
+  ]);
+  await dropUnused(tx, await blankLedgers(tx, theirs));
+  // A closed shop's ledger was kept for them alone.
+  await deleteLedgers(
+    tx,
+    theirs.filter(({closedAt}) => closedAt !== null),
+  );
+
+  // Payments first: this waits for a capture under way, whose entry is then seen.
+  const payments = await tx.all(forgetPayer, {userId});
+  await tx.run(forgetCardEntries, {ids: payments.map(({id}) => id)});
+}

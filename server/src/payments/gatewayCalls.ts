@@ -1,0 +1,57 @@
+import {CURRENCIES, PAYMENT_STATES} from '@credit-book/core';
+import * as z from 'zod';
+import type {Book} from '../book';
+import {isLoopback} from '../settings';
+import type {Charge, ChargeStatus, GatewayCall} from './gateway';
+
+// A provider module is someone else's code: it may hang, throw anything or answer nonsense.
+
+function isSecure(address: string): boolean {
+  if (!URL.canParse(address)) return false;
+  const {protocol, hostname} = new URL(address);
+  return (
+    protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname))
+  );
+}
+
+export const chargeShape: z.ZodType<Charge> = z.object({
+  chargeId: z.string().min(1).max(500),
+  formUrl: z.string().refine(isSecure, 'Must start with https://'),
+  mode: z.enum(['test', 'live']),
+});
+
+export const statusShape: z.ZodType<ChargeStatus> = z.object({
+  state: z.enum(PAYMENT_STATES),
+  amount: z.int(),
+  currency: z.enum(CURRENCIES),
+});
+
+/** Resolves to undefined, and logs why, if no answer comes in time. Never call it in a transaction. */
+export async function callGateway<Answer>(
+  book: Book,
+  payment: {id: string; storeId: string; secretKey: string},
+  ask: (call: GatewayCall) => Promise<Answer>,
+): Promise<Answer | undefined> {
+  const secretKey = book.vault.unseal(payment.secretKey, payment.storeId);
+  const patience = new AbortController();
+  let timer: NodeJS.Timeout | undefined;
+  const tooSlow = new Promise<never>((_, reject) => {
+    timer = setTimeout(() => {
+      reject(new Error('No answer in time'));
+      patience.abort();
+    }, book.settings.gatewayTimeoutMs);
+  });
+  try {
+    return await Promise.race([
+      ask({secretKey, signal: patience.signal}),
+      tooSlow,
+    ]);
+  } catch (error) {
+    // An HTTP client's error can hold the whole request, so only its words are logged.
+    const reason = String(error).replaceAll(secretKey, '[key]');
+    book.log.warn({paymentId: payment.id, reason}, 'A gateway call failed');
+    return undefined;
+  } finally {
+    clearTimeout(timer);
+  }
+}

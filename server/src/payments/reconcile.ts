@@ -1,0 +1,83 @@
+import type {Book} from '../book';
+import type {Reader} from '../db/database';
+import {query} from '../db/query';
+import type {Instant, PaymentRow} from '../db/schema';
+import type {Job} from '../jobs';
+import {nextAsk} from './course';
+import {abandonPayment, checkPayment} from './settle';
+
+export const RECONCILE_PATTERN = '*/5 * * * * *';
+const ASKED_AT_ONCE = 20;
+
+const duePayments = query((db, p: {now: Instant}) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('askAt', '<=', p.now)
+    .orderBy('askAt')
+    .limit(ASKED_AT_ONCE),
+);
+
+const moveAsk = query(
+  (db, p: {id: string; from: Instant | null; to: Instant}) =>
+    db
+      .updateTable('payments')
+      .set({askAt: p.to})
+      .where('id', '=', p.id)
+      .where('askAt', '=', p.from),
+);
+
+const unsettledOfStore = query((db, p: {storeId: string}) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('storeId', '=', p.storeId)
+    .where('askAt', 'is not', null),
+);
+
+/** Moving the next ask first keeps other processes off this one, and a failing payment from holding up the rest. */
+async function takeTurn(book: Book, payment: PaymentRow): Promise<void> {
+  const {id, askAt: from, createdAt} = payment;
+  const to = nextAsk(createdAt, book.now());
+  if (!(await book.db.transaction(tx => tx.run(moveAsk, {id, from, to}))))
+    return;
+  await checkPayment(book, payment).catch(err =>
+    book.log.error({err, paymentId: id}, 'A payment could not be recorded'),
+  );
+}
+
+/** Asks about every payment that is due, whether or not an app is polling. */
+export function reconcilePayments(book: Book): Job {
+  return async stopping => {
+    const now = book.now();
+    while (!stopping.aborted) {
+      const due = await book.db.all(duePayments, {now});
+      if (due.length === 0) return;
+      await Promise.all(due.map(payment => takeTurn(book, payment)));
+    }
+  };
+}
+
+/** Those for which money may still be taken. */
+export function unsettledPayments(
+  db: Reader,
+  storeId: string,
+): Promise<PaymentRow[]> {
+  return db.all(unsettledOfStore, {storeId});
+}
+
+/** Seeks a final answer for each of a store's payments. A customer who is paying now is left to finish. */
+export async function settleStorePayments(
+  book: Book,
+  storeId: string,
+): Promise<void> {
+  const unsettled = await unsettledPayments(book.db, storeId);
+  while (unsettled.length > 0) {
+    await Promise.all(
+      unsettled.splice(0, ASKED_AT_ONCE).map(async payment => {
+        const checked = await checkPayment(book, payment);
+        if (checked.state !== 'initiated') await abandonPayment(book, checked);
+      }),
+    );
+  }
+}

@@ -1,0 +1,100 @@
+import {
+  paymentReply,
+  paymentRequest,
+  paymentStartReply,
+  toAmount,
+  type CardPayment,
+} from '@credit-book/core';
+import formBody from '@fastify/formbody';
+import {permit, type Side} from '../access';
+import type {Book} from '../book';
+import {query} from '../db/query';
+import {isoOf, type PaymentRow} from '../db/schema';
+import {Refusal} from '../errors';
+import {idParams, type Api} from '../http/api';
+import {sendPage} from './page';
+import {sandboxRoutes} from './sandbox/form';
+import {abandonPayment, checkPayment} from './settle';
+import {RETURN_PATH, startPayment} from './start';
+
+/** Its customer is whoever pays it, linked still or not. */
+const paymentById = query((db, p: {id: string}) =>
+  db
+    .selectFrom('payments')
+    .innerJoin('stores', 'stores.id', 'payments.storeId')
+    .selectAll('payments')
+    .select(['ownerId', 'payerId as customerUserId'])
+    .where('payments.id', '=', p.id),
+);
+
+function paymentView(payment: PaymentRow): CardPayment {
+  const {id, accountId, currency, mode, state} = payment;
+  return {
+    id,
+    accountId,
+    amount: toAmount(payment.amount),
+    currency,
+    mode,
+    state,
+    createdAt: isoOf(payment.createdAt),
+  };
+}
+
+export function paymentRoutes(api: Api, book: Book): void {
+  const onePayment = {params: idParams, response: {200: paymentReply}};
+  const find = async (side: Side, userId: string, id: string) =>
+    permit(side, userId, await book.db.first(paymentById, {id}));
+
+  api.post(
+    '/payments',
+    {
+      schema: {
+        summary: 'Start a card payment, cancelling the account’s open one',
+        body: paymentRequest,
+        response: {201: paymentStartReply},
+      },
+    },
+    async ({caller, body}, reply) => {
+      const started = await startPayment(book, caller, body);
+      reply.code(201);
+      return started;
+    },
+  );
+
+  api.get(
+    '/payments/:id',
+    {schema: {summary: 'Ask the gateway how a payment stands', ...onePayment}},
+    async ({caller, params}) => {
+      const payment = await find('either', caller.userId, params.id);
+      return paymentView(await checkPayment(book, payment));
+    },
+  );
+
+  api.post(
+    '/payments/:id/cancel',
+    {schema: {summary: 'Cancel a payment, unless it has ended', ...onePayment}},
+    async ({caller, params}) => {
+      const found = await find('customer', caller.userId, params.id);
+      const payment = await abandonPayment(book, found);
+      if (payment.state === 'initiated') {
+        throw new Refusal('gateway_unavailable');
+      }
+      return paymentView(payment);
+    },
+  );
+
+  api.register(async (pages: Api) => {
+    await pages.register(formBody);
+    sandboxRoutes(pages, book);
+    for (const method of ['GET', 'POST'] as const) {
+      pages.route({
+        method,
+        url: RETURN_PATH,
+        config: {public: true},
+        schema: {summary: 'Where a provider’s form ends. It changes nothing'},
+        handler: (_request, reply) =>
+          sendPage(reply, ['جارٍ التحقق من الدفعة…', 'Checking the payment…']),
+      });
+    }
+  });
+}
