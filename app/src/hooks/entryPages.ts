@@ -34,9 +34,9 @@ export function withPage<Item extends Dated>(
   if (!replaced || !next || !last || !fresh.nextCursor) return {pages: upTo};
 
   const ids = new Set(fresh.items.map(item => item.id));
-  const items = [...replaced.items, ...next.items].filter(
-    item => item.occurredAt <= last.occurredAt && !ids.has(item.id),
-  );
+  const isBelow = (item: Item): boolean =>
+    item.occurredAt <= last.occurredAt && !ids.has(item.id);
+  const items = [...replaced.items, ...next.items].filter(isBelow);
   const joins = next.cursor === fresh.nextCursor;
   const below = {
     ...next,
@@ -44,7 +44,13 @@ export function withPage<Item extends Dated>(
     cursor: fresh.nextCursor,
     round: joins ? next.round : 0,
   };
-  return {pages: [...upTo, below, ...rest]};
+  // After many deletions the page reaches into those further down.
+  const further = rest.map(page =>
+    page.items.every(isBelow)
+      ? page
+      : {...page, items: page.items.filter(isBelow)},
+  );
+  return {pages: [...upTo, below, ...further]};
 }
 
 /** Puts in an entry that this device has just posted, changed or deleted. */

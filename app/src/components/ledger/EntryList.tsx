@@ -14,7 +14,8 @@ import {Placard, Unloaded, Waiting} from '../States';
 import {Txt} from '../Txt';
 import type {EntryLine, PostedLine, UnsentLine} from './entryLine';
 import {EntryRow} from './EntryRow';
-import {LONG_LIST, usePull} from './longList';
+import {LONG_LIST} from './longList';
+import {usePull} from './usePull';
 
 export interface EntryListProps {
   entries: PagedEntries<PostedLine>;
@@ -109,7 +110,7 @@ export function EntryList({
   return (
     <FlatList
       {...LONG_LIST}
-      {...pull}
+      refreshControl={pull}
       testID="entries"
       data={rows}
       keyExtractor={keyOf}

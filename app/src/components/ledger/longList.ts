@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import type {FlatListProps} from 'react-native';
 
 /** Keeps about five screens of rows mounted, however long the list. */
@@ -8,18 +7,3 @@ export const LONG_LIST = {
   windowSize: 5,
   keyboardShouldPersistTaps: 'handled',
 } satisfies Partial<FlatListProps<unknown>>;
-
-/** Pull to refresh. The spinner shows for a pull only, not for every refetch. */
-export function usePull(refresh: () => Promise<unknown>): {
-  refreshing: boolean;
-  onRefresh(): void;
-} {
-  const [refreshing, setRefreshing] = useState(false);
-  return {
-    refreshing,
-    onRefresh() {
-      setRefreshing(true);
-      void refresh().finally(() => setRefreshing(false));
-    },
-  };
-}

@@ -27,7 +27,7 @@ export const owner = {
       'This code belongs to {{scanned, isolate}}. If you say yes, they will see the whole ledger of {{name, isolate}}.',
     yes: 'Yes, link them',
     someoneElse: 'No, add as a new customer',
-    archived: '{{name, isolate}} is archived',
+    archived: 'The ledger of {{name, isolate}} is archived',
     archivedHelp: 'Restore this customer to record new charges.',
     hasLedger: 'This person already has another ledger in your shop.',
     notNow: 'Not now',
@@ -71,7 +71,7 @@ export const owner = {
     zoomOut: 'Zoom out',
     overLimitTitle: 'Over the credit limit',
     overLimitHelp:
-      '{{name, isolate}} has {{available}} available, and this charge is {{amount}}. It will be marked as over limit.',
+      'This charge is {{amount}}, and {{name, isolate}} has {{available}} available. It will be marked as over limit.',
     overLimitConfirm: 'Charge anyway',
     notStored:
       'This device could not store the entry, so it is not saved. Free some space and try again.',

@@ -5,7 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../components/Button';
 import {Chips} from '../../../components/Chips';
-import {LONG_LIST, usePull} from '../../../components/ledger/longList';
+import {LONG_LIST} from '../../../components/ledger/longList';
+import {usePull} from '../../../components/ledger/usePull';
 import {StaleNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {SearchBox} from '../../../components/SearchBox';
@@ -75,7 +76,7 @@ export function Customers(): ReactNode {
       ) : null}
       <FlatList
         {...LONG_LIST}
-        {...pull}
+        refreshControl={pull}
         // A new search starts at the top, and mounts one screen of rows first.
         key={`${status} ${query}`}
         testID="customers"

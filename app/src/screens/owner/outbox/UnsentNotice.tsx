@@ -27,7 +27,7 @@ export function UnsentNotice({accountId}: {accountId?: string}): ReactNode {
     parked > 0 && t('owner.outbox.parked', {count: parked}),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
   return (
     <Touch onPress={() => navigation.navigate('Outbox')}>
       <Notice
