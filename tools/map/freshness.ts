@@ -18,7 +18,7 @@ export function stampOf(sources: MapSources): string {
   const recipe = RECIPE_DIRS.flatMap(dir =>
     fs
       .readdirSync(path.join(ROOT, dir), {recursive: true, encoding: 'utf8'})
-      .filter(file => file.endsWith('.ts') && !/test/.test(file))
+      .filter(file => /\.[jt]s$/.test(file) && !/test/.test(file))
       .map(file => path.join(ROOT, dir, file)),
   ).sort();
   const hash = createHash('sha256').update(sources.countries.join());

@@ -38,4 +38,16 @@ await runCommand(async report => {
       await buildVectorPack(draftDir, sources, report);
     },
   });
+
+  const area = flags['ios-area'];
+  if (!flags.ios && !area) return;
+  await refresh(packDir, {
+    folders: ['ios'],
+    stamp: `${stamp} ${area ?? 'whole'}`,
+    build: async draftDir => {
+      const {buildRasterPack} = await import('./raster/rasterPack');
+      const vectorDir = path.join(packDir, 'android/map');
+      await buildRasterPack(draftDir, {vectorDir, area}, report);
+    },
+  });
 });

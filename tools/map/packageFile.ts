@@ -10,3 +10,9 @@ export function packageFile(name: string, file: string): string {
   if (!found) throw new Error(`${name} has no ${file}. Run npm ci.`);
   return found;
 }
+
+/** Joins and orders Arabic letters for MapLibre GL JS. */
+export const RTL_PLUGIN = packageFile(
+  '@mapbox/mapbox-gl-rtl-text',
+  'dist/mapbox-gl-rtl-text.js',
+);

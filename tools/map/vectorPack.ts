@@ -20,7 +20,7 @@ import {
 import {glyphFiles} from './base/glyphs';
 import {reclaimedLand} from './base/reclaimedLand';
 import {megabytes, type Report} from './command';
-import {packageFile} from './packageFile';
+import {RTL_PLUGIN} from './packageFile';
 import {PackWriter, writeInto} from './packWriter';
 import {placeList} from './places/placeList';
 import type {MapSources} from './settings';
@@ -29,15 +29,11 @@ import {readStreetTiles} from './streets/streetTiles';
 import {mapStyle, THEMES} from './style/mapStyle';
 import {distinctTiles, tilePath, tilesOver, zoomsFrom} from './tileGrid';
 
-export const HOME_COUNTRIES: string[] = Object.values(HOMELANDS).map(
+const HOME_COUNTRIES: string[] = Object.values(HOMELANDS).map(
   home => home.country,
 );
 /** From Tunisia to Oman, with the neighbours between. */
 const HOME_REGION: Bounds = {west: 5, east: 62, south: 14, north: 40};
-export const RTL_PLUGIN = packageFile(
-  '@mapbox/mapbox-gl-rtl-text',
-  'dist/mapbox-gl-rtl-text.js',
-);
 const MOST_BYTES = 20e6;
 const AT_ONCE = {concurrency: 8};
 /** Degrees: about 50 m for the countries served, 1 km for their neighbours. */

@@ -24,7 +24,7 @@ function useWording({pin, around, visiting}: PinDraft): {
   detail: string;
 } {
   const {t} = useTranslation();
-  const {language, format} = useReader();
+  const {language} = useReader();
   if (visiting) {
     return {
       title: t('map.picker.findDoorIn', {area: visiting[language]}),
@@ -42,7 +42,7 @@ function useWording({pin, around, visiting}: PinDraft): {
   return {
     title,
     detail: t(`map.picker.${phrase}`, {
-      distance: format.distance(Math.max(1, pin.accuracy)),
+      distance: t('common.metres', {n: Math.ceil(pin.accuracy)}),
     }),
   };
 }
