@@ -5,6 +5,7 @@ import type {QueryKey} from '@tanstack/react-query';
 export const keys = {
   user: ['user'],
   store: ['store'],
+  storeDrafts: ['storeDrafts'],
   shops: ['shops'],
   customers: ['customers'],
   account: (id: string): QueryKey => ['account', id],

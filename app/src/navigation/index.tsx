@@ -58,7 +58,7 @@ export function SignedIn(): ReactNode {
         <Stack.Screen
           name="StoreSetup"
           component={StoreSetup}
-          options={{title: t('common.tabs.store')}}
+          options={{title: t('store.setup.title')}}
         />
       </Frame>
     );

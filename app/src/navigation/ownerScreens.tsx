@@ -9,6 +9,7 @@ import {LinkCustomer} from '../screens/owner/ledger/LinkCustomer';
 import {RecordEntry} from '../screens/owner/entry/RecordEntry';
 import {UnsentEntries} from '../screens/owner/outbox/UnsentEntries';
 import {Stack} from './Stack';
+import {storeScreens} from './storeScreens';
 import {OwnerTabs} from './Tabs';
 
 export function ownerScreens(t: TFunction): ReactNode {
@@ -57,6 +58,7 @@ export function ownerScreens(t: TFunction): ReactNode {
         component={FixEntry}
         options={{title: t('owner.entry.edit')}}
       />
+      {storeScreens(t)}
     </>
   );
 }

@@ -3,6 +3,10 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {PostedLine} from '../components/ledger/entryLine';
 import type {OutboxItem} from '../services/outbox/format';
+import type {
+  PlaceAnswer,
+  ShopAnswer,
+} from '../screens/owner/store/setup/answers';
 
 export type OwnerTabRoutes = {
   Customers: undefined;
@@ -21,7 +25,8 @@ export type CustomerTabRoutes = {
 export type BookRoutes = {
   SignIn: undefined;
   RoleChoice: undefined;
-  StoreSetup: undefined;
+  /** The answers so far say which step this is. */
+  StoreSetup: {shop: ShopAnswer; place?: PlaceAnswer} | undefined;
 
   Owner: NavigatorScreenParams<OwnerTabRoutes> | undefined;
   Ledger: {accountId: string};
@@ -31,6 +36,13 @@ export type BookRoutes = {
   CustomerSettings: {accountId: string};
   LinkCustomer: {accountId: string};
   Outbox: undefined;
+  StoreAbout: undefined;
+  StoreLogo: undefined;
+  StoreLocation: undefined;
+  StoreHours: undefined;
+  StoreTerms: undefined;
+  StorePayments: undefined;
+  StorePreview: undefined;
   FixEntry: {item: OutboxItem};
 
   Customer: NavigatorScreenParams<CustomerTabRoutes> | undefined;

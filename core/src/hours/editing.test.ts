@@ -1,6 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {addDays, daysBetween} from '../time/days';
 import {
+  editableHours,
   hoursAreSound,
   presetOf,
   shiftsOverlap,
@@ -61,6 +62,15 @@ test('special dates may not be shared, and are sorted when saved', () => {
   expect(
     hoursAreSound({...hours, special: [eid, {...ramadan, to: eid.from}]}),
   ).toBe(false);
+});
+
+test('special dates leave the editor once their last night is over', () => {
+  const text = '08:00-23:00; 2027 Mar 01-2027 Mar 09 20:00-03:00';
+  expect(
+    ['2027-03-10', '2027-03-11'].map(
+      today => editableHours(text, today)?.special.length,
+    ),
+  ).toEqual([1, 0]);
 });
 
 describe('proposed dates', () => {

@@ -1,3 +1,4 @@
+import {addDays, type Day} from '../time/days';
 import {
   ALL_DAY,
   byDate,
@@ -14,6 +15,7 @@ import {
   type Week,
   type Weekday,
 } from './hours';
+import {readHours} from './readHours';
 
 /** Together these keep the written text inside the API's 2,000 characters. */
 export const MOST_SHIFTS = 3;
@@ -39,6 +41,18 @@ export const WEEK_PRESETS = {
 } as const satisfies Record<string, Week>;
 export type WeekPreset = keyof typeof WEEK_PRESETS;
 export const WEEK_PRESET_NAMES = Object.keys(WEEK_PRESETS) as WeekPreset[];
+
+/** Without the special dates that are over. Yesterday's stay, since their night may still be running. */
+export function editableHours(text: string, today: Day): Hours | null {
+  const hours = readHours(text);
+  const yesterday = addDays(today, -1);
+  return (
+    hours && {
+      ...hours,
+      special: hours.special.filter(({to}) => to >= yesterday),
+    }
+  );
+}
 
 export function presetOf(week: Week): WeekPreset | undefined {
   return WEEK_PRESET_NAMES.find(name =>

@@ -21,9 +21,6 @@ export const PROPOSED_LIMITS: Record<Currency, Amount> = {
   IQD: '200000.000',
 };
 
-/** Just after salaries, which come at the end of the month. */
-export const PROPOSED_DUE_DAY = 1;
-
 /** The days as a store's own calendar lists them. Of our countries, only Tunisia starts on Monday. */
 export function weekOrder(currency: Currency): readonly Weekday[] {
   return currency === 'TND' ? MONDAY_FIRST : SATURDAY_FIRST;

@@ -7,6 +7,7 @@ import {useNow} from '../../hooks/useNow';
 import {space} from '../../theme/metrics';
 import {Card} from '../Card';
 import {Icon, type IconName} from '../Icon';
+import {PinPreview} from '../map';
 import {Touch} from '../Touch';
 import {Txt} from '../Txt';
 import {HoursTable} from './HoursTable';
@@ -22,7 +23,8 @@ interface Props {
 }
 
 /** A shop as customers see it, wherever they meet it, and as its owner previews it. */
-export function ShopCard({store, distanceMetres}: Props): ReactNode {
+export function ShopCard({store, distanceMetres, withMap}: Props): ReactNode {
+  const {t} = useTranslation();
   const format = useFormat();
   return (
     <Card testID="shop-card">
@@ -34,6 +36,12 @@ export function ShopCard({store, distanceMetres}: Props): ReactNode {
             : format.distance(distanceMetres)
         }
       />
+      {withMap && (
+        <PinPreview
+          point={store}
+          label={t('store.card.map', {name: format.storeName(store)})}
+        />
+      )}
       {store.hours ? <OpeningHours store={store} /> : null}
       {store.addressText ? (
         <Fact icon="place">

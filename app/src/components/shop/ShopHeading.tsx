@@ -15,10 +15,12 @@ interface Props {
   >;
   /** Follows the category and the area. */
   extra?: string;
+  /** In place of the plain logo. */
+  logo?: ReactNode;
 }
 
 /** A shop's logo, its names, and what and where it is. */
-export function ShopHeading({store, extra}: Props): ReactNode {
+export function ShopHeading({store, extra, logo}: Props): ReactNode {
   const {t} = useTranslation();
   const {format, language} = useReader();
   const name = format.storeName(store);
@@ -31,7 +33,7 @@ export function ShopHeading({store, extra}: Props): ReactNode {
   const stacked = isLargeText();
   return (
     <View style={stacked ? styles.stack : styles.row}>
-      <ShopLogo store={store} size={64} />
+      {logo ?? <ShopLogo store={store} size={64} />}
       <View style={!stacked && styles.words}>
         <Txt kind="heading" role="heading">
           {name}

@@ -1,0 +1,80 @@
+import {
+  addressField,
+  CURRENCIES,
+  hoursAreSound,
+  phoneField,
+  storeRequest,
+  tidyHours,
+  typedAmount,
+  typedDueDay,
+  writeHours,
+  nameField,
+  orBlank,
+  type CountryCode,
+  type Currency,
+  type DecimalMark,
+  type Hours,
+  type PickedSpot,
+  type StoreDetails,
+} from '@credit-book/core';
+import * as z from 'zod';
+
+// Core's field rules, put together as the store's forms.
+
+export type Pin = Pick<StoreDetails, 'lat' | 'lng' | 'area'>;
+
+export const shopForm = storeRequest.pick({name: true, category: true});
+
+export const aboutForm = (country: CountryCode) =>
+  shopForm.extend({altName: orBlank(nameField), phone: phoneField(country)});
+
+/** The phone is read last, for the country that the pin turned out to be in. */
+export const placeForm = z
+  .object({
+    spot: z.custom<PickedSpot | null>(),
+    addressText: addressField,
+    phone: z.string(),
+  })
+  .transform(({spot, addressText, phone: typed}, context) => {
+    const phone = phoneField(
+      (spot?.country ?? undefined) as CountryCode | undefined,
+    ).safeParse(typed);
+    if (spot && phone.success) return {spot, addressText, phone: phone.data};
+    context.addIssue({
+      code: 'custom',
+      path: [spot ? 'phone' : 'spot'],
+      message: spot ? phone.error?.issues[0]?.message : 'required',
+    });
+    return z.NEVER;
+  });
+
+export const locationForm = z.object({
+  pin: z.custom<Pin>(),
+  addressText: addressField,
+  timeZone: z.string(),
+  currency: z.enum(CURRENCIES),
+});
+
+export const termsForm = (decimalMark: DecimalMark) =>
+  z.object({
+    currency: z.custom<Currency | null>().pipe(z.enum(CURRENCIES, 'required')),
+    defaultCreditLimit: typedAmount(decimalMark),
+    defaultDueDay: typedDueDay,
+    listed: z.boolean(),
+  });
+export type TermsTyped = z.input<ReturnType<typeof termsForm>>;
+
+/** Text stands for no hours, or for hours that we cannot read, which are kept as they are. */
+export const hoursForm = z.object({
+  hours: z
+    .custom<Hours | string>()
+    .refine(hours => typeof hours === 'string' || hoursAreSound(hours))
+    .transform(hours =>
+      typeof hours === 'string' ? hours : writeHours(tidyHours(hours)),
+    ),
+});
+
+export const logoForm = z.object({
+  logoKey: z.string().nullable(),
+  photo: z.string().nullable(),
+});

@@ -1,0 +1,23 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SwitchRow} from '../../../components/Row';
+
+interface Props {
+  listed: boolean;
+  disabled?: boolean;
+  onChange(listed: boolean): void;
+}
+
+export function NearbySwitch({listed, disabled, onChange}: Props): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <SwitchRow
+      icon="near-me"
+      title={t('store.part.listed')}
+      detail={t(listed ? 'store.nearby.on' : 'store.nearby.off')}
+      chosen={listed}
+      disabled={disabled}
+      onPress={() => onChange(!listed)}
+    />
+  );
+}

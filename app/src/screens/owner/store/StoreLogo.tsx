@@ -1,0 +1,70 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, ButtonRow} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
+import {PhotoChooser} from '../../../components/PhotoChooser';
+import {ShopLogo} from '../../../components/shop';
+import {Txt} from '../../../components/Txt';
+import {useLogoSection} from '../../../hooks/store/useLogoSection';
+import {useOwnStore} from '../../../hooks/useOwnStore';
+import {space} from '../../../theme/metrics';
+import {SectionScreen} from './SectionScreen';
+
+export function StoreLogo(): ReactNode {
+  const {t} = useTranslation();
+  const store = useOwnStore();
+  const logo = useLogoSection();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <SectionScreen section={logo}>
+      <Card>
+        <View style={styles.stage}>
+          <ShopLogo
+            store={{...store, logoKey: logo.logoKey}}
+            localUri={logo.localUri}
+            size={160}
+          />
+        </View>
+        <Txt kind="detail" align="center">
+          {t(logo.hasLogo ? 'store.logo.square' : 'store.logo.initials')}
+        </Txt>
+        {logo.unkept && (
+          <Notice tone="danger" text={t('common.photo.failed')} />
+        )}
+        <ButtonRow>
+          <Button
+            grow
+            look="tinted"
+            icon="add-a-photo"
+            title={t(logo.hasLogo ? 'store.logo.replace' : 'store.logo.add')}
+            disabled={logo.busy}
+            onPress={() => setChoosing(true)}
+          />
+          {logo.hasLogo && (
+            <Button
+              grow
+              danger
+              look="tinted"
+              icon="delete-outline"
+              title={t('store.edit.remove')}
+              disabled={logo.busy}
+              onPress={logo.remove}
+            />
+          )}
+        </ButtonRow>
+      </Card>
+      {choosing && (
+        <PhotoChooser
+          onPicked={logo.choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </SectionScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {alignItems: 'center', paddingTop: space.md},
+});

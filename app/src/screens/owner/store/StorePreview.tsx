@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {ShopCard} from '../../../components/shop';
+import {useOwnStore} from '../../../hooks/useOwnStore';
+import {MissingCard} from './MissingCard';
+
+export function StorePreview(): ReactNode {
+  const {t} = useTranslation();
+  const store = useOwnStore();
+  return (
+    <Screen>
+      <Notice
+        icon={store.listed ? 'visibility' : 'visibility-off'}
+        text={t(
+          store.listed ? 'store.preview.listed' : 'store.preview.unlisted',
+        )}
+      />
+      <ShopCard store={store} withMap />
+      <MissingCard store={store} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  shiftsOverlap,
+  withDays,
+  type Week,
+  type Weekday,
+} from '@credit-book/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../../components/Card';
+import {Chip} from '../../../../components/Chips';
+import {CopyDialog} from './CopyDialog';
+import {FoldingRow} from './FoldingRow';
+import {ShiftsEditor} from './ShiftsEditor';
+
+interface Props {
+  week: Week;
+  order: readonly Weekday[];
+  onChange(week: Week): void;
+}
+
+export function WeekCard({week, order, onChange}: Props): ReactNode {
+  const {t} = useTranslation();
+  const [open, setOpen] = useState<Weekday>();
+  const [copying, setCopying] = useState<Weekday>();
+  return (
+    <Card title={t('store.hours.week')}>
+      <View>
+        {order.map(day => (
+          <FoldingRow
+            key={day}
+            title={t(`store.weekday.${day}`)}
+            shifts={week[day]}
+            faulty={shiftsOverlap(week[day])}
+            open={open === day}
+            onToggle={() => setOpen(open === day ? undefined : day)}>
+            <ShiftsEditor
+              label={t(`store.weekday.${day}`)}
+              shifts={week[day]}
+              onChange={shifts => onChange(withDays(week, [day], shifts))}>
+              <Chip
+                icon="content-copy"
+                label={t('store.hours.copyTo')}
+                onPress={() => setCopying(day)}
+              />
+            </ShiftsEditor>
+          </FoldingRow>
+        ))}
+      </View>
+      {copying !== undefined && (
+        <CopyDialog
+          from={copying}
+          others={order.filter(day => day !== copying)}
+          onClose={() => setCopying(undefined)}
+          onCopy={days => {
+            onChange(withDays(week, days, week[copying]));
+            setCopying(undefined);
+            setOpen(undefined);
+          }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import {currencyAt, type StoreDetails, type StorePart} from '@credit-book/core';
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {useReader} from '../../../context/Reader';
+import type {Pin} from '../../../hooks/store/storeForms';
+import {isolate} from '../../../utils/isolate';
+
+export function zoneName(t: TFunction, timeZone: string): string {
+  const currency = currencyAt(timeZone);
+  return currency
+    ? t(`store.zone.${currency}`)
+    : isolate(timeZone.replace(/_/g, ' '));
+}
+
+/** "Near Salmiya", or the coordinates where no area is known. */
+export function usePinText(): (pin: Pin) => string {
+  const {t} = useTranslation();
+  const {language} = useReader();
+  return ({area, lat, lng}) =>
+    area
+      ? t('map.near', {area: area[language]})
+      : isolate(`${lat.toFixed(5)}, ${lng.toFixed(5)}`);
+}
+
+/** Each part of a profile in a few words. */
+export function usePartText(store: StoreDetails): Record<StorePart, string> {
+  const {t} = useTranslation();
+  const {format} = useReader();
+  const pinText = usePinText();
+  const none = t('store.edit.none');
+  return {
+    name: store.name,
+    altName: store.altName ?? none,
+    category: t(`store.category.${store.category}`),
+    phone: format.phone(store.phone),
+    logo: none,
+    pin: pinText(store),
+    address: store.addressText || none,
+    timeZone: zoneName(t, store.timeZone),
+    hours: store.hours || none,
+    currency: t(`common.currencyName.${store.currency}`),
+    limit: format.money(store.defaultCreditLimit, store.currency),
+    dueDay: t('store.terms.dayOfMonth', {day: store.defaultDueDay}),
+    listed: t(store.listed ? 'store.nearby.on' : 'store.nearby.off'),
+  };
+}

@@ -1,0 +1,65 @@
+import type {ReactNode} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../../components/Button';
+import {Card} from '../../../../components/Card';
+import {Chips} from '../../../../components/Chips';
+import {FormField} from '../../../../components/Field';
+import {Txt} from '../../../../components/Txt';
+import {shopForm} from '../../../../hooks/store/storeForms';
+import {useDraftedForm} from '../../../../hooks/store/useStoreDrafts';
+import {categoryOptions} from '../fields/options';
+import type {ShopAnswer} from './answers';
+import {StepScreen} from './StepScreen';
+import {WaysOut} from './WaysOut';
+
+const BLANK: ShopAnswer = {name: '', category: 'grocery'};
+
+export function ShopStep({
+  onDone,
+}: {
+  onDone(shop: ShopAnswer): void;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {form} = useDraftedForm({
+    name: 'setupShop',
+    schema: shopForm,
+    base: null,
+    typedFrom: () => BLANK,
+  });
+  const category = useController({
+    control: form.control,
+    name: 'category',
+  }).field;
+  return (
+    <StepScreen
+      step="shop"
+      footer={
+        <Button
+          title={t('common.continue')}
+          onPress={form.submit(async shop => onDone(shop))}
+        />
+      }>
+      <Card>
+        <FormField
+          control={form.control}
+          name="name"
+          icon="storefront"
+          autoCapitalize="words"
+          label={t('store.part.name')}
+          placeholder={t('store.about.nameExample')}
+        />
+        <Txt kind="label" tone="neutral" aria-hidden>
+          {t('store.part.category')}
+        </Txt>
+        <Chips
+          label={t('store.part.category')}
+          options={categoryOptions(t)}
+          value={category.value}
+          onChange={category.onChange}
+        />
+      </Card>
+      <WaysOut />
+    </StepScreen>
+  );
+}

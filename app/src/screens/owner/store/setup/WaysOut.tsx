@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '../../../../components/Button';
+import {FailureNotice} from '../../../../components/Notice';
+import {useRoleSwitch} from '../../../../hooks/useRole';
+import {useSignOut} from '../../../../hooks/useSignOut';
+
+/** Settings cannot be reached before there is a store. */
+export function WaysOut(): ReactNode {
+  const {t} = useTranslation();
+  const roleSwitch = useRoleSwitch();
+  const signOut = useSignOut();
+  return (
+    <>
+      <FailureNotice error={roleSwitch.error} />
+      <ButtonRow>
+        <Button
+          grow
+          look="plain"
+          title={t('settings.switchTo.customer')}
+          busy={roleSwitch.isPending}
+          onPress={() => roleSwitch.mutate({role: 'customer'})}
+        />
+        <Button
+          grow
+          look="plain"
+          title={t('settings.signOut')}
+          onPress={signOut}
+        />
+      </ButtonRow>
+    </>
+  );
+}
