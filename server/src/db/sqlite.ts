@@ -15,6 +15,7 @@ import {
   type Writer,
 } from './driver';
 import {memoized, statementCompiler, type AnyQuery} from './query';
+import {shredderFor} from './sqliteShredder';
 
 class Compiler extends SqliteQueryCompiler {
   /** The one writer holds every lock, so FOR UPDATE and its kin are left out. */
@@ -54,23 +55,35 @@ function guarded<Result>(call: () => Result): Result {
   }
 }
 
+function rowMaker(names: readonly string[]): (values: unknown[]) => object {
+  const blank = Object.fromEntries(names.map(name => [name, null]));
+  return values => {
+    const row: Record<string, unknown> = {...blank};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+}
+
 function connectionTo(handle: Sqlite.Database): Connection {
   const prepare = (source: AnyQuery) => {
     const {sql: text, bind} = compile(source);
-    return {statement: handle.prepare(text), bind};
+    const statement = handle.prepare(text);
+    // The driver makes arrays much faster than it makes objects.
+    const columns = statement.reader ? statement.raw().columns() : [];
+    return {statement, bind, toRow: rowMaker(columns.map(({name}) => name))};
   };
   const prepared = memoized(prepare);
   return {
     execute: async (source, params, reuse) =>
       guarded(() => {
-        const {statement, bind} = (reuse ? prepared : prepare)(source);
+        const {statement, bind, toRow} = (reuse ? prepared : prepare)(source);
         const values = bind(params).map(value =>
           Array.isArray(value) ? JSON.stringify(value) : value,
         );
         if (!statement.reader) {
           return {rows: [], changed: statement.run(values).changes};
         }
-        const rows = statement.all(values);
+        const rows = (statement.all(values) as unknown[][]).map(toRow);
         return {rows, changed: rows.length};
       }),
   };
@@ -115,19 +128,6 @@ function writerTo(handle: Sqlite.Database, shred: () => void): Writer {
   };
 }
 
-/** False while a reader, such as a backup, still needs the log. Waiting for it would stop the process. */
-function emptyLog(handle: Sqlite.Database): boolean {
-  const patience = handle.pragma('busy_timeout', {simple: true});
-  handle.pragma('busy_timeout = 0');
-  try {
-    return handle.pragma('wal_checkpoint(truncate)', {simple: true}) === 0;
-  } catch {
-    return false;
-  } finally {
-    handle.pragma(`busy_timeout = ${patience}`);
-  }
-}
-
 export function openSqlite(file: string): Driver {
   // SQLite gives its journal files the mode of this one.
   closeSync(openSync(file, 'a', 0o600));
@@ -139,9 +139,8 @@ export function openSqlite(file: string): Driver {
   writing.pragma('foreign_keys = ON');
   writing.pragma('secure_delete = ON');
   const reading = new Sqlite(file, {readonly: true});
-  // A crash may have come between a deletion and the emptying of the log.
-  let logHoldsDeleted = true;
-  const writer = writerTo(writing, () => (logHoldsDeleted = true));
+  const shredder = shredderFor(writing);
+  const writer = writerTo(writing, shredder.request);
   let lastInLine: Promise<unknown> = Promise.resolve();
 
   return {
@@ -152,7 +151,7 @@ export function openSqlite(file: string): Driver {
         try {
           const result = await work(writer);
           guarded(() => writing.exec('commit'));
-          if (logHoldsDeleted) logHoldsDeleted = !emptyLog(writing);
+          shredder.afterCommit();
           return result;
         } finally {
           if (writing.inTransaction) guarded(() => writing.exec('rollback'));

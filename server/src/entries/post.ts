@@ -18,7 +18,6 @@ import {batched} from '../batched';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
 import {StorageError} from '../db/driver';
-import {query} from '../db/query';
 import {flag, type EntryRow, type Instant} from '../db/schema';
 import {Refusal} from '../errors';
 import {
@@ -28,6 +27,7 @@ import {
   type Uploaders,
 } from '../media/media';
 import {checkBalance, confirmedOverLimit} from './checks';
+import {entriesByIds} from './lists';
 import {entryView} from './view';
 
 export interface Draft extends EntryRequest {
@@ -46,10 +46,6 @@ interface OpenLedger extends Ledger {
   runningBalance: Fils;
   added: EntryRow[];
 }
-
-const entriesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
-  db.selectFrom('entries').selectAll().where(oneOf('id', p.ids)),
-);
 
 function checkRepeat(draft: Draft, stored: EntryRow): void {
   const same =
@@ -88,7 +84,8 @@ function admit(
       draft.overLimitConfirmed,
     );
   // Nothing more is kept about a customer who has deleted their data.
-  const {note, photoKey} = ledger.customerDeleted ? ({} as Draft) : draft;
+  const note = ledger.customerDeleted ? null : draft.note;
+  const photoKey = ledger.customerDeleted ? null : draft.photoKey;
   if (photoKey) requireUpload(uploaders, photoKey, draft.createdBy);
 
   revise(ledger, card?.isTest ? undefined : 'entry');
@@ -186,6 +183,7 @@ export async function postEntries(
   }
   await saveLedgers(book, tx, changed);
   await dropUnused(tx, unwantedPhotos);
+  if (unwantedPhotos.length > 0) tx.shred();
 
   return outcomes.map(outcome =>
     outcome instanceof Refusal

@@ -154,7 +154,7 @@ export async function dropUnused(
   tx: Transaction,
   keys: string[],
 ): Promise<void> {
-  if (keys.length > 0 && (await tx.run(deleteUnused, {keys})) > 0) tx.shred();
+  if (keys.length > 0) await tx.run(deleteUnused, {keys});
 }
 
 export async function sweepUploads(
