@@ -1,13 +1,70 @@
 import {StartupError} from '../errors';
-import type {Database, Transaction} from './database';
+import type {Database, Reader, Transaction} from './database';
 import {createFormat1} from './format1';
 
 export type Migration = (tx: Transaction) => Promise<void>;
 
 /** The nth takes a book to format n. A released one never changes. */
-const MIGRATIONS: readonly Migration[] = [createFormat1];
+export const MIGRATIONS: readonly Migration[] = [createFormat1];
 
 export const FORMAT = MIGRATIONS.length;
+
+/** What a book says of itself. One that is yet to be made is in format 0. */
+export interface Meta {
+  format: number;
+  secretCheck?: string;
+}
+
+export async function readMeta(db: Reader): Promise<Meta> {
+  const rows = await db.once(book => book.selectFrom('meta').selectAll());
+  const meta = new Map(rows.map(({name, value}) => [name, value]));
+  return {
+    format: Number(meta.get('format') ?? 0),
+    secretCheck: meta.get('secretCheck'),
+  };
+}
+
+export function requireReadable(
+  meta: Meta,
+  secretCheck: string,
+  newest = FORMAT,
+): void {
+  if (!(meta.format <= newest)) {
+    throw new StartupError(
+      `This book is in format ${meta.format}, and this release reads up to format ${newest}. Run a newer release. The book was not changed.`,
+    );
+  }
+  if (meta.format > 0 && meta.secretCheck !== secretCheck) {
+    throw new StartupError(
+      'This book was made with another secret. Set SECRET_KEY to that secret, or put its "secret" file back in DATA_DIR.',
+    );
+  }
+}
+
+export async function migrateWithin(
+  tx: Transaction,
+  secretCheck: string,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<void> {
+  await tx.lock('migrate');
+  await tx.once(({schema}) =>
+    schema
+      .createTable('meta')
+      .ifNotExists()
+      .addColumn('name', 'text', column => column.primaryKey())
+      .addColumn('value', 'text', column => column.notNull()),
+  );
+  const meta = await readMeta(tx);
+  requireReadable(meta, secretCheck, migrations.length);
+  if (meta.format === migrations.length) return;
+
+  for (const migration of migrations.slice(meta.format)) await migration(tx);
+  await tx.once(book => book.deleteFrom('meta'));
+  await tx.insertAll('meta', [
+    {name: 'format', value: String(migrations.length)},
+    {name: 'secretCheck', value: secretCheck},
+  ]);
+}
 
 /** Brings a book to the newest format in one transaction, or leaves it untouched. */
 export function migrate(
@@ -15,35 +72,5 @@ export function migrate(
   secretCheck: string,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
-  return db.transaction(async tx => {
-    await tx.lock('migrate');
-    await tx.once(({schema}) =>
-      schema
-        .createTable('meta')
-        .ifNotExists()
-        .addColumn('name', 'text', column => column.primaryKey())
-        .addColumn('value', 'text', column => column.notNull()),
-    );
-    const rows = await tx.once(book => book.selectFrom('meta').selectAll());
-    const meta = new Map(rows.map(({name, value}) => [name, value]));
-    const format = Number(meta.get('format') ?? 0);
-    if (!(format <= migrations.length)) {
-      throw new StartupError(
-        `This book is in format ${meta.get('format')}, and this release reads up to format ${migrations.length}. Run a newer release. The book was not changed.`,
-      );
-    }
-    if (format > 0 && meta.get('secretCheck') !== secretCheck) {
-      throw new StartupError(
-        'This book was made with another secret. Set SECRET_KEY to that secret, or put its "secret" file back in DATA_DIR.',
-      );
-    }
-    if (format === migrations.length) return;
-
-    for (const migration of migrations.slice(format)) await migration(tx);
-    await tx.once(book => book.deleteFrom('meta'));
-    await tx.insertAll('meta', [
-      {name: 'format', value: String(migrations.length)},
-      {name: 'secretCheck', value: secretCheck},
-    ]);
-  });
+  return db.transaction(tx => migrateWithin(tx, secretCheck, migrations));
 }

@@ -23,10 +23,25 @@ function secretIn(dataDir: string): string {
   return readFileSync(file, 'utf8').trim();
 }
 
-async function openDriver({databaseUrl, dataDir}: Settings): Promise<Driver> {
+export async function openDriver({
+  databaseUrl,
+  dataDir,
+}: Settings): Promise<Driver> {
   return databaseUrl
     ? (await import('./postgres')).openPostgres(databaseUrl)
     : (await import('./sqlite')).openSqlite(join(dataDir, BOOK_FILE));
+}
+
+/** Words a failure of the storage for the operator. Any other error is returned as it is. */
+export function asOpeningError(error: unknown, settings: Settings): unknown {
+  const unusable =
+    error instanceof StorageError ||
+    (error instanceof Error && 'code' in error);
+  if (!unusable) return error;
+  const setting = settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+  return new StartupError(
+    `${setting}: the book cannot be opened (${error.message}).`,
+  );
 }
 
 /** Opens the book that the settings name, creating or migrating it as needed. */
@@ -44,13 +59,6 @@ export async function openDatabase(
     return {db, vault};
   } catch (error) {
     await db?.close();
-    const unusable =
-      error instanceof StorageError ||
-      (error instanceof Error && 'code' in error);
-    if (!unusable) throw error;
-    const setting = settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
-    throw new StartupError(
-      `${setting}: the book cannot be opened (${error.message}).`,
-    );
+    throw asOpeningError(error, settings);
   }
 }

@@ -1,0 +1,89 @@
+import {createWriteStream, existsSync, statSync} from 'node:fs';
+import {open, rename, rm} from 'node:fs/promises';
+import {dirname, join, sep} from 'node:path';
+import {Readable} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
+import {createGzip} from 'node:zlib';
+import type {Reader} from '../db/database';
+import {FORMAT} from '../db/migrate';
+import {StartupError} from '../errors';
+import type {Settings} from '../settings';
+import {randomToken} from '../vault';
+import {lineOf, pageLine, type Counts, type Header} from './backupFile';
+import {readBook} from './storage';
+import {DATA_TABLES, pagesOf} from './tables';
+
+/** Ids and photos hardly shrink, so more effort would buy little. */
+const GZIP_LEVEL = 3;
+
+async function* linesOfBook(
+  reader: Reader,
+  header: Header,
+  counts: Counts,
+): AsyncGenerator<string> {
+  yield lineOf(header);
+  for (const table of DATA_TABLES) {
+    counts[table] = 0;
+    for await (const rows of pagesOf(reader, table)) {
+      counts[table] += rows.length;
+      yield pageLine({table, rows});
+    }
+  }
+  yield lineOf({counts});
+}
+
+function fileAt(target: string, takenAt: string): string {
+  const stamp = takenAt.replace(/[-:]|\.\d+/g, '');
+  const file = statSync(target, {throwIfNoEntry: false})?.isDirectory()
+    ? join(target, `credit-book-${stamp}.jsonl.gz`)
+    : target;
+  if (existsSync(file)) {
+    throw new StartupError(
+      `${file} exists, and a backup replaces nothing. Name a new file, or a folder to get a dated one.`,
+    );
+  }
+  const folder = file.endsWith(sep) ? file : dirname(file);
+  if (!existsSync(folder))
+    throw new StartupError(`There is no folder ${folder}.`);
+  return file;
+}
+
+/** Makes a new name in it outlast a power cut. Windows cannot sync a folder. */
+async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Writes one moment of the book to a file, which gets its name only once it is whole and on disk. */
+export async function backUp(
+  settings: Settings,
+  target: string,
+  signal?: AbortSignal,
+): Promise<{file: string; counts: Counts}> {
+  const takenAt = new Date().toISOString();
+  const file = fileAt(target, takenAt);
+  const partial = `${file}.${randomToken(6)}.partial`;
+  const counts: Counts = {};
+  try {
+    await readBook(settings, async (reader, {check: secretCheck}) => {
+      const header: Header = {
+        creditBookBackup: 1,
+        format: FORMAT,
+        secretCheck,
+        takenAt,
+      };
+      await pipeline(
+        Readable.from(linesOfBook(reader, header, counts), {objectMode: false}),
+        createGzip({level: GZIP_LEVEL, chunkSize: 256 * 1024}),
+        createWriteStream(partial, {flags: 'wx', mode: 0o600, flush: true}),
+        {signal},
+      );
+    });
+    await rename(partial, file);
+  } finally {
+    await rm(partial, {force: true});
+  }
+  await syncFolder(dirname(file));
+  return {file, counts};
+}

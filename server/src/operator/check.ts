@@ -1,0 +1,103 @@
+import {isDeepStrictEqual} from 'node:util';
+import {
+  pastDueOf,
+  replayStanding,
+  toAmount,
+  type Standing,
+} from '@credit-book/core';
+import {recountStanding, storedStanding} from '../accounts/standing';
+import type {Tally} from '../accounts/tally';
+import type {Reader} from '../db/database';
+import {query} from '../db/query';
+import type {AccountRow, PaymentRow, StoreSecretRow} from '../db/schema';
+import type {Settings} from '../settings';
+import type {Vault} from '../vault';
+import {readBook} from './storage';
+import {pagesOf} from './tables';
+
+export interface Findings {
+  accounts: number;
+  payments: number;
+  faults: number;
+}
+
+const entryOfPayment = query((db, p: {id: string}) =>
+  db.selectFrom('entries').select('amount').where('paymentId', '=', p.id),
+);
+
+function inWords(standing: Standing): string {
+  const since = standing.arrears[0]
+    ? ` since ${standing.arrears[0].since}`
+    : '';
+  return `balance ${toAmount(standing.balance)}, past due ${toAmount(pastDueOf(standing))}${since}, penalty ${standing.penalty}`;
+}
+
+async function accountFault(
+  reader: Reader,
+  account: AccountRow,
+): Promise<string | undefined> {
+  const recounted = await recountStanding(reader, account);
+  const {start, totals}: Tally = JSON.parse(account.tally);
+  const terms = JSON.parse(account.dueTerms);
+  const caches = {
+    figures: storedStanding(account),
+    // The next edit or late entry is replayed from these.
+    'daily totals': replayStanding(start, totals, terms, account.asOf),
+  };
+  const wrong = Object.entries(caches).find(
+    ([, cached]) => !isDeepStrictEqual(cached, recounted),
+  );
+  return (
+    wrong &&
+    `Account ${account.id}: its stored ${wrong[0]} give ${inWords(wrong[1])}; its entries give ${inWords(recounted)}.`
+  );
+}
+
+async function paymentFault(
+  reader: Reader,
+  payment: PaymentRow,
+): Promise<string | undefined> {
+  const credited = (await reader.first(entryOfPayment, payment))?.amount ?? 0;
+  const taken = payment.state === 'captured' ? payment.amount : 0;
+  return credited === taken
+    ? undefined
+    : `Card payment ${payment.id}: ${toAmount(taken)} was captured and ${toAmount(credited)} credited.`;
+}
+
+function keyFault(vault: Vault, keys: StoreSecretRow): string | undefined {
+  try {
+    for (const sealed of [keys.testSecretKey, keys.liveSecretKey]) {
+      if (sealed) vault.unseal(sealed, keys.storeId);
+    }
+    return undefined;
+  } catch {
+    return `Store ${keys.storeId}: a payment key does not open with this secret.`;
+  }
+}
+
+/** Recomputes every standing from the entries, and matches card payments with theirs. It changes nothing. */
+export function checkBook(
+  settings: Settings,
+  report: (fault: string) => void,
+): Promise<Findings> {
+  return readBook(settings, async (reader, vault) => {
+    const findings = {accounts: 0, payments: 0, faults: 0};
+    const note = (fault: string | undefined): void => {
+      if (!fault) return;
+      findings.faults++;
+      report(fault);
+    };
+    for await (const accounts of pagesOf(reader, 'accounts')) {
+      findings.accounts += accounts.length;
+      for (const account of accounts) note(await accountFault(reader, account));
+    }
+    for await (const payments of pagesOf(reader, 'payments')) {
+      findings.payments += payments.length;
+      for (const payment of payments) note(await paymentFault(reader, payment));
+    }
+    for await (const stores of pagesOf(reader, 'storeSecrets')) {
+      for (const keys of stores) note(keyFault(vault, keys));
+    }
+    return findings;
+  });
+}

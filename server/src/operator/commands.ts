@@ -1,0 +1,49 @@
+import {readSettings, type Settings} from '../settings';
+import {backUp} from './backup';
+import type {Counts} from './backupFile';
+import {checkBook} from './check';
+import {restore} from './restore';
+import {placeOf} from './storage';
+
+/** Only what names the book, so that a cron job needs no certificate or mail server. */
+function bookSettings(): Settings {
+  const {DATA_DIR, DATABASE_URL, SECRET_KEY} = process.env;
+  return readSettings({DATA_DIR, DATABASE_URL, SECRET_KEY});
+}
+
+function inWords({stores, accounts, entries, media}: Counts): string {
+  return `stores: ${stores}, accounts: ${accounts}, entries: ${entries}, photos: ${media}`;
+}
+
+export async function backupCommand(target: string): Promise<void> {
+  // An interrupted backup takes its unfinished file with it.
+  const interruption = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => interruption.abort());
+  }
+  const settings = bookSettings();
+  const {file, counts} = await backUp(settings, target, interruption.signal);
+  console.log(`Wrote ${file} (${inWords(counts)}).`);
+  console.log(
+    "It does not hold the book's secret, and cannot be restored without it.",
+  );
+}
+
+export async function restoreCommand(file: string): Promise<void> {
+  const settings = bookSettings();
+  const {takenAt, counts} = await restore(settings, file);
+  console.log(
+    `Restored the backup of ${takenAt} into ${placeOf(settings)} (${inWords(counts)}).`,
+  );
+}
+
+export async function checkCommand(): Promise<void> {
+  const {accounts, payments, faults} = await checkBook(bookSettings(), fault =>
+    console.log(fault),
+  );
+  const verdict = faults === 0 ? 'The book adds up' : 'The book is wrong';
+  console.log(
+    `${verdict} (accounts: ${accounts}, card payments: ${payments}, faults: ${faults}).`,
+  );
+  if (faults > 0) process.exitCode = 1;
+}
