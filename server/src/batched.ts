@@ -38,3 +38,15 @@ export function batched<Item, Result>(
       busy = true;
     });
 }
+
+/** Finds one row by its key, with one call of `find` for all who ask together. */
+export function batchedLookup<Row>(
+  find: (keys: string[]) => Promise<Row[]>,
+  keyOf: (row: Row) => string,
+): (key: string) => Promise<Row | undefined> {
+  return batched(async (keys: string[]) => {
+    const rows = await find([...new Set(keys)]);
+    const byKey = new Map(rows.map(row => [keyOf(row), row]));
+    return keys.map(key => byKey.get(key));
+  });
+}

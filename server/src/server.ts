@@ -9,7 +9,7 @@ import {DAILY_JOB_PATTERN, dailyJob} from './dailyJob';
 import {openDatabase} from './db/open';
 import {EventHub} from './events/hub';
 import type {Api} from './http/api';
-import {createApp, drain, listen, type LogTarget} from './http/app';
+import {createApp, drainer, listen, type LogTarget} from './http/app';
 import {limitRate, setHeaders} from './http/protection';
 import {webAppRoutes} from './http/webApp';
 import {Jobs} from './jobs';
@@ -79,12 +79,10 @@ export async function startServer(
     publicUrl: () => settings.publicUrl ?? url,
   };
 
+  const drain = drainer(app, settings, () => book.events.endAll());
   let closing: Promise<void> | undefined;
   async function close(): Promise<void> {
-    await Promise.all([
-      book.jobs.stop(),
-      drain(app, () => book.events.endAll()),
-    ]);
+    await Promise.all([book.jobs.stop(), drain()]);
     await book.events.close();
     await db.close();
   }

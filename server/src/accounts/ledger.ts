@@ -6,9 +6,10 @@ import {
 } from '@credit-book/core';
 import type {Kysely} from 'kysely';
 import type {Parties} from '../access';
+import {batchedLookup} from '../batched';
 import type {Book} from '../book';
 import type {Reader, Transaction} from '../db/database';
-import {query} from '../db/query';
+import {memoized, query} from '../db/query';
 import {
   isoOf,
   type AccountRow,
@@ -40,12 +41,12 @@ const ledgerById = query((db, p: {id: string}) =>
   ledgers(db).where('accounts.id', '=', p.id),
 );
 
-const partiesById = query((db, p: {id: string}) =>
+const partiesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
   db
     .selectFrom('accounts')
     .innerJoin('stores', 'stores.id', 'accounts.storeId')
-    .select(['ownerId', 'customerUserId'])
-    .where('accounts.id', '=', p.id),
+    .select(['accounts.id', 'ownerId', 'customerUserId'])
+    .where(oneOf('accounts.id', p.ids)),
 );
 
 // In the order of ids, so that two batches cannot deadlock. The store's share lock
@@ -65,12 +66,15 @@ export function readLedger(
   return db.first(ledgerById, {id});
 }
 
-export function readParties(
+/** Callers that ask together share one query. */
+export const partiesFinder: (
   db: Reader,
-  id: string,
-): Promise<Parties | undefined> {
-  return db.first(partiesById, {id});
-}
+) => (accountId: string) => Promise<Parties | undefined> = memoized(db =>
+  batchedLookup(
+    ids => db.all(partiesByIds, {ids}),
+    row => row.id,
+  ),
+);
 
 /** Locks ledgers and rolls them to today. Change them in place, then `saveLedgers`. */
 export async function lockLedgers(

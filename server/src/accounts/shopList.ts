@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {permit, type Caller} from '../access';
 import type {Book} from '../book';
 import {query} from '../db/query';
+import {entriesByIds} from '../entries/lists';
 import {entryView} from '../entries/view';
 import {activePayMode} from '../stores/paymentKeys';
 import {publicStoreView} from '../stores/stores';
@@ -39,10 +40,6 @@ const heldAccounts = query((db, p: {userId: string}) =>
 
 const storesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
   db.selectFrom('stores').selectAll().where(oneOf('id', p.ids)),
-);
-
-const entriesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
-  db.selectFrom('entries').selectAll().where(oneOf('id', p.ids)),
 );
 
 /** The customer's whole list, in three statements however long it is. */

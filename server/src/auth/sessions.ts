@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, type SignInReply, type Tokens} from '@credit-book/core';
 import type {Caller} from '../access';
-import {batched} from '../batched';
+import {batchedLookup} from '../batched';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -46,11 +46,10 @@ function accessToken(book: Book, sessionId: string): string {
 export function sessionFinder(
   book: Book,
 ): (sessionId: string) => Promise<Caller | undefined> {
-  return batched(async (ids: string[]) => {
-    const callers = await book.db.all(callersOf, {ids: [...new Set(ids)]});
-    const byId = new Map(callers.map(caller => [caller.sessionId, caller]));
-    return ids.map(id => byId.get(id));
-  });
+  return batchedLookup(
+    ids => book.db.all(callersOf, {ids}),
+    caller => caller.sessionId,
+  );
 }
 
 export function callerFinder(

@@ -16,16 +16,12 @@ import {
 import {takeIn} from '../accounts/standing';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
-import {query} from '../db/query';
 import {flag, type EntryRow} from '../db/schema';
 import {Refusal} from '../errors';
 import {requireUpload, uploadersOf} from '../media/media';
 import {checkBalance, confirmedOverLimit} from './checks';
+import {entriesByIds} from './lists';
 import {entryView} from './view';
-
-const entryById = query((db, p: {id: string}) =>
-  db.selectFrom('entries').selectAll().where('id', '=', p.id),
-);
 
 /** An entry changes only under its ledger's lock, so it is read again once that is held. */
 async function lockEntry(
@@ -34,13 +30,13 @@ async function lockEntry(
   caller: Caller,
   id: string,
 ): Promise<{entry: EntryRow; ledger: Ledger}> {
-  const found = await tx.first(entryById, {id});
+  const found = await tx.first(entriesByIds, {ids: [id]});
   const ledger = permit(
     'either',
     caller.userId,
     found && (await lockLedger(book, tx, found.accountId)),
   );
-  const entry = await tx.first(entryById, {id});
+  const entry = await tx.first(entriesByIds, {ids: [id]});
   if (!entry) throw new Refusal('not_found');
   return {entry, ledger};
 }

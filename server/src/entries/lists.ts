@@ -13,7 +13,7 @@ import {
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {ownStoreId, permit, type Caller} from '../access';
-import {readParties} from '../accounts/ledger';
+import {partiesFinder} from '../accounts/ledger';
 import type {Book} from '../book';
 import {query} from '../db/query';
 import {isoOf, type EntryRow, type Flag} from '../db/schema';
@@ -29,6 +29,10 @@ interface Before {
   position: number;
   limit: number;
 }
+
+export const entriesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
+  db.selectFrom('entries').selectAll().where(oneOf('id', p.ids)),
+);
 
 const ledgerPage = query((db, p: Before & {accountId: string}) =>
   db
@@ -120,7 +124,7 @@ export async function listLedger(
   accountId: string,
   {cursor, limit}: z.output<typeof pageQuery>,
 ): Promise<Page<Entry>> {
-  permit('either', caller.userId, await readParties(book.db, accountId));
+  permit('either', caller.userId, await partiesFinder(book.db)(accountId));
   const [occurredAt, position] = readCursor(ledgerKey, cursor) ?? [
     END_OF_TIME,
     0,

@@ -2,6 +2,7 @@ import {toAmount, type Entry} from '@credit-book/core';
 import {isoOf, type EntryRow} from '../db/schema';
 
 export function entryView(row: EntryRow): Entry {
+  const createdAt = isoOf(row.createdAt);
   return {
     id: row.id,
     accountId: row.accountId,
@@ -18,7 +19,8 @@ export function entryView(row: EntryRow): Entry {
     edited: row.edits > 0,
     deleted: row.deletedAt !== null,
     day: row.day,
-    occurredAt: isoOf(row.occurredAt),
-    createdAt: isoOf(row.createdAt),
+    occurredAt:
+      row.occurredAt === row.createdAt ? createdAt : isoOf(row.occurredAt),
+    createdAt,
   };
 }

@@ -1,5 +1,5 @@
 import type {Server} from 'node:http';
-import type {AddressInfo} from 'node:net';
+import type {AddressInfo, Socket} from 'node:net';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {Refusal, StartupError} from '../errors';
 import type {Settings} from '../settings';
@@ -56,20 +56,35 @@ export async function listen(
   return `${tls ? 'https' : 'http'}://${name}:${(app.server.address() as AddressInfo).port}`;
 }
 
-/** Takes no more connections, and lets the requests under way finish. */
-export async function drain(
+/** Returns the way to take no more connections and let the requests under way finish. */
+export function drainer(
   app: FastifyInstance,
+  {tls}: Settings,
   endStreams: () => void,
-): Promise<void> {
-  const release = setInterval(() => {
+): () => Promise<void> {
+  const sockets = new Set<Socket>();
+  app.server.on(tls ? 'secureConnection' : 'connection', (socket: Socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+
+  function releaseIdle(): void {
     endStreams();
     app.server.closeIdleConnections();
-  }, 10);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
-  try {
-    await app.close();
-  } finally {
-    clearInterval(release);
-    clearTimeout(deadline);
+    // Browsers open connections ahead of need, which Node does not count as idle.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   }
+
+  return async () => {
+    const release = setInterval(releaseIdle, 10);
+    const deadline = setTimeout(
+      () => app.server.closeAllConnections(),
+      DRAIN_MS,
+    );
+    try {
+      await app.close();
+    } finally {
+      clearInterval(release);
+      clearTimeout(deadline);
+    }
+  };
 }

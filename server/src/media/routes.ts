@@ -16,25 +16,27 @@ import {readImage, saveUpload} from './media';
 /** An upload costs far more than other requests. */
 const UPLOAD_SHARE_OF_LIMIT = 0.1;
 
+const unreadable = (): never => {
+  throw invalidFields({file: 'invalid'});
+};
+
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
-  let upload: Buffer | undefined;
-  try {
-    const part = request.isMultipart() ? await request.file() : undefined;
-    if (part?.fieldname === 'file') upload = await part.toBuffer();
-    else part?.file.resume();
-  } catch (error) {
-    const {RequestFileTooLargeError} = request.server.multipartErrors;
-    if (error instanceof RequestFileTooLargeError)
-      throw new Refusal('too_large');
-    throw invalidFields({file: 'invalid'});
+  const part = request.isMultipart()
+    ? await request.file().catch(unreadable)
+    : undefined;
+  const upload = await part?.toBuffer().catch(unreadable);
+  if (!upload || part?.fieldname !== 'file') {
+    throw invalidFields({file: 'required'});
   }
-  if (!upload) throw invalidFields({file: 'required'});
+  if (part.file.truncated) throw new Refusal('too_large');
   return upload;
 }
 
 export function mediaRoutes(api: Api, book: Book): void {
   api.register(async (uploads: Api) => {
     await uploads.register(multipart, {
+      // Its own check misses a file that passes the limit in its last chunk.
+      throwFileSizeLimit: false,
       limits: {
         fileSize: MEDIA_LIMITS.bytes,
         files: 1,

@@ -1,0 +1,71 @@
+import {shopAccountReply, type ShopAccount} from '@credit-book/core';
+import {expect, test} from 'vitest';
+import {testServer} from '../testing/testServer';
+
+test('each row has the public store, the newest entry and today’s figures', async () => {
+  const server = await testServer();
+  const {owner, customer, account} = await server.shop();
+  const abroad = await server.person();
+  await abroad.saveStore({lat: 26.2235, lng: 50.5876, phone: '3600 1234'});
+  server.clock.advance({days: 1});
+  await abroad.link(customer);
+  await owner.record(account, 'charge', '8');
+  await owner.record(account, 'charge', '4.5', {occurredAt: account.createdAt});
+  server.clock.set('2027-03-11T00:05:00+03:00');
+
+  const rows = await customer.list<ShopAccount>('/me/accounts');
+  expect(rows).toMatchObject([
+    {
+      currency: 'KWD',
+      pastDue: '12.500',
+      lastEntry: {amount: '8.000'},
+      openPayment: null,
+    },
+    {
+      currency: 'BHD',
+      balance: '0.000',
+      store: {timeZone: 'Asia/Bahrain', payMode: 'none', closed: false},
+    },
+  ]);
+  expect(rows.map(row => shopAccountReply.parse(row))).toEqual(rows);
+  expect(await owner.list('/me/accounts')).toEqual([]);
+});
+
+test('news gathers until the customer has seen the newest revision', async () => {
+  const {owner, customer, account} = await (await testServer()).shop();
+  const row = async () =>
+    (await customer.list<ShopAccount>('/me/accounts'))[0]!;
+  const seen = `/accounts/${account.id}/seen`;
+  expect((await row()).news).toEqual([]);
+
+  const posted = await owner.record(account, 'charge', '8');
+  await owner.call('PATCH', `/entries/${posted.entry.id}`, {amount: '9'});
+  await owner.call('PATCH', `/accounts/${account.id}`, {creditLimit: '20'});
+  await customer.call('POST', seen, {revision: posted.account.revision});
+  const {news, revision} = await row();
+  expect(news).toEqual(['entry', 'edit', 'limit']);
+  expect(await owner.outcome('POST', seen, {revision})).toBe('404 not_found');
+  await customer.call('POST', seen, {revision});
+  expect(await row()).toMatchObject({news: [], revision});
+});
+
+test('the list takes as many statements for 200 shops as for one', async () => {
+  const server = await testServer();
+  const {customer} = await server.shop();
+  async function statementsFor(shops: number): Promise<number> {
+    await server.book.jobs.stop();
+    const before = server.book.db.statements;
+    expect(await customer.list('/me/accounts')).toHaveLength(shops);
+    return server.book.db.statements - before;
+  }
+  expect(await statementsFor(1)).toBe(4);
+
+  await Promise.all(
+    Array.from({length: 199}, async () => {
+      const owner = await server.person();
+      await owner.saveStore();
+      await owner.record(await owner.link(customer), 'charge', '1');
+    }),
+  );
+  expect(await statementsFor(200)).toBe(4);
+});

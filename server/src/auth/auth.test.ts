@@ -1,0 +1,235 @@
+import type {SignInReply, Tokens} from '@credit-book/core';
+import {describe, expect, test} from 'vitest';
+import {Client} from '../testing/client';
+import {testServer, type TestServer} from '../testing/testServer';
+
+const email = 'someone@example.com';
+const ask = (server: TestServer, address = email) =>
+  server.nobody.outcome('POST', '/auth/code', {email: address});
+const verify = (server: TestServer, code = server.codes.get(email)) =>
+  server.nobody.outcome('POST', '/auth/verify', {email, code});
+const guess = (server: TestServer) =>
+  verify(server, server.codes.get(email) === '123456' ? '654321' : '123456');
+const times = <Result>(
+  count: number,
+  call: (index: number) => Promise<Result>,
+) => Promise.all(Array.from({length: count}, (_, index) => call(index)));
+
+describe('codes', () => {
+  test('an address and a code are read as people type them, and give the same user each time', async () => {
+    const server = await testServer({}, {makeCode: () => '042917'});
+    const signIn = async (typed: string) => {
+      await ask(server, typed);
+      return server.nobody.call<SignInReply>('POST', '/auth/verify', {
+        email: typed,
+        code: '٠٤٢ ٩١٧',
+      });
+    };
+    const first = await signIn(' SomeOne@Example.com ');
+    expect(first.user).toMatchObject({
+      email,
+      roles: [],
+      displayName: '',
+      locale: 'system',
+    });
+    expect(await new Client(server.url, first.accessToken).get('/me')).toEqual(
+      first.user,
+    );
+    expect((await signIn(email)).user).toEqual(first.user);
+  });
+
+  test('a code works once, even when raced', async () => {
+    const server = await testServer();
+    expect(await verify(server, '123456')).toBe('400 wrong_code');
+    await ask(server);
+    expect(server.codes.get(email)).toMatch(/^\d{6}$/);
+    expect((await times(4, () => verify(server))).sort()).toEqual([
+      '200',
+      ...Array(3).fill('400 wrong_code'),
+    ]);
+  });
+
+  test.each([
+    [{minutes: 10}, 4, '200'],
+    [{minutes: 10, ms: 1}, 0, '400 wrong_code'],
+    [{}, 5, '400 wrong_code'],
+  ])('after %o and %i wrong tries: %s', async (wait, tries, outcome) => {
+    const server = await testServer();
+    await ask(server);
+    await times(tries, () => guess(server));
+    server.clock.advance(wait);
+    expect(await verify(server)).toBe(outcome);
+  });
+
+  test('an address gets 5 codes in 15 minutes, across restarts', async () => {
+    const server = await testServer();
+    expect((await times(7, () => ask(server))).sort()).toEqual([
+      ...Array(5).fill('204'),
+      ...Array(2).fill('429 rate_limited'),
+    ]);
+    await server.close();
+    const restarted = await server.another();
+    expect(await ask(restarted)).toBe('429 rate_limited');
+    server.clock.advance({minutes: 15});
+    expect(await ask(restarted)).toBe('204');
+  });
+
+  test('30 wrong tries close an address for a day', async () => {
+    const server = await testServer();
+    for (let round = 0; round < 6; round++) {
+      expect(await ask(server)).toBe('204');
+      await times(5, () => guess(server));
+      server.clock.advance({minutes: 15});
+    }
+    expect([await ask(server), await verify(server)]).toEqual(
+      Array(2).fill('429 rate_limited'),
+    );
+    server.clock.advance({days: 1});
+    expect([await ask(server), await verify(server)]).toEqual(['204', '200']);
+  });
+
+  test('an IP address gets 300 codes an hour, whatever it claims to be', async () => {
+    const server = await testServer();
+    for (let round = 0; round < 10; round++) {
+      expect(
+        new Set(
+          await times(30, index =>
+            ask(server, `n${round}.${index}@example.com`),
+          ),
+        ),
+      ).toEqual(new Set(['204']));
+    }
+    const claimed = await server.nobody.fetch('/auth/code', {
+      method: 'POST',
+      headers: {
+        'content-type': 'application/json',
+        'x-forwarded-for': '192.0.2.1',
+      },
+      body: JSON.stringify({email}),
+    });
+    expect(claimed.status).toBe(429);
+    server.clock.advance({minutes: 60});
+    expect(await ask(server)).toBe('204');
+  });
+
+  test('a code that could not be sent leaves the one before it good', async () => {
+    const sent: string[] = [];
+    const server = await testServer(
+      {},
+      {
+        deliverCode(address, code) {
+          if (sent.length > 0)
+            throw new Error(`550 no such mailbox ${address}`);
+          sent.push(code);
+        },
+      },
+    );
+    expect([await ask(server), await ask(server)]).toEqual([
+      '204',
+      '503 mail_unavailable',
+    ]);
+    expect(await verify(server, sent[0])).toBe('200');
+    expect(server.logged).toHaveLength(1);
+    expect(server.logged[0]).not.toContain(email);
+  });
+});
+
+describe('sessions', () => {
+  const refresh = (
+    server: TestServer,
+    {refreshToken}: Pick<Tokens, 'refreshToken'>,
+  ) => server.nobody.send<Tokens>('POST', '/auth/refresh', {refreshToken});
+  const me = (server: TestServer, {accessToken}: Partial<Tokens>) =>
+    new Client(server.url, accessToken).outcome('GET', '/me');
+
+  test('a missing, altered or hour-old token gets 401', async () => {
+    const server = await testServer();
+    const tokens = await server.signIn(email);
+    const [session, expiry, signature] = tokens.accessToken.split('.');
+    for (const accessToken of [
+      undefined,
+      'x',
+      '..',
+      `${session}.9${expiry}.${signature}`,
+      tokens.refreshToken,
+    ]) {
+      expect(await me(server, {accessToken})).toBe('401 unauthorized');
+    }
+    server.clock.advance({minutes: 60});
+    expect(await me(server, tokens)).toBe('401 unauthorized');
+    expect(await me(server, (await refresh(server, tokens)).body)).toBe('200');
+  });
+
+  test('lost replies and racing refreshes sign nobody out; a token ends when its successor is used', async () => {
+    const server = await testServer();
+    const first = await server.signIn(email);
+    const replies = await times(5, () => refresh(server, first));
+    server.clock.advance({days: 30});
+    const second = (await refresh(server, first)).body;
+    expect(second.refreshToken).not.toBe(first.refreshToken);
+    expect(replies.map(({body}) => body.refreshToken)).toEqual(
+      Array(5).fill(second.refreshToken),
+    );
+
+    const third = (await refresh(server, second)).body;
+    expect((await refresh(server, first)).status).toBe(401);
+    expect(await me(server, third)).toBe('200');
+    const stored = JSON.stringify(
+      await server.book.db.once(db => db.selectFrom('sessions').selectAll()),
+    );
+    for (const {refreshToken} of [second, third])
+      expect(stored).not.toContain(refreshToken);
+  });
+
+  test('signing out ends that device’s access at once, and no other’s', async () => {
+    const server = await testServer();
+    const [phone, counter] = [
+      await server.signIn(email),
+      await server.signIn(email),
+    ];
+    const signOut = () =>
+      server.nobody.outcome('POST', '/auth/sign-out', {
+        refreshToken: phone.refreshToken,
+      });
+    expect([await signOut(), await signOut()]).toEqual(['204', '204']);
+    expect([await me(server, phone), await me(server, counter)]).toEqual([
+      '401 unauthorized',
+      '200',
+    ]);
+    expect((await refresh(server, phone)).status).toBe(401);
+  });
+
+  test('a device that stays away for over a year signs in again', async () => {
+    const server = await testServer();
+    const tokens = await server.signIn(email);
+    server.clock.advance({days: 366});
+    expect((await refresh(server, tokens)).status).toBe(401);
+  });
+});
+
+test('a profile changes field by field, and never its address or code', async () => {
+  const person = await (
+    await testServer()
+  ).person({
+    displayName: 'Name',
+    phone: '+965 5000 0001',
+    roles: ['owner', 'owner'],
+  });
+  const changed = await person.call('PATCH', '/me', {
+    locale: 'ar',
+    email,
+    qrToken: 'mine',
+  });
+  expect(changed).toEqual({
+    ...person.user,
+    locale: 'ar',
+    phone: '+96550000001',
+    roles: ['owner'],
+  });
+  expect(await person.call('PATCH', '/me', {phone: ''})).toMatchObject({
+    phone: null,
+  });
+  expect(
+    (await person.send('PATCH', '/me', {roles: ['admin']})).error?.fields,
+  ).toEqual({roles: 'invalid'});
+});
