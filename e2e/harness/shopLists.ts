@@ -2,6 +2,16 @@ import {CATEGORIES} from '@credit-book/core';
 import {logoForm} from '../../tools/demo/logos';
 import type {World} from './world';
 
+/** A window in which all of six shops are drawn. */
+export const TALL = {viewport: {width: 360, height: 2200}};
+
+export const shopRow = (page, name) =>
+  page.getByTestId('shop').filter({hasText: name});
+
+/** Text as it is heard, without direction marks and unbreakable spaces. */
+export const withoutMarks = text =>
+  text.replace(/[\u2068\u2069]/g, '').replace(/\u00a0/g, ' ');
+
 const BAHRAIN = {
   currency: 'BHD',
   timeZone: 'Asia/Bahrain',

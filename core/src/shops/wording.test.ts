@@ -9,13 +9,13 @@ test('a due date is today, tomorrow or in so many days', () => {
 
 test.each([
   ['30', '100', 'room', 0.3, 0],
-  ['-5', '100', 'room', 0, 0],
+  ['-5', '100', 'advance', 0, 0],
   ['90', '100', 'nearLimit', 0.9, 0],
   ['100', '100', 'nearLimit', 1, 0],
   ['110', '100', 'overLimit', 1, 10_000],
   ['0', '0', 'none', 0, 0],
   ['4', '0', 'none', 1, 4000],
-  ['-4', '0', 'room', 0, 0],
+  ['-4', '0', 'advance', 0, 0],
 ])(
   'a balance of %s under a limit of %s is %s',
   (balance, creditLimit, wording, share, excess) => {

@@ -10,8 +10,8 @@ export function dueWording({days}: Due): 'today' | 'tomorrow' | 'inDays' {
 }
 
 export interface CreditUse {
-  /** `stopped`: the shop has archived the account. `none`: its limit is 0 and nothing is paid in advance. */
-  wording: 'room' | 'nearLimit' | 'overLimit' | 'none' | 'stopped';
+  /** `stopped`: the shop has archived the account. `advance`: credit adds to the limit. `none`: the limit is 0. */
+  wording: 'room' | 'advance' | 'nearLimit' | 'overLimit' | 'none' | 'stopped';
   /** Of the limit, from 0 to 1. */
   share: number;
   /** By how much the balance passes the limit. */
@@ -33,7 +33,8 @@ export function creditUse(
     excess,
   });
   if (account.status === 'archived') return use('stopped');
-  if (limit === 0 && balance >= 0) return use('none');
+  if (balance < 0) return use('advance');
+  if (limit === 0) return use('none');
   if (excess > 0) return use('overLimit');
   return use(share >= NEAR_LIMIT ? 'nearLimit' : 'room');
 }

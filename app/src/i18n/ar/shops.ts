@@ -69,6 +69,7 @@ export const shops = {
   },
   credit: {
     room: 'المتاح {{available}} من {{limit}}',
+    advance: 'المتاح {{available}} مع رصيدك الدائن',
     nearLimit: 'المتاح {{available}} فقط من {{limit}}',
     overLimit: 'لا شيء متاح: فوق السقف بمبلغ {{excess}}',
     none: 'لا شيء متاح: سقف الدين صفر',
@@ -96,7 +97,6 @@ export const shops = {
     ifPaid: 'سدّد {{amount}} اليوم ليعود إلى {{best, digits}} في {{date}}.',
     backOn: 'يعود إلى {{best, digits}} في {{date}}.',
     provided: 'بشرط أن تسدّد أيضًا {{amount}} في موعد أقصاه {{date}}.',
-    private: 'لا يراه إلا أنت وهذا المحل.',
   },
   unlink: {
     action: 'لا أتعامل مع هذا المحل',

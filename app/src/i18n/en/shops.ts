@@ -58,6 +58,7 @@ export const shops = {
   },
   credit: {
     room: '{{available}} available of {{limit}}',
+    advance: '{{available}} available with your credit',
     nearLimit: 'Only {{available}} available of {{limit}}',
     overLimit: 'Nothing available: {{excess}} over the limit',
     none: 'No credit available: the limit is 0',
@@ -86,7 +87,6 @@ export const shops = {
       'Pay {{amount}} today and it is back to {{best, digits}} on {{date}}.',
     backOn: 'It is back to {{best, digits}} on {{date}}.',
     provided: 'For that, also pay {{amount}} by {{date}}.',
-    private: 'Only you and this shop see it.',
   },
   unlink: {
     action: 'Not my shop',

@@ -39,14 +39,16 @@ export function DueLink({title, fact, store, onPress}: Props): ReactNode {
       onPress={onPress}>
       {!large && lead}
       <View style={styles.words}>
-        <Txt kind="label" numberOfLines={large ? 3 : 1}>
-          {title}
-        </Txt>
+        <View style={styles.title}>
+          <Txt kind="label" numberOfLines={large ? 3 : 1} style={styles.words}>
+            {title}
+          </Txt>
+          <Icon name="chevron-right" size={20} tone="neutral" />
+        </View>
         <Txt kind="detail" tone={fact.tone}>
           {fact.text}
         </Txt>
       </View>
-      {!large && <Icon name="chevron-right" size={20} tone="neutral" />}
     </Touch>
   );
 }
@@ -66,4 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: PILL,
   },
   words: {flex: 1},
+  title: {flexDirection: 'row', alignItems: 'center'},
 });

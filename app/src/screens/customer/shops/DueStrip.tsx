@@ -17,6 +17,8 @@ interface Props {
 }
 
 const MARK = 28;
+/** With more marks than this, a month is named only where it starts. */
+const ROOMY = 4;
 
 /**
  * The coming month from today on. Thirty-one even cells would be too small to tap,
@@ -24,19 +26,33 @@ const MARK = 28;
  */
 export function DueStrip({summary, onPress}: Props): ReactNode {
   const {t} = useTranslation();
+  const {marks, quietAfter} = summary;
+  const namesMonth = (index: number): boolean => {
+    const before = marks[index - 1];
+    return (
+      marks.length <= ROOMY ||
+      !before ||
+      before.dues[0].due.days === 0 ||
+      monthOf(before) !== monthOf(marks[index])
+    );
+  };
   return (
     <View testID="due-strip" style={styles.strip}>
       <Txt kind="tag" tone="neutral" role="heading">
         {t('shops.summary.strip', {days: STRIP_DAYS})}
       </Txt>
       <ScrollView horizontal contentContainerStyle={styles.days}>
-        {summary.marks.map(mark => (
+        {marks.map((mark, index) => (
           <Fragment key={mark.day}>
             <QuietDays count={mark.quietBefore} />
-            <Mark mark={mark} onPress={() => onPress(mark)} />
+            <Mark
+              mark={mark}
+              withMonth={namesMonth(index)}
+              onPress={() => onPress(mark)}
+            />
           </Fragment>
         ))}
-        <QuietDays count={summary.quietAfter} />
+        <QuietDays count={quietAfter} />
       </ScrollView>
     </View>
   );
@@ -51,7 +67,18 @@ function QuietDays({count}: {count: number}): ReactNode {
   ));
 }
 
-function Mark({mark, onPress}: {mark: DueMark; onPress(): void}): ReactNode {
+const monthOf = (mark: DueMark | undefined): string | undefined =>
+  mark?.day.slice(0, 7);
+
+function Mark({
+  mark,
+  withMonth,
+  onPress,
+}: {
+  mark: DueMark;
+  withMonth: boolean;
+  onPress(): void;
+}): ReactNode {
   const {t} = useTranslation();
   const palette = usePalette();
   const format = useFormat();
@@ -79,7 +106,9 @@ function Mark({mark, onPress}: {mark: DueMark; onPress(): void}): ReactNode {
         <ShopLogo store={shop.account.store} size={MARK} />
       )}
       <Txt kind="tag" tone={today ? 'warning' : undefined}>
-        {today ? t('common.today') : format.datePattern(mark.day, 'D\u00a0MMM')}
+        {today
+          ? t('common.today')
+          : format.datePattern(mark.day, withMonth ? 'D\u00a0MMM' : 'D')}
       </Txt>
     </Touch>
   );

@@ -2,8 +2,8 @@ import type {ShopAccount} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {FailureNotice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
 import {useConfirm, useToast} from '../../../context/Prompts';
 import {useFormat} from '../../../context/Reader';
 import {useLeaveShop} from '../../../hooks/useLeaveShop';
@@ -35,19 +35,19 @@ export function LeaveShop({
     if (sure) leave.mutate();
   }
 
+  const title = t(
+    store.closed ? 'shops.unlink.closedAction' : 'shops.unlink.action',
+  );
   return (
     <>
-      <FailureNotice error={leave.error} />
-      <Button
-        look="plain"
-        danger
+      <Row
         icon="link-off"
-        title={t(
-          store.closed ? 'shops.unlink.closedAction' : 'shops.unlink.action',
-        )}
-        busy={leave.isPending}
+        title={title}
+        aria-label={title}
+        disabled={leave.isPending}
         onPress={ask}
       />
+      <FailureNotice error={leave.error} />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function ScoreCard({shop}: {shop: ShopPosition}): ReactNode {
   return (
     <Card icon="speed" title={t('shops.score.title')} testID="score-explained">
       <View style={styles.words}>
-        <Txt kind="detail">{`${why} ${t('shops.score.private')}`}</Txt>
+        <Txt kind="detail">{why}</Txt>
         {next ? <Txt kind="label">{next}</Txt> : null}
       </View>
     </Card>

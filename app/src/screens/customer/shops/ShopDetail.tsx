@@ -20,7 +20,7 @@ import type {RouteProps} from '../../../navigation/routes';
 import {space} from '../../../theme/metrics';
 import {AboutShop} from './AboutShop';
 import {FactLine} from './FactLine';
-import {LeaveShop} from './LeaveShop';
+
 import {ScoreCard} from './ScoreCard';
 import {useShopWords} from './shopWords';
 
@@ -102,10 +102,9 @@ function LinkedShop({
             </View>
           </StandingCard>
           <ScoreCard shop={shop} />
-          <AboutShop store={store} />
         </>
       )}
-      <LeaveShop account={account} />
+      <AboutShop account={account} />
     </>
   );
 

@@ -44,19 +44,20 @@ export const ShopRow = memo(function Row({
   const large = isLargeText();
   const below = large || amount.length > BESIDE_NAME;
 
+  const {tone} = URGENCY_LOOK[shop.urgency];
+
+  const inCredit = shop.balance < 0 && (
+    <Txt kind="label" tone={tone} align="end">
+      {t('book.inCredit')}
+    </Txt>
+  );
+  const where = <Place place={place} open={open} end={!below && inCredit} />;
   const balance = (
-    <View style={below ? styles.balanceBelow : styles.balance}>
-      <Txt
-        kind={large ? 'label' : 'heading'}
-        tone={URGENCY_LOOK[shop.urgency].tone}
-        testID="shop-balance">
+    <View style={styles.balance}>
+      <Txt kind={large ? 'label' : 'heading'} tone={tone} testID="shop-balance">
         {amount}
       </Txt>
-      {shop.balance < 0 && (
-        <Txt kind="label" tone={URGENCY_LOOK[shop.urgency].tone}>
-          {t('book.inCredit')}
-        </Txt>
-      )}
+      {below && inCredit}
     </View>
   );
 
@@ -79,10 +80,10 @@ export const ShopRow = memo(function Row({
               </Txt>
               {!below && balance}
             </View>
-            {!large && place && <Place place={place} open={open} />}
+            {!large && where}
           </View>
         </View>
-        {large && place && <Place place={place} open={open} />}
+        {large && where}
         {below && balance}
         <View style={styles.facts}>
           {words.dues(shop).map(fact => (
@@ -108,24 +109,29 @@ export const ShopRow = memo(function Row({
   );
 });
 
-function Place({
-  place,
-  open,
-}: {
-  place: string;
+interface PlaceProps {
+  place: string | null;
   open: OpenLine | null;
-}): ReactNode {
+  /** Takes the spot under the amount, and moves the open line down. */
+  end: ReactNode;
+}
+
+function Place({place, open, end}: PlaceProps): ReactNode {
+  const openLine = open && (
+    <Txt kind="detail" tone={open.tone} style={styles.shrink}>
+      {open.text}
+    </Txt>
+  );
   return (
-    <View style={styles.place}>
-      <Txt kind="detail" style={styles.shrink}>
-        {place}
-      </Txt>
-      {open && (
-        <Txt kind="detail" tone={open.tone} style={styles.shrink}>
-          {open.text}
+    <>
+      <View style={styles.place}>
+        <Txt kind="detail" style={end ? styles.fill : styles.shrink}>
+          {place}
         </Txt>
-      )}
-    </View>
+        {end || openLine}
+      </View>
+      {end && openLine}
+    </>
   );
 }
 
@@ -141,8 +147,8 @@ const styles = StyleSheet.create({
   nameLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
   fill: {flex: 1},
   shrink: {flexShrink: 1},
-  balance: {alignItems: 'flex-end'},
-  balanceBelow: {
+
+  balance: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -37,6 +37,7 @@ export const URGENCY_LOOK = {
 
 const CREDIT_TONES: Record<CreditUse['wording'], Tone> = {
   room: 'neutral',
+  advance: 'neutral',
   nearLimit: 'warning',
   overLimit: 'danger',
   none: 'neutral',
