@@ -28,6 +28,14 @@ const NAMESAKE_METRES = 25_000;
 const OWN_AREA_METRES = 1200;
 const SAME_SPOT_METRES = 400;
 
+/** Gazetteers mark long vowels and throat letters; shop signs do not. */
+function everydayLatin(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|[‘’`ʿʾ]|\B'|'\B/g, '')
+    .replace(/(^|[\s-])[a-z](?=[a-z]{3})/g, start => start.toUpperCase());
+}
+
 function readPlacesFile(file: string, countries: string[]): Place[] {
   const rows = placesFile.safeParse(JSON.parse(readFileSync(file, 'utf8')));
   if (!rows.success) {
@@ -37,6 +45,7 @@ function readPlacesFile(file: string, countries: string[]): Place[] {
     rows.data
       // A county's point can lie far from its town.
       .filter(row => countries.includes(row.cc) && row.kind !== 'county')
+      .filter(row => !/block \d/i.test(row.en))
       .map(({cc, en, ar, alt, lat, lng, kind, pop}) => {
         const lesser: PlaceKind = kind === 'locality' ? 'hamlet' : 'area';
         const size = pop ? kindByPopulation(pop) : lesser;
@@ -70,8 +79,15 @@ export function mergePlaces(own: Place[], others: Place[]): Place[] {
 }
 
 export function placeList(countries: string[], file: string | null): Place[] {
-  return mergePlaces(mainAreas(), [
+  const others = [
     ...geonamesPlaces(countries),
     ...(file ? readPlacesFile(file, countries) : []),
-  ]);
+  ];
+  return mergePlaces(
+    mainAreas(),
+    others.map(place => {
+      const en = everydayLatin(place.en);
+      return {...place, en, ar: hasArabicName(place) ? place.ar : en};
+    }),
+  );
 }

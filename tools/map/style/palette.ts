@@ -1,16 +1,16 @@
 export type MapTheme = 'light' | 'dark';
 
 const light = {
-  land: '#f4f2ee',
+  land: '#efede7',
   water: '#aad4ea',
-  green: '#d3e8cd',
-  sand: '#f3ecd9',
-  civic: '#eeeadf',
-  industry: '#ebeaea',
-  building: '#e7e4de',
-  buildingEdge: '#dad6ce',
+  green: '#cbe4c3',
+  sand: '#f1e8cf',
+  civic: '#ebe5d4',
+  industry: '#e7e6e6',
+  building: '#e0dcd3',
+  buildingEdge: '#d0cbc0',
   street: '#ffffff',
-  streetEdge: '#d9d6cf',
+  streetEdge: '#cfcbc1',
   highway: '#fbe5ae',
   highwayEdge: '#e6c67e',
   runway: '#dddde2',
@@ -18,7 +18,7 @@ const light = {
   areaName: '#5a6068',
   streetName: '#4d5258',
   landmarkName: '#55697d',
-  houseNumber: '#6b675f',
+  houseNumber: '#5f5b53',
   halo: '#ffffff',
 };
 
