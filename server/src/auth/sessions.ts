@@ -5,6 +5,7 @@ import {batchedLookup} from '../batched';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
+import type {SessionRow} from '../db/schema';
 import {Refusal} from '../errors';
 import {findOrCreateUser, userView} from '../users/users';
 import {randomToken, sameDigest} from '../vault';
@@ -21,13 +22,16 @@ const callersOf = query((db, p: {ids: string[]}, {oneOf}) =>
     .where(oneOf('sessions.id', p.ids)),
 );
 
-const lockByRefreshHash = query((db, p: {hash: string}) =>
-  db
-    .selectFrom('sessions')
-    .selectAll()
-    .where(eb => eb.or({refreshHash: p.hash, formerRefreshHash: p.hash}))
-    .forUpdate(),
-);
+const lockBy = (column: 'refreshHash' | 'formerRefreshHash') =>
+  query((db, p: {hash: string}) =>
+    db
+      .selectFrom('sessions')
+      .selectAll()
+      .where(column, '=', p.hash)
+      .forUpdate(),
+  );
+const lockByCurrent = lockBy('refreshHash');
+const lockByFormer = lockBy('formerRefreshHash');
 
 const deleteSession = query((db, p: {id: string}) =>
   db.deleteFrom('sessions').where('id', '=', p.id),
@@ -36,6 +40,16 @@ const deleteSession = query((db, p: {id: string}) =>
 const deleteIdle = query((db, p: {before: number}) =>
   db.deleteFrom('sessions').where('refreshedAt', '<', p.before),
 );
+
+/** In this order, a refresh that waited for its twin finds the token that it replaced. */
+async function lockSession(
+  tx: Transaction,
+  hash: string,
+): Promise<SessionRow | undefined> {
+  return (
+    (await tx.first(lockByCurrent, {hash})) ?? tx.first(lockByFormer, {hash})
+  );
+}
 
 function accessToken(book: Book, sessionId: string): string {
   const claim = `${sessionId}.${book.now() + ACCESS_MS}`;
@@ -100,7 +114,7 @@ export function refreshSession(book: Book, token: string): Promise<Tokens> {
   const hash = book.vault.digest('refresh', token);
   const refreshToken = book.vault.digest('successor', token);
   return book.db.transaction(async tx => {
-    const session = await tx.first(lockByRefreshHash, {hash});
+    const session = await lockSession(tx, hash);
     if (!session || book.now() - session.refreshedAt > IDLE_MS) {
       throw new Refusal('unauthorized');
     }
@@ -123,7 +137,7 @@ export function refreshSession(book: Book, token: string): Promise<Tokens> {
 export function endSession(book: Book, refreshToken: string): Promise<void> {
   const hash = book.vault.digest('refresh', refreshToken);
   return book.db.transaction(async tx => {
-    const session = await tx.first(lockByRefreshHash, {hash});
+    const session = await lockSession(tx, hash);
     if (!session) return;
     await tx.run(deleteSession, session);
     book.events.endStreams(tx, session.userId, session.id);
