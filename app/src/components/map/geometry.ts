@@ -18,7 +18,7 @@ export function frameBox(frame: MapFrame): [number, number, number, number] {
 
 /** Close enough to tell doors apart, or without streets, wide enough to show a coast or a town. */
 export function frameAtDoor(centre: Point, streets: boolean): MapFrame {
-  return {centre, radiusMetres: streets ? 130 : 3000};
+  return {centre, radiusMetres: streets ? 160 : 6000};
 }
 
 /** The circle within which the device may really be. */

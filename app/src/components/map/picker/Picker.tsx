@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '../../../context/Look';
-import {useFormat} from '../../../context/Reader';
+import {useReader} from '../../../context/Reader';
 import {useAtlas} from '../../../hooks/map/useAtlas';
 import {usePinDraft} from '../../../hooks/map/usePinDraft';
 import {space} from '../../../theme/metrics';
@@ -44,7 +44,7 @@ export function Picker({
   const {t} = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const format = useFormat();
+  const {format, timeZone} = useReader();
   const atlas = useAtlas().data;
   const draft = usePinDraft(atlas, initial);
   const {pin, around} = draft;
@@ -57,7 +57,8 @@ export function Picker({
   useImperativeHandle(backRef, () => (text ? () => setText('') : close));
 
   function keep(): void {
-    if (pin) onConfirm(spotAt(pin, around, zoneAt));
+    // Without the atlas the grid cannot be checked, and the device's zone is the better guess.
+    if (pin) onConfirm(spotAt(pin, around, atlas ? zoneAt : () => timeZone));
   }
 
   function confirm(): void {

@@ -1,5 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, type ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/Screen';
 import {Placard} from '../../../components/States';
@@ -10,14 +10,14 @@ import {ShopsAround} from './ShopsAround';
 export function NearbyShops(): ReactNode {
   const {t} = useTranslation();
   const {data: position, refetch, isFetching} = usePosition();
-  const found = position?.status === 'found';
 
   // People move between visits. After a refusal, only their own tap asks again.
-  useFocusEffect(
-    useCallback(() => {
-      if (!found) return;
-      void refetch();
-    }, [found, refetch]),
+  const navigation = useNavigation();
+  const found = position?.status === 'found';
+  useEffect(
+    () =>
+      found ? navigation.addListener('focus', () => refetch()) : undefined,
+    [navigation, found, refetch],
   );
 
   return (

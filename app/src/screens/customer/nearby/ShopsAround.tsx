@@ -4,18 +4,16 @@ import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
 import {PinMap, type MapFrame} from '../../../components/map';
 import type {Here} from '../../../components/map/types';
 import {ShopCard} from '../../../components/shop/ShopCard';
-import {ShopHeading} from '../../../components/shop/ShopHeading';
 import {Unloaded} from '../../../components/States';
-import {Touch} from '../../../components/Touch';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/Reader';
 import {useNearbyShops} from '../../../hooks/map/useNearbyShops';
 import {failedWith} from '../../../services/http/ApiError';
 import {space} from '../../../theme/metrics';
+import {NearbyRow} from './NearbyRow';
 import {NeedsConnection} from './NeedsConnection';
 
 interface Props {
@@ -101,14 +99,11 @@ export function ShopsAround({origin, here, title}: Props): ReactNode {
             ListEmptyComponent={
               <Txt kind="detail">{t('map.nearby.noneHelp')}</Txt>
             }
-            renderItem={({item: {item: store, metres}}) => (
-              <Touch
-                testID="nearby-shop"
-                onPress={() => setSelectedId(store.id)}>
-                <Card>
-                  <ShopHeading store={store} extra={format.distance(metres)} />
-                </Card>
-              </Touch>
+            renderItem={({item: shop}) => (
+              <NearbyRow
+                shop={shop}
+                onPress={() => setSelectedId(shop.item.id)}
+              />
             )}
           />
         )}
@@ -118,8 +113,8 @@ export function ShopsAround({origin, here, title}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  map: {flex: 2},
-  below: {flex: 3},
+  map: {flex: 4},
+  below: {flex: 5},
   list: {gap: space.sm, padding: space.md},
   chosen: {paddingHorizontal: space.md, paddingBottom: space.md},
   back: {alignSelf: 'flex-start', paddingHorizontal: 0},

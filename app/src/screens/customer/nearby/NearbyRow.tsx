@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {ShopLogo} from '../../../components/shop/ShopLogo';
+import {Touch} from '../../../components/Touch';
+import {Txt} from '../../../components/Txt';
+import {useReader} from '../../../context/Reader';
+import type {NearbyShop} from '../../../hooks/map/useNearbyShops';
+import {space} from '../../../theme/metrics';
+import {isLargeText} from '../../../theme/textStyles';
+
+interface Props {
+  shop: NearbyShop;
+  onPress(): void;
+}
+
+export function NearbyRow({
+  shop: {item: store, metres},
+  onPress,
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {format, language} = useReader();
+  const facts = [t(`store.category.${store.category}`), store.area?.[language]];
+  const stacked = isLargeText();
+  return (
+    <Touch testID="nearby-shop" onPress={onPress}>
+      <Card>
+        <View style={!stacked && styles.row}>
+          {!stacked && <ShopLogo store={store} size={44} />}
+          <View style={!stacked && styles.words}>
+            <Txt kind="title">{format.storeName(store)}</Txt>
+            <Txt kind="detail">
+              {facts.filter(Boolean).join(t('store.card.and'))}
+            </Txt>
+          </View>
+          <Txt kind="label" tone="accent">
+            {format.distance(metres)}
+          </Txt>
+        </View>
+      </Card>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  words: {flex: 1},
+});
