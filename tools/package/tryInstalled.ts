@@ -13,7 +13,11 @@ async function tryBrowserBuild({nobody}: ServerProcess): Promise<void> {
   const linked = page.match(/(?<=")\/app\/[^"]+/g) ?? [];
   assert(linked.some(path => path.endsWith('.js')));
   for (const path of [...linked, '/app/sw.js']) await nobody.get(path);
-  for (const file of ['atlas.json', 'styles/light-ar.json', 'base/0/0/0.pbf']) {
+  for (const file of [
+    'rtl-text.js',
+    'atlas.json.gzip',
+    'base/0/0/0.pbf.gzip',
+  ]) {
     const {status} = await nobody.fetch(`/app/map/${file}`, {method: 'HEAD'});
     assert.equal(status, 200, file);
   }
