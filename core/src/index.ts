@@ -42,3 +42,4 @@ export * from './store/region';
 export * from './hours/editing';
 export * from './hours/occasions';
 export * from './store/details';
+export * from './text/script';

@@ -4,6 +4,7 @@ import {
   formatAmount,
   formatPhone,
   localDigits,
+  scriptOf,
   toFils,
   wallClock,
   type Amount,
@@ -59,7 +60,6 @@ const MONTH_NAMES: Record<string, string> = {
   TN: 'ar-tn',
   DZ: 'ar-tn',
 };
-const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 export function createFormat(
   t: TFunction,
@@ -69,8 +69,7 @@ export function createFormat(
 ): Format {
   const calendar =
     language === 'ar' ? (MONTH_NAMES[region ?? ''] ?? 'ar') : 'en';
-  const inScript = (name: string): boolean =>
-    ARABIC_LETTER.test(name) === (language === 'ar');
+  const inScript = (name: string): boolean => scriptOf(name) === language;
 
   const format: Format = {
     number: value => localDigits(value, style),

@@ -67,6 +67,10 @@ export function kitTheme(palette: Palette): CreateThemeOptions {
           maxWidth: COLUMN_WIDTH - 4 * space.xl,
           maxHeight: '90%',
           padding: 0,
+          // A dark backdrop hardly sets a dark dialog off.
+          outlineWidth: palette.dark ? 1 : 0,
+          outlineStyle: 'solid',
+          outlineColor: palette.line,
           borderRadius: RADIUS,
           backgroundColor: palette.card,
         },

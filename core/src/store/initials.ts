@@ -1,4 +1,5 @@
-const ARABIC = /[\u0621-\u064a]/;
+import {scriptOf} from '../text/script';
+
 const LETTERS = /[\p{L}\p{N}]+/gu;
 /** Vowel signs, accents, the stretching stroke and apostrophes. */
 const NOT_PART_OF_A_LETTER = /[\p{M}\u0640'’]/gu;
@@ -24,5 +25,7 @@ export function storeInitials(name: string): string {
   const [first = '', second = ''] = (telling.length ? telling : words).map(
     word => [...word.replace(/^ال(?=..)/, '')][0],
   );
-  return (ARABIC.test(first + second) ? first : first + second).toUpperCase();
+  return (
+    scriptOf(first + second) === 'ar' ? first : first + second
+  ).toUpperCase();
 }

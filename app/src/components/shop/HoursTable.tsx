@@ -68,7 +68,9 @@ function Line(props: {
   return (
     <View style={!stacked && styles.line}>
       <View style={!stacked && styles.when}>
-        <Txt kind={kind}>{props.when}</Txt>
+        <Txt kind={kind} tone={stacked ? 'neutral' : undefined}>
+          {props.when}
+        </Txt>
         {props.dates ? <Txt kind="detail">{props.dates}</Txt> : null}
       </View>
       <Txt kind={kind} align={stacked ? 'start' : 'end'}>

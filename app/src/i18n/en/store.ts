@@ -172,7 +172,7 @@ export const store = {
     hours: 'Add opening hours',
     address: 'Add your address',
     logo: 'Add a logo',
-    altName: 'Add the name in a second language',
+    besides: {en: 'Add the name in Arabic', ar: 'Add the name in English'},
   },
   preview: {
     open: 'See it as customers do',
@@ -194,9 +194,9 @@ export const store = {
       'Customers see your initials until you add a logo. A photo of your sign works well.',
   },
   location: {
-    place: 'Put your shop on the map',
+    door: 'Put a pin on your door',
+    place: 'Open the map',
     ways: 'Use your location, search for your area or paste a map link.',
-    needed: 'Put the pin on your door to continue.',
     move: 'Move the pin',
     addressExample: 'Block, street, building',
     addArea: 'Add {{area, isolate}}',
@@ -218,8 +218,8 @@ export const store = {
     dayOfMonth: 'Day {{day, digits}} of each month',
   },
   nearby: {
-    on: 'People nearby can find your shop',
-    off: 'Only your own customers see your shop',
+    on: 'People nearby can find you',
+    off: 'Only your customers see you',
   },
   pay: {
     keys: 'Keys from your card provider',

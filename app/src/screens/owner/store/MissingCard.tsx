@@ -1,4 +1,9 @@
-import {missingParts, type MissingPart, type Store} from '@credit-book/core';
+import {
+  missingParts,
+  scriptOf,
+  type MissingPart,
+  type Store,
+} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,7 +33,11 @@ export function MissingCard({store}: {store: Store}): ReactNode {
           <Row
             key={part}
             icon={FIXES[part].icon}
-            title={t(`store.missing.${part}`)}
+            title={t(
+              part === 'altName'
+                ? `store.missing.besides.${scriptOf(store.name)}`
+                : `store.missing.${part}`,
+            )}
             onPress={() =>
               navigation.navigate(SECTION_ROUTES[FIXES[part].section])
             }

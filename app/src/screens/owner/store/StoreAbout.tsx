@@ -1,4 +1,4 @@
-import {storeCountry} from '@credit-book/core';
+import {formatPhone, plainTyping, storeCountry} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -20,7 +20,7 @@ export function StoreAbout(): ReactNode {
       name,
       altName: altName ?? '',
       category,
-      phone,
+      phone: plainTyping(formatPhone(phone)),
     }),
     changeFrom: about => about,
   });

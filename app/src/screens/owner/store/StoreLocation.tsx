@@ -1,8 +1,9 @@
 import {regionAfterMove, type PickedSpot} from '@credit-book/core';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
+import {PinPicker} from '../../../components/map';
 import {useReader} from '../../../context/Reader';
 import {locationForm} from '../../../hooks/store/storeForms';
 import {useStoreSection} from '../../../hooks/store/useStoreSection';
@@ -10,13 +11,14 @@ import {useOwnStore} from '../../../hooks/useOwnStore';
 import {AddressField} from './fields/AddressField';
 import {ListField} from './fields/ListField';
 import {currencyOptions, zoneOptions} from './fields/options';
-import {PinField} from './fields/PinField';
+import {PinSummary} from './fields/PinSummary';
 import {SectionScreen} from './SectionScreen';
 
 export function StoreLocation(): ReactNode {
   const {t} = useTranslation();
   const device = useReader();
   const store = useOwnStore();
+  const [picking, setPicking] = useState(false);
   const section = useStoreSection({
     name: 'location',
     schema: locationForm,
@@ -37,6 +39,7 @@ export function StoreLocation(): ReactNode {
 
   function move(spot: PickedSpot): void {
     const region = regionAfterMove(store, spot);
+    setPicking(false);
     setValue('pin', {lat: spot.lat, lng: spot.lng, area: spot.area});
     setValue('timeZone', region.timeZone);
     setValue('currency', region.currency);
@@ -45,7 +48,7 @@ export function StoreLocation(): ReactNode {
   return (
     <SectionScreen section={section}>
       <Card>
-        <PinField pin={pin} saved={store} onChange={move} />
+        <PinSummary pin={pin} onMove={() => setPicking(true)} />
         {(rezoned || currency !== store.currency) && (
           <ListField
             icon="payments"
@@ -73,6 +76,13 @@ export function StoreLocation(): ReactNode {
           )}
         />
       </Card>
+      <PinPicker
+        visible={picking}
+        initial={pin}
+        saved={store}
+        onCancel={() => setPicking(false)}
+        onConfirm={move}
+      />
     </SectionScreen>
   );
 }

@@ -4,7 +4,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Chips} from '../../../components/Chips';
 import {FormField} from '../../../components/Field';
 import {IconButton} from '../../../components/IconButton';
 import {FailureNotice, Notice} from '../../../components/Notice';
@@ -17,6 +16,7 @@ import {
 } from '../../../hooks/store/usePaymentKeys';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {useOwnStore} from '../../../hooks/useOwnStore';
+import {Tiles} from './fields/Tiles';
 import {PAY_MODE_LOOKS} from './payModeLooks';
 
 const KEY_MODES = ['test', 'live'] as const;
@@ -82,7 +82,8 @@ export function StorePayments(): ReactNode {
         ))}
       </Card>
       <Card title={t('store.pay.modeTitle')}>
-        <Chips
+        <Tiles
+          hideLabel
           label={t('store.pay.modeTitle')}
           options={PAY_MODES.map(value => ({
             value,

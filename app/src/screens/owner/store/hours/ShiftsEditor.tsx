@@ -13,13 +13,14 @@ import {
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, Chips} from '../../../../components/Chips';
+import {Chip} from '../../../../components/Chips';
 import {IconButton} from '../../../../components/IconButton';
 import {Txt} from '../../../../components/Txt';
 import {useFormat} from '../../../../context/Reader';
 import {space} from '../../../../theme/metrics';
 import {isLargeText} from '../../../../theme/textStyles';
 import {PickField} from '../fields/PickField';
+import {Tiles} from '../fields/Tiles';
 import {TimeDialog} from './TimeDialog';
 
 const KINDS = ['timed', 'allDay', 'closed'] as const;
@@ -48,7 +49,8 @@ export function ShiftsEditor({
 
   return (
     <View style={styles.editor}>
-      <Chips<Kind>
+      <Tiles<Kind>
+        hideLabel
         label={label}
         options={KINDS.map(value => ({
           value,

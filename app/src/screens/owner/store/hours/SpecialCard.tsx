@@ -17,6 +17,7 @@ import {Card} from '../../../../components/Card';
 import {Chip} from '../../../../components/Chips';
 import {useHoursWords} from '../../../../components/shop';
 import {Txt} from '../../../../components/Txt';
+import {usePalette} from '../../../../context/Look';
 import {useFormat} from '../../../../context/Reader';
 import {space} from '../../../../theme/metrics';
 import {isLargeText} from '../../../../theme/textStyles';
@@ -35,6 +36,7 @@ interface Props {
 
 export function SpecialCard({hours, today, onChange}: Props): ReactNode {
   const {t} = useTranslation();
+  const palette = usePalette();
   const words = useHoursWords();
   const [open, setOpen] = useState<number>();
   const {special} = hours;
@@ -49,7 +51,7 @@ export function SpecialCard({hours, today, onChange}: Props): ReactNode {
       {special.length === 0 ? (
         <Txt kind="detail">{t('store.hours.specialHelp')}</Txt>
       ) : (
-        <View>
+        <View style={[styles.lines, {borderColor: palette.line}]}>
           {special.map((one, index) => {
             const title = t(`store.occasion.${one.occasion ?? 'other'}`);
             const clashes = datesClash(one, hours);
@@ -180,6 +182,7 @@ function Dates({
 }
 
 const styles = StyleSheet.create({
+  lines: {borderBottomWidth: StyleSheet.hairlineWidth},
   offers: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   dates: {gap: space.xs},
   ends: {gap: space.sm},

@@ -1,13 +1,11 @@
 import {DAY_MINUTES} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../../components/Button';
-import {Chip} from '../../../../components/Chips';
 import {Dialog} from '../../../../components/Dialog';
 import {Txt} from '../../../../components/Txt';
 import {useFormat} from '../../../../context/Reader';
-import {RADIUS, space} from '../../../../theme/metrics';
+import {Tiles} from '../fields/Tiles';
 
 const HOURS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const QUARTERS = [0, 15, 30, 45];
@@ -42,31 +40,36 @@ export function TimeDialog({
   return (
     <Dialog title={title} onClose={onClose}>
       <Txt kind="figure" tone="accent" align="center" aria-live="polite">
-        {named ? `${format.time(picked)} (${named})` : format.time(picked)}
+        {named ?? format.time(picked)}
       </Txt>
-      <Keys
-        label={t('store.hours.hour')}
-        keys={HOURS.map(shown => [shown % 12, format.number(shown)])}
-        value={hour}
-        onChange={setHour}
-      />
-      <Keys
-        label={t('store.hours.minutes')}
-        keys={QUARTERS.map(quarter => [
-          quarter,
-          format.number(String(quarter).padStart(2, '0')),
-        ])}
-        value={past}
-        onChange={setPast}
-      />
-      <Keys
+      <Tiles
+        hideLabel
         label={t('store.hours.half')}
-        keys={[
-          [0, t('store.hours.am')],
-          [NOON, t('store.hours.pm')],
+        options={[
+          {value: 0, label: t('store.hours.am')},
+          {value: NOON, label: t('store.hours.pm')},
         ]}
         value={half}
         onChange={setHalf}
+      />
+      <Tiles
+        columns={4}
+        label={t('store.hours.hour')}
+        options={HOURS.map(shown => ({
+          value: shown % 12,
+          label: format.number(shown),
+        }))}
+        value={hour}
+        onChange={setHour}
+      />
+      <Tiles
+        label={t('store.hours.minutes')}
+        options={QUARTERS.map(value => ({
+          value,
+          label: format.number(String(value).padStart(2, '0')),
+        }))}
+        value={past}
+        onChange={setPast}
       />
       <ButtonRow>
         <Button
@@ -80,47 +83,3 @@ export function TimeDialog({
     </Dialog>
   );
 }
-
-function Keys({
-  label,
-  keys,
-  value,
-  onChange,
-}: {
-  label: string;
-  keys: [number, string][];
-  value: number;
-  onChange(value: number): void;
-}): ReactNode {
-  return (
-    <View style={styles.group}>
-      <Txt kind="label" tone="neutral" aria-hidden>
-        {label}
-      </Txt>
-      <View role="radiogroup" aria-label={label} style={styles.keys}>
-        {keys.map(([own, text]) => (
-          <Chip
-            key={own}
-            role="radio"
-            aria-checked={own === value}
-            chosen={own === value}
-            label={text}
-            style={styles.key}
-            onPress={() => onChange(own)}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  group: {gap: space.xs},
-  keys: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
-  key: {
-    flexGrow: 1,
-    flexBasis: '22%',
-    paddingHorizontal: 0,
-    borderRadius: RADIUS,
-  },
-});

@@ -1,4 +1,5 @@
 import {
+  dayRuns,
   shiftsOverlap,
   withDays,
   type Week,
@@ -19,19 +20,38 @@ interface Props {
   onChange(week: Week): void;
 }
 
+/** While all seven days agree, a first line edits them together. */
 export function WeekCard({week, order, onChange}: Props): ReactNode {
   const {t} = useTranslation();
-  const [open, setOpen] = useState<Weekday>();
+  const [run, ...otherRuns] = dayRuns(week, order);
+  const shared = otherRuns.length === 0 ? run?.shifts : undefined;
+  const [open, setOpen] = useState<Weekday | 'all' | undefined>(
+    shared && 'all',
+  );
   const [copying, setCopying] = useState<Weekday>();
   return (
     <Card title={t('store.hours.week')}>
       <View>
+        {shared && (
+          <FoldingRow
+            title={t('store.hours.everyDay')}
+            shifts={shared}
+            faulty={shiftsOverlap(shared)}
+            open={open === 'all'}
+            onToggle={() => setOpen(open === 'all' ? undefined : 'all')}>
+            <ShiftsEditor
+              label={t('store.hours.everyDay')}
+              shifts={shared}
+              onChange={shifts => onChange(withDays(week, order, shifts))}
+            />
+          </FoldingRow>
+        )}
         {order.map(day => (
           <FoldingRow
             key={day}
             title={t(`store.weekday.${day}`)}
             shifts={week[day]}
-            faulty={shiftsOverlap(week[day])}
+            faulty={!shared && shiftsOverlap(week[day])}
             open={open === day}
             onToggle={() => setOpen(open === day ? undefined : day)}>
             <ShiftsEditor

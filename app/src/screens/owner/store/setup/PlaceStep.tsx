@@ -1,17 +1,20 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/Button';
 import {Card} from '../../../../components/Card';
 import {FormField} from '../../../../components/Field';
+import {PinPicker} from '../../../../components/map';
+import {Placard} from '../../../../components/States';
 import {placeForm} from '../../../../hooks/store/storeForms';
 import {useDraftedForm} from '../../../../hooks/store/useStoreDrafts';
 import {useUser} from '../../../../hooks/useUser';
 import {AddressField} from '../fields/AddressField';
-import {PinField} from '../fields/PinField';
+import {PinSummary} from '../fields/PinSummary';
 import type {PlaceAnswer} from './answers';
 import {StepScreen} from './StepScreen';
 
+/** The pin comes first, since the phone's country and the address's area follow from it. */
 export function PlaceStep({
   onDone,
 }: {
@@ -19,6 +22,7 @@ export function PlaceStep({
 }): ReactNode {
   const {t} = useTranslation();
   const user = useUser();
+  const [picking, setPicking] = useState(false);
   const {form} = useDraftedForm({
     name: 'setupPlace',
     schema: placeForm,
@@ -26,37 +30,52 @@ export function PlaceStep({
     typedFrom: () => ({spot: null, addressText: '', phone: user.phone ?? ''}),
   });
   const {control} = form;
-  const {field, fieldState} = useController({control, name: 'spot'});
+  const {value: spot, onChange} = useController({control, name: 'spot'}).field;
+  const pick = (): void => setPicking(true);
+
   return (
     <StepScreen
       step="place"
       footer={
-        <Button
-          title={t('common.continue')}
-          onPress={form.submit(async place => onDone(place))}
-        />
+        spot ? (
+          <Button
+            title={t('common.continue')}
+            onPress={form.submit(async place => onDone(place))}
+          />
+        ) : (
+          <Button icon="map" title={t('store.location.place')} onPress={pick} />
+        )
       }>
-      <Card>
-        <PinField
-          pin={field.value}
-          saved={null}
-          missing={fieldState.invalid}
-          onChange={field.onChange}
+      {spot ? (
+        <Card>
+          <PinSummary pin={spot} onMove={pick} />
+          <FormField
+            control={control}
+            name="phone"
+            kind="phone"
+            icon="phone"
+            label={t('store.part.phone')}
+            help={t('store.about.phoneHelp')}
+          />
+          <AddressField control={control} area={spot.area} />
+        </Card>
+      ) : (
+        <Placard
+          icon="add-location-alt"
+          title={t('store.location.door')}
+          text={t('store.location.ways')}
         />
-        {field.value && (
-          <>
-            <FormField
-              control={control}
-              name="phone"
-              kind="phone"
-              icon="phone"
-              label={t('store.part.phone')}
-              help={t('store.about.phoneHelp')}
-            />
-            <AddressField control={control} area={field.value.area} />
-          </>
-        )}
-      </Card>
+      )}
+      <PinPicker
+        visible={picking}
+        initial={spot}
+        saved={null}
+        onCancel={() => setPicking(false)}
+        onConfirm={picked => {
+          setPicking(false);
+          onChange(picked);
+        }}
+      />
     </StepScreen>
   );
 }

@@ -3,12 +3,11 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/Button';
 import {Card} from '../../../../components/Card';
-import {Chips} from '../../../../components/Chips';
 import {FormField} from '../../../../components/Field';
-import {Txt} from '../../../../components/Txt';
 import {shopForm} from '../../../../hooks/store/storeForms';
 import {useDraftedForm} from '../../../../hooks/store/useStoreDrafts';
 import {categoryOptions} from '../fields/options';
+import {Tiles} from '../fields/Tiles';
 import type {ShopAnswer} from './answers';
 import {StepScreen} from './StepScreen';
 import {WaysOut} from './WaysOut';
@@ -49,10 +48,8 @@ export function ShopStep({
           label={t('store.part.name')}
           placeholder={t('store.about.nameExample')}
         />
-        <Txt kind="label" tone="neutral" aria-hidden>
-          {t('store.part.category')}
-        </Txt>
-        <Chips
+        <Tiles
+          columns={3}
           label={t('store.part.category')}
           options={categoryOptions(t)}
           value={category.value}
