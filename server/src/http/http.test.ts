@@ -1,6 +1,7 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {brotliCompressSync} from 'node:zlib';
+import type {ErrorBody} from '@credit-book/core';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {StorageError} from '../db/driver';
 import {startServer} from '../server';
@@ -37,7 +38,8 @@ test('a malformed request gets a 4xx in the usual shape', async () => {
       body,
       headers: {'content-type': type},
     });
-    return `${response.status} ${(await response.json()).error?.code}`;
+    const {error} = (await response.json()) as Partial<ErrorBody>;
+    return `${response.status} ${error?.code}`;
   }
   for (const body of ['{', '[]', '"text"', '{"__proto__": {"a": 1}}']) {
     expect(await patch(body)).toBe('400 invalid_request');
