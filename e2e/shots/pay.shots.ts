@@ -45,7 +45,7 @@ scenes('pay', async ({world, open, snap, t, language}) => {
   await snap(page, 'pay-test');
   await payer.toCard();
   await payer.formButton('Approve').click();
-  await payer.heading('pay.succeeded').waitFor();
+  await payer.heading('pay.testSucceeded').waitFor();
   await snap(page, 'pay-test-success');
 
   await payAgain();

@@ -9,6 +9,7 @@ import {NAMELESS} from '../accounts/linking';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
+import type {AccountRow} from '../db/schema';
 import {dropUnused} from '../media/media';
 import {blankLedgers, deleteLedgers} from './ledgers';
 
@@ -19,18 +20,15 @@ export const PERSON_COLUMNS = [
   'phoneFromUserId',
 ] as const;
 
-const accountsNaming = query((db, p: {userId: string}) =>
-  db
-    .selectFrom('accounts')
-    .select('id')
-    .where(eb =>
-      eb.or({
-        customerUserId: p.userId,
-        nameFromUserId: p.userId,
-        phoneFromUserId: p.userId,
-      }),
-    ),
-);
+// A union, so that each column's own index is used.
+const accountsNaming = query((db, p: {userId: string}) => {
+  const by = (column: keyof AccountRow) =>
+    db.selectFrom('accounts').select('id').where(column, '=', p.userId);
+  return by('customerUserId').union([
+    by('nameFromUserId'),
+    by('phoneFromUserId'),
+  ]);
+});
 
 const displayNameOf = query((db, p: {id: string}) =>
   db.selectFrom('users').select('displayName').where('id', '=', p.id),

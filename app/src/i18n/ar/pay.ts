@@ -27,9 +27,10 @@ export const pay = {
   },
   succeeded: 'تم الدفع بنجاح',
   paid: 'دفعت {{amount}} إلى {{shop, isolate}}.',
-  tested: 'تمّت دفعة تجريبية بمبلغ {{amount}} إلى {{shop, isolate}}.',
+  testSucceeded: 'نجحت الدفعة التجريبية',
+  tested: '{{amount}} إلى {{shop, isolate}}، للتجربة فقط.',
   testResult: 'وضع تجريبي: لم يُخصم أي مبلغ، ولم يتغير رصيدك.',
-  failed: 'لم يتم الدفع',
+  failed: 'تعذّر إتمام الدفع',
   why: {
     failed: 'رُفضت البطاقة أو انتهت مهلة الدفع. لم يتغير رصيدك.',
     cancelled: 'أُلغيت الدفعة. لم يتغير رصيدك.',

@@ -29,7 +29,8 @@ export const pay = {
   },
   succeeded: 'Payment successful',
   paid: '{{amount}} paid to {{shop, isolate}}.',
-  tested: 'A test payment of {{amount}} to {{shop, isolate}} went through.',
+  testSucceeded: 'Test payment successful',
+  tested: '{{amount}} to {{shop, isolate}}, as a test.',
   testResult: 'Test mode: no money was taken, and your balance is unchanged.',
   failed: 'Payment failed',
   why: {

@@ -1,7 +1,7 @@
 import {MIN_CARD_PAYMENT, type ShopAccount} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {FormField} from '../../../components/Field';
@@ -11,6 +11,7 @@ import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/Reader';
 import {usePayForm, type PayAttempt} from '../../../hooks/usePayForm';
+import {space} from '../../../theme/metrics';
 
 interface Props {
   shop: ShopAccount;
@@ -57,7 +58,10 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
         </View>
       </Card>
       <Card title={t('pay.howMuch')}>
-        <View role="radiogroup" aria-label={t('pay.howMuch')}>
+        <View
+          role="radiogroup"
+          aria-label={t('pay.howMuch')}
+          style={styles.choices}>
           {ready.map(({kind, amount}) => (
             <RadioRow
               key={kind}
@@ -92,3 +96,5 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({choices: {gap: space.md}});

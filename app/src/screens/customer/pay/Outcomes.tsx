@@ -49,7 +49,7 @@ export function PaymentSucceeded({
       <Placard
         icon="check-circle"
         tone="success"
-        title={t('pay.succeeded')}
+        title={t(isTest ? 'pay.testSucceeded' : 'pay.succeeded')}
         text={t(isTest ? 'pay.tested' : 'pay.paid', {
           amount: format.money(payment.amount, payment.currency),
           shop: format.storeName(shop.store),
