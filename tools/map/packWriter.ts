@@ -18,6 +18,7 @@ export async function writeInto(
  */
 export class PackWriter {
   compressedBytes = 0;
+  androidFiles = 0;
 
   constructor(private readonly dir: string) {}
 
@@ -28,6 +29,7 @@ export class PackWriter {
   }
 
   async android(file: string, data: string | Uint8Array): Promise<void> {
+    this.androidFiles++;
     await writeInto(this.dir, `android/map/${file}`, data);
   }
 

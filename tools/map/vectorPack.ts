@@ -35,6 +35,8 @@ const HOME_COUNTRIES: string[] = Object.values(HOMELANDS).map(
 /** From Tunisia to Oman, with the neighbours between. */
 const HOME_REGION: Bounds = {west: 5, east: 62, south: 14, north: 40};
 const MOST_BYTES = 20e6;
+/** An APK holds 65,535 files, the app's own among them. */
+const MOST_FILES = 60_000;
 const AT_ONCE = {concurrency: 8};
 /** Degrees: about 50 m for the countries served, 1 km for their neighbours. */
 const [FINE, ROUGH] = [0.0005, 0.01];
@@ -124,9 +126,9 @@ export async function buildVectorPack(
   await writeInto(dir, 'web/rtl-text.js', readFileSync(RTL_PLUGIN));
 
   report(`built, ${megabytes(pack.compressedBytes)} compressed`);
-  if (pack.compressedBytes > MOST_BYTES) {
+  if (pack.compressedBytes > MOST_BYTES || pack.androidFiles > MOST_FILES) {
     report(
-      `that is over ${megabytes(MOST_BYTES)}; fewer MAP_COUNTRIES make a smaller Android app`,
+      `${pack.androidFiles} files. For Android, choose MAP_COUNTRIES that stay under ${megabytes(MOST_BYTES)} and ${MOST_FILES} files`,
     );
   }
 }

@@ -106,7 +106,7 @@ describe('surroundingsOf', () => {
     expect(surroundingsOf(atlas, SHOP)).toEqual({
       place: PLACES[0],
       country: 'KW',
-      detail: 'streets',
+      offTheMap: false,
       atSea: false,
     });
   });
@@ -115,7 +115,6 @@ describe('surroundingsOf', () => {
     expect(surroundingsOf(atlas, DESERT)).toMatchObject({
       place: null,
       country: 'KW',
-      detail: 'outline',
     });
   });
 

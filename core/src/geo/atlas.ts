@@ -17,8 +17,8 @@ export const BASE_TILE_ZOOM = 9;
 export interface Surroundings {
   place: Place | null;
   country: string | null;
-  /** `none` is beyond the edge of the pack. */
-  detail: 'streets' | 'outline' | 'none';
+  /** Beyond the edge of the pack, where nothing can be checked. */
+  offTheMap: boolean;
   atSea: boolean;
 }
 
@@ -40,11 +40,11 @@ const SHORE_METRES = 1500;
 const COASTAL_WATERS_METRES = 25_000;
 const FAR_MOVE_METRES = 1000;
 
-/** Beyond the pack, or without it. */
+/** For when the pack cannot be read. */
 export const UNKNOWN_SURROUNDINGS: Surroundings = {
   place: null,
   country: null,
-  detail: 'none',
+  offTheMap: false,
   atSea: false,
 };
 
@@ -54,7 +54,7 @@ export function hasStreets(atlas: Atlas, point: Point): boolean {
 
 export function surroundingsOf(atlas: Atlas, point: Point): Surroundings {
   if (!hasTile(atlas.tiles.base, tileAt(point, BASE_TILE_ZOOM))) {
-    return UNKNOWN_SURROUNDINGS;
+    return {...UNKNOWN_SURROUNDINGS, offTheMap: true};
   }
   const land = nearestLand(atlas.outlines, point);
   const country =
@@ -70,7 +70,7 @@ export function surroundingsOf(atlas: Atlas, point: Point): Surroundings {
   return {
     place,
     country,
-    detail: hasStreets(atlas, point) ? 'streets' : 'outline',
+    offTheMap: false,
     atSea: fromLand > SHORE_METRES,
   };
 }
@@ -84,7 +84,7 @@ export function doubtAbout(
   const metres = saved ? distanceMetres(saved, point) : Infinity;
   if (metres < 1) return null;
   if (around.atSea) return {kind: 'at_sea'};
-  if (around.detail === 'none') return {kind: 'off_the_map'};
+  if (around.offTheMap) return {kind: 'off_the_map'};
   return saved && metres > FAR_MOVE_METRES ? {kind: 'moved_far', metres} : null;
 }
 

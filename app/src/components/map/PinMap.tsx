@@ -38,6 +38,7 @@ export function PinMap({label, style, children, ...content}: Props): ReactNode {
   const library = useQuery({
     queryKey: keys.map('surface'),
     queryFn: async () => (await import('./MapSurface')).MapSurface,
+    enabled: atlas.isSuccess,
     ...BUNDLED,
   });
 
@@ -50,7 +51,7 @@ export function PinMap({label, style, children, ...content}: Props): ReactNode {
 
   function retry(): void {
     setBroken(false);
-    void Promise.all([atlas.refetch(), library.refetch()]);
+    void (atlas.isError ? atlas : library).refetch();
   }
 
   const failed = broken || atlas.isError || library.isError;

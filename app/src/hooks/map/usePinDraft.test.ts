@@ -33,6 +33,18 @@ test('undoing the first pin leaves none', () => {
   expect(draft.current.pin).toBeNull();
 });
 
+test('undoing a jump returns to the pin without moving it', () => {
+  const draft = start();
+  act(() => draft.current.placeAt(DOOR));
+  act(() => draft.current.visit(JUFFAIR));
+  act(() => draft.current.undo());
+  expect(draft.current).toMatchObject({
+    pin: DOOR,
+    visiting: null,
+    frame: {centre: DOOR},
+  });
+});
+
 test('a position that comes late does not move a pin placed meanwhile', async () => {
   let arrive;
   jest

@@ -24,7 +24,7 @@ export type Locating =
 
 export interface PinDraft {
   pin: PinStep | null;
-  /** Of the pin, or before there is one, of the place that the map was sent to. */
+  /** Of the pin, or before there is one, of the middle of the frame. */
   around: Surroundings;
   /** The area jumped to since the pin last moved. */
   visiting: Place | null;
@@ -32,6 +32,7 @@ export interface PinDraft {
   here: Here | undefined;
   locating: Locating;
   changed: boolean;
+  canUndo: boolean;
   /** From a tap or a drag, with the map's zoom. */
   placeByHand(point: Point, zoom: number): void;
   placeAt(point: Point): void;
@@ -100,6 +101,7 @@ export function usePinDraft(
     here,
     locating,
     changed: steps.length > 0,
+    canUndo: pin !== null && (steps.length > 0 || visiting !== null),
     placeByHand: (point, zoom) =>
       act({
         steps: [...steps, point],
@@ -129,7 +131,8 @@ export function usePinDraft(
       act({frame: {centre: place, radiusMetres}, visiting: place});
     },
     undo() {
-      const earlier = steps.slice(0, -1);
+      // A jump moved only the view, so undoing it returns to the pin.
+      const earlier = visiting ? steps : steps.slice(0, -1);
       const back = earlier[earlier.length - 1] ?? initial;
       act({steps: earlier, frame: back ? closeTo(back) : undefined});
     },

@@ -27,5 +27,5 @@ maplibre.addProtocol('pack', async ({url, type}, {signal}) => {
   return {data: await (type === 'json' ? reply.json() : reply.arrayBuffer())};
 });
 
-// Without this plug-in Arabic labels come out unjoined and backwards.
-void maplibre.setRTLTextPlugin(`${PACK_URL}rtl-text.js`, false);
+// Joins Arabic letters. If it cannot be fetched, the streets and pins are still worth drawing.
+maplibre.setRTLTextPlugin(`${PACK_URL}rtl-text.js`, false).catch(() => {});

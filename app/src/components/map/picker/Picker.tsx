@@ -74,7 +74,7 @@ export function Picker({
           onBrand
           icon="undo"
           label={t('map.picker.undo')}
-          disabled={!draft.changed}
+          disabled={!draft.canUndo}
           onPress={draft.undo}
         />
       </PickerHeader>
@@ -115,7 +115,7 @@ export function Picker({
               draft={draft}
               noStreets={
                 atlas !== undefined &&
-                !around.atSea &&
+                !(focus === pin && around.atSea) &&
                 !hasStreets(atlas, focus)
               }
             />
