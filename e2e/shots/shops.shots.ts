@@ -20,7 +20,8 @@ scenes('six shops', async ({world, open, snap, t}) => {
   await page.locator('.maplibregl-map[aria-busy=false]').waitFor();
   await snap(page, 'shop-detail-whole');
   await page.getByRole('button', {name: t('common.back')}).click();
-  await page.getByTestId('summary').waitFor();
+  await page.getByTestId('shops').evaluate(list => list.scrollTo({top: 0}));
+  await page.getByTestId('shop').nth(2).waitFor();
   await snap(page, 'shops-6-whole');
   await page.setViewportSize({width: 360, height: 740});
   await world.stop();
@@ -42,6 +43,9 @@ scenes('no shop, then one', async ({world, open, snap, t}) => {
   await shop.enter('charge', '30');
   await page.getByTestId('due-strip').waitFor();
   await snap(page, 'shops-1');
+  await rowOf(page).click();
+  await page.getByText(t('shops.detail.changed')).waitFor();
+  await snap(page, 'shop-detail-news');
 });
 
 scenes('first load', async ({world, open, snap, t, language}) => {
@@ -71,7 +75,7 @@ scenes('sixty shops', async ({world, open, snap, t}) => {
   await snap(page, 'shops-60-search');
 });
 
-scenes('long names and the largest amount', async ({world, open, snap}) => {
+scenes('long names and the top amount', async ({world, open, snap}) => {
   const customer = await world.customer();
   const largest = '999999999.999';
   const long = await shopOf(

@@ -17,6 +17,8 @@ interface Props extends PropsWithChildren {
   text: string;
   tone?: Tone;
   icon?: IconName;
+  /** A small button at the end of the message's line. */
+  end?: ReactNode;
 }
 
 /** A tinted message in the flow of a screen. Its children are its buttons. */
@@ -24,6 +26,7 @@ export function Notice({
   text,
   tone = 'accent',
   icon,
+  end,
   children,
 }: Props): ReactNode {
   const palette = usePalette();
@@ -41,6 +44,7 @@ export function Notice({
         <Txt kind="detail" tone={tone} style={styles.text}>
           {text}
         </Txt>
+        {end ? <View style={styles.end}>{end}</View> : null}
       </View>
       {children}
     </View>
@@ -58,10 +62,10 @@ export function FailureNotice({error}: {error: unknown}): ReactNode {
 /** How old a saved copy is. Nothing unless refreshing it has failed. */
 export function StaleNotice({
   query,
-  children,
-}: PropsWithChildren<{
+  end,
+}: Pick<Props, 'end'> & {
   query: Pick<UseQueryResult, 'isRefetchError' | 'dataUpdatedAt'>;
-}>): ReactNode {
+}): ReactNode {
   const {t} = useTranslation();
   const {format, timeZone} = useReader();
   if (!query.isRefetchError) return null;
@@ -69,9 +73,12 @@ export function StaleNotice({
   const age = Date.now() - query.dataUpdatedAt;
   const when = format.moment(serverNow() - age, timeZone);
   return (
-    <Notice tone="warning" icon="cloud-off" text={t('common.stale', {when})}>
-      {children}
-    </Notice>
+    <Notice
+      tone="warning"
+      icon="cloud-off"
+      text={t('common.stale', {when})}
+      end={end}
+    />
   );
 }
 
@@ -106,4 +113,5 @@ const styles = StyleSheet.create({
   notice: {gap: space.xs, padding: space.md, borderRadius: RADIUS},
   line: {flexDirection: 'row', gap: space.sm},
   text: {flex: 1},
+  end: {justifyContent: 'center', margin: -space.md, marginStart: 0},
 });

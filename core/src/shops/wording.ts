@@ -11,7 +11,14 @@ export function dueWording({days}: Due): 'today' | 'tomorrow' | 'inDays' {
 
 export interface CreditUse {
   /** `stopped`: the shop has archived the account. `advance`: credit adds to the limit. `none`: the limit is 0. */
-  wording: 'room' | 'advance' | 'nearLimit' | 'overLimit' | 'none' | 'stopped';
+  wording:
+    | 'room'
+    | 'advance'
+    | 'nearLimit'
+    | 'atLimit'
+    | 'overLimit'
+    | 'none'
+    | 'stopped';
   /** Of the limit, from 0 to 1. */
   share: number;
   /** By how much the balance passes the limit. */
@@ -35,7 +42,7 @@ export function creditUse(
   if (account.status === 'archived') return use('stopped');
   if (balance < 0) return use('advance');
   if (limit === 0) return use('none');
-  if (excess > 0) return use('overLimit');
+  if (balance >= limit) return use(excess > 0 ? 'overLimit' : 'atLimit');
   return use(share >= NEAR_LIMIT ? 'nearLimit' : 'room');
 }
 

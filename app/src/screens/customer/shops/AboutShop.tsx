@@ -1,7 +1,7 @@
 import type {ShopAccount} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/Row';
@@ -12,32 +12,31 @@ import {LeaveShop} from './LeaveShop';
 /** The shop's card, folded until it is asked for since its map is a large download, and the way to unlink. */
 export function AboutShop({account}: {account: ShopAccount}): ReactNode {
   const {t} = useTranslation();
+  const {closed} = account.store;
   const [expanded, setExpanded] = useState(false);
   return (
     <>
-      <Card style={styles.slim}>
-        <View>
-          {!account.store.closed && (
-            <Row
-              icon="storefront"
-              title={t('shops.detail.showCard')}
-              aria-label={t('shops.detail.showCard')}
-              aria-expanded={expanded}
-              end={
-                <Icon
-                  name={expanded ? 'expand-less' : 'expand-more'}
-                  tone="neutral"
-                />
-              }
-              onPress={() => setExpanded(!expanded)}
-            />
-          )}
-          <LeaveShop account={account} />
-        </View>
-      </Card>
-      {expanded && !account.store.closed && (
-        <ShopCard store={account.store} withMap />
+      {!closed && (
+        <Card style={styles.slim}>
+          <Row
+            icon="storefront"
+            title={t('shops.detail.showCard')}
+            aria-label={t('shops.detail.showCard')}
+            aria-expanded={expanded}
+            end={
+              <Icon
+                name={expanded ? 'expand-less' : 'expand-more'}
+                tone="neutral"
+              />
+            }
+            onPress={() => setExpanded(!expanded)}
+          />
+        </Card>
       )}
+      {!closed && expanded && <ShopCard store={account.store} withMap />}
+      <Card style={styles.slim}>
+        <LeaveShop account={account} />
+      </Card>
     </>
   );
 }

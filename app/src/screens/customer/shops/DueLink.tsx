@@ -8,9 +8,12 @@ import {Txt} from '../../../components/Txt';
 import {usePalette} from '../../../context/Look';
 import {PILL, space} from '../../../theme/metrics';
 import {isLargeText} from '../../../theme/textStyles';
+import {isolate} from '../../../utils/isolate';
 import {useShopWords, type Fact} from './shopWords';
 
 interface Props {
+  /** Says why this shop is named. */
+  reason?: string;
   title: string;
   fact: Fact;
   /** Its logo leads the line, in place of the fact's icon. */
@@ -21,11 +24,18 @@ interface Props {
 const LEAD = 32;
 
 /** A payment to make, which leads to its shop. */
-export function DueLink({title, fact, store, onPress}: Props): ReactNode {
+export function DueLink({
+  reason,
+  title,
+  fact,
+  store,
+  onPress,
+}: Props): ReactNode {
   const palette = usePalette();
   const tone = fact.tone ?? 'accent';
   const large = isLargeText();
-  const lead = store ? (
+  const lead = reason && <Txt kind="label">{reason}</Txt>;
+  const picture = store ? (
     <ShopLogo store={store} size={LEAD} />
   ) : (
     <View style={[styles.disc, {backgroundColor: palette.wash[tone]}]}>
@@ -34,12 +44,18 @@ export function DueLink({title, fact, store, onPress}: Props): ReactNode {
   );
   return (
     <Touch
-      aria-label={useShopWords().join(title, fact.text)}
+      aria-label={useShopWords().join(
+        reason ? `${reason} ${isolate(title)}` : title,
+        fact.text,
+      )}
       style={styles.line}
       onPress={onPress}>
-      {!large && lead}
+      {!large && picture}
       <View style={styles.words}>
+        {large && lead}
         <View style={styles.title}>
+          {/* Apart from the name, or one in the other script would be cut at its start. */}
+          {!large && lead}
           <Txt kind="label" numberOfLines={large ? 3 : 1} style={styles.words}>
             {title}
           </Txt>
@@ -68,5 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: PILL,
   },
   words: {flex: 1},
-  title: {flexDirection: 'row', alignItems: 'center'},
+  title: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
 });

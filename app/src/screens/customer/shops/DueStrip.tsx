@@ -41,7 +41,10 @@ export function DueStrip({summary, onPress}: Props): ReactNode {
       <Txt kind="tag" tone="neutral" role="heading">
         {t('shops.summary.strip', {days: STRIP_DAYS})}
       </Txt>
-      <ScrollView horizontal contentContainerStyle={styles.days}>
+      <ScrollView
+        horizontal
+        style={styles.toEdges}
+        contentContainerStyle={styles.days}>
         {marks.map((mark, index) => (
           <Fragment key={mark.day}>
             <QuietDays count={mark.quietBefore} />
@@ -85,12 +88,12 @@ function Mark({
   const words = useShopWords();
   const [{shop, due}] = mark.dues;
   const count = mark.dues.length;
-  const who = count > 1 ? t('shops.summary.shops', {count}) : words.name(shop);
+
   const today = due.days === 0;
   const {style: countStyle, ...cap} = cappedText(12);
   return (
     <Touch
-      aria-label={words.join(who, words.mark(mark).text)}
+      aria-label={words.join(words.who(mark), words.mark(mark).text)}
       style={styles.mark}
       onPress={onPress}>
       {count > 1 ? (
@@ -116,7 +119,9 @@ function Mark({
 
 const styles = StyleSheet.create({
   strip: {gap: space.sm, paddingTop: space.sm},
-  days: {flexGrow: 1},
+  // A strip too long for the card runs off its edge, which shows that it scrolls.
+  toEdges: {marginHorizontal: -space.lg},
+  days: {flexGrow: 1, paddingHorizontal: space.md},
   quiet: {
     flexGrow: 1,
     minWidth: 3,
@@ -129,7 +134,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
   },
   several: {
     minWidth: MARK,

@@ -10,6 +10,7 @@ import {usePalette} from '../../../context/Look';
 import {useFormat} from '../../../context/Reader';
 import {useShopContact} from '../../../hooks/useShopContact';
 import {PILL, space} from '../../../theme/metrics';
+import {isLargeText} from '../../../theme/textStyles';
 
 /** Each names its shop to a screen reader, since every row has the same three. */
 export function RowActions({account}: {account: ShopAccount}): ReactNode {
@@ -29,7 +30,7 @@ export function RowActions({account}: {account: ShopAccount}): ReactNode {
     return (
       <Touch
         aria-label={t('shops.row.actionAt', {action: title, shop})}
-        style={filled && styles.last}
+        style={filled && (isLargeText() ? styles.ownLine : styles.last)}
         onPress={onPress}>
         <View
           style={[
@@ -72,10 +73,12 @@ const styles = StyleSheet.create({
   face: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.sm,
     paddingVertical: 6,
   },
   filled: {paddingHorizontal: space.lg, borderRadius: PILL},
+  ownLine: {width: '100%', padding: space.sm},
   last: {marginStart: 'auto', marginEnd: space.sm},
 });

@@ -1,20 +1,23 @@
-import type {ShopPosition} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Txt} from '../../../components/Txt';
 import {space} from '../../../theme/metrics';
-import {useShopWords} from './shopWords';
+import type {ShopWords} from './shopWords';
 
-export function ScoreCard({shop}: {shop: ShopPosition}): ReactNode {
+/** For a score under 100: why it fell, and the way back. */
+export function ScoreCard({
+  why,
+  next,
+}: ReturnType<ShopWords['score']>): ReactNode {
   const {t} = useTranslation();
-  const {why, next} = useShopWords().score(shop);
+
   return (
     <Card icon="speed" title={t('shops.score.title')} testID="score-explained">
       <View style={styles.words}>
         <Txt kind="detail">{why}</Txt>
-        {next ? <Txt kind="label">{next}</Txt> : null}
+        <Txt kind="label">{next}</Txt>
       </View>
     </Card>
   );

@@ -64,6 +64,7 @@ function LinkedShop({
   const news = useShopNews(saved);
   const {account} = shop;
   const {store} = account;
+  const score = words.score(shop);
   const title = words.name(shop);
   useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
 
@@ -81,6 +82,9 @@ function LinkedShop({
               text={t(`shops.news.${kind}`)}
             />
           ))}
+          {news.includes('entry') && (
+            <Txt kind="label">{words.latest(shop)}</Txt>
+          )}
         </TagRow>
       )}
       {store.closed ? (
@@ -92,6 +96,13 @@ function LinkedShop({
               {words.dues(shop).map(fact => (
                 <FactLine key={fact.icon} {...fact} />
               ))}
+              {account.penalty === 0 && (
+                <FactLine
+                  icon="speed"
+                  tone="neutral"
+                  text={`${score.why} ${score.next}`.trim()}
+                />
+              )}
               {account.status === 'archived' && (
                 <FactLine
                   icon="block"
@@ -101,7 +112,7 @@ function LinkedShop({
               )}
             </View>
           </StandingCard>
-          <ScoreCard shop={shop} />
+          {account.penalty > 0 && <ScoreCard {...score} />}
         </>
       )}
       <AboutShop account={account} />

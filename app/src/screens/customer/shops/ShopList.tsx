@@ -10,7 +10,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
 import {StaleNotice} from '../../../components/Notice';
 import {PullToRefresh} from '../../../components/PullToRefresh';
 import {Placard} from '../../../components/States';
@@ -70,15 +70,17 @@ export function ShopList({accounts, query}: Props): ReactNode {
       }
       ListHeaderComponent={
         <View style={styles.header}>
-          <StaleNotice query={query}>
-            <Button
-              look="plain"
-              icon="refresh"
-              title={t('common.retry')}
-              busy={pulled}
-              onPress={refresh}
-            />
-          </StaleNotice>
+          <StaleNotice
+            query={query}
+            end={
+              <IconButton
+                icon="refresh"
+                label={t('common.retry')}
+                disabled={pulled}
+                onPress={refresh}
+              />
+            }
+          />
           {/* It gives way to the results, which the keyboard would otherwise hide. */}
           {accounts.length > 0 && !searching && (
             <SummaryCard summary={summary} onOpen={open} />

@@ -42,7 +42,8 @@ export const ShopRow = memo(function Row({
   const note = account.lastEntry?.note.replace(/\s+/g, ' ');
   const amount = format.money(shop.balance, account.currency);
   const large = isLargeText();
-  const below = large || amount.length > BESIDE_NAME;
+  const long = amount.length > BESIDE_NAME;
+  const below = large || long;
 
   const {tone} = URGENCY_LOOK[shop.urgency];
 
@@ -54,7 +55,10 @@ export const ShopRow = memo(function Row({
   const where = <Place place={place} open={open} end={!below && inCredit} />;
   const balance = (
     <View style={styles.balance}>
-      <Txt kind={large ? 'label' : 'heading'} tone={tone} testID="shop-balance">
+      <Txt
+        kind={large && long ? 'label' : 'heading'}
+        tone={tone}
+        testID="shop-balance">
         {amount}
       </Txt>
       {below && inCredit}

@@ -50,22 +50,16 @@ export function SummaryCard({summary, onOpen}: Props): ReactNode {
       <View style={rule}>
         {payFirst && (
           <DueLink
-            title={t('shops.summary.payFirst', {
-              shop: words.name(payFirst.shop),
-            })}
+            reason={t('shops.summary.payFirst')}
+            title={words.name(payFirst.shop)}
             fact={words.overdue(payFirst.shop, payFirst.due)}
             onPress={() => onOpen(payFirst.shop.account.id)}
           />
         )}
         {next && (
           <DueLink
-            title={
-              next.dues.length > 1
-                ? t('shops.summary.nextMany', {
-                    shops: t('shops.summary.shops', {count: next.dues.length}),
-                  })
-                : t('shops.summary.next', {shop: words.name(next.dues[0].shop)})
-            }
+            reason={t('shops.summary.next')}
+            title={words.who(next)}
             fact={words.mark(next)}
             onPress={() => follow(next)}
           />

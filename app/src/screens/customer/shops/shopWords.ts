@@ -39,6 +39,7 @@ const CREDIT_TONES: Record<CreditUse['wording'], Tone> = {
   room: 'neutral',
   advance: 'neutral',
   nearLimit: 'warning',
+  atLimit: 'warning',
   overLimit: 'danger',
   none: 'neutral',
   stopped: 'neutral',
@@ -51,6 +52,8 @@ export interface ShopWords {
   /** What the shop sells, and where. */
   place(shop: ShopPosition): string | null;
   overdue(shop: ShopPosition, due: Due): Fact;
+  /** The shop, or how many. */
+  who(mark: DueMark): string;
   /** All that falls due on one date, a sum for each currency. */
   mark(mark: DueMark): Fact;
   /** A closed shop's last balance. */
@@ -106,6 +109,10 @@ export function shopWords(
       ...URGENCY_LOOK.overdue,
       text: t('shops.row.overdue', dated(shop, due)),
     }),
+    who: ({dues}) =>
+      dues.length > 1
+        ? t('shops.summary.shops', {count: dues.length})
+        : words.name(dues[0].shop),
     mark: ({dues, sums}) =>
       coming(
         dues[0].due,

@@ -1,0 +1,82 @@
+import {addDays, numberStyleFor, shopPosition} from '@credit-book/core';
+import {expect, test} from '@jest/globals';
+import {act, screen} from '@testing-library/react-native';
+import {createTranslator} from '../../../i18n';
+import {createFormat} from '../../../i18n/format';
+import {
+  madeUpAccount,
+  madeUpStore,
+  madeUpUser,
+  today,
+} from '../../../testing/madeUp';
+import {press, renderApp, seen, signIn} from '../../../testing/renderApp';
+import {shopWords} from './shopWords';
+
+const shop = (more = {}) =>
+  madeUpAccount({
+    store: madeUpStore({closed: false}),
+    lastEntry: null,
+    news: [],
+    openPayment: null,
+    ...more,
+  });
+
+function inArabic() {
+  const style = numberStyleFor('ar', {decimalMark: '.'});
+  const {t} = createTranslator('ar', style);
+  return {
+    t,
+    words: shopWords(t, {
+      language: 'ar',
+      format: createFormat(t, 'ar', 'KW', style),
+    }),
+  };
+}
+
+test('on a phone, a pull refreshes the list and a row opens its shop', async () => {
+  const server = renderApp({
+    user: madeUpUser({displayName: 'Sara Demo', roles: ['customer']}),
+    shops: [shop({balance: '5.000'})],
+  });
+  await signIn();
+  await seen('You owe at 1 shop');
+
+  server.book.shops = [shop({balance: '-3.500'})];
+  await act(() =>
+    screen.getByTestId('shops').props.refreshControl.props.onRefresh(),
+  );
+  await seen('Nothing to pay');
+
+  await press(/you are KD\s3\.500 in credit/);
+  expect(await screen.findByTestId('balance')).toHaveTextContent('KD 3.500');
+});
+
+test('Arabic counts shops in four forms', () => {
+  const {t} = inArabic();
+  expect(
+    [2, 3, 11, 100].map(count => t('shops.summary.shops', {count})),
+  ).toEqual(['محلّان', '٣ محلات', '١١ محلًا', '١٠٠ محل']);
+});
+
+test('Arabic says "in credit" with no minus', () => {
+  const sentence = inArabic().words.sentence(
+    shopPosition(shop({balance: '-3.500'}), Date.now()),
+    undefined,
+  );
+  expect(sentence).toContain('لك رصيد دائن ٣٫٥٠٠');
+  expect(sentence).not.toMatch(/[-−]/);
+});
+
+test.each([
+  [0, 'تستحق اليوم'],
+  [1, 'تستحق غدًا'],
+  [2, 'تستحق بعد يومين'],
+  [3, 'تستحق بعد ٣ أيام'],
+  [11, 'تستحق بعد ١١ يومًا'],
+])('Arabic words a date %i days away', (days, phrase) => {
+  const account = shop({balance: '1.000', nextDueDate: addDays(today(), days)});
+  const [fact] = inArabic().words.dues(
+    shopPosition(account, Date.parse(account.createdAt)),
+  );
+  expect(fact.text).toContain(phrase);
+});
