@@ -1,4 +1,4 @@
-import {writeFileSync} from 'node:fs';
+import {renameSync, writeFileSync} from 'node:fs';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 
@@ -8,5 +8,7 @@ export async function holdUpQr(videoFile, text) {
     .extend({top: 60, bottom: 60, left: 140, right: 140, background: '#999'})
     .jpeg()
     .toBuffer();
-  writeFileSync(videoFile, frame);
+  // Chromium may still have the old file mapped, and fails if that is cut short.
+  writeFileSync(`${videoFile}.next`, frame);
+  renameSync(`${videoFile}.next`, videoFile);
 }

@@ -36,7 +36,7 @@ export type Fault =
   'dropped' | 'reply lost' | 'late' | 'done, then 502' | 408 | 429 | 503;
 
 export interface Conditions {
-  fault(request: {method?: string; url: string}): Fault | undefined;
+  fault(request: {method?: string; url: string; data?}): Fault | undefined;
   storageFails(): boolean;
   /** Called with each request that reached the server, and its status. */
   onServed?(request, status: number): void;
@@ -98,6 +98,7 @@ export class Device {
 export class Tab {
   outbox: Outbox;
   signedOut = false;
+  crashed = false;
   requestsUnderWay = 0;
   stop: () => void;
   follow: ReturnType<typeof followCustomers>;
@@ -207,6 +208,7 @@ export class Tab {
 
   /** Ends it wherever it is, as a flat battery would. */
   crash() {
+    this.crashed = true;
     this.device.scheduler.kill(this);
     this.device.tabs = this.device.tabs.filter(tab => tab !== this);
     this.device.release(lock => lock.tab === this);
@@ -215,6 +217,7 @@ export class Tab {
   exclusive = async (name, work) => {
     const lock = {name, tab: this, grant() {}};
     await new Promise<void>(grant => {
+      if (this.crashed) return;
       this.device.locks.push(Object.assign(lock, {grant}));
       this.device.release(() => false);
     });

@@ -105,6 +105,20 @@ test('a parked charge holds back no payment, and counts only once it is confirme
   expect((await ledger()).find(entry => entry.id === id).overLimit).toBe(true);
 });
 
+test('a fixed entry waits for one in doubt, whose amount its reply might hold', async () => {
+  const {scheduler, conditions, tab, account, save, rest, finish} =
+    await counter();
+  const parked = await save('charge', '500');
+  await rest();
+  conditions.fault = ({data}) =>
+    data.type === 'payment' ? 'reply lost' : undefined;
+  await save('payment', '10');
+  await scheduler.runUntil(() => tab.items[1].tries === 1);
+  await finish(tab.outbox.amend(parked, {overLimitConfirmed: true}));
+  await scheduler.runUntil(() => tab.items.at(-1).tries === 4);
+  expect(tab.shown(account.id).balance).toBe('490.000');
+});
+
 test('cash taken offline on the due day and sent three days later costs no score', async () => {
   const {server, shop, conditions, account, tab, save, rest} = await counter();
   await shop.owner.record(account, 'charge', '50');

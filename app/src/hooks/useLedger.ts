@@ -65,10 +65,13 @@ function usePagedEntries<Item extends Entry>(
     page =>
       page.round < round && page.items.some(item => inView.includes(item.id)),
   )?.cursor;
+  // The list asks for more only once for each length, and that request may have been overtaken.
+  const atEnd = inView.includes(pages?.at(-1)?.items.at(-1)?.id ?? '');
+  const wanted = outdated ?? (atEnd ? nextCursor : null);
   useEffect(() => {
-    if (outdated && !isPending && outdated !== failedAt)
-      mutate({cursor: outdated, round});
-  }, [outdated, isPending, failedAt, round, mutate]);
+    if (wanted && !isPending && wanted !== failedAt)
+      mutate({cursor: wanted, round});
+  }, [wanted, isPending, failedAt, round, mutate]);
 
   return {
     query,

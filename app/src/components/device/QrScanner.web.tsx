@@ -18,6 +18,9 @@ async function scan(
   const stream = await navigator.mediaDevices.getUserMedia({
     video: {facingMode: 'environment'},
   });
+  const release = () => stream.getTracks().forEach(track => track.stop());
+  // At once, so that a scanner opened next does not share this stream.
+  signal.addEventListener('abort', release);
   try {
     if (signal.aborted) return;
     video.srcObject = stream;
@@ -45,7 +48,7 @@ async function scan(
       await new Promise(resolve => setTimeout(resolve, FRAME_INTERVAL_MS));
     }
   } finally {
-    stream.getTracks().forEach(track => track.stop());
+    release();
   }
 }
 

@@ -5,6 +5,7 @@ import {usePalette} from '../../context/Look';
 import {usePicture} from '../../hooks/usePicture';
 import {RADIUS} from '../../theme/metrics';
 import {Button} from '../Button';
+import {CrashGuard} from '../CrashGuard';
 import {Notice} from '../Notice';
 import {Waiting} from '../States';
 import {Touch} from '../Touch';
@@ -55,9 +56,11 @@ export function EntryPhoto({photoKey}: {photoKey: string}): ReactNode {
         </Notice>
       )}
       {zoomed && uri ? (
-        <Suspense>
-          <PhotoZoom uri={uri} onClose={() => setZoomed(false)} />
-        </Suspense>
+        <CrashGuard>
+          <Suspense>
+            <PhotoZoom uri={uri} onClose={() => setZoomed(false)} />
+          </Suspense>
+        </CrashGuard>
       ) : null}
     </>
   );

@@ -64,7 +64,7 @@ export const EntryRow = memo(function Row({
       </View>
       <View style={styles.words}>
         <View style={!isLargeText() && styles.headline}>
-          <Txt kind="title" numberOfLines={2} style={styles.title}>
+          <Txt kind="title" style={styles.title}>
             {name || kind}
           </Txt>
           <Txt kind="title" tone={tone}>

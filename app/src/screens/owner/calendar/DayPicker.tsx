@@ -2,6 +2,7 @@ import {addDays, type Day} from '@credit-book/core';
 import {lazy, Suspense, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {CrashGuard} from '../../../components/CrashGuard';
 import {IconButton} from '../../../components/IconButton';
 import {Waiting} from '../../../components/States';
 import {Txt} from '../../../components/Txt';
@@ -59,9 +60,11 @@ export function DayPicker({
         ))}
       </View>
       <View style={styles.weeks}>
-        <Suspense fallback={<Waiting />}>
-          <MonthGrid {...choice} month={month} firstWeekday={SATURDAY} />
-        </Suspense>
+        <CrashGuard>
+          <Suspense fallback={<Waiting />}>
+            <MonthGrid {...choice} month={month} firstWeekday={SATURDAY} />
+          </Suspense>
+        </CrashGuard>
       </View>
     </View>
   );

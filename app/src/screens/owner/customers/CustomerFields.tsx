@@ -28,7 +28,11 @@ export function CustomerFields({
   const dueDay = typedDueDay.safeParse(
     useWatch({control, name: 'dueDay'}),
   ).data;
-  const field = {control, onSubmitEditing: onSubmit};
+  const field = {
+    control,
+    onSubmitEditing: onSubmit,
+    submitBehavior: 'submit',
+  } as const;
   return (
     <Card>
       {!anonymous && (

@@ -38,7 +38,7 @@ export const CustomerRow = memo(function Row({
       onPress={() => navigation.navigate('Ledger', {accountId: account.id})}
       style={[styles.row, {backgroundColor: palette.card}]}>
       <View style={!isLargeText() && styles.headline}>
-        <Txt kind="title" numberOfLines={2} style={styles.name}>
+        <Txt kind="title" style={styles.name}>
           {format.customerName(account.name, account.customerDeleted)}
         </Txt>
         <Txt

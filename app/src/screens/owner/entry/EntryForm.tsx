@@ -110,6 +110,7 @@ export function EntryForm({account, from, onSave}: Props): ReactNode {
           placeholder={format.amount(0)}
           end={<CurrencyUnit />}
           autoFocus
+          submitBehavior="submit"
           enterKeyHint="done"
           onSubmitEditing={save}
         />
@@ -123,7 +124,7 @@ export function EntryForm({account, from, onSave}: Props): ReactNode {
               help={t('owner.entry.noteHelp')}
               multiline
               numberOfLines={2}
-              blurOnSubmit
+              submitBehavior="blurAndSubmit"
               enterKeyHint="done"
               onSubmitEditing={save}
             />
