@@ -17,6 +17,11 @@ export function StoreSetup({
   const store = useOwnStoreQuery();
   const {shop, place} = route.params ?? {};
 
+  function advance(answers: typeof route.params): void {
+    // A second tap can land while the next step slides in.
+    if (navigation.isFocused()) navigation.push('StoreSetup', answers);
+  }
+
   if (store.data === undefined) {
     return (
       <Screen>
@@ -28,15 +33,9 @@ export function StoreSetup({
   return (
     <DraftsLoaded>
       {!shop ? (
-        <ShopStep
-          onDone={answer => navigation.push('StoreSetup', {shop: answer})}
-        />
+        <ShopStep onDone={answer => advance({shop: answer})} />
       ) : !place ? (
-        <PlaceStep
-          onDone={answer =>
-            navigation.push('StoreSetup', {shop, place: answer})
-          }
-        />
+        <PlaceStep onDone={answer => advance({shop, place: answer})} />
       ) : (
         <TermsStep shop={shop} place={place} />
       )}
