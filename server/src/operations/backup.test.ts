@@ -1,0 +1,257 @@
+import {existsSync} from 'node:fs';
+import {copyFile, readdir, readFile, stat, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {gunzipSync, gzipSync} from 'node:zlib';
+import type {Account} from '@credit-book/core';
+import {sql} from 'kysely';
+import {describe, expect, test} from 'vitest';
+import {SECRET_FILE} from '../db/open';
+import {backUp} from '../operator/backup';
+import {checkBook} from '../operator/check';
+import {restore} from '../operator/restore';
+import {findBook} from '../operator/storage';
+import {DATA_TABLES} from '../operator/tables';
+import {readSettings} from '../settings';
+import {picture} from '../testing/images';
+import {
+  freshBook,
+  ON_POSTGRES,
+  tempDir,
+  testServer,
+  type Env,
+} from '../testing/testServer';
+import {allRows, fillSample} from './testing/sampleBook';
+
+const SECRET_KEY = 'the secret of the book that is backed up';
+const onThisDatabase = async (): Promise<Env> => ({
+  ...(await freshBook()),
+  SECRET_KEY,
+});
+const onSqlite = async (): Promise<Env> => ({
+  DATA_DIR: join(await tempDir(), 'data'),
+  DATABASE_URL: '',
+  SECRET_KEY,
+});
+
+async function backedUp(env?: Env) {
+  const server = await testServer({
+    ...(env ?? (await onThisDatabase())),
+    PAYMENT_GATEWAY: 'sandbox',
+  });
+  const sample = await fillSample(server);
+  const settings = readSettings(server.env);
+  return {
+    server,
+    sample,
+    settings,
+    ...(await backUp(settings, await tempDir())),
+  };
+}
+
+test('a backup covers every table that the book has', async () => {
+  const {book} = await testServer();
+  const listing = ON_POSTGRES
+    ? sql<{
+        name: string;
+      }>`select tablename as name from pg_tables where schemaname = 'public'`
+    : sql<{
+        name: string;
+      }>`select name from sqlite_schema where type = 'table' and name not like 'sqlite%'`;
+  const tables = await book.db.once(db => ({
+    compile: () => listing.compile(db),
+  }));
+  expect(tables.map(({name}) => name).sort()).toEqual(
+    ['meta', ...DATA_TABLES].sort(),
+  );
+});
+
+test.each([
+  ['the same kind of database', onThisDatabase, onThisDatabase],
+  ...(ON_POSTGRES
+    ? ([
+        ['PostgreSQL from SQLite', onSqlite, onThisDatabase],
+        ['SQLite from PostgreSQL', onThisDatabase, onSqlite],
+      ] as const)
+    : []),
+])(
+  'a book is restored into %s row for row, and work goes on',
+  async (_name, from, into) => {
+    const {server, sample, file, counts} = await backedUp(await from());
+    expect(DATA_TABLES.filter(table => !counts[table])).toEqual([]);
+    expect((await stat(file)).mode & 0o077).toBe(0);
+    const text = gunzipSync(await readFile(file)).toString();
+    expect(
+      [SECRET_KEY, 'sk_live'].filter(secret => text.includes(secret)),
+    ).toEqual([]);
+
+    const env = await into();
+    expect((await restore(readSettings(env), file)).counts).toEqual(counts);
+    const copy = await testServer({...env, PAYMENT_GATEWAY: 'sandbox'});
+    expect(await allRows(copy.book.db)).toEqual(await allRows(server.book.db));
+
+    const {owner, customer, account} = sample;
+    owner.url = customer.url = copy.url;
+    expect((await owner.record(account, 'payment', '5')).account.balance).toBe(
+      '20.000',
+    );
+    expect(
+      await customer.outcome('POST', '/payments', {
+        accountId: account.id,
+        amount: '1',
+      }),
+    ).toBe('201');
+  },
+);
+
+test('a backup taken under write load is one moment of the book, over many pages', async () => {
+  const server = await testServer({
+    ...(await onThisDatabase()),
+    RATE_LIMIT_PER_MINUTE: '0',
+  });
+  const {owner} = await server.shop();
+  const account = await owner.addAccount({creditLimit: '999999'});
+  for (let photos = 0; photos < 9; photos++)
+    await owner.upload(await picture());
+  let saved = 0;
+  let goal = 1100;
+  const write = () =>
+    Promise.all(
+      Array.from({length: 20}, async () => {
+        for (; saved < goal; saved++)
+          await owner.record(account, 'charge', '1');
+      }),
+    );
+  await write();
+
+  const before = saved;
+  goal = 50_000;
+  const writing = write();
+  const {file, counts} = await backUp(
+    readSettings(server.env),
+    await tempDir(),
+  ).finally(() => (goal = 0));
+  await writing;
+  expect(counts.media).toBe(9);
+  expect(counts.entries).toBeGreaterThanOrEqual(before);
+
+  const env = await onThisDatabase();
+  await restore(readSettings(env), file);
+  expect((await checkBook(readSettings(env), () => {})).faults).toBe(0);
+  owner.url = (await testServer(env)).url;
+  expect((await owner.get<Account>(`/accounts/${account.id}`)).balance).toBe(
+    `${counts.entries}.000`,
+  );
+});
+
+describe('a backup', () => {
+  test('replaces no file, and leaves none when it is interrupted or refused', async () => {
+    const {settings, file} = await backedUp();
+    const kept = await readFile(file);
+    await expect(backUp(settings, file)).rejects.toThrow('replaces nothing');
+    expect(await readFile(file)).toEqual(kept);
+
+    const folder = await tempDir();
+    await expect(backUp(settings, folder, AbortSignal.abort())).rejects.toThrow(
+      'aborted',
+    );
+    await expect(
+      backUp({...settings, secretKey: `not ${SECRET_KEY}`}, folder),
+    ).rejects.toThrow('another secret');
+    for (const missing of ['missing/', 'missing/book.gz']) {
+      await expect(backUp(settings, join(folder, missing))).rejects.toThrow(
+        'no folder',
+      );
+    }
+    expect(await readdir(folder)).toEqual([]);
+  });
+
+  test('of a place with no book says so, and makes none', async () => {
+    const settings = readSettings(await onThisDatabase());
+    await expect(backUp(settings, await tempDir())).rejects.toThrow(
+      'There is no book',
+    );
+    expect([await findBook(settings), await readdir(settings.dataDir)]).toEqual(
+      [undefined, []],
+    );
+  });
+});
+
+describe('a restore', () => {
+  test('never goes over a book that has data, and gives no advice about that book’s secret', async () => {
+    const {file} = await backedUp();
+    const other = await testServer();
+    await other.person();
+    const before = await allRows(other.book.db);
+    for (const env of [other.env, {...other.env, SECRET_KEY}]) {
+      await expect(restore(readSettings(env), file)).rejects.toThrow(
+        'already a book',
+      );
+    }
+    expect(await allRows(other.book.db)).toEqual(before);
+  });
+
+  test('fills a book that a server made and nobody used, once the secret’s file is in place', async () => {
+    const original = await backedUp({...(await onSqlite()), SECRET_KEY: ''});
+    const unused = await testServer({...(await onSqlite()), SECRET_KEY: ''});
+    await unused.close();
+    const settings = readSettings(unused.env);
+    await expect(restore(settings, original.file)).rejects.toThrow(
+      'another secret',
+    );
+
+    await copyFile(
+      join(original.settings.dataDir, SECRET_FILE),
+      join(settings.dataDir, SECRET_FILE),
+    );
+    await restore(settings, original.file);
+    const {owner, account} = original.sample;
+    owner.url = (await unused.another()).url;
+    expect((await owner.account(account)).balance).toBe('25.000');
+  });
+
+  test('with a wrong secret or none makes nothing', async () => {
+    const {file} = await backedUp();
+    const env = await onSqlite();
+    await expect(
+      restore(readSettings({...env, SECRET_KEY: `not ${SECRET_KEY}`}), file),
+    ).rejects.toThrow('another secret');
+    await expect(
+      restore(readSettings({...env, SECRET_KEY: ''}), file),
+    ).rejects.toThrow('secret is missing');
+    expect(existsSync(env.DATA_DIR!)).toBe(false);
+  });
+
+  test('of a damaged, foreign or newer file changes nothing', async () => {
+    const {file} = await backedUp();
+    const bytes = await readFile(file);
+    const text = gunzipSync(bytes).toString();
+    const middle = bytes.length >> 1;
+    const files: [Buffer | string, string][] = [
+      ['', 'damaged'],
+      ['SQLite format 3', 'damaged'],
+      [gzipSync('{"some": "other file"}\n'), 'damaged'],
+      [bytes.subarray(0, middle), 'damaged'],
+      [bytes.subarray(0, -1), 'damaged'],
+      [Buffer.from(bytes).fill(0, middle, middle + 8), 'damaged'],
+      [gzipSync(text.replace(/{"counts".*\n/, '')), 'damaged'],
+      [
+        gzipSync(text.replace(/{"table":"entryRevisions"[^\n]*\n/, '')),
+        'damaged',
+      ],
+      [
+        gzipSync(text.replace('"table":"entries"', '"table":"two words"')),
+        'damaged',
+      ],
+      [gzipSync(text + text), 'damaged'],
+      [gzipSync(text.replace(/"format":\d+/, '"format":99')), 'newer release'],
+    ];
+    const settings = readSettings(await onThisDatabase());
+    const bad = join(await tempDir(), 'bad');
+    for (const [content, message] of files) {
+      await writeFile(bad, content);
+      await expect(restore(settings, bad)).rejects.toThrow(message);
+      expect(await findBook(settings)).toBeUndefined();
+    }
+    expect((await restore(settings, file)).counts.entries).toBe(4);
+  });
+});
