@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {compression} from 'vite-plugin-compression2';
 import {VitePWA} from 'vite-plugin-pwa';
+import {iconsInUse} from './vite.iconsInUse.mts';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js'];
 
@@ -38,6 +39,7 @@ export default defineConfig(({mode}) => ({
   },
   plugins: [
     react(),
+    iconsInUse(`${import.meta.dirname}/src`),
     VitePWA({
       injectRegister: 'script-defer',
       registerType: 'autoUpdate',
@@ -58,8 +60,10 @@ export default defineConfig(({mode}) => ({
           '**/*.{html,js,css,ttf,svg}',
           '**/*-{arabic,latin}-[47]00-*.woff2',
         ],
-        globIgnores: ['**/*maplibre*', '**/MapSurface*'],
+        // Maps and scanning are of no use without the server.
+        globIgnores: ['**/{maplibre,MapSurface,Picker,jsQR}*'],
         navigateFallbackDenylist: [/\/map\//],
+        inlineWorkboxRuntime: true,
         clientsClaim: true,
         skipWaiting: true,
       },
