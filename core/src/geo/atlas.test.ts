@@ -81,6 +81,12 @@ describe('searchPlaces', () => {
     expect(searchPlaces(PLACES, query, SHOP)).toEqual([]);
   });
 
+  it('offers names that only sound alike when nothing matches as typed', () => {
+    const places = [place('Sabah|صباح', 29, 48), place('Seeb|السيب', 23, 58)];
+    expect(searchPlaces(places, 'sabah', SHOP)).toEqual([places[0]]);
+    expect(searchPlaces(places, 'sib', SHOP)).toContain(places[1]);
+  });
+
   it('puts the closer of two namesakes first', () => {
     const countries = (near: Point) =>
       searchPlaces(PLACES, 'النعيم', near).map(found => found.country);

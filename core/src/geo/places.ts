@@ -14,6 +14,7 @@ export interface Place extends Point {
 }
 
 const ARTICLE = /(^|[\s-])(?:ال|(?:al|el|a[dnrstz]|ash|ath|adh)[\s-])/gi;
+const SOUNDS_ALIKE = 3;
 const NEAR_METRES = 20_000;
 
 /** A name as it is compared: folded, and without "al-" in either script. */
@@ -61,8 +62,9 @@ function looseness(name: Spelling, query: Spelling): number {
   if (name.whole.startsWith(query.whole)) return 1;
   if (query.key === '') return Infinity;
   if (keys.some(key => name.key.startsWith(key))) return 1;
-  if (query.skeleton.length > 1 && name.skeleton === query.skeleton) return 2;
-  return query.key.length > 2 && name.key.includes(query.key) ? 3 : Infinity;
+  if (query.key.length > 2 && name.key.includes(query.key)) return 2;
+  const alike = query.skeleton.length > 1 && name.skeleton === query.skeleton;
+  return alike ? SOUNDS_ALIKE : Infinity;
 }
 
 function matching(
@@ -81,7 +83,7 @@ function matching(
     .map(match => ({
       ...match,
       // A known area that nearly matches is likelier than a hamlet that does.
-      order: match.loose + (match.place.kind === 'hamlet' ? 2.5 : 0),
+      order: match.loose + (match.place.kind === 'hamlet' ? 3.5 : 0),
       metres: distanceMetres(near, match.place),
     }))
     .sort((a, b) => a.order - b.order || a.metres - b.metres);
@@ -93,7 +95,14 @@ export function searchPlaces(
   query: string,
   near: Point,
 ): Place[] {
-  return matching(places, query, near).map(({place}) => place);
+  const matches = matching(places, query, near);
+  // Names that only sound alike are noise once a known area matches as typed.
+  const isSure = matches.some(
+    ({place, loose}) => loose < 2 && place.kind !== 'hamlet',
+  );
+  return matches
+    .filter(({loose}) => !isSure || loose < SOUNDS_ALIKE)
+    .map(({place}) => place);
 }
 
 /** The first place that an address such as "Block 2, Salmiya, Kuwait" names in full. */

@@ -4,6 +4,7 @@ import {packageFile} from '../packageFile';
 
 /** Arabic letters only, which leaves out the Persian, Kurdish and Urdu names. */
 const ARABIC_NAME = /^[\u0621-\u064a ]+$/;
+const KURDISH_SPELLING = /ة[^ ]/;
 const LATIN_NAME = /^[A-Z][A-Za-z' -]+$/;
 const VOWEL_SIGNS = /[\u064b-\u0652]/g;
 const DISTRICT = /^(?:محافظة|ولاية|والاية|شعبية|قضاء|ناحية|معتمدية|قرية) /;
@@ -20,7 +21,7 @@ function properness(name: string): number {
     Number(name.startsWith('ال')) +
     Number(/[ةأإ]/.test(name)) -
     Number(/[هى]$/.test(name)) -
-    name.length / 100
+    name.split(' ').length * 1.5
   );
 }
 
@@ -30,7 +31,7 @@ function placeOf(row: string[]): Place {
     .split(',')
     .map(name => name.replace(VOWEL_SIGNS, '').trim());
   const arabic = names
-    .filter(name => ARABIC_NAME.test(name))
+    .filter(name => ARABIC_NAME.test(name) && !KURDISH_SPELLING.test(name))
     .map(name => name.replace(DISTRICT, ''))
     .sort((a, b) => properness(b) - properness(a));
   const latin = names.filter(name => LATIN_NAME.test(name));

@@ -8,6 +8,7 @@ const ELSEWHERE = {
     Baghdad|بغداد|33.341|44.401|city
     Erbil|أربيل|36.183|44.012|city|Irbil,Arbil,Hawler,هولير
     Duhok|دهوك|36.867|42.988|city|Dohuk,Dihok
+    Dujail|الدجيل|33.847|44.234|town
     Samawah|السماوة|31.332|45.294|town
     Soran|سوران|36.653|44.544|town|Diana,ديانا`,
   JO: `
@@ -16,6 +17,7 @@ const ELSEWHERE = {
   LY: `
     Tripoli|طرابلس|32.887|13.187|city|Tarabulus
     Sabha|سبها|27.038|14.428|city|Sebha
+    Tajura|تاجوراء|32.882|13.351|town
     Tarhuna|ترهونة|32.435|13.633|town`,
   OM: `
     Muscat|مسقط|23.584|58.408|city|Masqat

@@ -128,8 +128,8 @@ const PLACE_LABELS: [
   minzoom: number,
   size: Record<number, number>,
 ][] = [
-  ['hamlet', 12.5, {12: 11, 15: 13}],
-  ['area', 10.5, {10: 11, 15: 14}],
+  ['hamlet', 11, {11: 11, 15: 13}],
+  ['area', 9.6, {10: 11, 15: 14}],
   ['town', 7, {7: 11, 15: 16}],
   ['city', 0, {4: 12, 12: 17}],
 ];

@@ -26,7 +26,7 @@ export type Palette = typeof light;
 
 const dark: Palette = {
   land: '#22262b',
-  water: '#12293d',
+  water: '#173650',
   green: '#23352c',
   sand: '#2b2b29',
   civic: '#282b30',

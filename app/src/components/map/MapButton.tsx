@@ -34,7 +34,10 @@ export function MapButton({
       style={[
         styles.button,
         showsWords && styles.wide,
-        {backgroundColor: palette.card},
+        {
+          backgroundColor: palette.card,
+          borderColor: palette.dark ? palette.outline : palette.line,
+        },
       ]}>
       {busy ? (
         <ActivityIndicator size={22} color={palette.ink.accent} />
@@ -55,6 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: PILL,
     boxShadow: FLOATING_SHADOW,
   },

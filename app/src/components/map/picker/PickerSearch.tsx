@@ -10,6 +10,7 @@ import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '../../../context/Look';
 import {readClipboard} from '../../../services/device/clipboard';
 import {space} from '../../../theme/metrics';
+import {isLargeText} from '../../../theme/textStyles';
 import {TextField} from '../../Field';
 import {IconButton} from '../../IconButton';
 import {Notice} from '../../Notice';
@@ -73,7 +74,11 @@ export function PickerSearch({
           label={t('map.picker.search')}
           hideLabel
           icon="search"
-          placeholder={t('map.picker.searchShort')}
+          placeholder={t(
+            isLargeText()
+              ? 'map.picker.searchShortest'
+              : 'map.picker.searchShort',
+          )}
           inputMode="search"
           autoCorrect={false}
           autoCapitalize="none"

@@ -84,6 +84,12 @@ export function PinPanel({
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  // Room for three lines, so that the map does not shift under a finger as the words change.
+  line: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
   words: {flex: 1},
 });
