@@ -2,9 +2,13 @@ import {readFileSync} from 'node:fs';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import {expect, test} from '../harness';
+import {ownerAt} from '../harness/ownerSteps';
 
 const tab = (page, name) => page.getByRole('tab', {name});
 const button = (page, name) => page.getByRole('button', {name, exact: true});
+
+const onDevice = async page =>
+  JSON.stringify(await page.context().storageState({indexedDB: true}));
 
 async function downloadedQr(page, action) {
   const [download] = await Promise.all([
@@ -162,9 +166,36 @@ test('deleting one’s data warns of balances, keeps the shop’s amounts and cl
     name: 'Deleted customer',
     balance: '12.500',
   });
-  const onDevice = async () =>
-    JSON.stringify(await page.context().storageState({indexedDB: true}));
   await expect
-    .poll(onDevice)
+    .poll(() => onDevice(page))
     .not.toMatch(new RegExp(`Sara|Noor|${sara.email}|${sara.user.id}`));
+});
+
+test('a deletion whose reply is lost still clears unsent entries from the device', async ({
+  world,
+  open,
+}) => {
+  const owner = await world.owner();
+  await owner.addByHand();
+  const page = await open(owner);
+  const steps = ownerAt(page);
+  await page.route('**/entries', route =>
+    route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
+  await steps.openCustomer('Khaled Demo');
+  await steps.record('charge', '3', {note: 'Private note'});
+  await steps.back();
+
+  await tab(page, 'Settings').click();
+  await page.getByRole('button', {name: 'Delete my data'}).click();
+  await page.getByText('1 entry has not been sent and will be lost.').waitFor();
+  await page.route('**/me', async route => {
+    if (route.request().method() !== 'DELETE') return route.fallback();
+    const response = await route.fetch();
+    await (response.ok() ? route.abort() : route.fulfill({response}));
+  });
+  await button(page, 'Delete my data').click();
+  await button(page, 'Delete for good').click();
+  await page.getByLabel('E-mail address').waitFor();
+  await expect.poll(() => onDevice(page)).not.toContain('Private note');
 });
