@@ -20,7 +20,7 @@ scenes('six shops', async ({world, open, snap, t}) => {
   await page.locator('.maplibregl-map[aria-busy=false]').waitFor();
   await snap(page, 'shop-detail-whole');
   await page.getByRole('button', {name: t('common.back')}).click();
-  await page.getByTestId('shops').evaluate(list => list.scrollTo({top: 0}));
+  await page.getByTestId('shops').evaluate(list => (list.scrollTop = 0));
   await page.getByTestId('shop').nth(2).waitFor();
   await snap(page, 'shops-6-whole');
   await page.setViewportSize({width: 360, height: 740});
@@ -44,7 +44,7 @@ scenes('no shop, then one', async ({world, open, snap, t}) => {
   await page.getByTestId('due-strip').waitFor();
   await snap(page, 'shops-1');
   await rowOf(page).click();
-  await page.getByText(t('shops.detail.changed')).waitFor();
+  await page.getByTestId('entry').waitFor();
   await snap(page, 'shop-detail-news');
 });
 

@@ -106,7 +106,9 @@ test('a shop is marked with what changed, until it is looked at on any device', 
   );
 
   await openShop(page, 'Sanabel Bakery');
-  await expect(page.getByText('Since you last looked:')).toBeVisible();
+  await expect(
+    page.getByText('Since you last looked: new entry, entry changed'),
+  ).toBeVisible();
   await back(page);
   await expect(marks).toHaveText(['New entry', 'New limit']);
   const other = await open(customer, TALL);

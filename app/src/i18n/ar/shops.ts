@@ -77,7 +77,7 @@ export const shops = {
   },
   news: {entry: 'قيد جديد', edit: 'تعديل في قيد', limit: 'سقف جديد'},
   detail: {
-    changed: 'منذ آخر اطلاع:',
+    changed: 'منذ آخر اطلاع: {{changes}}',
     showCard: 'الدوام والخريطة والاتصال',
     closed:
       'أغلق هذا المحل دفتره. بحسب آخر أرقامه، {{balance}}، وهذا المبلغ خارج المجموع.',

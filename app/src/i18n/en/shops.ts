@@ -66,7 +66,7 @@ export const shops = {
   },
   news: {entry: 'New entry', edit: 'Entry changed', limit: 'New limit'},
   detail: {
-    changed: 'Since you last looked:',
+    changed: 'Since you last looked: {{changes}}',
     showCard: 'Hours, map and contact',
     closed:
       'This shop has closed its book. By its last figures, {{balance}}. That is not in your totals.',

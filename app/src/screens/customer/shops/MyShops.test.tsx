@@ -48,7 +48,8 @@ test('on a phone, a pull refreshes the list and a row opens its shop', async () 
   await seen('Nothing to pay');
 
   await press(/you are KD\s3\.500 in credit/);
-  expect(await screen.findByTestId('balance')).toHaveTextContent('KD 3.500');
+  await seen('No entries yet.');
+  expect(screen.getByTestId('balance')).toHaveTextContent('KD 3.500');
 });
 
 test('Arabic counts shops in four forms', () => {

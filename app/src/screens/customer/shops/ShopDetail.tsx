@@ -10,8 +10,6 @@ import {StandingCard} from '../../../components/ledger/StandingCard';
 import {Notice, StaleNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Placard, Unloaded} from '../../../components/States';
-import {Tag, TagRow} from '../../../components/Tag';
-import {Txt} from '../../../components/Txt';
 import {usePalette} from '../../../context/Look';
 import {useNow} from '../../../hooks/useNow';
 import {useShopAccounts} from '../../../hooks/useShopAccounts';
@@ -72,20 +70,7 @@ function LinkedShop({
     <>
       <StaleNotice query={query} />
       {news.length > 0 && (
-        <TagRow>
-          <Txt kind="detail">{t('shops.detail.changed')}</Txt>
-          {news.map(kind => (
-            <Tag
-              key={kind}
-              tone="accent"
-              icon="notifications"
-              text={t(`shops.news.${kind}`)}
-            />
-          ))}
-          {news.includes('entry') && (
-            <Txt kind="label">{words.latest(shop)}</Txt>
-          )}
-        </TagRow>
+        <Notice icon="notifications" text={words.changes(shop, news)} />
       )}
       {store.closed ? (
         <Notice tone="neutral" icon="lock" text={words.frozen(shop)} />

@@ -10,7 +10,6 @@ import {usePalette} from '../../../context/Look';
 import {useFormat} from '../../../context/Reader';
 import {CARD_SHADOW, RADIUS, space} from '../../../theme/metrics';
 import {isLargeText} from '../../../theme/textStyles';
-import {isolate} from '../../../utils/isolate';
 import {CreditBar} from './CreditBar';
 import {FactLine} from './FactLine';
 import {RowActions} from './RowActions';
@@ -97,15 +96,18 @@ export const ShopRow = memo(function Row({
         <CreditBar shop={shop} />
         <View style={large ? styles.latestStacked : styles.latest}>
           {news && <Tag tone="accent" icon="notifications" text={news} />}
-          <Txt
-            kind="detail"
-            numberOfLines={large || news ? 3 : 1}
-            style={styles.shrink}>
-            {words.join(
-              words.latest(shop),
-              note && !news && !large ? isolate(note) : null,
-            )}
+          <Txt kind="detail" style={styles.shrink}>
+            {words.latest(shop)}
           </Txt>
+          {note && !news && !large ? (
+            <Txt
+              kind="detail"
+              align="end"
+              numberOfLines={1}
+              style={styles.fill}>
+              {note}
+            </Txt>
+          ) : null}
         </View>
       </Touch>
       {!account.store.closed && <RowActions account={account} />}

@@ -8,6 +8,7 @@ import {
   type CreditUse,
   type Due,
   type DueMark,
+  type NewsKind,
   type ShopPosition,
   type Urgency,
 } from '@credit-book/core';
@@ -66,6 +67,8 @@ export interface ShopWords {
   ): {text: string; tone: Tone; share: number | null} | null;
   news(shop: ShopPosition): string | null;
   latest(shop: ShopPosition): string;
+  /** Every kind of change, and the new entry itself. */
+  changes(shop: ShopPosition, news: readonly NewsKind[]): string;
   /** A whole row for a screen reader, the most pressing facts first. */
   sentence(shop: ShopPosition, openLine: string | undefined): string;
   score(shop: ShopPosition): {why: string; next: string};
@@ -183,6 +186,14 @@ export function shopWords(
         kind: kindOf(lastEntry, t),
         amount: format.money(lastEntry.amount, currency),
       });
+    },
+
+    changes(shop, news) {
+      const changes = words
+        .join(...news.map(kind => t(`shops.news.${kind}`)))
+        .toLowerCase();
+      const said = t('shops.detail.changed', {changes});
+      return news.includes('entry') ? `${said}\n${words.latest(shop)}` : said;
     },
 
     sentence(shop, openLine) {
