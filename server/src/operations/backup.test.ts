@@ -65,14 +65,15 @@ test('a backup covers every table that the book has', async () => {
   );
 });
 
-test.each([
+type Move = [name: string, from: () => Promise<Env>, into: () => Promise<Env>];
+const BETWEEN_DATABASES: Move[] = [
+  ['PostgreSQL from SQLite', onSqlite, onThisDatabase],
+  ['SQLite from PostgreSQL', onThisDatabase, onSqlite],
+];
+
+test.each<Move>([
   ['the same kind of database', onThisDatabase, onThisDatabase],
-  ...(ON_POSTGRES
-    ? ([
-        ['PostgreSQL from SQLite', onSqlite, onThisDatabase],
-        ['SQLite from PostgreSQL', onThisDatabase, onSqlite],
-      ] as const)
-    : []),
+  ...(ON_POSTGRES ? BETWEEN_DATABASES : []),
 ])(
   'a book is restored into %s row for row, and work goes on',
   async (_name, from, into) => {
