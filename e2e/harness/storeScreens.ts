@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import sharp from 'sharp';
 
 /** A made-up logo, wider than it is high. */
@@ -13,12 +13,12 @@ export async function logoFile(colour = '#0b6e4f') {
 
 /** What an owner does on the store's screens, in the words of `t`. */
 export function storeScreens(page: Page, t) {
-  const button = (name, within: any = page) =>
+  const button = (name, within: Page | Locator = page) =>
     within.getByRole('button', {name, exact: true});
-  const radio = (name, within: any = page) =>
+  const radio = (name, within: Page | Locator = page) =>
     within.getByRole('radio', {name, exact: true});
   /** A field that opens a picker is named "Label: value". */
-  const picker = (label, within: any = page) =>
+  const picker = (label, within: Page | Locator = page) =>
     within.getByRole('button', {name: `${label}: `});
   const editButton = section =>
     button(t('store.edit.open', {section: t(`store.section.${section}`)}));

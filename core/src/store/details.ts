@@ -22,6 +22,9 @@ export type StoreDetails = Pick<Store, (typeof PARTS)[StorePart][number]>;
 
 const ALL_PARTS = Object.keys(PARTS) as StorePart[];
 
+/** Between two pins these are asked too, or one side's zone could end up with the other's pin. */
+const FOLLOW_THE_PIN: StorePart[] = ['address', 'timeZone', 'currency'];
+
 export function partsOf(
   store: StoreDetails,
   parts: readonly StorePart[],
@@ -59,11 +62,18 @@ export function mergeSaves(
 ): Merge {
   const byMe = changedParts(base, mine);
   const byThem = changedParts(base, theirs);
+  const differing = changedParts(mine, theirs);
+  const byBoth = differing.filter(
+    part => byMe.includes(part) && byThem.includes(part),
+  );
+  const clashes = differing.filter(
+    part =>
+      byBoth.includes(part) ||
+      (byBoth.includes('pin') && FOLLOW_THE_PIN.includes(part)),
+  );
   return {
-    merged: {...detailsOf(theirs), ...partsOf(mine, byMe)},
-    clashes: changedParts(mine, theirs).filter(
-      part => byMe.includes(part) && byThem.includes(part),
-    ),
+    merged: {...detailsOf(theirs), ...partsOf(mine, [...byMe, ...clashes])},
+    clashes,
   };
 }
 

@@ -39,6 +39,21 @@ describe('two saves', () => {
     });
   });
 
+  test('of two pins also ask about what came with either', () => {
+    const mine = {...base, lat: 29.34};
+    const abroad = {
+      ...base,
+      lat: 26.2,
+      lng: 50.58,
+      timeZone: 'Asia/Bahrain',
+      currency: 'BHD' as const,
+    };
+    expect(mergeSaves(base, mine, abroad)).toEqual({
+      merged: mine,
+      clashes: ['pin', 'timeZone', 'currency'],
+    });
+  });
+
   test('never make a pin from one’s latitude and the other’s longitude', () => {
     const mine = {...base, lat: 29.34};
     expect(mergeSaves(base, mine, {...base, lng: 48.08})).toEqual({

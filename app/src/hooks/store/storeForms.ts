@@ -23,9 +23,25 @@ import * as z from 'zod';
 
 export type Pin = Pick<StoreDetails, 'lat' | 'lng' | 'area'>;
 
+type About = Pick<StoreDetails, 'name' | 'altName' | 'category' | 'phone'>;
+type Terms = Pick<
+  StoreDetails,
+  'currency' | 'defaultCreditLimit' | 'defaultDueDay' | 'listed'
+>;
+
+export interface TermsTyped {
+  /** Null where the pin proposes none. */
+  currency: Currency | null;
+  defaultCreditLimit: string;
+  defaultDueDay: string;
+  listed: boolean;
+}
+
 export const shopForm = storeRequest.pick({name: true, category: true});
 
-export const aboutForm = (country: CountryCode) =>
+export const aboutForm = (
+  country: CountryCode,
+): z.ZodType<About, About & {altName: string}> =>
   shopForm.extend({altName: orBlank(nameField), phone: phoneField(country)});
 
 /** The phone is read last, for the country that the pin turned out to be in. */
@@ -55,14 +71,15 @@ export const locationForm = z.object({
   currency: z.enum(CURRENCIES),
 });
 
-export const termsForm = (decimalMark: DecimalMark) =>
+export const termsForm = (
+  decimalMark: DecimalMark,
+): z.ZodType<Terms, TermsTyped> =>
   z.object({
     currency: z.custom<Currency | null>().pipe(z.enum(CURRENCIES, 'required')),
     defaultCreditLimit: typedAmount(decimalMark),
     defaultDueDay: typedDueDay,
     listed: z.boolean(),
   });
-export type TermsTyped = z.input<ReturnType<typeof termsForm>>;
 
 /** Text stands for no hours, or for hours that we cannot read, which are kept as they are. */
 export const hoursForm = z.object({

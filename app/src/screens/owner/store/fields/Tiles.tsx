@@ -5,6 +5,7 @@ import {Touch} from '../../../../components/Touch';
 import {Txt} from '../../../../components/Txt';
 import {usePalette} from '../../../../context/Look';
 import {RADIUS, space} from '../../../../theme/metrics';
+import {isLargeText} from '../../../../theme/textStyles';
 
 interface Props<Value> {
   label: string;
@@ -16,7 +17,7 @@ interface Props<Value> {
     icon?: IconName;
     disabled?: boolean;
   }[];
-  /** At most: a tile whose words need more room takes it. */
+  /** Under large text, a tile whose words need more room takes it. */
   columns?: number;
   value: Value;
   onChange(value: Value): void;
@@ -33,7 +34,8 @@ export function Tiles<Value>({
 }: Props<Value>): ReactNode {
   const palette = usePalette();
   // A little under an even share, which leaves room for the gaps.
-  const minWidth = `${100 / columns - 3}%` as const;
+  const share = `${100 / columns - 3}%` as const;
+  const size = isLargeText() ? {minWidth: share} : {flexBasis: share};
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -55,7 +57,7 @@ export function Tiles<Value>({
               aria-label={option.label}
               aria-checked={chosen}
               disabled={option.disabled}
-              style={[styles.tile, fill, {minWidth}]}
+              style={[styles.tile, fill, size]}
               onPress={() => onChange(option.value)}>
               {option.icon && <Icon name={option.icon} color={color} />}
               <Txt
