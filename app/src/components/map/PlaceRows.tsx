@@ -2,6 +2,7 @@ import {currencyAt, HOMELANDS, type Place} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useReader} from '../../context/Reader';
+import {cappedText} from '../../theme/textStyles';
 import {isolate} from '../../utils/isolate';
 import {Row} from '../Row';
 import {Txt} from '../Txt';
@@ -30,7 +31,7 @@ export function PlaceRows({places, onPick}: Props): ReactNode {
       : `${country} – ${isolate(otherName)}`;
   }
 
-  return places
+  const rows = places
     .slice(0, MOST_SHOWN)
     .map(place => (
       <Row
@@ -42,4 +43,13 @@ export function PlaceRows({places, onPick}: Props): ReactNode {
         onPress={() => onPick(place)}
       />
     ));
+  const credit = cappedText(11);
+  return (
+    <>
+      {rows}
+      <Txt kind="detail" {...credit}>
+        {t('map.placesCredit')}
+      </Txt>
+    </>
+  );
 }

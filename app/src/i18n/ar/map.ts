@@ -1,5 +1,7 @@
 export const map = {
   credit: '\u2066© OpenMapTiles © OpenStreetMap contributors\u2069',
+  placesCredit:
+    'الأماكن: \u2066GeoNames, OpenStreetMap, Who’s On First, dr5hn\u2069',
   unavailable: 'تعذّر عرض الخريطة.',
   zoomIn: 'تكبير',
   zoomOut: 'تصغير',

@@ -1,5 +1,6 @@
 export const map = {
   credit: '© OpenMapTiles © OpenStreetMap contributors',
+  placesCredit: 'Places: GeoNames, OpenStreetMap, Who’s On First, dr5hn',
   unavailable: 'The map could not be shown.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
