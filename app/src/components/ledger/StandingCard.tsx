@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  half: {flexGrow: 1, minWidth: '47%'},
+  half: {minWidth: '47%'},
   whole: {width: '100%'},
 });
