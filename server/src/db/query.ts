@@ -15,6 +15,8 @@ export interface Spelling {
   /** Text that sorts by code point. */
   keyType: Expression<unknown>;
   bytesType: Expression<unknown>;
+  /** The hidden column, if any, that orders a table's rows as they lie on disk. */
+  diskOrder?: 'rowid';
 }
 
 export interface Query<Params, Row> {

@@ -41,6 +41,7 @@ const compile = statementCompiler(
       sql`${sql.ref(column)} in (select value from json_each(${values}))`,
     keyType: sql`text`,
     bytesType: sql`blob`,
+    diskOrder: 'rowid',
   },
 );
 

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Reader} from '../db/database';
+import type {Query} from '../db/query';
 import type {Tables} from '../db/schema';
 
 export type DataTable = Exclude<keyof Tables, 'meta'>;
@@ -24,23 +25,33 @@ export const DATA_TABLES = Object.keys(KEYS) as DataTable[];
 const ROWS_AT_ONCE = 500;
 const IMAGES_AT_ONCE = 4;
 
-/** A whole table in the order of its key. Every page costs the same, and few rows are held at once. */
+type Row = Record<string, unknown>;
+
+/** Ids are random, so their order would cost a read from disk for each row. It serves where there is no other. */
+const pageAfter =
+  (table: DataTable, size: number, last?: Row): Query<void, Row>['build'] =>
+  (db, _, {diskOrder}) => {
+    const names = diskOrder ? [diskOrder] : KEYS[table];
+    const order = sql.join(names.map(name => sql.ref(name)));
+    const hidden = diskOrder ? sql`, ${order}` : sql``;
+    const rest = last
+      ? sql`where (${order}) > (${sql.join(names.map(name => last[name]))})`
+      : sql``;
+    const page = sql<Row>`select * ${hidden} from ${sql.table(table)} ${rest} order by ${order} limit ${sql.lit(size)}`;
+    return {compile: () => page.compile(db)};
+  };
+
+/** A whole table of a snapshot. Every page costs the same, and few rows are held at once. */
 export async function* pagesOf<Table extends DataTable>(
   reader: Reader,
   table: Table,
 ): AsyncGenerator<Tables[Table][]> {
   const size = table === 'media' ? IMAGES_AT_ONCE : ROWS_AT_ONCE;
-  const names: (keyof Tables[Table] & string)[] = KEYS[table];
-  const key = sql.join(names.map(name => sql.ref(name)));
-  let rest = sql``;
-  for (;;) {
-    const page = sql<
-      Tables[Table]
-    >`select * from ${sql.table(table)} ${rest} order by ${key} limit ${sql.lit(size)}`;
-    const rows = await reader.once(db => ({compile: () => page.compile(db)}));
-    if (rows.length > 0) yield rows;
-    const last = rows[size - 1];
-    if (!last) return;
-    rest = sql`where (${key}) > (${sql.join(names.map(name => last[name]))})`;
-  }
+  let last: Row | undefined;
+  do {
+    const rows: Row[] = await reader.once(pageAfter(table, size, last));
+    if (rows.length > 0)
+      yield rows.map(({rowid, ...row}) => row as unknown as Tables[Table]);
+    last = rows[size - 1];
+  } while (last);
 }
