@@ -12,6 +12,7 @@ import {tryInstalled} from './tryInstalled';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const scratch = mkdtempSync(join(tmpdir(), 'credit-book-package-'));
+const clone = join(scratch, 'clone');
 /** Without the programs of this clone, which `npm run` adds. */
 const PATH = process.env.PATH?.split(delimiter)
   .filter(folder => !folder.startsWith(ROOT))
@@ -24,7 +25,8 @@ async function run(
 ): Promise<string> {
   const {stdout} = await promisify(execFile)(program, words, {
     cwd,
-    env: {...process.env, PATH},
+    // Where better-sqlite3 has to be compiled, optimising it would take most of the time.
+    env: {...process.env, PATH, CFLAGS: '-O0', CXXFLAGS: '-O0'},
     maxBuffer: Infinity,
   });
   return stdout.trim();
@@ -44,14 +46,20 @@ async function install(name: string, source: string): Promise<void> {
   const folder = join(scratch, name);
   mkdirSync(folder);
   await step(`install from ${name}`, () =>
-    run(folder, 'npm', 'install', '--prefix', folder, source),
+    run(
+      folder,
+      'npm',
+      'install',
+      '--loglevel=error',
+      '--prefix',
+      folder,
+      source,
+    ),
   );
   await step(`use the install from ${name}`, () => tryInstalled(folder));
 }
 
 async function fromClone(): Promise<void> {
-  const clone = join(scratch, 'clone');
-  await run(scratch, 'git', 'clone', '--quiet', ROOT, clone);
   const tarball = join(
     clone,
     await step('npm pack in a fresh clone', () =>
@@ -82,14 +90,15 @@ async function fromClone(): Promise<void> {
   await install('tarball', tarball);
 }
 
+await run(scratch, 'git', 'clone', '--quiet', ROOT, clone);
 const outcomes = await Promise.allSettled([
   fromClone(),
-  install('git', `git+${pathToFileURL(join(ROOT, '.git'))}`),
+  install('git', `git+${pathToFileURL(clone)}`),
 ]);
 rmSync(scratch, {recursive: true, force: true});
 for (const outcome of outcomes) {
   if (outcome.status === 'rejected') {
-    console.error(outcome.reason);
+    console.error(outcome.reason.stack);
     process.exitCode = 1;
   }
 }
