@@ -1,14 +1,14 @@
 # Not run: this file was written where no Docker engine was at hand. Its two npm steps
 # are the ones that `npm run test:package` runs. See docs/server.md.
 
-FROM node:22-bookworm AS build
+FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
 # Street data in map-sources/ (`npm run map:streets`) goes into the map.
 ARG MAP_COUNTRIES
 RUN npm pack && npm install --prefix /opt/credit-book /source/credit-book-*.tgz
 
-FROM node:22-bookworm-slim
+FROM node:24-bookworm-slim
 COPY --from=build /opt/credit-book/node_modules /opt/credit-book/node_modules
 ENV PATH=/opt/credit-book/node_modules/.bin:$PATH \
     NODE_ENV=production \
