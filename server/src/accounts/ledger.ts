@@ -10,13 +10,8 @@ import {batchedLookup} from '../batched';
 import type {Book} from '../book';
 import type {Reader, Transaction} from '../db/database';
 import {memoized, query} from '../db/query';
-import {
-  isoOf,
-  type AccountRow,
-  type Instant,
-  type StoreRow,
-  type Tables,
-} from '../db/schema';
+import type {AccountRow, Instant, StoreRow, Tables} from '../db/schema';
+import {isoOf} from '../iso';
 import {
   dayAt,
   rollTo,

@@ -198,5 +198,3 @@ export interface Tables {
 }
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
-export const isoOf = (instant: Instant): string =>
-  new Date(instant).toISOString();

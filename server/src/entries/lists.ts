@@ -16,7 +16,8 @@ import {ownStoreId, permit, type Caller} from '../access';
 import {partiesFinder} from '../accounts/ledger';
 import type {Book} from '../book';
 import {query} from '../db/query';
-import {isoOf, type EntryRow, type Flag} from '../db/schema';
+import type {EntryRow, Flag} from '../db/schema';
+import {isoOf} from '../iso';
 import {pageFrom, readCursor} from '../http/paging';
 import {entryView} from './view';
 

@@ -1,8 +1,8 @@
 import {toAmount, type Entry} from '@credit-book/core';
-import {isoOf, type EntryRow} from '../db/schema';
+import type {EntryRow} from '../db/schema';
+import {isoOf} from '../iso';
 
 export function entryView(row: EntryRow): Entry {
-  const createdAt = isoOf(row.createdAt);
   return {
     id: row.id,
     accountId: row.accountId,
@@ -19,8 +19,7 @@ export function entryView(row: EntryRow): Entry {
     edited: row.edits > 0,
     deleted: row.deletedAt !== null,
     day: row.day,
-    occurredAt:
-      row.occurredAt === row.createdAt ? createdAt : isoOf(row.occurredAt),
-    createdAt,
+    occurredAt: isoOf(row.occurredAt),
+    createdAt: isoOf(row.createdAt),
   };
 }

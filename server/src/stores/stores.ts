@@ -3,7 +3,8 @@ import type {Kysely} from 'kysely';
 import type {Book} from '../book';
 import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
-import {isoOf, type StoreRow, type Tables} from '../db/schema';
+import type {StoreRow, Tables} from '../db/schema';
+import {isoOf} from '../iso';
 import {Refusal} from '../errors';
 
 const openStore = (db: Kysely<Tables>, p: {id: string}) =>

@@ -3,7 +3,8 @@ import type {Role, User, UserChange} from '@credit-book/core';
 import type {Book} from '../book';
 import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
-import {isoOf, type UserRow} from '../db/schema';
+import type {UserRow} from '../db/schema';
+import {isoOf} from '../iso';
 import {Refusal} from '../errors';
 import {randomToken} from '../vault';
 
