@@ -4,7 +4,7 @@ const TILE_POINTS = 256;
 const SCALE = 2;
 /** Drawn and thrown away, so that a label near the edge is placed as on the next sheet. */
 const MARGIN_POINTS = 96;
-const QUALITY = 0.55;
+const QUALITY = 0.3;
 
 const arabicReady = maplibregl.setRTLTextPlugin('/rtl-text.js', false);
 const maps = new Map();

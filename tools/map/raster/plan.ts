@@ -36,6 +36,12 @@ const SHEET_LEVELS = 2;
 const FIRST_ZOOM = 4;
 /** From this level on, only built-up tiles are drawn. */
 const TOWN_ZOOM = 14;
+/** The deepest level names the streets, so it comes before the one above it, which can be enlarged instead. */
+const STREET_LEVELS = [
+  ...zoomsFrom(BASE_TILE_ZOOM + 1, RASTER_ZOOM - 2),
+  RASTER_ZOOM,
+  RASTER_ZOOM - 1,
+];
 const TOWN_STREET = /^(?:minor|tertiary|pedestrian)$/;
 const LEAST_CORNERS = 16;
 const AREA_METRES = 700;
@@ -81,7 +87,7 @@ function sheetsOf(set: TileSet, tiles: Tile[]): Sheet[] {
   return [...sheets.values()];
 }
 
-/** The busiest tiles of a level come first, so a full pack ends in the quietest streets. */
+/** The busiest tiles of a level come first, so a full pack gives up the quietest streets. */
 function streetTilesAt(z: number, density: Density): Tile[] {
   const level: Density = new Map();
   for (const {tile, corners} of density.values())
@@ -113,9 +119,7 @@ export function planSheets(regions: Bounds[], density: Density): Sheet[] {
     ...sheetsOf('ground', within(BASE_TILE_ZOOM)),
     ...sheetsOf(
       'streets',
-      zoomsFrom(BASE_TILE_ZOOM + 1, RASTER_ZOOM).flatMap(z =>
-        streetTilesAt(z, density),
-      ),
+      STREET_LEVELS.flatMap(z => streetTilesAt(z, density)),
     ),
   ];
 }

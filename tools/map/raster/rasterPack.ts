@@ -81,7 +81,7 @@ export async function buildRasterPack(
       const size = drawn.reduce((sum, [, picture]) => sum + picture.length, 0);
       if (bytes + size > MOST_BYTES) {
         report(
-          `iOS tiles are full; ${sheets.length - done} sheets of the quietest streets stay coarser`,
+          `iOS tiles are full; ${sheets.length - done} sheets are left to be enlarged from coarser ones`,
         );
         break;
       }
