@@ -55,10 +55,8 @@ export type BookRoutes = {
   DeleteData: undefined;
 };
 
-export type RouteProps<Name extends keyof BookRoutes> = NativeStackScreenProps<
-  BookRoutes,
-  Name
->;
+export type BookScreenProps<Name extends keyof BookRoutes> =
+  NativeStackScreenProps<BookRoutes, Name>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace

@@ -8,7 +8,7 @@ import {useSession} from '../../context/Session';
 import {useEntry, useEntryDelete} from '../../hooks/useEntry';
 import {useNow} from '../../hooks/useNow';
 import {useRole} from '../../hooks/useRole';
-import type {RouteProps} from '../../navigation/routes';
+import type {BookScreenProps} from '../../navigation/routes';
 import {failedWith} from '../../services/http/ApiError';
 import {isLargeText} from '../../theme/textStyles';
 import {Button, ButtonRow} from '../Button';
@@ -26,7 +26,7 @@ import {EntryPhoto} from './EntryPhoto';
 export function EntryDetail({
   route,
   navigation,
-}: RouteProps<'EntryDetail'>): ReactNode {
+}: BookScreenProps<'EntryDetail'>): ReactNode {
   const {currency, timeZone} = route.params;
   const {t} = useTranslation();
   const format = useFormat();

@@ -7,9 +7,9 @@ import {Screen} from '../../components/Screen';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useProfileForm} from '../../hooks/useProfileForm';
 import {useUserChange} from '../../hooks/useUser';
-import type {RouteProps} from '../../navigation/routes';
+import type {BookScreenProps} from '../../navigation/routes';
 
-export function Profile({navigation}: RouteProps<'Profile'>): ReactNode {
+export function Profile({navigation}: BookScreenProps<'Profile'>): ReactNode {
   const {t} = useTranslation();
   const form = useProfileForm();
   const change = useUserChange();

@@ -8,7 +8,7 @@ import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Placard} from '../../../components/States';
 import {useFormat} from '../../../context/Reader';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 
 export type Failure = 'failed' | 'cancelled' | 'unreachable' | 'noForm';
 
@@ -18,7 +18,7 @@ export function Ending({
   children,
 }: PropsWithChildren<{accountId: string}>): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation<RouteProps<'Pay'>['navigation']>();
+  const navigation = useNavigation<BookScreenProps<'Pay'>['navigation']>();
   return (
     <Screen
       footer={

@@ -12,12 +12,12 @@ import {Placard, Unloaded} from '../../../components/States';
 import {useFormat} from '../../../context/Reader';
 import type {PayAttempt} from '../../../hooks/usePayForm';
 import {useShopAccounts} from '../../../hooks/useShopAccounts';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {AmountStep} from './AmountStep';
 import {CardStep} from './CardStep';
 import {Ending, PaymentFailed} from './Outcomes';
 
-export function Pay({route}: RouteProps<'Pay'>): ReactNode {
+export function Pay({route}: BookScreenProps<'Pay'>): ReactNode {
   const {accountId} = route.params;
   const {t} = useTranslation();
   const shops = useShopAccounts();

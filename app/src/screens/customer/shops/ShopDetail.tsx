@@ -14,7 +14,7 @@ import {usePalette} from '../../../context/Look';
 import {useNow} from '../../../hooks/useNow';
 import {useShopAccounts} from '../../../hooks/useShopAccounts';
 import {useShopNews} from '../../../hooks/useShopNews';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {space} from '../../../theme/metrics';
 import {AboutShop} from './AboutShop';
 import {FactLine} from './FactLine';
@@ -25,7 +25,7 @@ import {useShopWords} from './shopWords';
 export function ShopDetail({
   route,
   navigation,
-}: RouteProps<'ShopDetail'>): ReactNode {
+}: BookScreenProps<'ShopDetail'>): ReactNode {
   const {t} = useTranslation();
   const query = useShopAccounts();
   const account = query.data?.find(({id}) => id === route.params.accountId);

@@ -10,13 +10,13 @@ import {useCustomerForm, useOpenAccount} from '../../../hooks/useCustomerForm';
 import {useAccountChange} from '../../../hooks/useCustomers';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {CodeScanner} from './CodeScanner';
 import {CustomerFields} from './CustomerFields';
 
 export function AddCustomer({
   navigation,
-}: RouteProps<'AddCustomer'>): ReactNode {
+}: BookScreenProps<'AddCustomer'>): ReactNode {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();

@@ -2,7 +2,7 @@ import type {Account, Entry} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useEntryChange} from '../../../hooks/useEntry';
 import {usePicture} from '../../../hooks/usePicture';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {failedWith} from '../../../services/http/ApiError';
 import {WithCustomer} from '../WithCustomer';
 import {EntryForm, type EntryValues} from './EntryForm';
@@ -44,7 +44,7 @@ export function EditEntry({
   route: {
     params: {entry},
   },
-}: RouteProps<'EditEntry'>): ReactNode {
+}: BookScreenProps<'EditEntry'>): ReactNode {
   return (
     <WithCustomer accountId={entry.accountId}>
       {account => <Correction account={account} entry={entry} />}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useOutbox} from '../../../context/Outbox';
 import {useToast} from '../../../context/Prompts';
 import {useKeptPhoto} from '../../../hooks/useKeptPhoto';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {isPending} from '../../../services/outbox/contents';
 import type {OutboxItem} from '../../../services/outbox/format';
 import {WithCustomer} from '../WithCustomer';
@@ -50,7 +50,7 @@ export function FixEntry({
   route: {
     params: {item},
   },
-}: RouteProps<'FixEntry'>): ReactNode {
+}: BookScreenProps<'FixEntry'>): ReactNode {
   return (
     <WithCustomer accountId={item.payload.accountId}>
       {account => <Amending account={account} item={item} />}

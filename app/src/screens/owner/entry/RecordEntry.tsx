@@ -4,7 +4,7 @@ import {v4 as uuid} from 'uuid';
 import {useOutbox} from '../../../context/Outbox';
 import {useEntryTime} from '../../../hooks/useEntryTime';
 import {useOwnStore} from '../../../hooks/useOwnStore';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {TodayDialog} from '../calendar/TodayDialog';
 import {WithCustomer} from '../WithCustomer';
 import {EntryForm, type EntryValues} from './EntryForm';
@@ -50,7 +50,7 @@ function NewEntry({
 
 export function RecordEntry({
   route: {params},
-}: RouteProps<'RecordEntry'>): ReactNode {
+}: BookScreenProps<'RecordEntry'>): ReactNode {
   return (
     <WithCustomer accountId={params.accountId}>
       {account => <NewEntry account={account} type={params.type} />}

@@ -12,7 +12,7 @@ import {useFormat} from '../../../context/Reader';
 import {editedTerms, useCustomerForm} from '../../../hooks/useCustomerForm';
 import {useAccountChange, useUnlink} from '../../../hooks/useCustomers';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {CustomerFields} from '../customers/CustomerFields';
 import {WithCustomer} from '../WithCustomer';
 
@@ -125,7 +125,7 @@ function Terms({account}: {account: Account}): ReactNode {
 
 export function CustomerSettings({
   route,
-}: RouteProps<'CustomerSettings'>): ReactNode {
+}: BookScreenProps<'CustomerSettings'>): ReactNode {
   return (
     <WithCustomer accountId={route.params.accountId}>
       {account => <Terms account={account} />}

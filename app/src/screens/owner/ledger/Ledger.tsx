@@ -12,7 +12,7 @@ import {useFormat} from '../../../context/Reader';
 import {useAccountChange, useAccountRefresh} from '../../../hooks/useCustomers';
 import {useOwnStore} from '../../../hooks/useOwnStore';
 import {useUnsentOf} from '../../../hooks/useUnsentLines';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {isLargeText} from '../../../theme/textStyles';
 import {UnsentNotice} from '../outbox/UnsentNotice';
 import {WithCustomer} from '../WithCustomer';
@@ -110,7 +110,7 @@ function OpenLedger({account}: {account: Account}): ReactNode {
   );
 }
 
-export function Ledger({route}: RouteProps<'Ledger'>): ReactNode {
+export function Ledger({route}: BookScreenProps<'Ledger'>): ReactNode {
   return (
     <WithCustomer accountId={route.params.accountId}>
       {account => <OpenLedger key={account.id} account={account} />}

@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/Screen';
 import {useToast} from '../../../context/Prompts';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {CodeScanner} from '../customers/CodeScanner';
 
 export function LinkCustomer({
   route,
   navigation,
-}: RouteProps<'LinkCustomer'>): ReactNode {
+}: BookScreenProps<'LinkCustomer'>): ReactNode {
   const {t} = useTranslation();
   const toast = useToast();
   return (

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {Screen} from '../../../components/Screen';
 import {Unloaded} from '../../../components/States';
 import {useOwnStoreQuery} from '../../../hooks/useOwnStore';
-import type {RouteProps} from '../../../navigation/routes';
+import type {BookScreenProps} from '../../../navigation/routes';
 import {DraftsLoaded} from './DraftsLoaded';
 import {PlaceStep} from './setup/PlaceStep';
 import {ShopStep} from './setup/ShopStep';
@@ -13,7 +13,7 @@ import {WaysOut} from './setup/WaysOut';
 export function StoreSetup({
   navigation,
   route,
-}: RouteProps<'StoreSetup'>): ReactNode {
+}: BookScreenProps<'StoreSetup'>): ReactNode {
   const store = useOwnStoreQuery();
   const {shop, place} = route.params ?? {};
 
