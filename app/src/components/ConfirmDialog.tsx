@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDismissal} from '../hooks/useDismissal';
 import {Button, ButtonRow} from './Button';
 import {Dialog} from './Dialog';
 import {Txt} from './Txt';
@@ -27,22 +28,20 @@ export function ConfirmDialog({
   onAnswer,
 }: Props): ReactNode {
   const {t} = useTranslation();
+  const {dialog, stepAside} = useDismissal();
+  // An answer may close the modal beneath this one, or open another.
+  const answer = (yes: boolean) => () => stepAside().then(() => onAnswer(yes));
   return (
-    <Dialog title={title} onClose={() => onAnswer(false)}>
+    <Dialog {...dialog} title={title} onClose={answer(false)}>
       {message ? <Txt>{message}</Txt> : null}
       <ButtonRow>
         <Button
           grow
           look="tinted"
           title={cancel ?? t('common.cancel')}
-          onPress={() => onAnswer(false)}
+          onPress={answer(false)}
         />
-        <Button
-          grow
-          danger={danger}
-          title={confirm}
-          onPress={() => onAnswer(true)}
-        />
+        <Button grow danger={danger} title={confirm} onPress={answer(true)} />
       </ButtonRow>
     </Dialog>
   );

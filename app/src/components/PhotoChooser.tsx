@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDismissal} from '../hooks/useDismissal';
 import {pickPhoto} from '../services/device/photoPicker';
 import type {LocalPhoto} from '../services/device/types';
 import {Button} from './Button';
@@ -19,19 +20,23 @@ interface Props {
 export function PhotoChooser({onPicked, onClose}: Props): ReactNode {
   const {t} = useTranslation();
   const [trouble, setTrouble] = useState<Source | 'failed'>();
+  const {dialog, stepAside, comeBack} = useDismissal();
 
   async function pick(source: Source): Promise<void> {
+    // iOS's gallery answers while it is still closing, too early to close a dialog beneath it.
+    await stepAside();
     const result = await pickPhoto(source);
-    if (result.status === 'picked') {
-      onPicked(result.photo);
-      onClose();
-    } else if (result.status !== 'cancelled') {
+    if (result.status === 'denied' || result.status === 'failed') {
       setTrouble(result.status === 'denied' ? source : 'failed');
+      comeBack();
+      return;
     }
+    if (result.status === 'picked') onPicked(result.photo);
+    onClose();
   }
 
   return (
-    <Dialog title={t('common.photo.choose')} onClose={onClose}>
+    <Dialog {...dialog} title={t('common.photo.choose')} onClose={onClose}>
       <Row
         icon="photo-camera"
         title={t('common.photo.camera')}

@@ -44,7 +44,13 @@ export function PromptsProvider({children}: PropsWithChildren): ReactNode {
       <ToastContext value={setToast}>
         {children}
         {toast ? <Toast message={toast} /> : null}
-        {asked && <ConfirmDialog {...asked.question} onAnswer={asked.answer} />}
+        {asked && (
+          <ConfirmDialog
+            key={asked.question.title}
+            {...asked.question}
+            onAnswer={asked.answer}
+          />
+        )}
       </ToastContext>
     </ConfirmContext>
   );
