@@ -24,7 +24,8 @@ export function usePosition(): UseQueryResult<PositionResult> {
   return useQuery({
     queryKey: keys.position,
     queryFn: currentPosition,
-    staleTime: Infinity,
+    // Everything else is fetched again when the app wakes, which it does after each permission request.
+    staleTime: 'static',
     gcTime: 0,
     meta: UNSAVED,
   });

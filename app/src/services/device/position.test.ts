@@ -1,7 +1,7 @@
 import {afterEach, expect, jest, test} from '@jest/globals';
 import Geolocation from 'react-native-geolocation-service';
 import type {GeoPosition} from 'react-native-geolocation-service';
-import {requestMultiple} from 'react-native-permissions';
+import {check, requestMultiple} from 'react-native-permissions';
 import {currentPosition} from './position';
 import {backToIos, onAndroid, userAnswers} from './testing/phone';
 
@@ -41,6 +41,7 @@ test.each([
   'on Android, with only the approximate position %s',
   async (coarse, result) => {
     onAndroid();
+    jest.mocked(check).mockResolvedValueOnce('denied');
     jest.mocked(requestMultiple).mockResolvedValueOnce({
       'android.permission.ACCESS_FINE_LOCATION': 'denied',
       'android.permission.ACCESS_COARSE_LOCATION': coarse,
@@ -49,6 +50,14 @@ test.each([
     expect(await currentPosition()).toEqual(result);
   },
 );
+
+test('on Android, an approximate position once allowed is not asked about again', async () => {
+  onAndroid();
+  jest.mocked(check).mockResolvedValueOnce('granted');
+  locate.mockImplementationOnce(succeed => succeed(fix));
+  expect(await currentPosition()).toEqual(found);
+  expect(requestMultiple).not.toHaveBeenCalled();
+});
 
 test.each([
   [1, 'denied'],

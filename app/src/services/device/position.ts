@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
-import {PERMISSIONS, requestMultiple} from 'react-native-permissions';
+import {check, PERMISSIONS, requestMultiple} from 'react-native-permissions';
 import {askPermission} from './permission';
 import type {PermissionAnswer} from './permission';
 import {requestPosition} from './positionRequest';
@@ -10,6 +10,9 @@ async function askForLocation(): Promise<PermissionAnswer> {
   if (Platform.OS === 'ios') {
     return askPermission(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE);
   }
+  // Asking again would press for the exact position at every visit.
+  if ((await check(PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION)) === 'granted')
+    return 'granted';
   // Android 12 wants both in one request, and lets the user grant the approximate one alone.
   const answers = await requestMultiple([
     PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
