@@ -4,7 +4,8 @@ import {usePalette} from '../context/Look';
 import {useReader} from '../context/Reader';
 import type {Tone} from '../theme/palette';
 import {textStyles, type TextKind} from '../theme/textStyles';
-import {textStart} from '../theme/typeface';
+import {startSide} from '../theme/typeface';
+import {directionOf} from '../utils/direction';
 
 interface Props extends TextProps {
   kind?: TextKind;
@@ -23,16 +24,19 @@ export function Txt({
   const palette = usePalette();
   const {rtl} = useReader();
   const ink = tone ?? (kind === 'detail' ? 'neutral' : undefined);
-  const start = textStart(rtl);
-  const end = start.textAlign === 'left' ? 'right' : 'left';
+  const start = startSide(rtl);
+  const end = start === 'left' ? 'right' : 'left';
+  const words = typeof text.children === 'string' ? text.children : '';
   return (
     <Text
       {...text}
       style={[
         textStyles[kind],
-        start,
-        align !== 'start' && {textAlign: align === 'end' ? end : align},
-        {color: ink ? palette.ink[ink] : palette.text},
+        {
+          color: ink ? palette.ink[ink] : palette.text,
+          textAlign: ({start, end, center: 'center'} as const)[align],
+          writingDirection: directionOf(words),
+        },
         style,
       ]}
     />

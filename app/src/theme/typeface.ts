@@ -1,4 +1,4 @@
-import {PixelRatio, type TextStyle} from 'react-native';
+import {PixelRatio} from 'react-native';
 
 export const fontFamily: string | undefined = undefined;
 
@@ -13,6 +13,6 @@ export function fontSize(points: number): number {
 }
 
 /** In text, phones read `left` as the side where the layout starts. */
-export function textStart(rtl: boolean): TextStyle {
-  return {textAlign: 'left', writingDirection: rtl ? 'rtl' : 'ltr'};
+export function startSide(_rtl: boolean): 'left' | 'right' {
+  return 'left';
 }

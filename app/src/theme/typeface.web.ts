@@ -1,5 +1,3 @@
-import type {TextStyle} from 'react-native';
-
 export const fontFamily: string | undefined =
   '"Noto Sans Arabic", system-ui, sans-serif';
 
@@ -16,6 +14,6 @@ export function fontSize(points: number): number {
 }
 
 /** A browser aligns text by its first letter, which strands a Latin name in an Arabic list. */
-export function textStart(rtl: boolean): TextStyle {
-  return {textAlign: rtl ? 'right' : 'left'};
+export function startSide(rtl: boolean): 'left' | 'right' {
+  return rtl ? 'right' : 'left';
 }
