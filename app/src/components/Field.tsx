@@ -12,6 +12,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {
   StyleSheet,
   View,
@@ -71,6 +72,7 @@ export function TextField({
   ref,
   ...input
 }: TextFieldProps): ReactNode {
+  const {t} = useTranslation();
   const palette = usePalette();
   const {rtl} = useReader();
   const [focused, setFocused] = useState(false);
@@ -90,6 +92,8 @@ export function TextField({
           'aria-invalid': Boolean(error),
           'aria-describedby': note && noteId,
         }}
+        // iOS puts the key above a number pad, in English unless it is named.
+        inputAccessoryViewButtonLabel={input.enterKeyHint && t('common.done')}
         {...KINDS[kind]}
         {...input}
         ref={ref as never}
@@ -107,6 +111,7 @@ export function TextField({
         inputStyle={[
           textStyles.body,
           styles.input,
+          !input.multiline && styles.oneLine,
           rtl ? styles.right : styles.left,
           kind !== 'text' && styles.unmirrored,
         ]}
@@ -162,6 +167,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // With a line height, iOS sets the text low and hides the end of a long one.
+  oneLine: {lineHeight: undefined},
   left: {textAlign: 'left'},
   right: {textAlign: 'right'},
   unmirrored: {writingDirection: 'ltr'},

@@ -53,6 +53,9 @@ export function Frame({children}: PropsWithChildren): ReactNode {
           ...blueHeader(palette),
           headerBackVisible: false,
           headerLeft: backButton,
+          // iOS 26 would put pale glass behind our white icons.
+          headerLeftBackgroundVisible: false,
+          headerRightBackgroundVisible: false,
         }}>
         {children}
       </Stack.Navigator>
