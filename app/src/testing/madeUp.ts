@@ -67,6 +67,32 @@ export const madeUpAccount = ({
   ...more,
 });
 
+export const madeUpShop = (more = {}) =>
+  madeUpAccount({
+    store: madeUpStore({closed: false}),
+    lastEntry: null,
+    news: [],
+    openPayment: null,
+    ...more,
+  });
+
+/** One area and no tiles, so every pin is off the map. */
+export const ATLAS = {
+  places: [
+    {
+      ar: 'السالمية',
+      en: 'Salmiya',
+      aliases: [],
+      country: 'KW',
+      kind: 'area',
+      lat: 29.334,
+      lng: 48.076,
+    },
+  ],
+  outlines: [],
+  tiles: {base: {}, streets: {}},
+};
+
 export const madeUpEntry = more => ({
   storeId: 'store',
   note: '',

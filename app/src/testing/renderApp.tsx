@@ -1,4 +1,4 @@
-import {afterEach} from '@jest/globals';
+import {afterEach, beforeAll, expect} from '@jest/globals';
 import {timeoutManager} from '@tanstack/react-query';
 import {
   configure,
@@ -13,6 +13,9 @@ import {STAND_IN_CODE, standIns} from './standIns';
 
 configure({asyncUtilTimeout: 20_000});
 
+// The whole app moves on its own timers and promises, and tests wait for what it shows.
+beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 // The cache's clean-up timers would keep Jest waiting for minutes.
 timeoutManager.setTimeoutProvider({
   setTimeout: (run, ms) => setTimeout(run, ms).unref(),
@@ -21,10 +24,25 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-export const seen = text => screen.findByText(text);
+/** Text outside <Text>, which a browser shows and a phone does not. */
+function strayText(node): string[] {
+  if (typeof node === 'string') return [node];
+  if (node.type === 'Text') return [];
+  return node.children.flatMap(strayText);
+}
+
+export async function seen(text) {
+  const found = await screen.findByText(text);
+  expect(strayText(screen.UNSAFE_root)).toEqual([]);
+  return found;
+}
 
 export async function press(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+}
+
+export async function choose(name) {
+  fireEvent.press(await screen.findByRole('radio', {name}));
 }
 
 export async function type(label, text) {

@@ -22,6 +22,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./IosModal').IosModal,
+}));
+
 jest.mock('react-native-keychain', () => {
   const items = new Map<string, {username: string; password: string}>();
   return {
@@ -54,6 +59,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     DocumentDirectoryPath: '/documents',
     CachesDirectoryPath: '/caches',
     MainBundlePath: '/bundle',
+    readFile: jest.fn(async () => JSON.stringify(require('./madeUp').ATLAS)),
     mkdir: jest.fn(async () => {}),
     exists: jest.fn(async (path: string) => files.has(path)),
     copyFile: jest.fn(async (_from: string, to: string) => void files.add(to)),

@@ -21,6 +21,10 @@ function memoryCalls(book) {
     ];
     return changed;
   };
+  const named = entry => ({
+    ...entry,
+    customerName: account(entry.accountId)?.name,
+  });
   const page = items => ({items, nextCursor: null});
   return {
     user: () => book.user,
@@ -34,6 +38,14 @@ function memoryCalls(book) {
     openAccount: opened => keep(madeUpAccount(opened)),
     ledger: accountId =>
       page(book.entries.filter(entry => entry.accountId === accountId)),
+    history: () => page(book.entries.map(named)),
+    entry: id => ({
+      ...named(book.entries.find(each => each.id === id)),
+      revisions: [],
+    }),
+    uploadPicture: () => 'picture',
+    picture: () => 'data:image/jpeg;base64,',
+    storesAround: () => book.shops.map(shop => shop.store),
     shopAccounts: () => book.shops,
     markSeen: () => {},
     postEntry({overLimitConfirmed, ...request}) {

@@ -3,23 +3,9 @@ import {expect, test} from '@jest/globals';
 import {act, screen} from '@testing-library/react-native';
 import {createTranslator} from '../../../i18n';
 import {createFormat} from '../../../i18n/format';
-import {
-  madeUpAccount,
-  madeUpStore,
-  madeUpUser,
-  today,
-} from '../../../testing/madeUp';
+import {madeUpShop, madeUpUser, today} from '../../../testing/madeUp';
 import {press, renderApp, seen, signIn} from '../../../testing/renderApp';
 import {shopWords} from './shopWords';
-
-const shop = (more = {}) =>
-  madeUpAccount({
-    store: madeUpStore({closed: false}),
-    lastEntry: null,
-    news: [],
-    openPayment: null,
-    ...more,
-  });
 
 function inArabic() {
   const style = numberStyleFor('ar', {decimalMark: '.'});
@@ -36,12 +22,12 @@ function inArabic() {
 test('on a phone, a pull refreshes the list and a row opens its shop', async () => {
   const server = renderApp({
     user: madeUpUser({displayName: 'Sara Demo', roles: ['customer']}),
-    shops: [shop({balance: '5.000'})],
+    shops: [madeUpShop({balance: '5.000'})],
   });
   await signIn();
   await seen('You owe at 1 shop');
 
-  server.book.shops = [shop({balance: '-3.500'})];
+  server.book.shops = [madeUpShop({balance: '-3.500'})];
   await act(() =>
     screen.getByTestId('shops').props.refreshControl.props.onRefresh(),
   );
@@ -61,7 +47,7 @@ test('Arabic counts shops in four forms', () => {
 
 test('Arabic says "in credit" with no minus', () => {
   const sentence = inArabic().words.sentence(
-    shopPosition(shop({balance: '-3.500'}), Date.now()),
+    shopPosition(madeUpShop({balance: '-3.500'}), Date.now()),
     undefined,
   );
   expect(sentence).toContain('لك رصيد دائن ٣٫٥٠٠');
@@ -75,7 +61,10 @@ test.each([
   [3, 'تستحق بعد ٣ أيام'],
   [11, 'تستحق بعد ١١ يومًا'],
 ])('Arabic words a date %i days away', (days, phrase) => {
-  const account = shop({balance: '1.000', nextDueDate: addDays(today(), days)});
+  const account = madeUpShop({
+    balance: '1.000',
+    nextDueDate: addDays(today(), days),
+  });
   const [fact] = inArabic().words.dues(
     shopPosition(account, Date.parse(account.createdAt)),
   );
