@@ -14,6 +14,7 @@ import type {AccountRow, Instant, StoreRow, Tables} from '../db/schema';
 import {isoOf} from '../iso';
 import {
   dayAt,
+  rollBackTo,
   rollTo,
   STANDING_COLUMNS,
   standingOn,
@@ -78,7 +79,11 @@ export async function lockLedgers(
   ids: readonly string[],
 ): Promise<Ledger[]> {
   const locked = await tx.all(lockByIds, {ids: [...new Set(ids)]});
-  for (const ledger of locked) rollTo(ledger, dayAt(ledger, book.now()));
+  for (const ledger of locked) {
+    const today = dayAt(ledger, book.now());
+    if (ledger.asOf > today) await rollBackTo(tx, ledger, today);
+    else rollTo(ledger, today);
+  }
   return locked;
 }
 
@@ -108,7 +113,7 @@ export async function saveLedgers(
 ): Promise<void> {
   await tx.updateAll(
     'accounts',
-    [...STANDING_COLUMNS, 'tally', 'news', 'revision', ...columns],
+    [...STANDING_COLUMNS, 'news', 'revision', ...columns],
     changed,
   );
   for (const ledger of changed) book.events.accountChanged(tx, ledger);

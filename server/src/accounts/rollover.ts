@@ -18,12 +18,12 @@ const openStoresAfter = query((db, p: {after: string}) =>
     .limit(STORES_AT_ONCE),
 );
 
-const accountsBehind = query((db, p: {storeId: string; today: Day}) =>
+const accountsOfOtherDays = query((db, p: {storeId: string; today: Day}) =>
   db
     .selectFrom('accounts')
     .select('id')
     .where('storeId', '=', p.storeId)
-    .where('asOf', '<', p.today),
+    .where('asOf', '<>', p.today),
 );
 
 const markRolled = query((db, p: {storeId: string; today: Day}) =>
@@ -35,9 +35,9 @@ async function rollStore(
   storeId: string,
   today: Day,
 ): Promise<void> {
-  const behind = await book.db.all(accountsBehind, {storeId, today});
-  while (behind.length > 0) {
-    const ids = behind.splice(0, ACCOUNTS_AT_ONCE).map(({id}) => id);
+  const stale = await book.db.all(accountsOfOtherDays, {storeId, today});
+  while (stale.length > 0) {
+    const ids = stale.splice(0, ACCOUNTS_AT_ONCE).map(({id}) => id);
     await book.db.transaction(async tx =>
       tx.updateAll(
         'accounts',
@@ -64,7 +64,7 @@ export async function rollAccounts(
     for (const store of stores) {
       if (stopping.aborted) return;
       const today = dayAt(store, book.now());
-      if (store.rolledTo < today) await rollStore(book, store.id, today);
+      if (store.rolledTo !== today) await rollStore(book, store.id, today);
     }
     after = stores[STORES_AT_ONCE - 1]?.id;
     await letRequestsIn();

@@ -24,6 +24,7 @@ export const STANDING_COLUMNS = [
   'balance',
   'arrears',
   'penalty',
+  'tally',
 ] as const;
 
 const totalsOf = query((db, p: {id: string}) =>
@@ -73,6 +74,26 @@ export function openingFigures(
 export function rollTo(account: AccountRow, today: Day): void {
   if (account.asOf >= today) return;
   Object.assign(account, figuresOf(standingOn(account, today)));
+}
+
+/**
+ * Undoes the days that a clock running fast has counted, back to today or to the
+ * ledger's last entry or change of due day, whichever is latest.
+ */
+export async function rollBackTo(
+  tx: Transaction,
+  account: AccountRow,
+  today: Day,
+): Promise<void> {
+  const totals = await tx.all(totalsOf, account);
+  const terms: DueTerm[] = JSON.parse(account.dueTerms);
+  const day = [
+    ...totals.map(total => total.day),
+    ...terms.map(term => term.from),
+  ].reduce(laterDay, today);
+  const tally = foldTally(openTally(totals, day), terms, day);
+  const standing = replayStanding(tally.start, tally.totals, terms, day);
+  Object.assign(account, figuresOf(standing), {tally: JSON.stringify(tally)});
 }
 
 /** From the day that the account has been rolled to. */

@@ -24,6 +24,10 @@ export function randomCode(): string {
   return String(randomInt(1_000_000)).padStart(6, '0');
 }
 
+/** Either way, so that codes sent while the clock ran fast do not count until it catches up. */
+const ageOf = (code: SignInCodeRow, now: number): number =>
+  Math.abs(now - code.createdAt);
+
 const codesOf = query((db, p: {emailHash: string}) =>
   db
     .selectFrom('signInCodes')
@@ -32,12 +36,14 @@ const codesOf = query((db, p: {emailHash: string}) =>
     .orderBy('serial', 'desc'),
 );
 
-const countFromIp = query((db, p: {ipHash: string; since: number}) =>
-  db
-    .selectFrom('signInCodes')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .where('ipHash', '=', p.ipHash)
-    .where('createdAt', '>', p.since),
+const countFromIp = query(
+  (db, p: {ipHash: string; since: number; until: number}) =>
+    db
+      .selectFrom('signInCodes')
+      .select(eb => eb.fn.countAll<number>().as('count'))
+      .where('ipHash', '=', p.ipHash)
+      .where('createdAt', '>', p.since)
+      .where('createdAt', '<', p.until),
 );
 
 const saveTry = query((db, p: SignInCodeRow) =>
@@ -69,7 +75,7 @@ async function lockCodes(
   await tx.lock(emailHash);
   const codes = await tx.all(codesOf, {emailHash});
   const wrongTries = codes
-    .filter(code => book.now() - code.createdAt < DAY_MS)
+    .filter(code => ageOf(code, book.now()) < DAY_MS)
     .reduce((sum, code) => sum + code.wrongTries, 0);
   if (wrongTries >= WRONG_TRIES_PER_DAY) throw new Refusal('rate_limited');
   return codes;
@@ -91,10 +97,9 @@ export async function sendCode(
     const fromIp = await tx.first(countFromIp, {
       ipHash,
       since: now - PER_IP.ms,
+      until: now + PER_IP.ms,
     });
-    const recent = earlier.filter(
-      sent => now - sent.createdAt < PER_ADDRESS.ms,
-    );
+    const recent = earlier.filter(sent => ageOf(sent, now) < PER_ADDRESS.ms);
     if (
       recent.length >= PER_ADDRESS.codes ||
       (fromIp?.count ?? 0) >= PER_IP.codes
@@ -140,7 +145,7 @@ export async function verifyCode(
       !latest ||
       latest.used ||
       latest.wrongTries >= TRIES_PER_CODE ||
-      book.now() - latest.createdAt > CODE_MINUTES * MINUTE_MS
+      ageOf(latest, book.now()) > CODE_MINUTES * MINUTE_MS
     ) {
       return null;
     }

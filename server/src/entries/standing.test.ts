@@ -190,3 +190,59 @@ describe('standing', () => {
     expect(days).toEqual([{asOf: '2027-03-02'}]);
   });
 });
+
+describe('after a clock that ran fast is put right', () => {
+  async function owingFifty() {
+    const server = await testServer();
+    const {owner, account} = await server.shop();
+    await owner.record(account, 'charge', '50');
+    server.clock.set('2027-09-01T12:00:00+03:00');
+    await server.runDailyJob();
+    expect((await owner.account(account)).score).toBe(40);
+    return {server, owner, account};
+  }
+
+  test('the daily job takes back the days that never were', async () => {
+    const {server, owner, account} = await owingFifty();
+    for (const [asOf, pastDue, score] of [
+      ['2027-03-02', '0.000', 100],
+      ['2027-03-11', '50.000', 98],
+    ]) {
+      server.clock.set(`${asOf}T12:00:00+03:00`);
+      await server.runDailyJob();
+      expect(await owner.account(account)).toMatchObject({
+        asOf,
+        pastDue,
+        score,
+      });
+    }
+  });
+
+  test('so does a write, and a new due day applies from the true date', async () => {
+    const {server, owner, account} = await owingFifty();
+    server.clock.set('2027-03-02T12:00:00+03:00');
+    expect(
+      await owner.call('PATCH', `/accounts/${account.id}`, {dueDay: 20}),
+    ).toMatchObject({pastDue: '0.000', score: 100, nextDueDate: '2027-03-20'});
+  });
+
+  test('an entry with a date to come stays in the balance, and holds the figures there until it is deleted', async () => {
+    const {server, owner, account} = await owingFifty();
+    const {entry} = await owner.record(account, 'charge', '5');
+    server.clock.set('2027-03-02T12:00:00+03:00');
+    await server.runDailyJob();
+    expect(await owner.account(account)).toMatchObject({
+      asOf: '2027-09-01',
+      balance: '55.000',
+    });
+
+    await owner.call('DELETE', `/entries/${entry.id}`);
+    server.clock.advance({days: 1});
+    await server.runDailyJob();
+    expect(await owner.account(account)).toMatchObject({
+      asOf: '2027-03-03',
+      balance: '50.000',
+      score: 100,
+    });
+  });
+});
