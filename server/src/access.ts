@@ -1,4 +1,4 @@
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {callerFinder} from './auth/sessions';
 import type {Book} from './book';
 import {Refusal} from './errors';
@@ -23,16 +23,26 @@ declare module 'fastify' {
   }
 }
 
-/** Every route needs a live session unless it says that it is public. */
-export function requireSignIn(app: FastifyInstance, book: Book): void {
+/** Finds whose access token a request carries, or refuses it. */
+export function callerReader(
+  book: Book,
+): (request: FastifyRequest) => Promise<Caller> {
   const findCaller = callerFinder(book);
-  app.decorateRequest('caller');
-  app.addHook('onRequest', async request => {
-    if (request.is404 || request.routeOptions.config.public) return;
+  return async request => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '');
     const caller = token?.[1] && (await findCaller(token[1]));
     if (!caller) throw new Refusal('unauthorized');
-    request.caller = caller;
+    return caller;
+  };
+}
+
+/** Every route needs a live session unless it says that it is public. */
+export function requireSignIn(app: FastifyInstance, book: Book): void {
+  const readCaller = callerReader(book);
+  app.decorateRequest('caller');
+  app.addHook('onRequest', async request => {
+    if (request.is404 || request.routeOptions.config.public) return;
+    request.caller = await readCaller(request);
   });
 }
 

@@ -92,10 +92,12 @@ export const typedDueDay: TextField<number> = text()
   .pipe(dueDayField);
 
 /** An amount on the wire: zero or more, with up to three decimals. */
-export const amountField = text().regex(
-  /^\d{1,9}(\.\d{1,3})?$/,
-  'not_an_amount',
-);
+export const amountField = text().regex(/^\d{1,9}(\.\d{1,3})?$/, {
+  error({input = ''}) {
+    const parsed = parseAmount(input);
+    return parsed.ok ? 'not_an_amount' : parsed.reason;
+  },
+});
 
 export function aboveZero<Field extends TextField<Amount>>(
   field: Field,

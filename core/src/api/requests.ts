@@ -44,9 +44,11 @@ export const verifyRequest = z.object({
   code: signInCodeField,
 });
 export const refreshRequest = z.object({refreshToken: token});
+export const signOutRequest = refreshRequest.partial();
 
 export const userChange = z.object({
-  displayName: nameField.optional(),
+  /** Blank only for a user who has not given one yet. */
+  displayName: z.literal('').or(nameField).optional(),
   phone: orBlank(ownPhoneField).nullish(),
   roles: z.array(z.enum(ROLES)).max(ROLES.length).optional(),
   locale: z.enum(LOCALES).optional(),
@@ -104,7 +106,8 @@ export type AccountChange = z.input<typeof accountChange>;
  * "yes, it is them", or with `confirm: false` and no account for "someone else".
  */
 export const linkRequest = z.object({
-  qrToken: token,
+  /** Whatever was scanned. */
+  qrToken: z.string().min(1, 'required'),
   accountId: idField.optional(),
   confirm: z.boolean().optional(),
 });

@@ -41,6 +41,7 @@ test('an unknown, replaced or own code is refused', async () => {
     customer.user.qrToken,
     'https://example.com/?a=1',
     '\0',
+    'A'.repeat(4296),
   ]) {
     expect((await scan({qrToken: unknown})).error?.code).toBe(
       'code_not_recognised',

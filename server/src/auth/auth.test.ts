@@ -74,6 +74,18 @@ describe('codes', () => {
     expect(await ask(restarted)).toBe('204');
   });
 
+  test('codes sent while the clock ran fast neither work nor count once it is put right', async () => {
+    const server = await testServer();
+    server.clock.advance({days: 400});
+    await times(5, () => ask(server));
+    server.clock.advance({days: -400});
+    expect([
+      await verify(server),
+      await ask(server),
+      await verify(server),
+    ]).toEqual(['400 wrong_code', '204', '200']);
+  });
+
   test('30 wrong tries close an address for a day', async () => {
     const server = await testServer();
     for (let round = 0; round < 6; round++) {
@@ -199,6 +211,25 @@ describe('sessions', () => {
     expect((await refresh(server, phone)).status).toBe(401);
   });
 
+  test('without a body, signing out ends the session of the access token', async () => {
+    const server = await testServer();
+    const [phone, counter] = [
+      await server.signIn(email),
+      await server.signIn(email),
+    ];
+    const signOut = (accessToken?: string) =>
+      new Client(server.url, accessToken).outcome('POST', '/auth/sign-out');
+    expect([await signOut(), await signOut(phone.accessToken)]).toEqual([
+      '401 unauthorized',
+      '204',
+    ]);
+    expect([await me(server, phone), await me(server, counter)]).toEqual([
+      '401 unauthorized',
+      '200',
+    ]);
+    expect((await refresh(server, phone)).status).toBe(401);
+  });
+
   test('a device that stays away for over a year signs in again', async () => {
     const server = await testServer();
     const tokens = await server.signIn(email);
@@ -232,4 +263,21 @@ test('a profile changes field by field, and never its address or code', async ()
   expect(
     (await person.send('PATCH', '/me', {roles: ['admin']})).error?.fields,
   ).toEqual({roles: 'invalid'});
+});
+
+test('a new user’s profile can be sent back as it came, but a name once given cannot be blanked', async () => {
+  const person = await (await testServer()).person();
+  const changed = {...person.user, locale: 'ar'};
+  expect(await person.call('PATCH', '/me', changed)).toEqual(changed);
+
+  await person.call('PATCH', '/me', {displayName: 'Name'});
+  for (const [displayName, why] of [
+    ['', 'required'],
+    [' ', 'required'],
+    ['x'.repeat(81), 'too_long'],
+  ]) {
+    expect(
+      (await person.send('PATCH', '/me', {displayName})).error?.fields,
+    ).toEqual({displayName: why});
+  }
 });

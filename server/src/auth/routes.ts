@@ -2,17 +2,20 @@ import {
   codeRequest,
   refreshRequest,
   signInReply,
+  signOutRequest,
   tokensReply,
   verifyRequest,
 } from '@credit-book/core';
+import {callerReader} from '../access';
 import type {Book} from '../book';
 import {NO_CONTENT, type Api} from '../http/api';
 import {networkOf} from '../http/protection';
 import {sendCode, verifyCode, type CodePost} from './codes';
-import {endSession, refreshSession} from './sessions';
+import {endSession, endSessionOf, refreshSession} from './sessions';
 
 export function authRoutes(api: Api, book: Book, post: CodePost): void {
   const config = {public: true};
+  const readCaller = callerReader(book);
 
   api.post(
     '/auth/code',
@@ -61,13 +64,16 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
     {
       config,
       schema: {
-        summary: 'Sign this device out',
-        body: refreshRequest,
+        summary:
+          'Sign this device out, by its refresh token or else its access token',
+        body: signOutRequest,
         response: NO_CONTENT,
       },
     },
-    async ({body}, reply) => {
-      await endSession(book, body.refreshToken);
+    async (request, reply) => {
+      const {refreshToken} = request.body;
+      if (refreshToken) await endSessionOf(book, refreshToken);
+      else await endSession(book, await readCaller(request));
       return reply.code(204).send();
     },
   );

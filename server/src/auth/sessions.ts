@@ -134,14 +134,26 @@ export function refreshSession(book: Book, token: string): Promise<Tokens> {
   });
 }
 
-export function endSession(book: Book, refreshToken: string): Promise<void> {
-  const hash = book.vault.digest('refresh', refreshToken);
+export function endSession(
+  book: Book,
+  {sessionId, userId}: Pick<Caller, 'sessionId' | 'userId'>,
+): Promise<void> {
   return book.db.transaction(async tx => {
-    const session = await lockSession(tx, hash);
-    if (!session) return;
-    await tx.run(deleteSession, session);
-    book.events.endStreams(tx, session.userId, session.id);
+    await tx.run(deleteSession, {id: sessionId});
+    book.events.endStreams(tx, userId, sessionId);
   });
+}
+
+/** For a device whose access token may have run out. An unknown token changes nothing. */
+export async function endSessionOf(
+  book: Book,
+  refreshToken: string,
+): Promise<void> {
+  const hash = book.vault.digest('refresh', refreshToken);
+  const session = await book.db.transaction(tx => lockSession(tx, hash));
+  if (session) {
+    await endSession(book, {sessionId: session.id, userId: session.userId});
+  }
 }
 
 export async function forgetIdleSessions(book: Book): Promise<void> {

@@ -76,6 +76,23 @@ test('History pages through entries of one instant without loss or repeats', asy
   expect(listed.map(({id}) => id).sort()).toEqual(posted.sort());
 });
 
+test('an empty query value counts as left out', async () => {
+  const {owner, account} = await (await testServer()).shop();
+  await owner.record(account, 'charge', '1');
+  for (const path of [
+    '/history?type&from&to',
+    '/history?type=&from=&to=&limit=',
+    '/accounts?status=&limit=',
+    `/accounts/${account.id}/entries?limit=`,
+    '/stores/nearby?lat=29.34&lng=48.08&km=',
+  ]) {
+    expect(await owner.list(path)).toHaveLength(1);
+  }
+  expect(
+    (await owner.send('GET', '/stores/nearby?lat=&lng=')).error?.fields,
+  ).toEqual({lat: 'required', lng: 'required'});
+});
+
 test('a bad filter, limit or cursor is named', async () => {
   const {owner, account} = await (await testServer()).shop();
   const forged = Buffer.from('[1e30,"\\u0000"]').toString('base64url');

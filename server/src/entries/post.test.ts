@@ -234,9 +234,10 @@ describe('recording', () => {
     const cases: [object, Record<string, string>][] = [
       [{amount: '0.000'}, {amount: 'zero'}],
       [{amount: 12.5}, {amount: 'invalid'}],
-      [{amount: '-1'}, {amount: 'not_an_amount'}],
-      [{amount: '1.2345'}, {amount: 'not_an_amount'}],
-      [{amount: '1000000000'}, {amount: 'not_an_amount'}],
+      [{amount: '-1'}, {amount: 'negative'}],
+      [{amount: '1.2345'}, {amount: 'too_many_decimals'}],
+      [{amount: '1000000000'}, {amount: 'too_large'}],
+      [{amount: '7,25'}, {amount: 'not_an_amount'}],
       [
         {id: undefined, type: 'gift'},
         {id: 'required', type: 'invalid'},

@@ -34,10 +34,18 @@ export function readField<Value>(
   return parsed.data;
 }
 
+/** Forms and templates send `?type=&from=` for what was left unchosen. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => value !== ''),
+  );
+}
+
 /** Requests are checked by their schemas. Replies are typed by theirs and sent as they are. */
 export function useSchemas(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({schema, httpPart = 'body'}) => data => {
-    const input = data ?? {};
+    const input =
+      httpPart === 'querystring' ? withoutBlanks(data) : (data ?? {});
     const parsed = schema.safeParse(input);
     return parsed.success
       ? {value: parsed.data}

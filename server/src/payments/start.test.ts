@@ -83,8 +83,8 @@ describe('paying by card', () => {
       ['0.099', 'below_minimum'],
       ['40.001', 'above_balance'],
       ['0', 'zero'],
-      ['-1', 'not_an_amount'],
-      ['1.2345', 'not_an_amount'],
+      ['-1', 'negative'],
+      ['1.2345', 'too_many_decimals'],
     ]) {
       const {error} = await customer.send('POST', '/payments', {
         accountId: account.id,

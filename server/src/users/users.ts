@@ -5,7 +5,7 @@ import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {UserRow} from '../db/schema';
 import {isoOf} from '../iso';
-import {Refusal} from '../errors';
+import {invalidFields, Refusal} from '../errors';
 import {randomToken} from '../vault';
 
 const userById = query((db, p: {id: string}) =>
@@ -74,7 +74,11 @@ export function changeUser(
   {roles, ...change}: UserChange & {qrToken?: string},
 ): Promise<User> {
   return book.db.transaction(async tx => {
-    const user = {...(await lockUser(tx, id)), ...change};
+    const before = await lockUser(tx, id);
+    const user = {...before, ...change};
+    if (before.displayName && !user.displayName) {
+      throw invalidFields({displayName: 'required'});
+    }
     if (roles) user.roles = JSON.stringify([...new Set(roles)]);
     await tx.updateAll(
       'users',
