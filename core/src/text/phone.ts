@@ -23,16 +23,6 @@ export function parsePhone(
     : {ok: false, reason: 'invalid_phone'};
 }
 
-export function phonesMatch(
-  one: string | null,
-  other: string | null,
-  country: CountryCode,
-): boolean {
-  const first = parsePhone(one ?? '', country);
-  const second = parsePhone(other ?? '', country);
-  return first.ok && second.ok && first.value === second.value;
-}
-
 /** In groups, isolated so that they keep their order inside Arabic text. */
 export function formatPhone(phone: string): string {
   const grouped = parsePhoneNumberFromString(phone)?.formatInternational();

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {formatPhone, parsePhone, phonesMatch} from './phone';
+import {formatPhone, parsePhone} from './phone';
 import {matchesSearch} from './search';
 
 test.each([
@@ -42,12 +42,6 @@ test.each(['', '5000', 'call 50000001', '+965 5000 00011'])(
     });
   },
 );
-
-test('phones match across spellings, and two missing ones do not', () => {
-  expect(phonesMatch('50000001', '+96550000001', 'KW')).toBe(true);
-  expect(phonesMatch('50000002', '+96550000001', 'KW')).toBe(false);
-  expect(phonesMatch(null, null, 'KW')).toBe(false);
-});
 
 test('a phone’s groups keep their order in Arabic text', () => {
   expect(formatPhone('+96550000001')).toMatch(
