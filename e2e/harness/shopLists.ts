@@ -44,7 +44,7 @@ export async function shopOf(
   };
 }
 
-export async function seeEverything(customer) {
+async function seeEverything(customer) {
   const {items} = await customer.call('GET', '/me/accounts');
   for (const {id, revision} of items)
     await customer.call('POST', `/accounts/${id}/seen`, {revision});

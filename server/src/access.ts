@@ -59,11 +59,7 @@ export interface Parties {
 
 export type Side = 'owner' | 'customer' | 'either';
 
-export function isParty(
-  side: Side,
-  userId: string | null,
-  ledger: Parties,
-): boolean {
+function isParty(side: Side, userId: string | null, ledger: Parties): boolean {
   return (
     userId !== null &&
     ((side !== 'customer' && ledger.ownerId === userId) ||

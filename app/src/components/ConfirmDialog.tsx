@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDismissal} from '../hooks/useDismissal';
-import {Button, ButtonRow} from './Button';
 import {Dialog} from './Dialog';
+import {DialogButtons} from './DialogButtons';
 import {Txt} from './Txt';
 
 export interface Question {
@@ -27,22 +26,19 @@ export function ConfirmDialog({
   danger,
   onAnswer,
 }: Props): ReactNode {
-  const {t} = useTranslation();
   const {dialog, stepAside} = useDismissal();
   // An answer may close the modal beneath this one, or open another.
   const answer = (yes: boolean) => () => stepAside().then(() => onAnswer(yes));
   return (
     <Dialog {...dialog} title={title} onClose={answer(false)}>
       {message ? <Txt>{message}</Txt> : null}
-      <ButtonRow>
-        <Button
-          grow
-          look="tinted"
-          title={cancel ?? t('common.cancel')}
-          onPress={answer(false)}
-        />
-        <Button grow danger={danger} title={confirm} onPress={answer(true)} />
-      </ButtonRow>
+      <DialogButtons
+        cancel={cancel}
+        onCancel={answer(false)}
+        danger={danger}
+        title={confirm}
+        onPress={answer(true)}
+      />
     </Dialog>
   );
 }

@@ -13,19 +13,14 @@ import {
   type Path,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  StyleSheet,
-  View,
-  type TextInput,
-  type TextInputProps,
-} from 'react-native';
+import {StyleSheet, type TextInput, type TextInputProps} from 'react-native';
 import {usePalette} from '../context/Look';
 import {useReader} from '../context/Reader';
 import {useErrorText} from '../hooks/useErrorText';
 import {space, TOUCH} from '../theme/metrics';
 import {textStyles} from '../theme/textStyles';
+import {FieldFrame, type FieldWords} from './FieldFrame';
 import {Icon, type IconName} from './Icon';
-import {Txt} from './Txt';
 
 /** The keypad and direction that each kind of text needs. */
 const KINDS = {
@@ -48,14 +43,9 @@ const KINDS = {
   },
 } satisfies Record<string, TextInputProps>;
 
-export interface TextFieldProps extends TextInputProps {
-  label: string;
-  /** For a field that explains itself, such as a search box. */
-  hideLabel?: boolean;
+export interface TextFieldProps extends FieldWords, TextInputProps {
   icon: IconName;
   kind?: keyof typeof KINDS;
-  help?: string;
-  error?: string;
   /** Inside the box, after the text. */
   end?: ReactElement<object>;
   ref?: Ref<TextInput>;
@@ -80,12 +70,7 @@ export function TextField({
   const note = error ?? help;
   const edge = focused ? palette.ink.accent : palette.outline;
   return (
-    <View style={styles.field}>
-      {!hideLabel && (
-        <Txt kind="label" tone="neutral" aria-hidden>
-          {label}
-        </Txt>
-      )}
+    <FieldFrame {...{label, hideLabel, help, error, noteId}}>
       <Input
         aria-label={label}
         {...{
@@ -116,16 +101,7 @@ export function TextField({
           kind !== 'text' && styles.unmirrored,
         ]}
       />
-      {note ? (
-        <Txt
-          id={noteId}
-          kind="detail"
-          tone={error ? 'danger' : undefined}
-          role={error ? 'alert' : undefined}>
-          {note}
-        </Txt>
-      ) : null}
-    </View>
+    </FieldFrame>
   );
 }
 
@@ -158,7 +134,6 @@ export function FormField<Typed extends FieldValues, Checked>({
 }
 
 const styles = StyleSheet.create({
-  field: {gap: space.xs},
   input: {
     minWidth: 0,
     minHeight: TOUCH + 2,

@@ -90,22 +90,26 @@ export function PermissionNotice({
 }): ReactNode {
   const {t} = useTranslation();
   const why = t(`common.permission.${need}`);
-  if (!openAppSettings)
-    return (
-      <Notice
-        tone="warning"
-        text={`${why} ${t('common.permission.inBrowser')}`}
-      />
-    );
+  const how = openAppSettings ? '' : ` ${t('common.permission.inBrowser')}`;
   return (
-    <Notice tone="warning" text={why}>
+    <Notice tone="warning" text={why + how}>
+      <OpenSettings />
+    </Notice>
+  );
+}
+
+/** Nothing in a browser, which has no link to its settings. */
+export function OpenSettings(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    openAppSettings && (
       <Button
         look="plain"
         icon="settings"
         title={t('common.permission.openSettings')}
         onPress={openAppSettings}
       />
-    </Notice>
+    )
   );
 }
 

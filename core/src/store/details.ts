@@ -38,10 +38,7 @@ export function detailsOf(store: StoreDetails): StoreDetails {
   return partsOf(store, ALL_PARTS) as StoreDetails;
 }
 
-export function changedParts(
-  before: StoreDetails,
-  after: StoreDetails,
-): StorePart[] {
+function changedParts(before: StoreDetails, after: StoreDetails): StorePart[] {
   const text = (store: StoreDetails, part: StorePart): string =>
     JSON.stringify(partsOf(store, [part]));
   return ALL_PARTS.filter(part => text(before, part) !== text(after, part));

@@ -4,7 +4,7 @@ const ARABIC_INDIC = '٠١٢٣٤٥٦٧٨٩';
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
 /** Arabic-Indic and Persian digits as 0-9. */
-export function toWesternDigits(text: string): string {
+function toWesternDigits(text: string): string {
   return text.replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16));
 }
 

@@ -1,9 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {openAppSettings} from '../../services/device/appSettings';
 import type {PositionResult} from '../../services/device/types';
-import {Button} from '../Button';
-import {Notice, PermissionNotice} from '../Notice';
+import {Notice, OpenSettings, PermissionNotice} from '../Notice';
 
 export type PositionFailure = Exclude<PositionResult['status'], 'found'>;
 
@@ -20,14 +18,7 @@ export function PositionNotice({
       tone="warning"
       icon="location-disabled"
       text={t(`map.position.${failure}`)}>
-      {openAppSettings && (
-        <Button
-          look="plain"
-          icon="settings"
-          title={t('common.permission.openSettings')}
-          onPress={openAppSettings}
-        />
-      )}
+      <OpenSettings />
     </Notice>
   );
 }

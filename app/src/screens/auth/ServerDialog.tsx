@@ -2,8 +2,8 @@ import {parsedBy} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {Button, ButtonRow} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
+import {DialogButtons} from '../../components/DialogButtons';
 import {FormField} from '../../components/Field';
 import {FailureNotice} from '../../components/Notice';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
@@ -31,15 +31,12 @@ export function ServerDialog({onClose}: {onClose(): void}): ReactNode {
         onSubmitEditing={save}
       />
       <FailureNotice error={form.failure} />
-      <ButtonRow>
-        <Button
-          grow
-          look="tinted"
-          title={t('common.cancel')}
-          onPress={onClose}
-        />
-        <Button grow title={t('common.save')} busy={form.busy} onPress={save} />
-      </ButtonRow>
+      <DialogButtons
+        onCancel={onClose}
+        title={t('common.save')}
+        busy={form.busy}
+        onPress={save}
+      />
     </Dialog>
   );
 }

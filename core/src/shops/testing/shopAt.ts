@@ -19,7 +19,7 @@ export interface Terms {
 }
 
 /** A made-up account as the server would give it on `TODAY`. */
-export function accountAt(name: string, terms: Terms = {}): ShopAccount {
+function accountAt(name: string, terms: Terms = {}): ShopAccount {
   const {
     balance = '0',
     arrears = {},

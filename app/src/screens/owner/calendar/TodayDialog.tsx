@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
+import {DialogButtons} from '../../../components/DialogButtons';
 import {Txt} from '../../../components/Txt';
 import type {DayQuestion} from '../../../hooks/useEntryTime';
 import {DayPicker} from './DayPicker';
@@ -18,15 +18,11 @@ export function TodayDialog({earliest, answer}: DayQuestion): ReactNode {
         from={day}
         onPick={setDay}
       />
-      <ButtonRow>
-        <Button
-          grow
-          look="tinted"
-          title={t('common.cancel')}
-          onPress={() => answer(null)}
-        />
-        <Button grow title={t('common.continue')} onPress={() => answer(day)} />
-      </ButtonRow>
+      <DialogButtons
+        onCancel={() => answer(null)}
+        title={t('common.continue')}
+        onPress={() => answer(day)}
+      />
     </Dialog>
   );
 }

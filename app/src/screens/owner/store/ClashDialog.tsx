@@ -6,8 +6,8 @@ import {
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, ButtonRow} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
+import {DialogButtons} from '../../../components/DialogButtons';
 import {Icon} from '../../../components/Icon';
 import {PinPreview} from '../../../components/map';
 import {HoursTable, ShopLogo} from '../../../components/shop';
@@ -59,19 +59,11 @@ export function ClashDialog({clash}: {clash: OpenClash}): ReactNode {
           </Version>
         </View>
       ))}
-      <ButtonRow>
-        <Button
-          grow
-          look="tinted"
-          title={t('common.cancel')}
-          onPress={() => answer(null)}
-        />
-        <Button
-          grow
-          title={t('store.clash.keep')}
-          onPress={() => answer(yielded)}
-        />
-      </ButtonRow>
+      <DialogButtons
+        onCancel={() => answer(null)}
+        title={t('store.clash.keep')}
+        onPress={() => answer(yielded)}
+      />
     </Dialog>
   );
 }

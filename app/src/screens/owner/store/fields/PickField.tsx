@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {FieldFrame} from '../../../../components/FieldFrame';
 import {Icon, type IconName} from '../../../../components/Icon';
 import {Touch} from '../../../../components/Touch';
 import {Txt} from '../../../../components/Txt';
@@ -30,12 +31,8 @@ export function PickField({
 }: PickFieldProps): ReactNode {
   const palette = usePalette();
   const borderColor = error ? palette.ink.danger : palette.outline;
-  const note = error ?? help;
   return (
-    <View style={[styles.field, style]}>
-      <Txt kind="label" tone="neutral" aria-hidden>
-        {label}
-      </Txt>
+    <FieldFrame {...{label, help, error, style}}>
       <Touch
         aria-label={`${label}: ${value}`}
         disabled={locked}
@@ -47,20 +44,11 @@ export function PickField({
           <Icon name={locked ? 'lock-outline' : 'expand-more'} tone="neutral" />
         )}
       </Touch>
-      {note ? (
-        <Txt
-          kind="detail"
-          tone={error ? 'danger' : undefined}
-          role={error ? 'alert' : undefined}>
-          {note}
-        </Txt>
-      ) : null}
-    </View>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {gap: space.xs},
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {FieldFrame} from '../../../../components/FieldFrame';
 import {Icon, type IconName} from '../../../../components/Icon';
 import {Touch} from '../../../../components/Touch';
 import {Txt} from '../../../../components/Txt';
@@ -37,12 +38,7 @@ export function Tiles<Value>({
   const share = `${100 / columns - 3}%` as const;
   const size = isLargeText() ? {minWidth: share} : {flexBasis: share};
   return (
-    <View style={styles.field}>
-      {!hideLabel && (
-        <Txt kind="label" tone="neutral" aria-hidden>
-          {label}
-        </Txt>
-      )}
+    <FieldFrame label={label} hideLabel={hideLabel}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map(option => {
           const chosen = option.value === value;
@@ -70,12 +66,11 @@ export function Tiles<Value>({
           );
         })}
       </View>
-    </View>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {gap: space.xs},
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   tile: {
     flexGrow: 1,

@@ -2,8 +2,8 @@ import type {Weekday} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, ButtonRow} from '../../../../components/Button';
 import {Dialog} from '../../../../components/Dialog';
+import {DialogButtons} from '../../../../components/DialogButtons';
 import {Icon} from '../../../../components/Icon';
 import {Row} from '../../../../components/Row';
 
@@ -43,20 +43,12 @@ export function CopyDialog({from, others, onCopy, onClose}: Props): ReactNode {
           />
         ))}
       </View>
-      <ButtonRow>
-        <Button
-          grow
-          look="tinted"
-          title={t('common.cancel')}
-          onPress={onClose}
-        />
-        <Button
-          grow
-          title={t('store.hours.copy')}
-          disabled={days.length === 0}
-          onPress={() => onCopy(days)}
-        />
-      </ButtonRow>
+      <DialogButtons
+        onCancel={onClose}
+        title={t('store.hours.copy')}
+        disabled={days.length === 0}
+        onPress={() => onCopy(days)}
+      />
     </Dialog>
   );
 }

@@ -1,8 +1,8 @@
 import {DAY_MINUTES} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../../../components/Button';
 import {Dialog} from '../../../../components/Dialog';
+import {DialogButtons} from '../../../../components/DialogButtons';
 import {Txt} from '../../../../components/Txt';
 import {useFormat} from '../../../../context/Reader';
 import {Tiles} from '../fields/Tiles';
@@ -71,15 +71,11 @@ export function TimeDialog({
         value={past}
         onChange={setPast}
       />
-      <ButtonRow>
-        <Button
-          grow
-          look="tinted"
-          title={t('common.cancel')}
-          onPress={onClose}
-        />
-        <Button grow title={t('common.done')} onPress={() => onPick(picked)} />
-      </ButtonRow>
+      <DialogButtons
+        onCancel={onClose}
+        title={t('common.done')}
+        onPress={() => onPick(picked)}
+      />
     </Dialog>
   );
 }
