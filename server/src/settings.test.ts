@@ -1,3 +1,4 @@
+import {devNull} from 'node:os';
 import {expect, test} from 'vitest';
 import {readSettings} from './settings';
 import {testServer} from './testing/testServer';
@@ -34,13 +35,18 @@ test.each([
   [{PORT: '65536'}, 'PORT'],
   [{HOST: 'a host'}, 'HOST'],
   [{PUBLIC_URL: 'book.example.com'}, 'PUBLIC_URL'],
+  [{PUBLIC_URL: 'http://localhost/?a=1'}, 'PUBLIC_URL'],
+  [{PUBLIC_URL: 'http://localhost/#a'}, 'PUBLIC_URL'],
+  [{PUBLIC_URL: 'http://user:password@localhost'}, 'PUBLIC_URL'],
   [{RATE_LIMIT_PER_MINUTE: '-1'}, 'RATE_LIMIT_PER_MINUTE'],
   [{DATABASE_URL: 'mysql://localhost/book'}, 'DATABASE_URL'],
   [{DATABASE_URL: 'postgres://localhost/book'}, 'SECRET_KEY must be set'],
   [{SECRET_KEY: 'short'}, 'SECRET_KEY'],
   [{SMTP_URL: 'https://mail.example.com'}, 'SMTP_URL'],
+  [{...MAIL, SMTP_URL: 'smtp:mail.example.com'}, 'SMTP_URL'],
   [{SMTP_URL: MAIL.SMTP_URL}, 'MAIL_FROM'],
   [{TLS_CERT: 'no-such-file.pem'}, 'TLS_CERT'],
+  [{TLS_CERT: devNull, TLS_KEY: devNull}, 'TLS_CERT names an empty file'],
   [
     {TLS_CERT: import.meta.filename, TLS_KEY: import.meta.filename},
     'TLS_CERT and TLS_KEY must be a PEM',

@@ -41,22 +41,25 @@ const wholeNumber = (most: number, message: string) =>
     .refine(text => /^\d+$/.test(text) && Number(text) <= most, message)
     .transform(Number);
 
-const address = (protocol: RegExp, example: string) =>
+const address = (shape: RegExp, example: string) =>
   z
     .string()
     .refine(
-      text => URL.canParse(text) && protocol.test(new URL(text).protocol),
+      text => URL.canParse(text) && shape.test(new URL(text).href),
       `must be an address such as ${example}`,
     );
 
-const pemFile = z.string().transform((path, context) => {
-  try {
-    return readFileSync(path, 'utf8');
-  } catch {
-    context.addIssue('must name a PEM file that this user can read');
-    return z.NEVER;
-  }
-});
+const pemFile = z
+  .string()
+  .transform((path, context) => {
+    try {
+      return readFileSync(path, 'utf8');
+    } catch {
+      context.addIssue('must name a PEM file that this user can read');
+      return z.NEVER;
+    }
+  })
+  .refine(pem => pem !== '', 'names an empty file');
 
 const proxyAddress = z.union([
   z.ipv4(),
@@ -86,7 +89,11 @@ const environment = z.object({
     )
     .default('127.0.0.1'),
   PORT: wholeNumber(65_535, 'must be a number from 0 to 65535').default(3000),
-  PUBLIC_URL: address(/^https?:$/, 'https://book.example.com').optional(),
+  // Paths are added to its end, and it is handed to every payer.
+  PUBLIC_URL: address(
+    /^https?:[^?#@]+$/,
+    'https://book.example.com',
+  ).optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .string()
@@ -96,7 +103,10 @@ const environment = z.object({
     )
     .optional(),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
-  SMTP_URL: address(/^smtps?:$/, 'smtps://user:password@host').optional(),
+  SMTP_URL: address(
+    /^smtps?:\/\/[^/?#]/,
+    'smtps://user:password@host',
+  ).optional(),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must be an e-mail address').optional(),
   TLS_CERT: pemFile.optional(),
   TLS_KEY: pemFile.optional(),
