@@ -26,7 +26,7 @@ export function useStoreCreation(): (store: StoreRequest) => Promise<void> {
       },
     );
     for (const name of ['setupShop', 'setupPlace', 'setupTerms'] as const)
-      write(name, null);
+      await write(name, null);
     await show(store);
     toast(message);
   };

@@ -31,7 +31,7 @@ export function useStoreDrafts(): UseQueryResult<Drafts> {
 export function useDraftWriter(): (
   name: DraftName,
   draft: Draft | null,
-) => void {
+) => Promise<void> {
   const {scope} = useSession();
   const queries = useQueryClient();
   return (name, draft) => {
@@ -39,7 +39,7 @@ export function useDraftWriter(): (
       ...drafts,
       [name]: draft,
     }));
-    writeStoreDraft(scope, name, draft).catch(reportCrash);
+    return writeStoreDraft(scope, name, draft).catch(reportCrash);
   };
 }
 
@@ -60,7 +60,7 @@ export interface DraftedForm<Base, Typed extends FieldValues, Checked> {
   /** It opened on a draft from earlier. */
   resumed: boolean;
   changed: boolean;
-  drop(): void;
+  drop(): Promise<void>;
 }
 
 /** A form that writes each change to the device. Mount it once the drafts have loaded. */
@@ -85,7 +85,7 @@ export function useDraftedForm<Base, Typed extends FieldValues, Checked>({
       field => JSON.stringify(values[field]) !== JSON.stringify(clean[field]),
     );
     setChanged(differs);
-    write(name, differs ? {base, values: {...values}} : null);
+    void write(name, differs ? {base, values: {...values}} : null);
   });
   const {subscribe} = form;
   useEffect(

@@ -65,7 +65,8 @@ export function useStoreSection<Typed extends FieldValues, Checked>({
     save: form.submit(async values => {
       if (changed) {
         if (!(await save(base, await changeFrom(values)))) return;
-        drop();
+        // Or an app closed just now would offer the saved changes as unsaved.
+        await drop();
         toast(t('store.edit.saved'));
       }
       leave();
