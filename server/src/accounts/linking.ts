@@ -41,21 +41,39 @@ const linkedAccount = query((db, p: {storeId: string; userId: string}) =>
     .where('storeId', '=', p.storeId),
 );
 
+interface Person {
+  storeId: string;
+  userId: string;
+  phone: string | null;
+}
+
+// Each half has an index. Joined by OR, they make both databases read all the store's accounts.
+const accountsLike = query((db, p: Person) => {
+  const accounts = db
+    .selectFrom('accounts')
+    .select(['id', 'storeId', 'customerUserId', 'status', 'createdAt']);
+  return db
+    .selectFrom(
+      accounts
+        .where('storeId', '=', p.storeId)
+        .where('phone', '=', p.phone)
+        .union(accounts.where('nameFromUserId', '=', p.userId))
+        .as('alike'),
+    )
+    .selectAll()
+    .orderBy('status')
+    .orderBy('createdAt');
+});
+
 /** An unlinked customer with their phone, or one that an earlier scan of them made. */
-const likelyAccount = query(
-  (db, p: {storeId: string; userId: string; phone: string | null}) =>
-    db
-      .selectFrom('accounts')
-      .select('id')
-      .where('storeId', '=', p.storeId)
-      .where('customerUserId', 'is', null)
-      .where(eb =>
-        eb.or([eb('phone', '=', p.phone), eb('nameFromUserId', '=', p.userId)]),
-      )
-      .orderBy('status')
-      .orderBy('createdAt')
-      .limit(1),
-);
+async function likelyAccountId(
+  tx: Transaction,
+  person: Person,
+): Promise<string | undefined> {
+  return (await tx.all(accountsLike, person)).find(
+    row => row.storeId === person.storeId && row.customerUserId === null,
+  )?.id;
+}
 
 async function scannedUser(
   tx: Transaction,
@@ -111,9 +129,7 @@ export function linkAccount(
 
     const targetId =
       accountId ??
-      (confirm === false
-        ? undefined
-        : (await tx.first(likelyAccount, person))?.id);
+      (confirm === false ? undefined : await likelyAccountId(tx, person));
     if (!targetId) {
       const account = await openAccount(book, tx, store, {
         customerUserId: user.id,
