@@ -129,7 +129,8 @@ test('set-up never overwrites a store made meanwhile on another phone', async ({
 }) => {
   const owner = await newOwner(world);
   const page = await open();
-  await page.route('**/events', route => route.abort());
+  // Left hanging, since a stream that keeps failing makes the app fetch the store itself.
+  await page.route('**/events', () => {});
   await signIn(page, world, owner.email);
   const ui = storeScreens(page, t);
   await toLastStep(ui, '29.3375, 48.0756', '50000001');
