@@ -1,8 +1,9 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Question} from '../components/ConfirmDialog';
 import {useConfirm} from '../context/Prompts';
+import {askBeforeUnload} from '../services/device/pageGuards';
 
 /** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
 export function useLeaveGuard(
@@ -14,6 +15,8 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const confirm = useConfirm();
   const saved = useRef(false);
+
+  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
 
   usePreventRemove(unsaved, async ({data}) => {
     if (!saved.current) {

@@ -1,7 +1,8 @@
 import type {PickedSpot, Point} from '@credit-book/core';
+import {usePreventRemove} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useRef, type ReactNode} from 'react';
-import {Modal} from 'react-native';
+import {Modal, Platform} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {BUNDLED, useAtlas} from '../../hooks/map/useAtlas';
 import {keys} from '../../hooks/queryKeys';
@@ -28,6 +29,9 @@ function OpenPicker(props: PinPickerProps): ReactNode {
     ...BUNDLED,
   });
   const back = useRef<() => void>(null);
+  const goBack = (): void => (back.current ?? props.onCancel)();
+  // A browser's Back button would take the screen beneath, and the new pin with it.
+  usePreventRemove(Platform.OS === 'web', goBack);
   const Picker = atlas.isFetched ? picker.data : undefined;
   return (
     <Modal
@@ -35,7 +39,7 @@ function OpenPicker(props: PinPickerProps): ReactNode {
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => (back.current ?? props.onCancel)()}>
+      onRequestClose={goBack}>
       <Column>
         {Picker ? (
           <Picker {...props} backRef={back} />

@@ -81,3 +81,6 @@ export type OnAnnounce = (topic: string, listener: () => void) => () => void;
 
 export type IdentifyForCrashes = (userId: string | null) => void;
 export type ReportCrash = (error: Error) => void;
+
+/** Starts guarding the page, and returns what stops it. */
+export type PageGuard = () => () => void;
