@@ -1,6 +1,7 @@
 import {
   useCallback,
   useEffect,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -11,27 +12,44 @@ import {requiredContext} from './requiredContext';
 
 const TOAST_MS = 4000;
 
-const [ConfirmContext, useConfirm] =
-  requiredContext<(question: Question) => Promise<boolean>>('PromptsProvider');
+type Answer = (yes: boolean) => void;
+
+const [AskContext, useAsk] =
+  requiredContext<(question: Question, onAnswer: Answer) => Answer>(
+    'PromptsProvider',
+  );
 const [ToastContext, useToast] =
   requiredContext<(message: string) => void>('PromptsProvider');
-export {useConfirm, useToast};
+export {useToast};
+
+/** A question whose asker has gone, with its screen or its session, is answered no. */
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const ask = useAsk();
+  const open = useRef<Answer>(null);
+  useEffect(() => () => open.current?.(false), []);
+  return question =>
+    new Promise(resolve => {
+      open.current = ask(question, resolve);
+    });
+}
 
 /** Questions that wait for a yes or no, and short confirmations that go by themselves. */
 export function PromptsProvider({children}: PropsWithChildren): ReactNode {
-  const [asked, setAsked] = useState<{
-    question: Question;
-    answer(yes: boolean): void;
-  }>();
+  const [asked, setAsked] = useState<{question: Question; answer: Answer}>();
   const [toast, setToast] = useState<string>();
+  const latest = useRef<Answer>(null);
 
-  const confirm = useCallback(
-    (question: Question) =>
-      new Promise<boolean>(answer => setAsked({question, answer})).finally(() =>
-        setAsked(undefined),
-      ),
-    [],
-  );
+  const ask = useCallback((question: Question, onAnswer: Answer) => {
+    const answer: Answer = yes => {
+      setAsked(shown => (shown?.answer === answer ? undefined : shown));
+      onAnswer(yes);
+    };
+    // Whoever asked the one that this replaces is still waiting.
+    latest.current?.(false);
+    latest.current = answer;
+    setAsked({question, answer});
+    return answer;
+  }, []);
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +58,7 @@ export function PromptsProvider({children}: PropsWithChildren): ReactNode {
   }, [toast]);
 
   return (
-    <ConfirmContext value={confirm}>
+    <AskContext value={ask}>
       <ToastContext value={setToast}>
         {children}
         {toast ? <Toast message={toast} /> : null}
@@ -52,6 +70,6 @@ export function PromptsProvider({children}: PropsWithChildren): ReactNode {
           />
         )}
       </ToastContext>
-    </ConfirmContext>
+    </AskContext>
   );
 }
