@@ -1,6 +1,6 @@
 import type {Account, Entry} from '@credit-book/core';
-import type {ReactNode} from 'react';
-import {useEntryChange} from '../../../hooks/useEntry';
+import {useState, type ReactNode} from 'react';
+import {useEntry, useEntryChange} from '../../../hooks/useEntry';
 import {usePicture} from '../../../hooks/usePicture';
 import type {BookScreenProps} from '../../../navigation/routes';
 import {failedWith} from '../../../services/http/ApiError';
@@ -10,21 +10,29 @@ import {useOverLimitQuestion} from './useOverLimitQuestion';
 
 function Correction({
   account,
-  entry,
+  listed,
 }: {
   account: Account;
-  entry: Entry;
+  listed: Entry;
 }): ReactNode {
+  // A browser's Forward button brings back the entry as it was before an edit.
+  const [entry] = useState<Entry>(useEntry(listed).data ?? listed);
   const change = useEntryChange(entry);
   const limit = useOverLimitQuestion(account, entry.amount);
   const photoUri = usePicture(entry.photoKey, 'full').data;
 
-  async function save(values: EntryValues): Promise<boolean> {
+  async function save({amount, note, photo}: EntryValues): Promise<boolean> {
+    // Only what was edited, so that a change made on another device meanwhile stays.
+    const values = {
+      ...(amount !== entry.amount && {amount}),
+      ...(note !== entry.note && {note}),
+      photo,
+    };
     try {
       await change(values);
     } catch (error) {
       if (!failedWith(error, 'over_limit')) throw error;
-      if (!(await limit.ask(values.amount))) return false;
+      if (!(await limit.ask(amount))) return false;
       await change({...values, overLimitConfirmed: true});
     }
     return true;
@@ -47,7 +55,7 @@ export function EditEntry({
 }: BookScreenProps<'EditEntry'>): ReactNode {
   return (
     <WithCustomer accountId={entry.accountId}>
-      {account => <Correction account={account} entry={entry} />}
+      {account => <Correction account={account} listed={entry} />}
     </WithCustomer>
   );
 }

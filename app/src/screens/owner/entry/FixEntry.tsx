@@ -47,10 +47,10 @@ function Amending({
 
 /** Changes an entry that is still in the outbox. */
 export function FixEntry({
-  route: {
-    params: {item},
-  },
+  route: {params},
 }: BookScreenProps<'FixEntry'>): ReactNode {
+  const item =
+    useOutbox().items.find(({id}) => id === params.item.id) ?? params.item;
   return (
     <WithCustomer accountId={item.payload.accountId}>
       {account => <Amending account={account} item={item} />}
