@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {useSession} from '../context/Session';
 import {followBook} from '../services/liveUpdates';
 import {followCustomers} from './customerCache';
+import {forgetLostLedgers} from './forgetLedgers';
 import {keys} from './queryKeys';
 
 function touchedBy({accountId}: BookEvent): QueryKey[] {
@@ -26,6 +27,7 @@ async function refresh(
 /** Keeps whatever is on screen current for as long as the session lasts. */
 export function useLiveUpdates(): void {
   const {repository, cache} = useSession();
+  useEffect(() => forgetLostLedgers(cache), [cache]);
   useEffect(() => {
     const mergeCustomer = followCustomers(cache.queries, repository);
     return followBook(repository, {

@@ -2,11 +2,18 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import {QueryClient, type Query} from '@tanstack/react-query';
+import {
+  hashKey,
+  QueryClient,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {cacheShelf} from './shelves';
 
 export interface ReadCache {
   queries: QueryClient;
+  /** Drops a query's data from memory and from the device, and returns what was saved. */
+  forget<Data>(queryKey: QueryKey): Promise<Data | undefined>;
   /** Stops saving, so that an answer still on its way cannot outlive a sign-out. */
   close(): void;
 }
@@ -70,6 +77,14 @@ export function openReadCache(scope: string): ReadCache {
 
   return {
     queries,
+    async forget<Data>(queryKey: QueryKey) {
+      // As the persister names it, whose own removal reads every saved copy.
+      const key = `${scope}-${hashKey(queryKey)}`;
+      const copy = await cacheShelf.read<PersistedQuery>(key);
+      await cacheShelf.remove(key);
+      void queries.resetQueries({queryKey, exact: true});
+      return copy?.state.data as Data | undefined;
+    },
     close() {
       open = false;
       queries.clear();
