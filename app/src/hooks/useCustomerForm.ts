@@ -1,8 +1,10 @@
 import {
+  formatPhone,
   HOMELANDS,
   nameField,
   orBlank,
   phoneField,
+  plainTyping,
   typedAmount,
   typedDueDay,
   type Account,
@@ -35,7 +37,7 @@ export function useCustomerForm(account?: Account): CustomerForm {
     }),
     {
       name: account?.name ?? '',
-      phone: account?.phone ?? '',
+      phone: account?.phone ? plainTyping(formatPhone(account.phone)) : '',
       creditLimit: format.amount(
         account?.creditLimit ?? store.defaultCreditLimit,
       ),

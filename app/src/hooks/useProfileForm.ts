@@ -1,4 +1,10 @@
-import {nameField, orBlank, ownPhoneField} from '@credit-book/core';
+import {
+  formatPhone,
+  nameField,
+  plainTyping,
+  orBlank,
+  ownPhoneField,
+} from '@credit-book/core';
 import * as z from 'zod';
 import {useCheckedForm, type CheckedForm} from './useCheckedForm';
 import {useUser} from './useUser';
@@ -15,5 +21,8 @@ export type ProfileForm = CheckedForm<
 
 export function useProfileForm(): ProfileForm {
   const {displayName, phone} = useUser();
-  return useCheckedForm(schema, {displayName, phone: phone ?? ''});
+  return useCheckedForm(schema, {
+    displayName,
+    phone: phone ? plainTyping(formatPhone(phone)) : '',
+  });
 }

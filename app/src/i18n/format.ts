@@ -61,6 +61,9 @@ const MONTH_NAMES: Record<string, string> = {
   DZ: 'ar-tn',
 };
 
+/** A longer figure may part from its currency, or large text would break one of them in the middle. */
+const LONGEST_UNBROKEN = '99,999.999'.length;
+
 export function createFormat(
   t: TFunction,
   language: Language,
@@ -75,11 +78,16 @@ export function createFormat(
     number: value => localDigits(value, style),
     amount: amount =>
       formatAmount(typeof amount === 'string' ? toFils(amount) : amount, style),
-    money: (amount, currency) =>
-      t('common.money', {
-        amount: format.amount(amount),
+    money(amount, currency) {
+      const figure = format.amount(amount);
+      const text = t('common.money', {
+        amount: figure,
         currency: t(`common.currency.${currency}`),
-      }),
+      });
+      return figure.length > LONGEST_UNBROKEN
+        ? text.replace('\u00a0', ' ')
+        : text;
+    },
     datePattern: (day, pattern) =>
       format.number(dayjs(day).locale(calendar).format(pattern)),
     date(day) {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {CurrencyUnit} from '../../../components/CurrencyUnit';
 import {FormField} from '../../../components/Field';
 import {FailureNotice, Notice} from '../../../components/Notice';
 import {RadioRow} from '../../../components/Row';
@@ -88,6 +89,7 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
               least: format.money(MIN_CARD_PAYMENT, currency),
               most: format.money(shop.balance, currency),
             })}
+            end={<CurrencyUnit currency={currency} />}
             autoFocus
             onSubmitEditing={start}
           />

@@ -3,12 +3,12 @@ import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
+import {CurrencyUnit} from '../../../components/CurrencyUnit';
 import {FormField} from '../../../components/Field';
 import {useFormat} from '../../../context/Reader';
 import type {CustomerForm} from '../../../hooks/useCustomerForm';
 import {useToday} from '../../../hooks/useNow';
 import {useOwnStore} from '../../../hooks/useOwnStore';
-import {CurrencyUnit} from '../CurrencyUnit';
 
 interface Props {
   form: CustomerForm;
@@ -24,7 +24,8 @@ export function CustomerFields({
 }: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const today = useToday(useOwnStore().timeZone);
+  const {currency, timeZone} = useOwnStore();
+  const today = useToday(timeZone);
   const dueDay = typedDueDay.safeParse(
     useWatch({control, name: 'dueDay'}),
   ).data;
@@ -60,7 +61,7 @@ export function CustomerFields({
         kind="amount"
         icon="credit-score"
         label={t('book.creditLimit')}
-        end={<CurrencyUnit />}
+        end={<CurrencyUnit currency={currency} />}
         selectTextOnFocus
       />
       <FormField

@@ -13,6 +13,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import * as z from 'zod';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {CurrencyUnit} from '../../../components/CurrencyUnit';
 import {FormField} from '../../../components/Field';
 import {FailureNotice, Notice} from '../../../components/Notice';
 import {PhotoChooser} from '../../../components/PhotoChooser';
@@ -25,7 +26,6 @@ import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import type {LocalPhoto} from '../../../services/device/types';
 import {ApiError} from '../../../services/http/ApiError';
 import {RADIUS} from '../../../theme/metrics';
-import {CurrencyUnit} from '../CurrencyUnit';
 
 export interface EntryValues {
   amount: Amount;
@@ -108,7 +108,7 @@ export function EntryForm({account, from, onSave}: Props): ReactNode {
           icon="payments"
           label={t('owner.entry.amount')}
           placeholder={format.amount(0)}
-          end={<CurrencyUnit />}
+          end={<CurrencyUnit currency={account.currency} />}
           autoFocus
           submitBehavior="submit"
           enterKeyHint="done"

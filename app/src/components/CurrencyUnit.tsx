@@ -1,14 +1,13 @@
+import type {Currency} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Txt} from '../../components/Txt';
-import {useOwnStore} from '../../hooks/useOwnStore';
-import {space} from '../../theme/metrics';
+import {space} from '../theme/metrics';
+import {Txt} from './Txt';
 
-/** The store's currency, at the end of an amount field. */
-export function CurrencyUnit(): ReactNode {
+/** Goes at the end of an amount field. */
+export function CurrencyUnit({currency}: {currency: Currency}): ReactNode {
   const {t} = useTranslation();
-  const {currency} = useOwnStore();
   return (
     <Txt kind="label" tone="neutral" style={styles.unit}>
       {t(`common.currency.${currency}`)}
