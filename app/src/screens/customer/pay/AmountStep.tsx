@@ -13,6 +13,7 @@ import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/Reader';
 import {usePayForm, type PayAttempt} from '../../../hooks/usePayForm';
 import {space} from '../../../theme/metrics';
+import {isLargeText} from '../../../theme/textStyles';
 
 interface Props {
   shop: ShopAccount;
@@ -55,7 +56,9 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
       <Card icon="storefront" title={format.storeName(shop.store)}>
         <View>
           <Txt kind="detail">{t('pay.youOwe')}</Txt>
-          <Txt kind="figure">{format.money(shop.balance, currency)}</Txt>
+          <Txt kind={isLargeText() ? 'heading' : 'figure'}>
+            {format.money(shop.balance, currency)}
+          </Txt>
         </View>
       </Card>
       <Card title={t('pay.howMuch')}>

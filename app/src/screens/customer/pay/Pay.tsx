@@ -38,7 +38,7 @@ export function Pay({route}: BookScreenProps<'Pay'>): ReactNode {
     return (
       <Screen>
         {shops.data ? (
-          <Placard icon="link-off" text={t('errors.request.not_found')} />
+          <Placard icon="link-off" text={t('shops.detail.gone')} />
         ) : (
           <Unloaded query={shops} />
         )}
