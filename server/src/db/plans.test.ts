@@ -49,7 +49,7 @@ test.runIf(!ON_POSTGRES)(
 
     expect(
       statements.filter(text =>
-        /SCAN (?!json_each|page|near)/.test(planOf(text)),
+        /SCAN (?!json_each|page|near|alike)/.test(planOf(text)),
       ),
     ).toEqual([]);
     expect(planWith('"reach"')).toContain(
