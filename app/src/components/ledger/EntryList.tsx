@@ -1,6 +1,6 @@
 import type {Currency, Day} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, type ReactNode} from 'react';
+import {memo, useCallback, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View, type ViewToken} from 'react-native';
 import {useFormat} from '../../context/Reader';
@@ -55,6 +55,17 @@ function byDay(
   });
 }
 
+const DayHeading = memo(function Heading({
+  day,
+  today,
+}: Record<'day' | 'today', Day>): ReactNode {
+  return (
+    <Txt kind="label" tone="neutral" role="heading" style={styles.day}>
+      {useFormat().day(day, today)}
+    </Txt>
+  );
+});
+
 export function EntryList({
   entries,
   currency,
@@ -66,7 +77,6 @@ export function EntryList({
   hideStaleNotice,
 }: EntryListProps): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
   const today = useToday(timeZone);
   const navigation = useNavigation();
   const {query, items, more, loadMore, lookAt} = entries;
@@ -116,9 +126,7 @@ export function EntryList({
       keyExtractor={keyOf}
       renderItem={({item}) =>
         typeof item === 'string' ? (
-          <Txt kind="label" tone="neutral" role="heading" style={styles.day}>
-            {format.day(item, today)}
-          </Txt>
+          <DayHeading day={item} today={today} />
         ) : (
           <EntryRow
             line={item}

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -12,19 +12,19 @@ import {isLargeText} from '../../../theme/textStyles';
 
 interface Props {
   shop: NearbyShop;
-  onPress(): void;
+  onSelect(storeId: string): void;
 }
 
-export function NearbyRow({
+export const NearbyRow = memo(function Row({
   shop: {item: store, metres},
-  onPress,
+  onSelect,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const {format, language} = useReader();
   const facts = [t(`store.category.${store.category}`), store.area?.[language]];
   const stacked = isLargeText();
   return (
-    <Touch testID="nearby-shop" onPress={onPress}>
+    <Touch testID="nearby-shop" onPress={() => onSelect(store.id)}>
       <Card>
         <View style={!stacked && styles.row}>
           {!stacked && <ShopLogo store={store} size={44} />}
@@ -41,7 +41,7 @@ export function NearbyRow({
       </Card>
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},

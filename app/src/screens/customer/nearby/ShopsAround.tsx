@@ -4,6 +4,7 @@ import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {LONG_LIST} from '../../../components/ledger/longList';
 import {PinMap, type MapFrame} from '../../../components/map';
 import type {Here} from '../../../components/map/types';
 import {ShopCard} from '../../../components/shop/ShopCard';
@@ -86,6 +87,7 @@ export function ShopsAround({origin, here, title}: Props): ReactNode {
           </ScrollView>
         ) : (
           <FlatList
+            {...LONG_LIST}
             data={shops}
             keyExtractor={({item}) => item.id}
             contentContainerStyle={styles.list}
@@ -100,10 +102,7 @@ export function ShopsAround({origin, here, title}: Props): ReactNode {
               <Txt kind="detail">{t('map.nearby.noneHelp')}</Txt>
             }
             renderItem={({item: shop}) => (
-              <NearbyRow
-                shop={shop}
-                onPress={() => setSelectedId(shop.item.id)}
-              />
+              <NearbyRow shop={shop} onSelect={setSelectedId} />
             )}
           />
         )}

@@ -104,8 +104,9 @@ export function ShopList({accounts, query}: Props): ReactNode {
       }
       refreshControl={<PullToRefresh refreshing={pulled} onRefresh={refresh} />}
       contentContainerStyle={styles.content}
-      initialNumToRender={12}
-      maxToRenderPerBatch={6}
+      // A heading and three shops fill a phone.
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
     />

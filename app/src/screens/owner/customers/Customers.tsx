@@ -1,6 +1,12 @@
-import type {AccountStatus} from '@credit-book/core';
+import type {Account, AccountStatus} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../components/Button';
@@ -32,14 +38,24 @@ export function Customers(): ReactNode {
   const all = customers.data;
   const anyArchived = all?.some(account => account.status === 'archived');
   const status = anyArchived ? chosen : 'active';
-  const found = useCustomerSearch(all, status, query);
+  // The field shows each letter first. Rows that still match then stay mounted.
+  const sought = useDeferredValue(query);
+  const found = useCustomerSearch(all, status, sought);
+  const list = useRef<FlatList<Account>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [status, sought],
+  );
 
   function nobody(): ReactNode {
     if (!all) return <Unloaded query={customers} />;
     if (all.length === 0)
       return <Placard icon="group-add" text={t('owner.customers.empty')} />;
-    return query.trim() ? (
-      <Placard icon="search-off" text={t('owner.customers.noMatch', {query})} />
+    return sought.trim() ? (
+      <Placard
+        icon="search-off"
+        text={t('owner.customers.noMatch', {query: sought})}
+      />
     ) : (
       <Placard icon="archive" text={t('owner.customers.noneActive')} />
     );
@@ -77,8 +93,7 @@ export function Customers(): ReactNode {
       <FlatList
         {...LONG_LIST}
         refreshControl={pull}
-        // A new search starts at the top, and mounts one screen of rows first.
-        key={`${status} ${query}`}
+        ref={list}
         testID="customers"
         contentContainerStyle={styles.content}
         data={found}
