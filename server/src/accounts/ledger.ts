@@ -41,7 +41,7 @@ const partiesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
   db
     .selectFrom('accounts')
     .innerJoin('stores', 'stores.id', 'accounts.storeId')
-    .select(['accounts.id', 'ownerId', 'customerUserId'])
+    .select(['accounts.id', 'storeId', 'ownerId', 'customerUserId'])
     .where(oneOf('accounts.id', p.ids)),
 );
 
@@ -65,12 +65,13 @@ export function readLedger(
 /** Callers that ask together share one query. */
 export const partiesFinder: (
   db: Reader,
-) => (accountId: string) => Promise<Parties | undefined> = memoized(db =>
-  batchedLookup(
-    ids => db.all(partiesByIds, {ids}),
-    row => row.id,
-  ),
-);
+) => (accountId: string) => Promise<(Parties & {storeId: string}) | undefined> =
+  memoized(db =>
+    batchedLookup(
+      ids => db.all(partiesByIds, {ids}),
+      row => row.id,
+    ),
+  );
 
 /** Locks ledgers and rolls them to today. Change them in place, then `saveLedgers`. */
 export async function lockLedgers(

@@ -35,10 +35,26 @@ export const entriesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
   db.selectFrom('entries').selectAll().where(oneOf('id', p.ids)),
 );
 
+// Fetching values is the largest cost of a page, so those that all its rows share are left out.
 const ledgerPage = query((db, p: Before & {accountId: string}) =>
   db
     .selectFrom('entries')
-    .selectAll()
+    .select([
+      'id',
+      'position',
+      'type',
+      'amount',
+      'note',
+      'photoKey',
+      'paymentId',
+      'createdBy',
+      'overLimit',
+      'isTest',
+      'edits',
+      'day',
+      'occurredAt',
+      'createdAt',
+    ])
     .where('accountId', '=', p.accountId)
     .where(
       sql<boolean>`("occurredAt", "position") < (${p.occurredAt}, ${p.position})`,
@@ -125,7 +141,11 @@ export async function listLedger(
   accountId: string,
   {cursor, limit}: z.output<typeof pageQuery>,
 ): Promise<Page<Entry>> {
-  permit('either', caller.userId, await partiesFinder(book.db)(accountId));
+  const {storeId} = permit(
+    'either',
+    caller.userId,
+    await partiesFinder(book.db)(accountId),
+  );
   const [occurredAt, position] = readCursor(ledgerKey, cursor) ?? [
     END_OF_TIME,
     0,
@@ -136,10 +156,13 @@ export async function listLedger(
     position,
     limit: limit + 1,
   });
-  return pageFrom(rows, limit, entryView, row => [
-    row.occurredAt,
-    row.position,
-  ]);
+  const shared = {accountId, storeId, deletedAt: null};
+  return pageFrom(
+    rows,
+    limit,
+    row => entryView(Object.assign(row, shared)),
+    row => [row.occurredAt, row.position],
+  );
 }
 
 export async function listHistory(

@@ -2,7 +2,7 @@ import {toAmount, type Entry} from '@credit-book/core';
 import type {EntryRow} from '../db/schema';
 import {isoOf} from '../iso';
 
-export function entryView(row: EntryRow): Entry {
+export function entryView(row: Omit<EntryRow, 'firstAmount'>): Entry {
   return {
     id: row.id,
     accountId: row.accountId,
