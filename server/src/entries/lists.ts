@@ -19,7 +19,7 @@ import {query} from '../db/query';
 import type {EntryRow, Flag} from '../db/schema';
 import {isoOf} from '../iso';
 import {pageFrom, readCursor} from '../http/paging';
-import {entryView} from './view';
+import {entryView, entryViewWith} from './view';
 
 const END_OF_TIME = Number.MAX_SAFE_INTEGER;
 const ledgerKey = z.tuple([z.int(), z.int32()]);
@@ -160,7 +160,7 @@ export async function listLedger(
   return pageFrom(
     rows,
     limit,
-    row => entryView(Object.assign(row, shared)),
+    row => entryViewWith(shared, row),
     row => [row.occurredAt, row.position],
   );
 }

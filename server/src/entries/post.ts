@@ -129,10 +129,12 @@ export async function postEntries(
     tx,
     drafts.map(draft => draft.accountId),
   )) {
-    ledgers.set(
-      ledger.id,
-      Object.assign(ledger, {runningBalance: ledger.balance, added: []}),
-    );
+    // In this order: adding to a driver's row gives each one a shape of its own in V8, which is slow.
+    ledgers.set(ledger.id, {
+      runningBalance: ledger.balance,
+      added: [],
+      ...ledger,
+    });
   }
   const stored = await tx.all(entriesByIds, {
     ids: drafts.map(draft => draft.id),

@@ -2,11 +2,21 @@ import {toAmount, type Entry} from '@credit-book/core';
 import type {EntryRow} from '../db/schema';
 import {isoOf} from '../iso';
 
-export function entryView(row: Omit<EntryRow, 'firstAmount'>): Entry {
+/** What every row on a ledger's page has in common. */
+type Shared = Pick<EntryRow, 'accountId' | 'storeId' | 'deletedAt'>;
+
+export function entryView(row: EntryRow): Entry {
+  return entryViewWith(row, row);
+}
+
+export function entryViewWith(
+  shared: Shared,
+  row: Omit<EntryRow, keyof Shared | 'firstAmount'>,
+): Entry {
   return {
     id: row.id,
-    accountId: row.accountId,
-    storeId: row.storeId,
+    accountId: shared.accountId,
+    storeId: shared.storeId,
     type: row.type,
     amount: toAmount(row.amount),
     note: row.note,
@@ -17,7 +27,7 @@ export function entryView(row: Omit<EntryRow, 'firstAmount'>): Entry {
     overLimit: row.overLimit === 1,
     isTest: row.isTest === 1,
     edited: row.edits > 0,
-    deleted: row.deletedAt !== null,
+    deleted: shared.deletedAt !== null,
     day: row.day,
     occurredAt: isoOf(row.occurredAt),
     createdAt: isoOf(row.createdAt),
