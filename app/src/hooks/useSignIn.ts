@@ -5,6 +5,7 @@ import {moveToServer} from '../services/moveToServer';
 
 interface SignInSteps {
   server: string;
+  wasRefused: boolean;
   changeServer(server: string): Promise<void>;
   sendCode(email: string): Promise<void>;
   verify(email: string, code: string): Promise<void>;
@@ -16,6 +17,7 @@ export function useSignIn(): SignInSteps {
   const server = chosenServer(preferences);
   return {
     server,
+    wasRefused: sessions.wasRefused(),
     changeServer: next =>
       moveToServer(next, backend, () => prefer({server: next})),
     sendCode: email => backend.sendCode(server, email),

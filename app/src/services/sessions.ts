@@ -26,6 +26,8 @@ export interface Session {
 export interface Sessions {
   /** Undefined until the device's storage has been read. */
   current(): Session | null | undefined;
+  /** Whether the server, and not the user, ended the last session. */
+  wasRefused(): boolean;
   subscribe(listener: () => void): () => void;
   begin(server: string, reply: SignInReply): Promise<void>;
   signOut(): Promise<void>;
@@ -40,6 +42,7 @@ const scopeOf = ({userId, server}: Credentials): string =>
 /** Keeps who is signed in, the same in every browser tab. */
 export function keepSessions(backend: Backend): Sessions {
   let session: Session | null | undefined;
+  let refused = false;
   const listeners = new Set<() => void>();
 
   function show(next: Session | null): void {
@@ -58,7 +61,7 @@ export function keepSessions(backend: Backend): Sessions {
       cache: openReadCache(scope),
       repository: backend.open(
         credentials,
-        () => session === opened && void end(),
+        () => session === opened && void end(true),
       ),
     };
     return opened;
@@ -75,7 +78,8 @@ export function keepSessions(backend: Backend): Sessions {
       show(open(credentials, user));
   }
 
-  async function end(): Promise<void> {
+  async function end(byServer: boolean): Promise<void> {
+    refused = byServer;
     session?.cache.close();
     await Promise.all([eraseCredentials(), cacheShelf.clear()]);
     show(null);
@@ -84,6 +88,7 @@ export function keepSessions(backend: Backend): Sessions {
 
   return {
     current: () => session,
+    wasRefused: () => refused,
 
     subscribe(listener) {
       listeners.add(listener);
@@ -96,6 +101,7 @@ export function keepSessions(backend: Backend): Sessions {
     },
 
     async begin(server, {user, ...tokens}) {
+      refused = false;
       const credentials = {...tokens, server, userId: user.id};
       await cacheShelf.clear();
       await Promise.all([
@@ -108,7 +114,7 @@ export function keepSessions(backend: Backend): Sessions {
 
     async signOut() {
       const credentials = await readCredentials();
-      await end();
+      await end(false);
       // Offline the server cannot be told, but the device no longer holds the tokens.
       if (credentials) await backend.signOut(credentials).catch(() => {});
     },

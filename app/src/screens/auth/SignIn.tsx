@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {Placard} from '../../components/States';
@@ -16,7 +17,7 @@ export function SignIn(): ReactNode {
   const {t} = useTranslation();
   const {rtl} = useReader();
   const {prefer} = usePreferences();
-  const {server} = useSignIn();
+  const {server, wasRefused} = useSignIn();
   const [{email, sent}, setStep] = useState({email: '', sent: false});
   const [changingServer, setChangingServer] = useState(false);
 
@@ -34,6 +35,7 @@ export function SignIn(): ReactNode {
         />
       ) : (
         <>
+          {wasRefused && <Notice text={t('errors.request.unauthorized')} />}
           <EmailStep
             email={email}
             onSent={to => setStep({email: to, sent: true})}
