@@ -3,12 +3,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Icon} from '../../../components/Icon';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
+import {HeaderButton} from '../../../components/HeaderButton';
 import {space} from '../../../theme/metrics';
-import {cappedText, isLargeText} from '../../../theme/textStyles';
 
 const SHORTCUTS = [
   {screen: 'MyQr', icon: 'qr-code-2', title: 'common.tabs.myQr'},
@@ -19,23 +15,15 @@ const SHORTCUTS = [
 export function HeaderShortcuts(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const color = usePalette().onBrand;
-  const {style, ...cap} = cappedText(14);
   return (
     <View style={styles.bar}>
       {SHORTCUTS.map(({screen, icon, title}) => (
-        <Touch
+        <HeaderButton
           key={screen}
-          aria-label={t(title)}
-          style={styles.shortcut}
-          onPress={() => navigation.navigate('Customer', {screen})}>
-          <Icon name={icon} color={color} />
-          {!isLargeText() && (
-            <Txt kind="label" {...cap} style={[style, {color}]}>
-              {t(title)}
-            </Txt>
-          )}
-        </Touch>
+          icon={icon}
+          title={t(title)}
+          onPress={() => navigation.navigate('Customer', {screen})}
+        />
       ))}
     </View>
   );
@@ -61,12 +49,6 @@ export function StartButtons(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', paddingEnd: space.sm},
-  shortcut: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-  },
+  bar: {flexDirection: 'row'},
   stack: {alignSelf: 'stretch', gap: space.sm, paddingTop: space.sm},
 });

@@ -3,13 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {
   useDeferredValue,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {Button, ButtonRow} from '../../../components/Button';
 import {Chips} from '../../../components/Chips';
 import {LONG_LIST} from '../../../components/ledger/longList';
 import {usePull} from '../../../components/ledger/usePull';
@@ -23,9 +23,11 @@ import {
   useShownAccount,
 } from '../../../hooks/useCustomers';
 import {space} from '../../../theme/metrics';
-import {isLargeText} from '../../../theme/textStyles';
 import {UnsentNotice} from '../outbox/UnsentNotice';
 import {CustomerRow} from './CustomerRow';
+import {AddButton, CLEAR_OF_ADD, HistoryButton} from './Shortcuts';
+
+const historyButton = (): ReactNode => <HistoryButton />;
 
 export function Customers(): ReactNode {
   const {t} = useTranslation();
@@ -46,11 +48,19 @@ export function Customers(): ReactNode {
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
     [status, sought],
   );
+  useLayoutEffect(
+    () => navigation.setOptions({headerRight: historyButton}),
+    [navigation],
+  );
 
   function nobody(): ReactNode {
     if (!all) return <Unloaded query={customers} />;
     if (all.length === 0)
-      return <Placard icon="group-add" text={t('owner.customers.empty')} />;
+      return (
+        <Placard icon="group-add" text={t('owner.customers.empty')}>
+          <AddButton />
+        </Placard>
+      );
     return sought.trim() ? (
       <Placard
         icon="search-off"
@@ -62,25 +72,7 @@ export function Customers(): ReactNode {
   }
 
   return (
-    <Screen
-      scroll={false}
-      footer={
-        <ButtonRow>
-          <Button
-            grow
-            icon={isLargeText() ? undefined : 'person-add'}
-            title={t('owner.customers.add')}
-            onPress={() => navigation.navigate('AddCustomer')}
-          />
-          <Button
-            grow
-            look="tinted"
-            icon={isLargeText() ? undefined : 'history'}
-            title={t('common.tabs.history')}
-            onPress={() => navigation.navigate('Owner', {screen: 'History'})}
-          />
-        </ButtonRow>
-      }>
+    <Screen scroll={false}>
       {all?.length ? (
         <View style={styles.search}>
           <SearchBox
@@ -119,6 +111,7 @@ export function Customers(): ReactNode {
         }
         ListEmptyComponent={<>{nobody()}</>}
       />
+      {all?.length ? <AddButton round /> : null}
     </Screen>
   );
 }
@@ -126,5 +119,5 @@ export function Customers(): ReactNode {
 const styles = StyleSheet.create({
   search: {padding: space.md},
   header: {gap: space.md, paddingHorizontal: space.md},
-  content: {flexGrow: 1},
+  content: {flexGrow: 1, paddingBottom: CLEAR_OF_ADD},
 });
