@@ -1,5 +1,6 @@
 import type {Store} from '@credit-book/core';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useRef} from 'react';
 import {useRepository} from '../context/Session';
 import {keys} from './queryKeys';
 
@@ -18,6 +19,9 @@ export function useOwnStoreQuery(enabled = true): UseQueryResult<Store | null> {
 /** For the owner's screens, which open only once there is a store. */
 export function useOwnStore(): Store {
   const {data} = useOwnStoreQuery();
-  if (!data) throw new Error('No store is loaded');
-  return data;
+  // A screen can draw once more between its store's deletion and its own removal.
+  const last = useRef(data);
+  if (data) last.current = data;
+  if (!last.current) throw new Error('No store is loaded');
+  return last.current;
 }

@@ -14,8 +14,8 @@ export interface ReadCache {
   queries: QueryClient;
   /** Drops a query's data from memory and from the device, and returns what was saved. */
   forget<Data>(queryKey: QueryKey): Promise<Data | undefined>;
-  /** Stops saving, so that an answer still on its way cannot outlive a sign-out. */
-  close(): void;
+  /** So that an answer still on its way cannot outlive a sign-out. */
+  stopSaving(): void;
 }
 
 /** Raise this when a reply's shape changes: older copies are then dropped and fetched again. */
@@ -85,9 +85,8 @@ export function openReadCache(scope: string): ReadCache {
       void queries.resetQueries({queryKey, exact: true});
       return copy?.state.data as Data | undefined;
     },
-    close() {
+    stopSaving() {
       open = false;
-      queries.clear();
     },
   };
 }

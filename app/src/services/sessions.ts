@@ -46,7 +46,8 @@ export function keepSessions(backend: Backend): Sessions {
   const listeners = new Set<() => void>();
 
   function show(next: Session | null): void {
-    session?.cache.close();
+    session?.cache.stopSaving();
+    session?.cache.queries.clear();
     session = next;
     identifyForCrashes(next?.userId ?? null);
     listeners.forEach(listener => listener());
@@ -80,7 +81,8 @@ export function keepSessions(backend: Backend): Sessions {
 
   async function end(byServer: boolean): Promise<void> {
     refused = byServer;
-    session?.cache.close();
+    // The screens stay up while storage is wiped, and still need what is in memory.
+    session?.cache.stopSaving();
     await Promise.all([eraseCredentials(), cacheShelf.clear()]);
     show(null);
     announce(TOPIC);

@@ -3,6 +3,7 @@ import {expect, jest, test} from '@jest/globals';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {userAnswers} from '../../services/device/testing/phone';
+import {cacheShelf} from '../../services/shelves';
 import {madeUpAccount, madeUpStore, madeUpUser} from '../../testing/madeUp';
 import {
   choose,
@@ -155,4 +156,23 @@ test('an entry outlasts a failure and a refusal, and is sent once when mended', 
   await act(async () => release());
   await seen('Everything has been sent.');
   expect(server.book.entries).toMatchObject([{amount: '12.000'}]);
+});
+
+test('the screens keep working while a sign-out waits for slow storage', async () => {
+  await openBook();
+  let finishWipe;
+  const wipe = jest
+    .spyOn(cacheShelf, 'clear')
+    .mockImplementationOnce(
+      () => new Promise(resolve => (finishWipe = resolve)),
+    );
+  await press('Settings');
+  await press(/Sign out/);
+  await seen('Sign out?');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
+  await waitFor(() => expect(wipe).toHaveBeenCalled());
+  await press('Store');
+  await seen('Al Noor Grocery');
+  await act(async () => finishWipe());
+  expect(await seen('Send code')).toBeOnTheScreen();
 });
