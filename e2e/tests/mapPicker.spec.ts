@@ -46,7 +46,9 @@ const WAYS = {
     await picker.dialog.getByRole('button', {name: /Salmiya/}).click();
     await expect(picker.button('map.picker.confirm')).toBeDisabled();
     await mapsDrawn(page);
-    await tapAt(page, picker, await picker.spot(10, -10));
+    // From this far out the map closes in on the pin, and only the middle stays where it is.
+    await tapAt(page, picker, await picker.spot(0, 0));
+    await mapsDrawn(page);
   },
   async 'typed coordinates'(page, picker) {
     await picker.enter('٢٩٫٣٣٩١، ٤٨٫٠٧١٢');
