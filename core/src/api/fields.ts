@@ -135,3 +135,8 @@ export function orBlank<Value>(
     .transform(typed => (plainTyping(typed) === '' ? null : typed))
     .pipe(field.nullable());
 }
+
+/** Read with `phoneField` once the store's country is known. */
+export const localPhone = line(40);
+
+export const entryAmount = aboveZero(amountField);

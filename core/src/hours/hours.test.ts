@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import OpeningHours from 'opening_hours';
 import {describe, expect, test, vi} from 'vitest';
-import {storeRequest} from '../api/requests';
+import {storeRequest} from '../api/stores';
 import {addDays, DAY_MS} from '../time/days';
 import {
   hoursAreSound,

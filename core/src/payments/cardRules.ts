@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import {parsedBy} from '../api/fields';
-import type {Account} from '../api/replies';
+import type {Account} from '../api/accounts';
 import type {PayMode} from '../api/vocabulary';
 import {
   MIN_CARD_PAYMENT,

@@ -1,4 +1,4 @@
-import type {ShopAccount} from '../api/replies';
+import type {ShopAccount} from '../api/shopList';
 import {toFils, type Fils} from '../money/fils';
 import {projectAccount} from '../standing/accountStanding';
 import {daysBetween, type Day} from '../time/days';

@@ -1,4 +1,4 @@
-import type {ShopAccount} from '../api/replies';
+import type {ShopAccount} from '../api/shopList';
 import {toFils, type Fils} from '../money/fils';
 import type {Due} from './position';
 

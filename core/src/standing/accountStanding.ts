@@ -1,4 +1,4 @@
-import type {Account} from '../api/replies';
+import type {Account} from '../api/accounts';
 import {toAmount, toFils, type Fils} from '../money/fils';
 import {nextDueDate, type Day} from '../time/days';
 import {availableCredit} from './credit';

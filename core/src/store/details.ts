@@ -1,4 +1,4 @@
-import type {Store} from '../api/replies';
+import type {Store} from '../api/stores';
 
 /** What an owner edits, by the parts that two saves can disagree on. */
 const PARTS = {

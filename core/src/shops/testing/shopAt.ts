@@ -1,4 +1,4 @@
-import type {ShopAccount} from '../../api/replies';
+import type {ShopAccount} from '../../api/shopList';
 import {HOMELANDS, type Currency} from '../../money/currencies';
 import {toFils} from '../../money/fils';
 import {accountFigures} from '../../standing/accountStanding';

@@ -1,0 +1,5 @@
+/** The data of one server-sent event. Without `accountId`, the store's profile changed. */
+export interface BookEvent {
+  storeId: string;
+  accountId?: string;
+}

@@ -1,0 +1,14 @@
+// In a change, a field left out stays as it is and null clears it.
+
+export * from './accounts';
+export * from './entries';
+export * from './errors';
+export * from './events';
+export * from './fields';
+export * from './media';
+export * from './paging';
+export * from './payments';
+export * from './shopList';
+export * from './stores';
+export * from './users';
+export * from './vocabulary';

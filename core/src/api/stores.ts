@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import {CURRENCIES} from '../money/currencies';
+import {isTimeZone} from '../time/zones';
+import {
+  addressField,
+  amountField,
+  dueDayField,
+  latField,
+  line,
+  lngField,
+  mediaKeyField,
+  nameField,
+  orBlank,
+  secretKeyField,
+  localPhone,
+} from './fields';
+import {pageQuery} from './paging';
+import {amount, currency, id, instant} from './replyFields';
+import {CATEGORIES, NEARBY_KM, PAY_MODES} from './vocabulary';
+
+export const storeRequest = z.object({
+  name: nameField,
+  /** The name in the other language. */
+  altName: orBlank(nameField).nullish(),
+  category: z.enum(CATEGORIES),
+  phone: localPhone,
+  addressText: addressField,
+  lat: latField,
+  lng: lngField,
+  /** The area nearest the pin, from the bundled list. */
+  area: z.object({ar: nameField, en: nameField}).nullish(),
+  /** In OpenStreetMap's opening_hours syntax; empty if not given. */
+  hours: line(2000).optional(),
+  logoKey: mediaKeyField.nullish(),
+  currency: z.enum(CURRENCIES).optional(),
+  timeZone: line(64).refine(isTimeZone, 'invalid').optional(),
+  defaultCreditLimit: amountField.optional(),
+  defaultDueDay: dueDayField.optional(),
+  listed: z.boolean().optional(),
+  /** The version that this edit started from; 0 for a store thought to be new. */
+  version: z.int().min(0).optional(),
+});
+export type StoreRequest = z.input<typeof storeRequest>;
+
+export const paymentSettingsChange = z.object({
+  testSecretKey: secretKeyField.nullish(),
+  liveSecretKey: secretKeyField.nullish(),
+  payMode: z.enum(PAY_MODES).optional(),
+});
+export type PaymentSettingsChange = z.input<typeof paymentSettingsChange>;
+
+const queryNumber = z.string().trim().min(1, 'required').transform(Number);
+
+export const nearbyQuery = pageQuery.extend({
+  lat: queryNumber.pipe(latField),
+  lng: queryNumber.pipe(lngField),
+  km: z.coerce.number().positive().max(50).default(NEARBY_KM),
+});
+
+export const publicStoreReply = z.object({
+  id,
+  name: z.string(),
+  altName: z.string().nullable(),
+  category: z.enum(CATEGORIES),
+  phone: z.string(),
+  addressText: z.string(),
+  area: z.object({ar: z.string(), en: z.string()}).nullable(),
+  hours: z.string(),
+  logoKey: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  currency,
+  timeZone: z.string(),
+});
+export type PublicStore = z.infer<typeof publicStoreReply>;
+
+export const storeReply = publicStoreReply.extend({
+  ownerId: id,
+  defaultCreditLimit: amount,
+  defaultDueDay: z.int(),
+  listed: z.boolean(),
+  currencyLocked: z.boolean(),
+  payMode: z.enum(PAY_MODES),
+  hasTestKeys: z.boolean(),
+  hasLiveKeys: z.boolean(),
+  /** Whether this server has a gateway for live payments. */
+  liveAvailable: z.boolean(),
+  version: z.int(),
+  updatedAt: instant,
+});
+export type Store = z.infer<typeof storeReply>;
