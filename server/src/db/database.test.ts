@@ -10,8 +10,7 @@ import {
   testServer,
 } from '../testing/testServer';
 import type {Reader} from './database';
-import {createFormat1} from './format1';
-import {FORMAT, migrate} from './migrate';
+import {FORMAT, migrate, MIGRATIONS} from './migrate';
 import {openDatabase, SECRET_FILE} from './open';
 
 async function open(env?: Record<string, string>) {
@@ -82,16 +81,16 @@ describe('opening a book', () => {
       );
     const next = (fails: boolean) =>
       migrate(db, vault.check, [
-        createFormat1,
+        ...MIGRATIONS,
         async tx => {
           await addTable(tx);
           if (fails) throw new Error('half done');
         },
       ]);
     await expect(next(true)).rejects.toThrow('half done');
-    expect(await formatOf(db)).toBe('1');
+    expect(await formatOf(db)).toBe(`${FORMAT}`);
     await next(false);
-    expect(await formatOf(db)).toBe('2');
+    expect(await formatOf(db)).toBe(`${FORMAT + 1}`);
   });
 
   test('a newer format is refused untouched', async () => {

@@ -1,11 +1,15 @@
 import {StartupError} from '../errors';
 import type {Database, Reader, Transaction} from './database';
 import {createFormat1} from './format1';
+import {upgradeToFormat2} from './format2';
 
 export type Migration = (tx: Transaction) => Promise<void>;
 
 /** The nth takes a book to format n. A released one never changes. */
-export const MIGRATIONS: readonly Migration[] = [createFormat1];
+export const MIGRATIONS: readonly Migration[] = [
+  createFormat1,
+  upgradeToFormat2,
+];
 
 export const FORMAT = MIGRATIONS.length;
 

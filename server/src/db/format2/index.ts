@@ -1,0 +1,14 @@
+import type {Transaction} from '../database';
+import {upgradeErasure} from './erasure';
+import {upgradeLedgers} from './ledgers';
+import {upgradeNews} from './news';
+import {upgradePayments} from './payments';
+import {upgradeSignIn} from './signIn';
+
+export async function upgradeToFormat2(tx: Transaction): Promise<void> {
+  await upgradeSignIn(tx);
+  await upgradePayments(tx);
+  await upgradeLedgers(tx);
+  await upgradeErasure(tx);
+  await upgradeNews(tx);
+}

@@ -1,0 +1,38 @@
+import type {Category, Currency, Day, Fils, PayMode} from '@credit-book/core';
+import type {Flag, Instant, Json} from './columns';
+
+export interface StoreRow {
+  id: string;
+  /** Null once closed. */
+  ownerId: string | null;
+  name: string;
+  altName: string | null;
+  category: Category;
+  phone: string;
+  addressText: string;
+  area: Json | null;
+  hours: string;
+  logoKey: string | null;
+  lat: number;
+  lng: number;
+  currency: Currency;
+  timeZone: string;
+  formerZones: Json;
+  defaultCreditLimit: Fils;
+  defaultDueDay: number;
+  listed: Flag;
+  payMode: PayMode;
+  /** The last store day that the daily job finished. */
+  rolledTo: Day;
+  version: number;
+  updatedAt: Instant;
+  /** When its owner deleted their data. Its ledgers stay at that day. */
+  closedAt: Instant | null;
+}
+
+/** Keys are sealed by the vault, for this store's id. */
+export interface StoreSecretRow {
+  storeId: string;
+  testSecretKey: string | null;
+  liveSecretKey: string | null;
+}
