@@ -35,17 +35,22 @@ const MESSAGES: Record<ErrorCode, string> = {
   unavailable: 'The server cannot reach its storage. Try again shortly.',
 };
 
-type Details = Partial<Omit<ErrorBody['error'], 'code'>>;
+type Details = Partial<Omit<ErrorBody['error'], 'code'>> & {
+  /** Seconds until the same request may succeed, sent as `Retry-After`. */
+  retryAfter?: number;
+};
 
 /** A request that is answered with an error code. Thrown in a transaction, it undoes it. */
 export class Refusal extends Error {
   readonly body: ErrorBody;
+  readonly retryAfter: number | undefined;
 
   constructor(
     readonly code: ErrorCode,
-    details: Details = {},
+    {retryAfter, ...details}: Details = {},
   ) {
     super(details.message ?? MESSAGES[code]);
+    this.retryAfter = retryAfter && Math.ceil(retryAfter);
     this.body = {error: {code, ...details, message: this.message}};
   }
 }

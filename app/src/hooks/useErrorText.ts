@@ -17,11 +17,12 @@ export function useErrorText(): ErrorText {
   const {t} = useTranslation();
   const format = useFormat();
   return {
-    request: error =>
-      t([
-        `errors.request.${error instanceof ApiError ? error.code : 'internal'}`,
-        'errors.request.internal',
-      ]),
+    request(error) {
+      if (!(error instanceof ApiError)) return t('errors.request.internal');
+      if (error.code === 'rate_limited' && error.retryAfter)
+        return t('errors.waitFor', {time: format.wait(error.retryAfter)});
+      return t([`errors.request.${error.code}`, 'errors.request.internal']);
+    },
     field: code =>
       t(
         [

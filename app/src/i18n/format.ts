@@ -38,6 +38,8 @@ export interface Format {
   time(minutes: number): string;
   /** Today, 8:30 pm */
   moment(instant: string | number, timeZone: string): string;
+  /** 40 seconds, 3 minutes, 2 hours: never less than the wait. */
+  wait(seconds: number): string;
   /** 350 m, 1.2 km */
   distance(metres: number): string;
   phone(phone: string): string;
@@ -63,6 +65,13 @@ const MONTH_NAMES: Record<string, string> = {
 
 /** A longer figure may part from its currency, or large text would break one of them in the middle. */
 const LONGEST_UNBROKEN = '99,999.999'.length;
+
+/** Arabic names the part of the day, since its letter for pm also stands for metres. */
+function partOfDay(hour: number): 'night' | 'morning' | 'noon' | 'evening' {
+  if (hour < 4) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 15 ? 'noon' : 'evening';
+}
 
 export function createFormat(
   t: TFunction,
@@ -109,7 +118,7 @@ export function createFormat(
       const hour = Math.floor(minutes / 60) % 24;
       const past =
         minutes % 60 === 0 ? '' : `:${String(minutes % 60).padStart(2, '0')}`;
-      return t(hour < 12 ? 'common.am' : 'common.pm', {
+      return t(`common.clock.${partOfDay(hour)}`, {
         time: format.number(`${hour % 12 || 12}${past}`),
       });
     },
@@ -119,6 +128,13 @@ export function createFormat(
         day: format.day(day, dayIn(serverNow(), timeZone)),
         time: format.time(minutes),
       });
+    },
+    wait(seconds) {
+      if (seconds < 60) return t('common.seconds', {count: Math.ceil(seconds)});
+      const minutes = Math.ceil(seconds / 60);
+      return minutes < 120
+        ? t('common.minutes', {count: minutes})
+        : t('common.hours', {count: Math.ceil(minutes / 60)});
     },
     distance(metres) {
       const rounded = Math.max(10, Math.round(metres / 10) * 10);

@@ -67,11 +67,12 @@ describe('the two languages', () => {
 
 test('Arabic picks its plural form without the engine’s help', () => {
   const {t} = readerOf('ar', 'KW');
-  expect(
-    [2, 3, 11, 100].map(
-      count => t('settings.erase.unsent', {count}).split(' لم')[0],
-    ),
-  ).toEqual(['قيدان', '٣ قيود', '١١ قيدًا', '١٠٠ قيد']);
+  expect([2, 3, 11, 100].map(count => t('common.minutes', {count}))).toEqual([
+    'دقيقتين',
+    '٣ دقائق',
+    '١١ دقيقة',
+    '١٠٠ دقيقة',
+  ]);
 });
 
 test('a user’s text is not read as a phrase', () => {
@@ -99,6 +100,25 @@ test('noon is pm and midnight is am', () => {
     '8:30 am',
     '12:30 pm',
     '12 am',
+  ]);
+});
+
+test('Arabic names the part of the day', () => {
+  expect([60, 510, 750, 1200].map(readerOf('ar', 'KW').format.time)).toEqual([
+    '١ ليلًا',
+    '٨:٣٠ صباحًا',
+    '١٢:٣٠ ظهرًا',
+    '٨ مساءً',
+  ]);
+});
+
+test('a wait is rounded up', () => {
+  expect([1, 59, 61, 600, 7201].map(readerOf('en', 'KW').format.wait)).toEqual([
+    '1 second',
+    '59 seconds',
+    '2 minutes',
+    '10 minutes',
+    '3 hours',
   ]);
 });
 

@@ -20,13 +20,18 @@ const lineIn = (language, hours) =>
   );
 
 test.each([
-  ['08:00-23:00', 'warning', 'Open until 11 pm', 'مفتوح حتى ١١ م'],
+  ['08:00-23:00', 'warning', 'Open until 11 pm', 'مفتوح حتى ١١ مساءً'],
   ['08:00-24:00', 'success', 'Open until midnight', 'مفتوح حتى منتصف الليل'],
-  ['08:00-01:30', 'success', 'Open until 1:30 am', 'مفتوح حتى ١:٣٠ ص'],
+  ['08:00-01:30', 'success', 'Open until 1:30 am', 'مفتوح حتى ١:٣٠ ليلًا'],
   ['24/7', 'success', 'Open 24 hours', 'مفتوح طوال اليوم'],
-  ['23:00-04:00', 'neutral', 'Opens 11 pm', 'يفتح ١١ م'],
-  ['08:00-20:00', 'neutral', 'Opens tomorrow 8 am', 'يفتح غدًا ٨ ص'],
-  ['Su-Th 08:00-20:00', 'neutral', 'Opens Sun 8 am', 'يفتح الأحد الساعة ٨ ص'],
+  ['23:00-04:00', 'neutral', 'Opens 11 pm', 'يفتح ١١ مساءً'],
+  ['08:00-20:00', 'neutral', 'Opens tomorrow 8 am', 'يفتح غدًا ٨ صباحًا'],
+  [
+    'Su-Th 08:00-20:00',
+    'neutral',
+    'Opens Sun 8 am',
+    'يفتح الأحد الساعة ٨ صباحًا',
+  ],
   ['off', 'neutral', 'Closed', 'مغلق'],
 ])('%s late on a Friday', (hours, tone, english, arabic) => {
   const plain = language => lineIn(language, hours).text.replace(/\s/g, ' ');

@@ -2,8 +2,10 @@ import type {FieldCode} from '@credit-book/core';
 import type {FailureCode} from '../../services/http/ApiError';
 
 export const errors = {
+  waitFor: 'Too many tries. Try again in {{time}}.',
   request: {
     network: 'Cannot reach the server. Check your connection and try again.',
+    server_down: 'The server is not answering. Try again in a moment.',
     invalid_request:
       'The server did not accept these details. Check them and try again.',
     wrong_code:
