@@ -1,6 +1,7 @@
 import {
   numberStyleFor,
   type DecimalMark,
+  type Digits,
   type Language,
 } from '@credit-book/core';
 import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
@@ -15,6 +16,7 @@ import {requiredContext} from './requiredContext';
 export interface Reader {
   language: Language;
   rtl: boolean;
+  digits: Digits;
   region: string | undefined;
   decimalMark: DecimalMark;
   /** The device's zone. A store's dates go by the store's. */
@@ -30,20 +32,26 @@ export function useFormat(): Format {
 }
 
 export function ReaderProvider({children}: PropsWithChildren): ReactNode {
-  const {locale} = usePreferences().preferences;
+  const {locale, digits} = usePreferences().preferences;
 
   const {reader, translator} = useMemo(() => {
     const device = deviceLocale();
     const language =
       (locale === 'system' ? device.language : locale) === 'ar' ? 'ar' : 'en';
-    const style = numberStyleFor(language, device);
+    const style = numberStyleFor(language, device, digits);
     const i18n = createTranslator(language, style);
     const format = createFormat(i18n.t, language, device.region, style);
     return {
       translator: i18n,
-      reader: {...device, language, rtl: language === 'ar', format} as const,
+      reader: {
+        ...device,
+        ...style,
+        language,
+        rtl: language === 'ar',
+        format,
+      } as const,
     };
-  }, [locale]);
+  }, [locale, digits]);
 
   return (
     <Context value={reader}>

@@ -1,4 +1,4 @@
-import type {Locale, Role} from '@credit-book/core';
+import type {Digits, Locale, Role} from '@credit-book/core';
 import {defaultServer} from './device/defaultServer';
 import {deviceShelf} from './shelves';
 
@@ -6,6 +6,8 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export interface Preferences {
   locale: Locale;
+  /** For Arabic. Null goes by the device's region. */
+  digits: Digits | null;
   appearance: (typeof APPEARANCES)[number];
   /** The side of the book last opened, for a user who holds both roles. */
   role: Role;
@@ -17,6 +19,7 @@ const KEY = 'preferences';
 
 export const DEFAULT_PREFERENCES: Preferences = {
   locale: 'system',
+  digits: null,
   appearance: 'system',
   role: 'owner',
   server: null,

@@ -3,21 +3,26 @@ import {toArabicDigits} from './digits';
 export type Language = 'ar' | 'en';
 export type DecimalMark = '.' | ',';
 
+export const DIGITS = ['arabic', 'western'] as const;
+export type Digits = (typeof DIGITS)[number];
+
 export interface NumberStyle {
-  digits: 'arabic' | 'western';
+  digits: Digits;
   /** The device's mark. Arabic-Indic digits have one of their own. */
   decimalMark: DecimalMark;
 }
 
 const MAGHREB = ['DZ', 'EH', 'LY', 'MA', 'MR', 'TN'];
 
+/** English always has Western digits. Arabic has the reader's choice, or else those of their region. */
 export function numberStyleFor(
   language: Language,
   device: {region?: string | undefined; decimalMark: DecimalMark},
+  chosen: Digits | null = null,
 ): NumberStyle {
-  const arabic = language === 'ar' && !MAGHREB.includes(device.region ?? '');
+  const usual = MAGHREB.includes(device.region ?? '') ? 'western' : 'arabic';
   return {
-    digits: arabic ? 'arabic' : 'western',
+    digits: language === 'ar' ? (chosen ?? usual) : 'western',
     decimalMark: device.decimalMark,
   };
 }

@@ -1,4 +1,4 @@
-import {LOCALES} from '@credit-book/core';
+import {DIGITS, LOCALES} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +8,7 @@ import {FailureNotice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {usePreferences} from '../../context/Preferences';
-import {useFormat} from '../../context/Reader';
+import {useReader} from '../../context/Reader';
 import {useRole, useRoleSwitch} from '../../hooks/useRole';
 import {useSignOut} from '../../hooks/useSignOut';
 import {useUser, useUserChange} from '../../hooks/useUser';
@@ -17,7 +17,7 @@ import {APPEARANCES} from '../../services/preferences';
 export function Settings(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
+  const {format, language, digits} = useReader();
   const user = useUser();
   const {preferences, prefer} = usePreferences();
   const userChange = useUserChange();
@@ -59,6 +59,19 @@ export function Settings(): ReactNode {
           }}
         />
       </Card>
+      {language === 'ar' && (
+        <Card title={t('common.digits.title')} icon="pin">
+          <Chips
+            label={t('common.digits.title')}
+            options={DIGITS.map(value => ({
+              value,
+              label: t(`common.digits.${value}`),
+            }))}
+            value={digits}
+            onChange={chosen => prefer({digits: chosen})}
+          />
+        </Card>
+      )}
       <Card title={t('settings.theme')} icon="contrast">
         <Chips
           label={t('settings.theme')}
