@@ -144,9 +144,9 @@ test('a balance of −3.500 reads "in credit" in Arabic, with no minus', async (
   const owner = await world.owner();
   await owner.record(await owner.addByHand(), 'payment', '3.5');
   const at = ownerAt(await open(owner, {language: 'ar'}), 'ar');
-  await expect(at.shown('customer')).toContainText('رصيد دائن');
+  await expect(at.shown('customer')).toContainText('له');
   await at.openCustomer('Khaled');
-  await expect(at.shown('standing')).toContainText('رصيد دائن');
+  await expect(at.shown('standing')).toContainText('له');
   await expect(at.shown('balance')).toHaveText('٣٫٥٠٠ د.ك');
 });
 

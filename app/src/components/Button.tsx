@@ -13,6 +13,8 @@ interface Props extends Omit<TouchProps, 'children'> {
   /** One filled button for a screen's main action. */
   look?: 'filled' | 'tinted' | 'plain';
   danger?: boolean;
+  /** Green, for money that comes in. */
+  success?: boolean;
   busy?: boolean;
   /** Takes an even share of a `ButtonRow`. */
   grow?: boolean;
@@ -23,6 +25,7 @@ export function Button({
   icon,
   look = 'filled',
   danger,
+  success,
   busy,
   grow,
   disabled,
@@ -30,10 +33,14 @@ export function Button({
   ...touch
 }: Props): ReactNode {
   const palette = usePalette();
-  const tone = danger ? 'danger' : 'accent';
+  const tone = danger ? 'danger' : success ? 'success' : 'accent';
   const color = look === 'filled' ? palette.onBrand : palette.ink[tone];
   const backgroundColor = {
-    filled: danger ? palette.brandDanger : palette.brand,
+    filled: {
+      accent: palette.brand,
+      danger: palette.brandDanger,
+      success: palette.brandSuccess,
+    }[tone],
     tinted: palette.wash[tone],
     plain: undefined,
   }[look];

@@ -24,6 +24,7 @@ test.each([
   const pairs = [
     [onBrand, palette.brand],
     [onBrand, palette.brandDanger],
+    [onBrand, palette.brandSuccess],
     ...Object.keys(ink).flatMap(tone => [
       [ink[tone], wash[tone]],
       [text, wash[tone]],

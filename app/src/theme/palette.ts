@@ -5,6 +5,7 @@ export interface Palette {
   /** Behind white: the header and filled buttons. */
   brand: string;
   brandDanger: string;
+  brandSuccess: string;
   onBrand: string;
   ground: string;
   card: string;
@@ -19,7 +20,12 @@ export interface Palette {
   wash: Record<Tone, string>;
 }
 
-const brand = {brand: '#1976d2', brandDanger: '#c62828', onBrand: '#ffffff'};
+const brand = {
+  brand: '#1976d2',
+  brandDanger: '#c62828',
+  brandSuccess: '#256d29',
+  onBrand: '#ffffff',
+};
 
 export const lightPalette: Palette = {
   ...brand,

@@ -4,6 +4,9 @@ export const book = {
   cardPayment: 'Card payment',
   balance: 'Balance',
   inCredit: 'In credit',
+  /** The same two, said to the customer. */
+  yours: {balance: 'Balance', inCredit: 'In credit'},
+  settled: 'Settled',
   creditLimit: 'Credit limit',
   available: 'Available',
   dueDay: 'Due day',

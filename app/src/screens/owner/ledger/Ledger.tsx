@@ -62,6 +62,7 @@ function OpenLedger({account}: {account: Account}): ReactNode {
           {!archived && (
             <Button
               grow
+              danger
               icon={isLargeText() ? undefined : 'add'}
               title={t('book.charge')}
               onPress={record('charge')}
@@ -69,7 +70,7 @@ function OpenLedger({account}: {account: Account}): ReactNode {
           )}
           <Button
             grow
-            look="tinted"
+            success
             icon={isLargeText() ? undefined : 'remove'}
             title={t('book.payment')}
             onPress={record('payment')}
