@@ -1,32 +1,61 @@
 import type {ShopAccount} from '@credit-book/core';
-import {
-  useMutation,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {useConfirm, useToast} from '../context/Prompts';
+import {useFormat} from '../context/Reader';
 import {useRepository} from '../context/Session';
 import {failedWith} from '../services/http/ApiError';
 import {keys} from './queryKeys';
 
+export interface Leaving {
+  /** For the button or menu item. */
+  title: string;
+  /** Asks, and leaves on a yes. */
+  ask(): Promise<void>;
+  isPending: boolean;
+  error: Error | null;
+}
+
 /** "Not my shop". `onLeft` runs just before the account goes from the list. */
 export function useLeaveShop(
-  accountId: string,
+  {id, store}: ShopAccount,
   onLeft: () => void,
-): UseMutationResult<void, Error, void> {
-  const {unlink} = useRepository();
+): Leaving {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const {unlink, resetQrToken} = useRepository();
   const queries = useQueryClient();
-  return useMutation({
+  const kind = store.closed ? 'closed' : 'open';
+
+  const {mutate, isPending, error} = useMutation({
     mutationFn: () =>
-      unlink(accountId).catch(error => {
-        // An earlier try whose answer was lost has already done it.
-        if (!failedWith(error, 'not_found')) throw error;
+      unlink(id).catch(async failure => {
+        if (!failedWith(failure, 'not_found')) throw failure;
+        // An earlier try did it, or the shop did, and then the shop's copy of the code still works.
+        if (!store.closed) await resetQrToken();
       }),
     onSuccess() {
       onLeft();
+      toast(t(`settings.leave.${kind}.done`));
       queries.setQueryData<ShopAccount[]>(keys.shops, shops =>
-        shops?.filter(shop => shop.id !== accountId),
+        shops?.filter(shop => shop.id !== id),
       );
       void queries.invalidateQueries({queryKey: keys.shops});
+      void queries.invalidateQueries({queryKey: keys.user});
     },
   });
+
+  async function ask(): Promise<void> {
+    const sure = await confirm({
+      title: t('settings.leave.title', {shop: format.storeName(store)}),
+      message: t(`settings.leave.${kind}.message`),
+      confirm: t('settings.leave.confirm'),
+      danger: true,
+    });
+    if (sure) mutate();
+  }
+
+  return {title: t(`settings.leave.${kind}.action`), ask, isPending, error};
 }

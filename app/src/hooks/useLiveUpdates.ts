@@ -7,7 +7,8 @@ import {followCustomers} from './customerCache';
 import {forgetLostLedgers} from './forgetLedgers';
 import {keys} from './queryKeys';
 
-function touchedBy({accountId}: BookEvent): QueryKey[] {
+function touchedBy({accountId, userId}: BookEvent): QueryKey[] {
+  if (userId) return [keys.user];
   return accountId
     ? [keys.shops, keys.account(accountId), keys.history()]
     : [keys.shops, keys.store];

@@ -1,5 +1,6 @@
-/** The data of one server-sent event. Without `accountId`, the store's profile changed. */
+/** The data of one server-sent event: an account changed, or else a store's profile, or else the user's QR code. */
 export interface BookEvent {
-  storeId: string;
   accountId?: string;
+  storeId?: string;
+  userId?: string;
 }

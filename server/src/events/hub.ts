@@ -63,6 +63,11 @@ export class EventHub {
     });
   }
 
+  /** So that their other devices stop showing a code that no longer works. */
+  qrChanged(tx: Transaction, userId: string): void {
+    this.tell(tx, [userId], {userId});
+  }
+
   /** Of one session, or of all the user's. */
   endStreams(tx: Transaction, userId: string, sessionId?: string): void {
     this.#publish(tx, {to: userId, end: sessionId ?? null});

@@ -18,6 +18,21 @@ export const settings = {
     '{{count, digits}} entry has not been sent. It stays on this device and is sent when you sign in here again.',
   unsent_other:
     '{{count, digits}} entries have not been sent. They stay on this device and are sent when you sign in here again.',
+  leave: {
+    title: 'Remove {{shop, isolate}} from your list?',
+    confirm: 'Remove',
+    open: {
+      action: 'Not my shop',
+      message:
+        'You will no longer see this ledger. The shop keeps it, and anything owed stays owed. Your QR code is reset, so the shop cannot add you back unless you show it the new one. Your other shops stay as they are.',
+      done: 'Removed from your list. You have a new QR code.',
+    },
+    closed: {
+      action: 'Remove from my list',
+      message: 'You will not be able to see this ledger again.',
+      done: 'Removed from your list',
+    },
+  },
   erase: {
     title: 'Delete my data',
     you: 'Your account, name, phone and e-mail address are deleted, and this device is cleared.',
@@ -32,6 +47,7 @@ export const settings = {
       '{{count, digits}} entries have not been sent and will be lost.',
     owed: 'You owe {{amount}}',
     inCredit: '{{amount}} in credit',
+    done: 'Your data has been deleted.',
     confirmTitle: 'Delete everything?',
     confirmHelp: 'This cannot be undone.',
     confirm: 'Delete for good',
