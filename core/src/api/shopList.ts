@@ -1,12 +1,38 @@
 import * as z from 'zod';
+import {ENTRY_TYPES} from '../standing/standing';
 import {accountReply} from './accounts';
 import {entryReply} from './entries';
-import {amount, id} from './replyFields';
+import {amount, day, id} from './replyFields';
 import {publicStoreReply} from './stores';
 import {NEWS_KINDS, PAY_MODES} from './vocabulary';
 
 /** Clears an account's `news`, unless it has changed again since that revision. */
 export const seenRequest = z.object({revision: z.int32().min(0)});
+
+/** The account's revision when the change was first made. */
+const noted = z.object({revision: z.int()});
+
+/** One thing that has changed since the customer last looked. `from` is what they saw then. */
+export const accountChangeNote = z.discriminatedUnion('kind', [
+  noted.extend({
+    kind: z.literal('entry'),
+    entryId: id,
+    type: z.enum(ENTRY_TYPES),
+    day,
+    /** Null for a new entry. */
+    from: amount.nullable(),
+    to: amount,
+    edited: z.boolean(),
+    removed: z.boolean(),
+  }),
+  noted.extend({kind: z.literal('limit'), from: amount, to: amount}),
+  noted.extend({kind: z.literal('dueDay'), from: z.int(), to: z.int()}),
+  /** More entries than are listed one by one, and what they added to the balance. */
+  noted.extend({kind: z.literal('earlier'), count: z.int(), amount}),
+  /** From a book of format 1, which kept no details. */
+  noted.extend({kind: z.literal('untold'), about: z.enum(NEWS_KINDS)}),
+]);
+export type AccountChangeNote = z.infer<typeof accountChangeNote>;
 
 /** One row of a customer's list. */
 export const shopAccountReply = accountReply.extend({

@@ -75,7 +75,12 @@ export const shops = {
     none: 'لا شيء متاح: سقف الدين صفر',
     stopped: 'أوقف هذا المحل البيع لك بالدين',
   },
-  news: {entry: 'قيد جديد', edit: 'تعديل في قيد', limit: 'سقف جديد'},
+  news: {
+    entry: 'قيد جديد',
+    edit: 'تعديل في قيد',
+    limit: 'سقف جديد',
+    dueDay: 'يوم سداد جديد',
+  },
   detail: {
     changed: 'منذ آخر اطلاع: {{changes}}',
     showCard: 'الدوام والخريطة والاتصال',

@@ -64,7 +64,12 @@ export const shops = {
     none: 'No credit available: the limit is 0',
     stopped: 'This shop has stopped new credit',
   },
-  news: {entry: 'New entry', edit: 'Entry changed', limit: 'New limit'},
+  news: {
+    entry: 'New entry',
+    edit: 'Entry changed',
+    limit: 'New limit',
+    dueDay: 'New due day',
+  },
   detail: {
     changed: 'Since you last looked: {{changes}}',
     showCard: 'Hours, map and contact',
