@@ -72,6 +72,7 @@ export const madeUpShop = (more = {}) =>
     store: madeUpStore({closed: false}),
     lastEntry: null,
     news: [],
+    changes: [],
     openPayment: null,
     ...more,
   });

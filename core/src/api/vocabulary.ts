@@ -36,7 +36,7 @@ export const ACCOUNT_STATUSES = ['active', 'archived'] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
 
 /** What a shop can have changed since its customer last looked. */
-export const NEWS_KINDS = ['entry', 'edit', 'limit'] as const;
+export const NEWS_KINDS = ['entry', 'edit', 'limit', 'dueDay'] as const;
 export type NewsKind = (typeof NEWS_KINDS)[number];
 
 /** A new store's terms, and its currency where the pin suggests none. */
