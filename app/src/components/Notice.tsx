@@ -1,10 +1,10 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '../context/Look';
 import {useReader} from '../context/Reader';
 import {useErrorText} from '../hooks/useErrorText';
+import {useStaleness, type SavedCopy} from '../hooks/useStaleness';
 import {openAppSettings} from '../services/device/appSettings';
 import {serverNow} from '../services/serverClock';
 import {RADIUS, space} from '../theme/metrics';
@@ -59,24 +59,30 @@ export function FailureNotice({error}: {error: unknown}): ReactNode {
   ) : null;
 }
 
-/** How old a saved copy is. Nothing unless refreshing it has failed. */
+/** How old a saved copy is. Nothing unless refreshing it has failed or is slow. */
 export function StaleNotice({
   query,
+  of = 'all',
   end,
 }: Pick<Props, 'end'> & {
-  query: Pick<UseQueryResult, 'isRefetchError' | 'dataUpdatedAt'>;
+  query: SavedCopy;
+  /** For a screen that shows more than one copy. */
+  of?: 'all' | 'figures' | 'entries';
 }): ReactNode {
   const {t} = useTranslation();
   const {format, timeZone} = useReader();
-  if (!query.isRefetchError) return null;
+  const state = useStaleness(query);
+  if (!state) return null;
   // The copy is stamped by the device's clock, which may be wrong.
   const age = Date.now() - query.dataUpdatedAt;
   const when = format.moment(serverNow() - age, timeZone);
   return (
     <Notice
-      tone="warning"
-      icon="cloud-off"
-      text={t('common.stale', {when})}
+      tone={state === 'failed' ? 'warning' : 'neutral'}
+      icon={state === 'failed' ? 'cloud-off' : 'sync'}
+      text={t(`common.stale.${state}`, {
+        age: t(`common.stale.${of}`, {when}),
+      })}
       end={end}
     />
   );

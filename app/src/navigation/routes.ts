@@ -49,8 +49,13 @@ export type BookRoutes = {
   ShopDetail: {accountId: string};
   Pay: {accountId: string};
 
-  /** `entry` is what the list showed, which serves until a newer copy is loaded. */
-  EntryDetail: {entry: PostedLine; currency: Currency; timeZone: string};
+  /** `entry` is what the list showed, as fetched at `fetchedAt`, which serves until a newer copy is loaded. */
+  EntryDetail: {
+    entry: PostedLine;
+    fetchedAt?: number;
+    currency: Currency;
+    timeZone: string;
+  };
   Profile: undefined;
   DeleteData: undefined;
 };

@@ -6,10 +6,14 @@ import {Button, ButtonRow} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {LedgerList} from '../../../components/ledger/LedgerList';
 import {StandingCard} from '../../../components/ledger/StandingCard';
-import {FailureNotice, Notice} from '../../../components/Notice';
+import {FailureNotice, Notice, StaleNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {useFormat} from '../../../context/Reader';
-import {useAccountChange, useAccountRefresh} from '../../../hooks/useCustomers';
+import {
+  useAccountChange,
+  useAccountRefresh,
+  useCustomers,
+} from '../../../hooks/useCustomers';
 import {useOwnStore} from '../../../hooks/useOwnStore';
 import {useUnsentOf} from '../../../hooks/useUnsentLines';
 import type {BookScreenProps} from '../../../navigation/routes';
@@ -42,6 +46,7 @@ function OpenLedger({account}: {account: Account}): ReactNode {
   const unsent = useUnsentOf(accountId);
   const change = useAccountChange();
   const refresh = useAccountRefresh(accountId);
+  const customers = useCustomers();
   const archived = account.status === 'archived';
   const title = useFormat().customerName(account.name, account.customerDeleted);
 
@@ -85,6 +90,7 @@ function OpenLedger({account}: {account: Account}): ReactNode {
         onRefresh={refresh}
         header={
           <>
+            <StaleNotice query={customers} of="figures" />
             <StandingCard account={account}>
               <UnsentNotice accountId={accountId} />
             </StandingCard>
