@@ -1,7 +1,6 @@
 import type {Transaction} from '../database';
 import {upgradeErasure} from './erasure';
 import {upgradeLedgers} from './ledgers';
-import {upgradeNews} from './news';
 import {upgradePayments} from './payments';
 import {upgradeSignIn} from './signIn';
 
@@ -10,5 +9,4 @@ export async function upgradeToFormat2(tx: Transaction): Promise<void> {
   await upgradePayments(tx);
   await upgradeLedgers(tx);
   await upgradeErasure(tx);
-  await upgradeNews(tx);
 }
