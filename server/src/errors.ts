@@ -4,6 +4,7 @@ import type {ErrorBody, ErrorCode, FieldCode} from '@credit-book/core';
 const MESSAGES: Record<ErrorCode, string> = {
   invalid_request: 'The request is not valid.',
   wrong_code: 'The code is wrong or has expired.',
+  address_refused: 'The mail server takes no mail for this address.',
   own_code: 'This is your own code.',
   unauthorized: 'Sign in, or refresh the access token.',
   not_creator: 'Only the person who recorded an entry can change it.',

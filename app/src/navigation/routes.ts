@@ -25,6 +25,8 @@ export type CustomerTabRoutes = {
 export type BookRoutes = {
   SignIn: undefined;
   RoleChoice: undefined;
+  /** Settings, before there are tabs to hold it. */
+  SetupSettings: undefined;
   /** The answers so far say which step this is. */
   StoreSetup: {shop: ShopAnswer; place?: PlaceAnswer} | undefined;
 

@@ -4,6 +4,7 @@ import type {AmountRefusal} from '../money/parseAmount';
 export const ERROR_STATUS = {
   invalid_request: 400,
   wrong_code: 400,
+  address_refused: 400,
   own_code: 400,
   unauthorized: 401,
   not_creator: 403,
@@ -55,6 +56,8 @@ export interface ErrorBody {
     code: ErrorCode;
     message: string;
     fields?: Record<string, FieldCode>;
+    /** With a refusal to send or accept a sign-in code: the good code that is in the inbox. */
+    liveCode?: 'short' | 'long' | 'none';
     /** With `confirm_link`: the scanned person, and the customer that they may be. */
     link?: {displayName: string; accountId: string; accountName: string};
   };

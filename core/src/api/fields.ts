@@ -72,7 +72,7 @@ export const emailField = text()
 
 export const signInCodeField = text()
   .overwrite(code => plainTyping(code).replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'invalid_code');
+  .regex(/^(\d{6}|\d{12})$/, 'invalid_code');
 
 export const secretKeyField = text()
   .overwrite(plainTyping)

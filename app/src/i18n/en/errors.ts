@@ -10,6 +10,8 @@ export const errors = {
       'The server did not accept these details. Check them and try again.',
     wrong_code:
       'That code is wrong or has expired. Check it, or ask for a new one.',
+    address_refused:
+      'This address does not take mail. Check its spelling, or use another.',
     own_code: 'This is your own code. Scan the customer’s code.',
     unauthorized: 'You have been signed out. Sign in again.',
     not_creator: 'Only the person who recorded this entry can change it.',
@@ -57,7 +59,7 @@ export const errors = {
     too_large: 'This amount is too large.',
     not_an_amount: 'Enter an amount, such as {{example}}.',
     invalid_email: 'Enter an e-mail address, such as name@example.com.',
-    invalid_code: 'Enter the six digits from the e-mail.',
+    invalid_code: 'Enter the whole code from the e-mail.',
     invalid_phone:
       'Check this number. For another country, start with + and its code.',
     invalid_due_day: 'Enter a day from 1 to 28.',

@@ -9,7 +9,10 @@ export class ApiError extends Error {
   constructor(
     readonly code: FailureCode,
     readonly status: number | null = null,
-    readonly details: Pick<ErrorBody['error'], 'fields' | 'link'> = {},
+    readonly details: Pick<
+      ErrorBody['error'],
+      'fields' | 'link' | 'liveCode'
+    > = {},
     /** Seconds that the server asks to wait. */
     readonly retryAfter: number | null = null,
   ) {
