@@ -49,7 +49,8 @@ export type BookRoutes = {
 
   Customer: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopDetail: {accountId: string};
-  Pay: {accountId: string};
+  /** With `paymentId`, it opens at that payment's card form. */
+  Pay: {accountId: string; paymentId?: string};
 
   /** `entry` is what the list showed, as fetched at `fetchedAt`, which serves until a newer copy is loaded. */
   EntryDetail: {

@@ -69,6 +69,7 @@ export interface Repository {
   startPayment(payment: PaymentRequest): Promise<PaymentStart>;
   payment(id: string): Promise<CardPayment>;
   cancelPayment(id: string): Promise<CardPayment>;
+  markPaymentSeen(id: string): Promise<void>;
 
   /** Resolves to the picture's key. */
   uploadPicture(form: FormData): Promise<string>;

@@ -49,7 +49,8 @@ export type FieldCode =
   | 'invalid_phone'
   | 'invalid_due_day'
   | 'below_minimum'
-  | 'above_balance';
+  | 'above_balance'
+  | 'above_payable';
 
 export interface ErrorBody {
   error: {

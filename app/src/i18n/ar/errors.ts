@@ -54,6 +54,7 @@ export const errors = {
     invalid_phone: 'راجع الرقم. لرقم من بلد آخر ابدأ بعلامة + ورمز البلد.',
     invalid_due_day: 'أدخل يومًا من الأول إلى الثامن والعشرين.',
     below_minimum: 'أقل مبلغ للدفع بالبطاقة هو {{minimum}}.',
+    above_payable: 'هناك دفعة سابقة بالبطاقة قد تتم وتغطي جزءًا من هذا المبلغ.',
     above_balance: 'المبلغ أكبر مما عليك.',
     invalid_server: 'أدخل عنوانًا، مثل book.example.com.',
     needs_https: 'يجب أن يكون العنوان آمنًا (https).',

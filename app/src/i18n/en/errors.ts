@@ -64,6 +64,8 @@ export const errors = {
       'Check this number. For another country, start with + and its code.',
     invalid_due_day: 'Enter a day from 1 to 28.',
     below_minimum: 'The least that a card can pay is {{minimum}}.',
+    above_payable:
+      'An earlier card payment may still go through and cover part of this.',
     above_balance: 'This is more than you owe.',
     invalid_server: 'Enter an address, such as book.example.com.',
     needs_https: 'The address must start with https://.',

@@ -88,6 +88,7 @@ export function httpRepository(
     startPayment: payment => write('POST', '/payments', payment),
     payment: id => get(`/payments/${id}`),
     cancelPayment: id => write('POST', `/payments/${id}/cancel`),
+    markPaymentSeen: id => write('POST', `/payments/${id}/seen`),
 
     uploadPicture: form =>
       send<{key: string}>({
