@@ -29,6 +29,7 @@ export function sendFailure(
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({err: error, route}, 'A request failed');
   }
+  if (refusal.retryAfter) reply.header('retry-after', refusal.retryAfter);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply
     .code(status)
