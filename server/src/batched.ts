@@ -2,11 +2,12 @@ const BATCH_MOST = 256;
 
 /**
  * Serves many callers with one call of `serve`, which gives each item its result or
- * its error. Items gather while the batch before them is served, so a lone one
+ * its error, or the promise of one, which the next batch does not wait for.
+ * Items gather while the batch before them is served, so a lone one
  * waits for no timer, and none is ever answered by work begun before it arrived.
  */
 export function batched<Item, Result>(
-  serve: (items: Item[]) => Promise<(Result | Error)[]>,
+  serve: (items: Item[]) => Promise<(Result | Promise<Result> | Error)[]>,
 ): (item: Item) => Promise<Result> {
   const waiting: {
     item: Item;

@@ -5,6 +5,7 @@ import {createSecureContext} from 'node:tls';
 import {fileURLToPath} from 'node:url';
 import * as z from 'zod';
 import {StartupError} from './errors';
+import {SECRET_LEAST} from './vault';
 
 export interface Settings {
   host: string;
@@ -102,7 +103,10 @@ const environment = z.object({
       'must be an address such as postgres://user:password@host/database',
     )
     .optional(),
-  SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
+  SECRET_KEY: z
+    .string()
+    .min(SECRET_LEAST, `must have at least ${SECRET_LEAST} characters`)
+    .optional(),
   SMTP_URL: address(
     /^smtps?:\/\/[^/?#]/,
     'smtps://user:password@host',

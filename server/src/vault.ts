@@ -23,12 +23,28 @@ export function sameDigest(one: string, other: string): boolean {
   return first.length === second.length && timingSafeEqual(first, second);
 }
 
+export const SECRET_LEAST = 32;
+
+const SUCCESSOR = /^[\w-]{43}\.after\.([\w-]*)$/;
+
+export const randomSecret = (): string => randomToken(32);
+
+/**
+ * A real secret to replace a short one. It ends with that one, so that it alone opens
+ * the book and every backup, whichever of the two they were made with.
+ */
+export function secretAfter(short: string): string {
+  return `${randomSecret()}.after.${Buffer.from(short).toString('base64url')}`;
+}
+
 /** Everything that depends on the book's secret, which is never in the database. */
 export class Vault {
   readonly #digestKey: KeyObject;
   readonly #sealKey: KeyObject;
   /** Kept in the book, to tell a wrong secret from the right one. */
   readonly check: string;
+  /** Of the short secret that this one replaced, if it did. */
+  readonly #former: Vault | undefined;
 
   constructor(secret: string) {
     const derive = (use: string): KeyObject =>
@@ -38,6 +54,15 @@ export class Vault {
     this.#digestKey = derive('digest');
     this.#sealKey = derive('seal');
     this.check = this.digest('check', '');
+    const former = SUCCESSOR.exec(secret)?.[1];
+    if (former !== undefined) {
+      this.#former = new Vault(Buffer.from(former, 'base64url').toString());
+    }
+  }
+
+  /** The vault that a book or a backup with that check was made with, if this secret gives it. */
+  matching(check: string | undefined): Vault | undefined {
+    return check === this.check ? this : this.#former?.matching(check);
   }
 
   /** A keyed hash. One made for one purpose is no good for another. */

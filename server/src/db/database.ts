@@ -1,10 +1,11 @@
 import {
-  StorageError,
+  isTrouble,
   type Channel,
   type ChannelListener,
   type Connection,
   type Driver,
   type Outcome,
+  type Patience,
   type Writer,
 } from './driver';
 import type {AnyQuery, Query} from './query';
@@ -101,10 +102,27 @@ export class Transaction extends Reader {
   }
 }
 
+export interface DatabaseOptions {
+  /** For transactions that name none. */
+  patience?: Patience;
+  /** Told when a transaction has to wait for a lock. */
+  onLocked?(error: unknown): void;
+}
+
 /** Reads committed data by itself. Every write needs a transaction. */
 export class Database extends Reader {
-  constructor(private readonly driver: Driver) {
+  #outages = 0;
+
+  constructor(
+    private readonly driver: Driver,
+    private readonly options: DatabaseOptions = {},
+  ) {
     super(driver.reader, {statements: 0});
+  }
+
+  /** How many transactions have failed because the storage could not work. */
+  get outages(): number {
+    return this.#outages;
   }
 
   /** How many statements have been run. */
@@ -114,25 +132,42 @@ export class Database extends Reader {
 
   /**
    * Resolves once the commit is durable. If it loses a race for a unique or foreign
-   * key, `work` runs again, so it may check and then insert. It must wait for nothing
-   * but its own `tx`: SQLite has one writer.
+   * key, or finds a row locked, `work` runs again, so it may check and then insert. It
+   * must wait for nothing but its own `tx`: SQLite has one writer, and PostgreSQL ends
+   * a transaction that falls silent.
    */
   async transaction<Result>(
     work: (tx: Transaction) => Promise<Result>,
+    patience: Patience = this.options.patience ?? 'usual',
   ): Promise<Result> {
+    // Most find nothing locked. Only those that do take a place among the waiting.
+    let trying: Patience = patience === 'usual' ? 'brief' : patience;
     for (let tries = 1; ; tries++) {
       const effects: (() => void)[] = [];
       try {
-        const result = await this.driver.write(writer =>
-          work(new Transaction(writer, this.meter, next => effects.push(next))),
+        const result = await this.driver.write(
+          writer =>
+            work(
+              new Transaction(writer, this.meter, next => effects.push(next)),
+            ),
+          trying,
         );
         for (const effect of effects) effect();
         return result;
       } catch (error) {
-        const raced = error instanceof StorageError && error.trouble === 'race';
-        if (!raced || tries === RACE_TRIES) throw error;
+        if (isTrouble(error, 'outage')) this.#outages++;
+        if (isTrouble(error, 'locked') && trying !== patience) {
+          this.options.onLocked?.(error);
+          trying = patience;
+        } else if (!isTrouble(error, 'race') || tries >= RACE_TRIES) {
+          throw error;
+        }
       }
     }
+  }
+
+  hasRoom(): boolean {
+    return this.driver.hasRoom();
   }
 
   /** Reads the book as it stood at one moment, while writes go on. */

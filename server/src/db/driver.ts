@@ -4,13 +4,25 @@ import type {AnyQuery} from './query';
 export interface Driver {
   /** Sees committed data only. */
   reader: Connection;
-  write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  write<Result>(
+    work: (writer: Writer) => Promise<Result>,
+    patience: Patience,
+  ): Promise<Result>;
+  /** It may take as long as it needs. */
   snapshot<Result>(
     work: (reader: Connection) => Promise<Result>,
   ): Promise<Result>;
   openChannel(listener: ChannelListener): Promise<Channel>;
+  /** False if the book's disk is in this process's sight, and full. */
+  hasRoom(): boolean;
   close(): Promise<void>;
 }
+
+/**
+ * How long a transaction waits for another's locks. `brief`: a moment. `usual`: until
+ * a process that stalled has lost its own. `endless`: and its statements have no limit.
+ */
+export type Patience = 'brief' | 'usual' | 'endless';
 
 export interface Connection {
   execute(source: AnyQuery, params: unknown, reuse: boolean): Promise<Outcome>;
@@ -47,17 +59,23 @@ export interface ChannelListener {
 
 /**
  * `race`: another transaction got there first, and a new try will see its work.
+ * `locked`: another transaction holds what it needs, and still did when time ran out.
+ * `slow`: it ran past its own time limit.
  * `outage`: the storage cannot work now. `fault`: the statement is wrong.
  */
-export type StorageTrouble = 'race' | 'outage' | 'fault';
+export type StorageTrouble = 'race' | 'locked' | 'slow' | 'outage' | 'fault';
 
 /** Keeps the driver's message only, since its other fields can quote a row. */
 export class StorageError extends Error {
   constructor(
     readonly trouble: StorageTrouble,
-    cause: Error & {code?: string},
+    cause: {message: string; code?: string},
   ) {
     super(cause.message || cause.code);
     this.name = 'StorageError';
   }
+}
+
+export function isTrouble(error: unknown, ...kinds: StorageTrouble[]): boolean {
+  return error instanceof StorageError && kinds.includes(error.trouble);
 }

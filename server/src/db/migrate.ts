@@ -45,11 +45,8 @@ export function requireReadable(
   }
 }
 
-export async function migrateWithin(
-  tx: Transaction,
-  secretCheck: string,
-  migrations: readonly Migration[] = MIGRATIONS,
-): Promise<void> {
+/** Keeps other processes from making or upgrading the book until the transaction ends. */
+export async function lockMeta(tx: Transaction): Promise<Meta> {
   await tx.lock('migrate');
   await tx.once(({schema}) =>
     schema
@@ -58,7 +55,15 @@ export async function migrateWithin(
       .addColumn('name', 'text', column => column.primaryKey())
       .addColumn('value', 'text', column => column.notNull()),
   );
-  const meta = await readMeta(tx);
+  return readMeta(tx);
+}
+
+export async function migrateWithin(
+  tx: Transaction,
+  secretCheck: string,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<void> {
+  const meta = await lockMeta(tx);
   requireReadable(meta, secretCheck, migrations.length);
   if (meta.format === migrations.length) return;
 
@@ -76,5 +81,8 @@ export function migrate(
   secretCheck: string,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
-  return db.transaction(tx => migrateWithin(tx, secretCheck, migrations));
+  return db.transaction(
+    tx => migrateWithin(tx, secretCheck, migrations),
+    'endless',
+  );
 }

@@ -1,26 +1,46 @@
-import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {existsSync, mkdirSync, statSync} from 'node:fs';
 import {join} from 'node:path';
+import type {FastifyBaseLogger} from 'fastify';
 import {StartupError} from '../errors';
 import type {Settings} from '../settings';
-import {randomToken, Vault} from '../vault';
+import {randomSecret, SECRET_LEAST, Vault} from '../vault';
 import {Database} from './database';
 import {StorageError, type Driver} from './driver';
-import {migrate} from './migrate';
+import {lockMeta, migrateWithin} from './migrate';
+import {reseal} from './reseal';
+import {readSecret, SECRET_FILE, writeSecret} from './secretFile';
 
 export const BOOK_FILE = 'book.sqlite';
-export const SECRET_FILE = 'secret';
+export {SECRET_FILE};
 
-function secretIn(dataDir: string): string {
+async function secretIn(dataDir: string): Promise<string> {
   const file = join(dataDir, SECRET_FILE);
-  if (!existsSync(file)) {
-    if (existsSync(join(dataDir, BOOK_FILE))) {
-      throw new StartupError(
-        `The book's secret is missing. Put ${file} back, or set SECRET_KEY to its contents.`,
-      );
-    }
-    writeFileSync(file, `${randomToken(32)}\n`, {mode: 0o600, flush: true});
+  const book = join(dataDir, BOOK_FILE);
+  const secret = readSecret(dataDir);
+  // A first start that failed may have left either file empty.
+  if (!secret && !(existsSync(book) && statSync(book).size > 0)) {
+    return writeSecret(dataDir, randomSecret());
   }
-  return readFileSync(file, 'utf8').trim();
+  if (secret === undefined) {
+    throw new StartupError(
+      `The book's secret is missing. Put ${file} back, or set SECRET_KEY to its contents.`,
+    );
+  }
+  if (secret.length < SECRET_LEAST) {
+    throw new StartupError(
+      `${file} has fewer than ${SECRET_LEAST} characters, so it protects nothing. If the file was damaged, put its copy back. Otherwise run "credit-book new-secret", which keeps the book and its backups usable.`,
+    );
+  }
+  return secret;
+}
+
+/** Takes the book to the newest format and to this secret, or leaves it untouched. */
+function bringUpToDate(db: Database, vault: Vault): Promise<void> {
+  return db.transaction(async tx => {
+    const madeWith = vault.matching((await lockMeta(tx)).secretCheck) ?? vault;
+    await migrateWithin(tx, madeWith.check);
+    if (madeWith !== vault) await reseal(tx, madeWith, vault);
+  }, 'endless');
 }
 
 export async function openDriver({
@@ -47,15 +67,20 @@ export function asOpeningError(error: unknown, settings: Settings): unknown {
 /** Opens the book that the settings name, creating or migrating it as needed. */
 export async function openDatabase(
   settings: Settings,
+  log?: FastifyBaseLogger,
 ): Promise<{db: Database; vault: Vault}> {
   let db: Database | undefined;
   try {
     if (!settings.databaseUrl) {
       mkdirSync(settings.dataDir, {recursive: true, mode: 0o700});
     }
-    const vault = new Vault(settings.secretKey ?? secretIn(settings.dataDir));
-    db = new Database(await openDriver(settings));
-    await migrate(db, vault.check);
+    const vault = new Vault(
+      settings.secretKey ?? (await secretIn(settings.dataDir)),
+    );
+    db = new Database(await openDriver(settings), {
+      onLocked: err => log?.warn({err}, 'A transaction waits for a lock'),
+    });
+    await bringUpToDate(db, vault);
     return {db, vault};
   } catch (error) {
     await db?.close();

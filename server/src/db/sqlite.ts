@@ -1,4 +1,4 @@
-import {closeSync, openSync} from 'node:fs';
+import {closeSync, openSync, statfsSync} from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
   sql,
@@ -46,6 +46,9 @@ const compile = statementCompiler(
 );
 
 const OUTAGE = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|LOCKED|NOMEM|READONLY)/;
+
+/** With less than this left, the next photo would not fit. */
+const ROOM_BYTES = 1024 * 1024;
 
 function guarded<Result>(call: () => Result): Result {
   try {
@@ -174,6 +177,10 @@ export function openSqlite(file: string): Driver {
     },
     // One process serves a SQLite book, so there is nobody to tell.
     openChannel: async () => ({send() {}, async close() {}}),
+    hasRoom() {
+      const {bavail, bsize} = statfsSync(file);
+      return bavail * bsize >= ROOM_BYTES;
+    },
     async close() {
       await lastInLine;
       reading.close();

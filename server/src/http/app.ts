@@ -14,12 +14,15 @@ const DRAIN_MS = 10_000;
 /** Where log lines go: standard output, nowhere, or a function. */
 export type LogTarget = boolean | ((line: string) => void);
 
+/** The console drops a line that it cannot write. The logger's own stream would try it for ever. */
+const print = (line: string): void => console.log(line.trimEnd());
+
 export function createApp(settings: Settings, log: LogTarget): FastifyInstance {
   const app = Fastify<Server>({
     ...(settings.tls && {https: settings.tls}),
     logger: log !== false && {
       level: 'warn',
-      stream: log === true ? undefined : {write: log},
+      stream: {write: log === true ? print : log},
       serializers: {
         // Other fields of an error or a request can hold what a user sent.
         err: ({name, message, stack = ''}) => ({type: name, message, stack}),

@@ -1,5 +1,4 @@
-import {createWriteStream, existsSync, statSync} from 'node:fs';
-import {open, rename, rm} from 'node:fs/promises';
+import {existsSync, statSync} from 'node:fs';
 import {dirname, join, sep} from 'node:path';
 import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
@@ -8,7 +7,7 @@ import type {Reader} from '../db/database';
 import {FORMAT} from '../db/migrate';
 import {StartupError} from '../errors';
 import type {Settings} from '../settings';
-import {randomToken} from '../vault';
+import {writeWhole} from '../wholeFile';
 import {lineOf, pageLine, type Counts, type Header} from './backupFile';
 import {readBook} from './storage';
 import {DATA_TABLES, pagesOf} from './tables';
@@ -48,13 +47,6 @@ function fileAt(target: string, takenAt: string): string {
   return file;
 }
 
-/** Makes a new name in it outlast a power cut. Windows cannot sync a folder. */
-async function syncFolder(folder: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder, 'r');
-  await handle.sync().finally(() => handle.close());
-}
-
 /** Writes one moment of the book to a file, which gets its name only once it is whole and on disk. */
 export async function backUp(
   settings: Settings,
@@ -63,10 +55,9 @@ export async function backUp(
 ): Promise<{file: string; counts: Counts}> {
   const takenAt = new Date().toISOString();
   const file = fileAt(target, takenAt);
-  const partial = `${file}.${randomToken(6)}.partial`;
   const counts: Counts = {};
-  try {
-    await readBook(settings, async (reader, {check: secretCheck}) => {
+  await writeWhole(file, output =>
+    readBook(settings, async (reader, {check: secretCheck}) => {
       const header: Header = {
         creditBookBackup: 1,
         format: FORMAT,
@@ -76,14 +67,10 @@ export async function backUp(
       await pipeline(
         Readable.from(linesOfBook(reader, header, counts), {objectMode: false}),
         createGzip({level: GZIP_LEVEL, chunkSize: 256 * 1024}),
-        createWriteStream(partial, {flags: 'wx', mode: 0o600, flush: true}),
+        output(),
         {signal},
       );
-    });
-    await rename(partial, file);
-  } finally {
-    await rm(partial, {force: true});
-  }
-  await syncFolder(dirname(file));
+    }),
+  );
   return {file, counts};
 }

@@ -1,14 +1,15 @@
-import {existsSync, mkdirSync, readFileSync} from 'node:fs';
+import {existsSync, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {Database, type Reader} from '../db/database';
 import {StorageError} from '../db/driver';
 import {FORMAT, readMeta, requireReadable, type Meta} from '../db/migrate';
-import {asOpeningError, BOOK_FILE, openDriver, SECRET_FILE} from '../db/open';
+import {asOpeningError, BOOK_FILE, openDriver} from '../db/open';
+import {readSecret, SECRET_FILE} from '../db/secretFile';
 import {StartupError} from '../errors';
 import type {Settings} from '../settings';
 import {Vault} from '../vault';
 
-// Unlike the server, these commands never make a secret, and only restore makes or migrates a book.
+// Unlike the server, these commands never make a secret unasked, and only restore makes or migrates a book.
 
 /** Names the book without the password that DATABASE_URL may hold. */
 export function placeOf({databaseUrl, dataDir}: Settings): string {
@@ -17,12 +18,13 @@ export function placeOf({databaseUrl, dataDir}: Settings): string {
 
 export function givenVault({secretKey, dataDir}: Settings): Vault {
   const file = join(dataDir, SECRET_FILE);
-  if (!secretKey && !existsSync(file)) {
+  const secret = secretKey ?? readSecret(dataDir);
+  if (secret === undefined) {
     throw new StartupError(
       `The book's secret is missing. Copy the book's "secret" file to ${file}, or set SECRET_KEY to its contents.`,
     );
   }
-  return new Vault(secretKey ?? readFileSync(file, 'utf8').trim());
+  return new Vault(secret);
 }
 
 export async function withDatabase<Result>(
@@ -36,7 +38,7 @@ export async function withDatabase<Result>(
     throw asOpeningError(error, settings);
   });
   try {
-    return await work(new Database(driver));
+    return await work(new Database(driver, {patience: 'endless'}));
   } finally {
     await driver.close();
   }
@@ -67,7 +69,8 @@ export async function readBook<Result>(
       `There is no book in ${placeOf(settings)}. Give this command the server's DATA_DIR, or its DATABASE_URL and SECRET_KEY.`,
     );
   }
-  const vault = givenVault(settings);
+  const given = givenVault(settings);
+  const vault = given.matching(meta.secretCheck) ?? given;
   requireReadable(meta, vault.check);
   if (meta.format < FORMAT) {
     throw new StartupError(
