@@ -3,7 +3,7 @@ import {accountRoutes} from './accounts/routes';
 import type {CodePost} from './auth/codes';
 import {authRoutes} from './auth/routes';
 import type {Book} from './book';
-import {query} from './db/query';
+import {healthCheck} from './db/health';
 import {entryRoutes} from './entries/routes';
 import {erasureRoutes} from './erasure/routes';
 import {eventRoutes} from './events/routes';
@@ -14,25 +14,24 @@ import {paymentRoutes} from './payments/routes';
 import {storeRoutes} from './stores/routes';
 import {userRoutes} from './users/routes';
 
-const probe = query(db => db.selectFrom('meta').select('name'));
-
 export async function apiRoutes(
   api: Api,
   book: Book,
   post: CodePost,
 ): Promise<void> {
   openApiRoute(api);
+  const requireHealth = healthCheck(book.db);
   api.get(
     '/health',
     {
       config: {public: true, rateLimit: false},
       schema: {
-        summary: 'Whether the server can reach its book',
+        summary: 'Whether the server can read and write its book',
         response: {200: z.object({status: z.literal('ok')})},
       },
     },
     async () => {
-      await book.db.all(probe, undefined);
+      await requireHealth();
       return {status: 'ok' as const};
     },
   );

@@ -65,7 +65,7 @@ export async function startServer(
   } = overrides;
   const app = createApp(settings, overrides.log ?? true);
   const provider = await openProvider(settings);
-  const {db, vault} = await openDatabase(settings);
+  const {db, vault} = await openDatabase(settings, app.log);
   let url = '';
   const book: Book = {
     settings: {...settings, appDir},
