@@ -22,3 +22,7 @@ export type CardPayment = z.infer<typeof paymentReply>;
 
 export const paymentStartReply = z.object({paymentId: id, formUrl: z.string()});
 export type PaymentStart = z.infer<typeof paymentStartReply>;
+
+/** Why a store's key last gave no card form. With `no_form` the provider did not say. */
+export const KEY_FAULTS = ['refused', 'wrong_mode', 'no_form'] as const;
+export type KeyFault = (typeof KEY_FAULTS)[number];

@@ -42,5 +42,14 @@ export const pay = {
   },
   mayAppear:
     'If your card was charged, the payment will appear by itself. Check your balance before paying again.',
+  keyFault: {
+    refused:
+      'Your card provider refused your key, so customers cannot pay by card. Enter a new key.',
+    wrong_mode:
+      'Your card provider says that this key is for the other mode (Test or Live), so customers cannot pay by card. Enter the right key.',
+    no_form:
+      'The last customer who tried could not pay by card. Your provider may have been down, or your key may be wrong.',
+    fix: 'Change the key',
+  },
   backToShop: 'Back to the shop',
 };
