@@ -56,6 +56,27 @@ test('raising a charge past the limit asks, and lowering it takes the mark away'
   expect(await markAfter({amount: '10'})).toBe(false);
 });
 
+test('an edit judges the mark by the credit that there was when the charge was made', async () => {
+  const {owner, account} = await (await testServer()).shop();
+  const early = await owner.record(account, 'charge', '90');
+  const over = await owner.record(account, 'charge', '20', {
+    overLimitConfirmed: true,
+  });
+  const markOf = async ({entry}: Posting, amount: string) =>
+    (await owner.call<Posting>('PATCH', `/entries/${entry.id}`, {amount})).entry
+      .overLimit;
+
+  expect(await markOf(early, '90.001')).toBe(false);
+  await owner.record(account, 'payment', '100');
+  await owner.call('PATCH', `/accounts/${account.id}`, {creditLimit: '500'});
+  expect(await markOf(over, '19.999')).toBe(true);
+  expect(await markOf(over, '10')).toBe(false);
+  const refused = await owner.send('PATCH', `/entries/${over.entry.id}`, {
+    amount: '10.001',
+  });
+  expect(refused.error).toMatchObject({code: 'over_limit'});
+});
+
 test('a deleted entry leaves the lists and figures, and no retry revives it', async () => {
   const {owner, customer, account} = await (await testServer()).shop();
   const charge = entryFor(account, 'charge', '30');

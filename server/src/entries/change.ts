@@ -98,19 +98,11 @@ export function editEntry(
     if (photoKey && photoKey !== before.photoKey) {
       requireUpload(await uploadersOf(tx, [photoKey]), photoKey, caller.userId);
     }
-    // Raising a charge asks as a new one does. Lowering it can only take the mark away.
-    const raised = amount > before.amount;
-    if (
-      entry.type === 'charge' &&
-      (raised || (amount < before.amount && before.overLimit))
-    ) {
+    if (entry.type === 'charge') {
+      // Only raising a charge asks.
+      const confirmed = amount <= before.amount || change.overLimitConfirmed;
       entry.overLimit = flag(
-        confirmedOverLimit(
-          amount,
-          ledger.creditLimit,
-          ledger.balance - before.amount,
-          !raised || change.overLimitConfirmed,
-        ),
+        confirmedOverLimit(amount, before.available, confirmed),
       );
     }
 

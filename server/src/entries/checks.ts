@@ -1,14 +1,13 @@
-import {exceedsLimit, MAX_FILS, type Fils} from '@credit-book/core';
+import {MAX_FILS, type Fils} from '@credit-book/core';
 import {Refusal} from '../errors';
 
 /** Whether a charge is marked "over limit". One that would be needs confirming. */
 export function confirmedOverLimit(
   charge: Fils,
-  creditLimit: Fils,
-  balanceWithout: Fils,
+  available: Fils,
   confirmed: boolean | undefined,
 ): boolean {
-  const over = exceedsLimit(charge, creditLimit, balanceWithout);
+  const over = charge > available;
   if (over && !confirmed) throw new Refusal('over_limit');
   return over;
 }

@@ -1,4 +1,5 @@
 import {
+  availableCredit,
   signedAmount,
   toFils,
   type EntryRequest,
@@ -75,14 +76,10 @@ function admit(
   const balance =
     ledger.runningBalance + (card?.isTest ? 0 : signedAmount({type, amount}));
   checkBalance(balance);
+  const available = availableCredit(ledger.creditLimit, ledger.runningBalance);
   const overLimit =
     type === 'charge' &&
-    confirmedOverLimit(
-      amount,
-      ledger.creditLimit,
-      ledger.runningBalance,
-      draft.overLimitConfirmed,
-    );
+    confirmedOverLimit(amount, available, draft.overLimitConfirmed);
   // Nothing more is kept about a customer who has deleted their data.
   const note = ledger.customerDeleted ? null : draft.note;
   const photoKey = ledger.customerDeleted ? null : draft.photoKey;
@@ -101,6 +98,7 @@ function admit(
     photoKey: photoKey ?? null,
     paymentId: card?.paymentId ?? null,
     createdBy: draft.createdBy,
+    available,
     overLimit: flag(overLimit),
     isTest: flag(card?.isTest ?? false),
     edits: 0,

@@ -11,7 +11,7 @@ export function entryView(row: EntryRow): Entry {
 
 export function entryViewWith(
   shared: Shared,
-  row: Omit<EntryRow, keyof Shared | 'firstAmount'>,
+  row: Omit<EntryRow, keyof Shared | 'firstAmount' | 'available'>,
 ): Entry {
   return {
     id: row.id,

@@ -26,8 +26,9 @@ interface Search extends Point, Bounds {
 
 /** Chooses a page from the index alone, and reads only those stores. */
 const nearestStores = query((db, p: Search) => {
-  const northward = sql`((lat - ${p.lat}) / ${p.latRadius})`;
-  const eastward = sql`((lng - ${p.lng}) / ${p.lngRadius})`;
+  // Adding and taking away 1 rounds a vanishing difference to 0. PostgreSQL fails on an underflow.
+  const northward = sql`((lat - ${p.lat} + 1 - 1) / ${p.latRadius})`;
+  const eastward = sql`((lng - ${p.lng} + 1 - 1) / ${p.lngRadius})`;
   // The square of the distance in radii: 1 on the edge.
   const reach = sql<number>`(${northward} * ${northward} + ${eastward} * ${eastward})`;
   return db

@@ -1,5 +1,5 @@
 import type {Day, EntryType, Fils} from '@credit-book/core';
-import type {Flag, Instant} from './columns';
+import type {Flag, Instant, Json} from './columns';
 
 export interface EntryRow {
   id: string;
@@ -16,6 +16,8 @@ export interface EntryRow {
   /** Set on card entries only. */
   paymentId: string | null;
   createdBy: string | null;
+  /** The credit that the account had left when it arrived. Edits are judged by it too. */
+  available: Fils;
   overLimit: Flag;
   isTest: Flag;
   edits: number;
@@ -33,4 +35,14 @@ export interface EntryRevisionRow {
   note: string;
   photoKey: string | null;
   replacedAt: Instant;
+}
+
+/** A jump of the server's clock that re-dated a ledger, with what it takes to undo that. */
+export interface ClockJumpRow {
+  accountId: string;
+  /** The account's revision after the jump. Later entries have higher positions. */
+  position: number;
+  fromDay: Day;
+  toDay: Day;
+  formerTimes: Json;
 }
