@@ -18,7 +18,14 @@ const ending = (code: number, words: string | RegExp) => ({
 
 test('help succeeds; a wrong command line gets it too, and does nothing', async () => {
   const env = {DATA_DIR: await tempDir()};
-  const wrong = [['bakup'], ['backup'], ['backup', '--out'], ['check', 'now']];
+  const wrong = [
+    ['bakup'],
+    ['backup'],
+    ['backup', '--out'],
+    ['check', 'now'],
+    ['check', '--keep-sessions'],
+    ['restore', '--keep-sessions'],
+  ];
   expect(await runCommand(['backup', '--help'], env)).toEqual(
     ending(0, '^Usage'),
   );
@@ -33,7 +40,7 @@ test('help succeeds; a wrong command line gets it too, and does nothing', async 
 test('backup, restore and check run beside the server, and say how they ended', async () => {
   const SECRET_KEY = 'the secret of the book that is backed up';
   const server = await testServer({SECRET_KEY, PAYMENT_GATEWAY: 'sandbox'});
-  await fillSample(server);
+  const {owner} = await fillSample(server);
   const file = join(await tempDir(), 'book.gz');
   const copy = {...(await freshBook()), SECRET_KEY};
 
@@ -45,8 +52,14 @@ test('backup, restore and check run beside the server, and say how they ended', 
     await runCommand(['backup', file], {...server.env, HOST: '0.0.0.0'}),
   ).toEqual(ending(0, 'entries: 4, photos: 2'));
   expect(await runCommand(['restore', file], copy)).toEqual(
-    ending(0, '^Restored'),
+    ending(0, '^Restored.*\nEvery device must sign in again'),
   );
+  const moved = {...(await freshBook()), SECRET_KEY};
+  expect(
+    (await runCommand(['restore', '--keep-sessions', file], moved)).code,
+  ).toBe(0);
+  owner.url = (await testServer(moved)).url;
+  expect(await owner.outcome('GET', '/me')).toBe('200');
   expect(await runCommand(['check'], copy)).toEqual(
     ending(0, '^The book adds up'),
   );

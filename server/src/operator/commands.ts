@@ -29,11 +29,19 @@ export async function backupCommand(target: string): Promise<void> {
   );
 }
 
-export async function restoreCommand(file: string): Promise<void> {
+export async function restoreCommand(
+  file: string,
+  keepSessions: boolean,
+): Promise<void> {
   const settings = bookSettings();
-  const {takenAt, counts} = await restore(settings, file);
+  const {takenAt, counts} = await restore(settings, file, {keepSessions});
   console.log(
     `Restored the backup of ${takenAt} into ${placeOf(settings)} (${inWords(counts)}).`,
+  );
+  console.log(
+    keepSessions
+      ? 'Every device that was signed in at the backup is signed in.'
+      : 'Every device must sign in again. Unsent entries stay on it.',
   );
 }
 

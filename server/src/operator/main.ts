@@ -8,7 +8,9 @@ const HELP = `Usage: credit-book [command]
   serve          Run the API and the browser app (the default)
   backup FILE    Write the whole book to a new file, even while it is served.
                  Given a folder, write a dated file in it
-  restore FILE   Fill a new or empty book from a backup of either database
+  restore FILE   Fill a new or empty book from a backup of either database,
+                 and sign every device out
+    --keep-sessions   Sign nobody out: for a move, with no use since the backup
   check          Recompute every standing from its entries; exit 1 on a fault
   --help, --version
 
@@ -24,13 +26,24 @@ Settings come from the environment:
 
 docs/server.md has the rest.`;
 
+const KEEP_SESSIONS = '--keep-sessions';
+
+const [name = 'serve', ...given] = process.argv.slice(2);
+const words = given.filter(
+  word => name !== 'restore' || word !== KEEP_SESSIONS,
+);
+
 const operator = () => import('./commands');
 
 /** Each is loaded when it is chosen. A function's length is the number of words that it takes. */
 const COMMANDS = new Map<string, (file: string) => Promise<void> | void>([
   ['serve', async () => (await import('../serve')).serve()],
   ['backup', async file => (await operator()).backupCommand(file)],
-  ['restore', async file => (await operator()).restoreCommand(file)],
+  [
+    'restore',
+    async file =>
+      (await operator()).restoreCommand(file, given.includes(KEEP_SESSIONS)),
+  ],
   ['check', async () => (await operator()).checkCommand()],
   ['--version', () => console.log(version)],
 ]);
@@ -42,7 +55,6 @@ const isExpected = (error: unknown): error is Error =>
   (error instanceof Error &&
     ('syscall' in error || error.name === 'AbortError'));
 
-const [name = 'serve', ...words] = process.argv.slice(2);
 const command = COMMANDS.get(name);
 if (
   name === 'help' ||

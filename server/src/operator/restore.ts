@@ -23,10 +23,14 @@ async function requireEmpty(db: Reader, settings: Settings): Promise<void> {
   }
 }
 
-/** Fills a new or empty book from a backup of either database, in one transaction. */
+/**
+ * Fills a new or empty book from a backup of either database, in one transaction. Its
+ * sessions end unless they are to be kept, since any may have been signed out since.
+ */
 export async function restore(
   settings: Settings,
   file: string,
+  {keepSessions = false} = {},
 ): Promise<{takenAt: string; counts: Counts}> {
   const {format, secretCheck, takenAt} = await inspectBackup(file);
   if (format > FORMAT) {
@@ -63,6 +67,11 @@ export async function restore(
         tx.insertAll(table as DataTable, rows as never[]),
       );
       await migrateWithin(tx, secretCheck);
+      if (!keepSessions) {
+        await tx.once(book => book.deleteFrom('sessions'));
+        // A code that was live at the backup may have been used since.
+        await tx.once(book => book.deleteFrom('signInCodes'));
+      }
       return restored;
     }),
   );
