@@ -1,5 +1,5 @@
 import type {AccountRow} from './rows/accounts';
-import type {EntryRow, EntryRevisionRow} from './rows/entries';
+import type {ClockJumpRow, EntryRow, EntryRevisionRow} from './rows/entries';
 import type {MediaRow} from './rows/media';
 import type {PaymentRow, SandboxChargeRow} from './rows/payments';
 import type {StoreRow, StoreSecretRow} from './rows/stores';
@@ -27,4 +27,5 @@ export interface Tables {
   sandboxCharges: SandboxChargeRow;
   entries: EntryRow;
   entryRevisions: EntryRevisionRow;
+  clockJumps: ClockJumpRow;
 }

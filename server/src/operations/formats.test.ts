@@ -86,7 +86,7 @@ describe.each(FORMATS)('the made-up book of format %i', format => {
 
   test('is restored from its backup', async () => {
     const env = {...(await freshBook()), SECRET_KEY: FIXTURE_SECRET};
-    await restore(readSettings(env), files.backup);
+    await restore(readSettings(env), files.backup, {keepSessions: true});
     await expectServed(env);
   });
 });

@@ -18,6 +18,7 @@ const KEYS: {[Table in DataTable]: (keyof Tables[Table] & string)[]} = {
   sandboxCharges: ['id'],
   entries: ['id'],
   entryRevisions: ['entryId', 'edit'],
+  clockJumps: ['accountId', 'position'],
 };
 
 export const DATA_TABLES = Object.keys(KEYS) as DataTable[];

@@ -72,6 +72,8 @@ export const owner = {
     overLimitTitle: 'تجاوز سقف الدين',
     overLimitHelp:
       'المتاح في حساب {{name, isolate}} هو {{available}}، وهذا الدين {{amount}}. سيُسجَّل بعلامة «فوق السقف».',
+    overLimitEditHelp:
+      'كان المتاح في حساب {{name, isolate}} وقت تسجيل هذا الدين {{available}}، وقد صار الدين {{amount}}. سيُسجَّل بعلامة «فوق السقف».',
     overLimitConfirm: 'سجّله رغم ذلك',
     notStored:
       'تعذّر تخزين العملية على هذا الجهاز، فلم تُحفظ. أفرغ بعض المساحة وحاول مجددًا.',

@@ -72,6 +72,8 @@ export const owner = {
     overLimitTitle: 'Over the credit limit',
     overLimitHelp:
       'This charge is {{amount}}, and {{name, isolate}} has {{available}} available. It will be marked as over limit.',
+    overLimitEditHelp:
+      'This charge is {{amount}}, and {{name, isolate}} had {{available}} available when it was made. It will be marked as over limit.',
     overLimitConfirm: 'Charge anyway',
     notStored:
       'This device could not store the entry, so it is not saved. Free some space and try again.',
