@@ -1,12 +1,19 @@
-import {statSync} from 'node:fs';
+import {closeSync, fdatasyncSync, openSync, statSync} from 'node:fs';
+import {setTimeout as pause} from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
+import {MOST_PAGES, pagesInLog, wipeGap} from './sqlitePages';
 
-/** Rebuilding stops the process, so a larger book is left to its operator. */
-const REBUILT_UP_TO_BYTES = 32 * 1024 * 1024;
+const PAGES_AT_ONCE = 256;
+const PAUSE_MS = 2;
 
 interface Shredder {
+  /** The log is to be emptied after the next commit. */
   request(): void;
   afterCommit(): void;
+  /** Cleans the whole file, a little at a time. False if it was stopped, or a backup was in the way. */
+  scrub(stopping: AbortSignal): Promise<boolean>;
+  /** Only after the connections: closing any descriptor of a file drops the process's locks on it. */
+  close(): void;
 }
 
 /** False while a reader, such as a backup, still needs the log. Waiting for it would stop the process. */
@@ -23,24 +30,87 @@ function emptyLog(handle: Sqlite.Database): boolean {
 /**
  * `secure_delete` zeroes a removed row, but not its earlier copies: those in the
  * log, and those left in a page's unused space when the row moved to another page.
+ * `VACUUM` would remove them, but stops all writing for as long as it takes to copy the book.
  */
 export function shredderFor(handle: Sqlite.Database): Shredder {
-  let rebuild = false;
+  const log = `${handle.name}-wal`;
+  const setting = (name: string): number =>
+    handle.pragma(name, {simple: true}) as number;
+  let file: number | undefined;
   // A crash may have come between a deletion and the emptying of the log.
   let logHoldsCopies = true;
+  let scrubbing = false;
+  let lastScrub: Promise<unknown> = Promise.resolve();
+
+  /** Wipes some pages from `first` on. False if the log could not be emptied. */
+  function wipeSlice(first: number, page: Buffer): boolean {
+    // SQLite renumbers pages as it balances a tree, so one already passed can be dirty again.
+    const numbers = new Set(
+      pagesInLog(log, page.length).filter(n => n < first),
+    );
+    for (let n = first; n < first + PAGES_AT_ONCE; n++) numbers.add(n);
+    if (!emptyLog(handle)) return false;
+    // With this lock held and the log empty, no process writes to the file.
+    handle.exec('begin immediate');
+    try {
+      if (statSync(log).size > 0) return false;
+      file ??= openSync(handle.name, 'r+');
+      let wiped = false;
+      for (const n of numbers) wiped = wipeGap(file, n, page) || wiped;
+      if (wiped) fdatasyncSync(file);
+      return true;
+    } finally {
+      handle.exec('rollback');
+      // Cached pages would bring the old bytes back.
+      handle.pragma('shrink_memory');
+    }
+  }
+
+  async function wipeAll(stopping: AbortSignal): Promise<boolean> {
+    const page = Buffer.alloc(setting('page_size'));
+    for (let first = 1; ; first += PAGES_AT_ONCE) {
+      do await pause(PAUSE_MS);
+      while (handle.inTransaction);
+      if (stopping.aborted) return false;
+      const pages = setting('page_count');
+      if (pages >= MOST_PAGES) return emptyLog(handle.exec('vacuum'));
+      if (!wipeSlice(first, page)) return false;
+      if (first + PAGES_AT_ONCE > pages) return true;
+    }
+  }
+
+  /** Nothing else empties the log meanwhile, since it tells which pages have changed. */
+  async function scrub(stopping: AbortSignal): Promise<boolean> {
+    const checkpointAt = setting('wal_autocheckpoint');
+    handle.pragma('wal_autocheckpoint = 0');
+    scrubbing = true;
+    try {
+      return await wipeAll(stopping);
+    } finally {
+      scrubbing = false;
+      handle.pragma(`wal_autocheckpoint = ${checkpointAt}`);
+    }
+  }
+
   return {
     request() {
-      rebuild = statSync(handle.name).size <= REBUILT_UP_TO_BYTES;
       logHoldsCopies = true;
     },
     afterCommit() {
       try {
-        if (rebuild) handle.exec('vacuum');
-        rebuild = false;
-        if (logHoldsCopies) logHoldsCopies = !emptyLog(handle);
+        if (logHoldsCopies && !scrubbing) logHoldsCopies = !emptyLog(handle);
       } catch {
         // The commit stands whatever fails here, and the next one tries again.
       }
+    },
+    scrub(stopping) {
+      const turn = lastScrub.then(() => scrub(stopping));
+      lastScrub = turn.catch(() => {});
+      return turn;
+    },
+    close() {
+      if (file !== undefined) closeSync(file);
+      file = undefined;
     },
   };
 }
