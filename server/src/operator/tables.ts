@@ -14,6 +14,8 @@ const KEYS: {[Table in DataTable]: (keyof Tables[Table] & string)[]} = {
   stores: ['id'],
   storeSecrets: ['storeId'],
   accounts: ['id'],
+  formerLinks: ['accountId'],
+  erasures: ['id'],
   payments: ['id'],
   sandboxCharges: ['id'],
   entries: ['id'],
