@@ -94,6 +94,7 @@ export function standIns(start = {}) {
     reach: () => gate(),
     sendCode: () => gate(),
     signOut: () => gate(),
+    wasErased: () => gate().then(() => false),
     open: () => repository,
     async verifyCode(_server, _email, code) {
       await gate();
