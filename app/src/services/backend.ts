@@ -12,6 +12,8 @@ export interface Backend {
   sendCode(server: string, email: string): Promise<void>;
   verifyCode(server: string, email: string, code: string): Promise<SignInReply>;
   signOut(credentials: Credentials): Promise<void>;
+  /** Whether this user has deleted their data. */
+  wasErased(server: string, userId: string): Promise<boolean>;
   /** `onEnded` is called once the server no longer accepts the credentials. */
   open(credentials: Credentials, onEnded: () => void): Repository;
 }
@@ -33,6 +35,10 @@ export const httpBackend: Backend = {
       data: {refreshToken},
       headers: {Authorization: `Bearer ${accessToken}`},
     }),
+  wasErased: (server, userId) =>
+    transportTo(server)<{erased?: boolean}>({url: `/erasures/${userId}`}).then(
+      reply => reply.erased === true,
+    ),
   open: (credentials, onEnded) =>
     httpRepository(
       credentials.server,
