@@ -23,14 +23,18 @@ declare module 'fastify' {
   }
 }
 
+/** The access token that a request carries, or an empty one. */
+export function bearerOf({headers}: FastifyRequest): string {
+  return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+}
+
 /** Finds whose access token a request carries, or refuses it. */
 export function callerReader(
   book: Book,
 ): (request: FastifyRequest) => Promise<Caller> {
   const findCaller = callerFinder(book);
   return async request => {
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '');
-    const caller = token?.[1] && (await findCaller(token[1]));
+    const caller = await findCaller(bearerOf(request));
     if (!caller) throw new Refusal('unauthorized');
     return caller;
   };

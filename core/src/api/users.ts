@@ -9,6 +9,9 @@ import {
 import {id, instant} from './replyFields';
 import {LOCALES, ROLES} from './vocabulary';
 
+/** How long a sign-in code is good for. */
+export const CODE_MINUTES = 10;
+
 const token = z.string().min(1, 'required').max(2000, 'too_long');
 
 export const codeRequest = z.object({email: emailField});
@@ -28,6 +31,8 @@ export const userChange = z.object({
   phone: orBlank(ownPhoneField).nullish(),
   roles: z.array(z.enum(ROLES)).max(ROLES.length).optional(),
   locale: z.enum(LOCALES).optional(),
+  /** The side of the book that the user has switched to. */
+  side: z.enum(ROLES).optional(),
 });
 export type UserChange = z.input<typeof userChange>;
 
@@ -50,5 +55,9 @@ export const tokensReply = z.object({
 });
 export type Tokens = z.infer<typeof tokensReply>;
 
-export const signInReply = tokensReply.extend({user: userReply});
+export const signInReply = tokensReply.extend({
+  user: userReply,
+  /** The side of the book for this device to open on. */
+  side: z.enum(ROLES),
+});
 export type SignInReply = z.infer<typeof signInReply>;

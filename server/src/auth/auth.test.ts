@@ -1,5 +1,7 @@
 import type {SignInReply, Tokens} from '@credit-book/core';
-import {describe, expect, test} from 'vitest';
+import fc from 'fast-check';
+import {describe, expect, test, vi} from 'vitest';
+import {StorageError} from '../db/driver';
 import {Client} from '../testing/client';
 import {testServer, type TestServer} from '../testing/testServer';
 
@@ -61,7 +63,32 @@ describe('codes', () => {
     expect(await verify(server)).toBe(outcome);
   });
 
-  test('an address gets 5 codes in 15 minutes, across restarts', async () => {
+  test('asking again sends the live code, without making it last longer', async () => {
+    const letters = [];
+    const server = await testServer(
+      {},
+      {deliverCode: (_to, ...letter) => void letters.push(letter)},
+    );
+    await ask(server);
+    server.clock.advance({minutes: 7});
+    await ask(server);
+    const [[code]] = letters;
+    expect(letters).toEqual([
+      [code, 10],
+      [code, 3],
+    ]);
+    expect(
+      JSON.stringify(
+        await server.book.db.once(db =>
+          db.selectFrom('signInCodes').select(['codeHash', 'sealedCode']),
+        ),
+      ),
+    ).not.toContain(code);
+    server.clock.advance({minutes: 3, ms: 1});
+    expect(await verify(server, code)).toBe('400 wrong_code');
+  });
+
+  test('the limit on letters holds across restarts, says how long, and leaves a good code in the inbox', async () => {
     const server = await testServer();
     expect((await times(7, () => ask(server))).sort()).toEqual([
       ...Array(5).fill('204'),
@@ -69,9 +96,59 @@ describe('codes', () => {
     ]);
     await server.close();
     const restarted = await server.another();
-    expect(await ask(restarted)).toBe('429 rate_limited');
-    server.clock.advance({minutes: 15});
+    server.clock.advance({minutes: 4});
+    const refused = await restarted.nobody.send('POST', '/auth/code', {email});
+    expect([
+      refused.headers.get('retry-after'),
+      refused.error?.liveCode,
+    ]).toEqual(['360', 'short']);
+    expect(await verify(restarted, server.codes.get(email))).toBe('200');
     expect(await ask(restarted)).toBe('204');
+  });
+
+  test('a refused code says whether a good one is left, and a burnt one is followed by one that cannot burn', async () => {
+    const server = await testServer();
+    const left = async (code = '000000000000') =>
+      (await server.nobody.send('POST', '/auth/verify', {email, code})).error
+        ?.liveCode;
+    const said = [await left()];
+    for (let tries = 0; tries < 5; tries++) {
+      await ask(server);
+      said.push(await left());
+    }
+    expect(said).toEqual(['none', ...Array(4).fill('short'), 'none']);
+    const burnt = server.codes.get(email);
+    expect(await left(burnt)).toBe('none');
+
+    expect(await ask(server)).toBe('204');
+    expect(server.codes.get(email)).toMatch(/^\d{12}$/);
+    expect(new Set(await times(50, () => left(burnt)))).toEqual(
+      new Set(['long']),
+    );
+    expect([await verify(server), await verify(server)]).toEqual([
+      '200',
+      '400 wrong_code',
+    ]);
+  });
+
+  test('whatever a stranger has asked and guessed, the owner gets in by asking once', async () => {
+    const server = await testServer();
+    const moves = fc.array(
+      fc.constantFrom('ask', 'ask', 'guess', 'guess', 'guess', 'wait'),
+      {maxLength: 60, size: 'max'},
+    );
+    await fc.assert(
+      fc.asyncProperty(moves, async made => {
+        server.clock.advance({days: 2});
+        for (const move of made) {
+          if (move === 'wait') server.clock.advance({minutes: 4});
+          else await (move === 'ask' ? ask : guess)(server);
+        }
+        await ask(server);
+        expect(await verify(server)).toBe('200');
+      }),
+      {seed: 13, numRuns: 12},
+    );
   });
 
   test('codes sent while the clock ran fast neither work nor count once it is put right', async () => {
@@ -86,26 +163,31 @@ describe('codes', () => {
     ]).toEqual(['400 wrong_code', '204', '200']);
   });
 
-  test('30 wrong tries close an address for a day', async () => {
-    const server = await testServer();
-    for (let round = 0; round < 6; round++) {
-      expect(await ask(server)).toBe('204');
-      await times(5, () => guess(server));
-      server.clock.advance({minutes: 15});
-    }
-    expect([await ask(server), await verify(server)]).toEqual(
-      Array(2).fill('429 rate_limited'),
-    );
-    server.clock.advance({days: 1});
-    expect([await ask(server), await verify(server)]).toEqual(['204', '200']);
-  });
-
-  test('an IP address gets 300 codes an hour, whatever it claims to be', async () => {
+  test('after 30 wrong tries on short codes, an address gets long ones for a day', async () => {
     const server = await testServer();
     for (let round = 0; round < 10; round++) {
+      server.clock.advance({minutes: 11});
+      await ask(server);
+      expect(server.codes.get(email)).toHaveLength(6);
+      await times(3, () => guess(server));
+    }
+    expect([
+      await verify(server),
+      await ask(server),
+      await verify(server),
+    ]).toEqual(['400 wrong_code', '204', '200']);
+    expect(server.codes.get(email)).toHaveLength(12);
+    server.clock.advance({days: 1, minutes: 1});
+    await ask(server);
+    expect(server.codes.get(email)).toHaveLength(6);
+  });
+
+  test('an IP address gets 1,000 letters in 10 minutes, whatever it claims to be', async () => {
+    const server = await testServer();
+    for (let round = 0; round < 40; round++) {
       expect(
         new Set(
-          await times(30, index =>
+          await times(25, index =>
             ask(server, `n${round}.${index}@example.com`),
           ),
         ),
@@ -119,10 +201,13 @@ describe('codes', () => {
       },
       body: JSON.stringify({email}),
     });
-    expect(claimed.status).toBe(429);
-    server.clock.advance({minutes: 60});
+    expect([claimed.status, claimed.headers.get('retry-after')]).toEqual([
+      429,
+      '600',
+    ]);
+    server.clock.advance({minutes: 10});
     expect(await ask(server)).toBe('204');
-  });
+  }, 60_000);
 
   test('a code that could not be sent leaves the one before it good', async () => {
     const sent: string[] = [];
@@ -191,6 +276,41 @@ describe('sessions', () => {
     );
     for (const {refreshToken} of [second, third])
       expect(stored).not.toContain(refreshToken);
+  });
+
+  test('while the book cannot be written, a device refreshes and goes on reading', async () => {
+    const server = await testServer();
+    let tokens: Tokens = await server.signIn(email);
+    await server.book.jobs.stop();
+    const writes = vi
+      .spyOn(server.book.db, 'transaction')
+      .mockRejectedValue(new StorageError('outage', new Error('disk is full')));
+    for (let hours = 0; hours < 3; hours++) {
+      server.clock.advance({minutes: 61});
+      tokens = (await refresh(server, tokens)).body;
+      expect(await me(server, tokens)).toBe('200');
+    }
+    expect((await refresh(server, {refreshToken: 'x'})).status).toBe(401);
+    writes.mockRestore();
+    const next = (await refresh(server, tokens)).body;
+    expect(next.refreshToken).not.toBe(tokens.refreshToken);
+    expect(await me(server, next)).toBe('200');
+  });
+
+  test('a new device is told the side last used, and never sent to set-up from the customer’s', async () => {
+    const server = await testServer();
+    const person = await server.person({roles: ['owner']});
+    const sideAfter = async change => {
+      await person.call('PATCH', '/me', change);
+      return (await server.signIn(person.user.email)).side;
+    };
+    expect(await sideAfter({})).toBe('owner');
+    expect(await sideAfter({roles: ['owner', 'customer'], side: 'owner'})).toBe(
+      'customer',
+    );
+    await person.saveStore();
+    expect(await sideAfter({})).toBe('owner');
+    expect(await sideAfter({side: 'customer'})).toBe('customer');
   });
 
   test('signing out ends that device’s access at once, and no other’s', async () => {

@@ -6,29 +6,29 @@ import {query} from '../db/query';
 import type {SignInCodeRow} from '../db/schema';
 import {Refusal} from '../errors';
 import {sameDigest} from '../vault';
+import {CODE_MS, liveCodeOf, readInbox, type Inbox} from './letters';
+import {isAddressRefusal} from './mail';
 import {openSession} from './sessions';
 
-const MINUTE_MS = 60_000;
-export const CODE_MINUTES = 10;
-const TRIES_PER_CODE = 5;
-const WRONG_TRIES_PER_DAY = 30;
-const PER_ADDRESS = {codes: 5, ms: 15 * MINUTE_MS};
-const PER_IP = {codes: 300, ms: 60 * MINUTE_MS};
+const SHORT_DIGITS = 6;
+const LONG_DIGITS = 12;
+/** In a code's lifetime. Carriers put many people behind one address. */
+const LETTERS_PER_NETWORK = 1000;
 
 export interface CodePost {
-  makeCode(): string;
-  deliverCode(email: string, code: string): void | Promise<void>;
+  makeCode(digits: number): string;
+  deliverCode(
+    email: string,
+    code: string,
+    minutesLeft: number,
+  ): void | Promise<void>;
 }
 
-export function randomCode(): string {
-  return String(randomInt(1_000_000)).padStart(6, '0');
+export function randomCode(digits: number): string {
+  return String(randomInt(10 ** digits)).padStart(digits, '0');
 }
 
-/** Either way, so that codes sent while the clock ran fast do not count until it catches up. */
-const ageOf = (code: SignInCodeRow, now: number): number =>
-  Math.abs(now - code.createdAt);
-
-const codesOf = query((db, p: {emailHash: string}) =>
+const lettersTo = query((db, p: {emailHash: string}) =>
   db
     .selectFrom('signInCodes')
     .selectAll()
@@ -36,11 +36,14 @@ const codesOf = query((db, p: {emailHash: string}) =>
     .orderBy('serial', 'desc'),
 );
 
-const countFromIp = query(
+const lettersFrom = query(
   (db, p: {ipHash: string; since: number; until: number}) =>
     db
       .selectFrom('signInCodes')
-      .select(eb => eb.fn.countAll<number>().as('count'))
+      .select(eb => [
+        eb.fn.countAll<number>().as('count'),
+        eb.fn.min('createdAt').as('oldest'),
+      ])
       .where('ipHash', '=', p.ipHash)
       .where('createdAt', '>', p.since)
       .where('createdAt', '<', p.until),
@@ -54,80 +57,127 @@ const saveTry = query((db, p: SignInCodeRow) =>
     .where('serial', '=', p.serial),
 );
 
+const markUnsent = query((db, p: SignInCodeRow) =>
+  db
+    .updateTable('signInCodes')
+    .set({unsent: 1})
+    .where('emailHash', '=', p.emailHash)
+    .where('serial', '=', p.serial)
+    .where('used', '=', 0),
+);
+
 const deleteUntried = query((db, p: SignInCodeRow) =>
   db
     .deleteFrom('signInCodes')
     .where('emailHash', '=', p.emailHash)
     .where('serial', '=', p.serial)
-    .where('wrongTries', '=', 0),
+    .where('wrongTries', '=', 0)
+    .where('used', '=', 0),
 );
 
 const deleteOld = query((db, p: {before: number}) =>
   db.deleteFrom('signInCodes').where('createdAt', '<', p.before),
 );
 
-/** An address's codes, newest first, unless it has had too many wrong tries. */
-async function lockCodes(
-  book: Book,
+async function lockLetters(
   tx: Transaction,
   emailHash: string,
 ): Promise<SignInCodeRow[]> {
   await tx.lock(emailHash);
-  const codes = await tx.all(codesOf, {emailHash});
-  const wrongTries = codes
-    .filter(code => ageOf(code, book.now()) < DAY_MS)
-    .reduce((sum, code) => sum + code.wrongTries, 0);
-  if (wrongTries >= WRONG_TRIES_PER_DAY) throw new Refusal('rate_limited');
-  return codes;
+  return tx.all(lettersTo, {emailHash});
+}
+
+async function networkFullUntil(
+  tx: Transaction,
+  ipHash: string,
+  now: number,
+): Promise<number | undefined> {
+  await tx.lock(ipHash);
+  const sent = await tx.first(lettersFrom, {
+    ipHash,
+    since: now - CODE_MS,
+    until: now + CODE_MS,
+  });
+  return sent && sent.count >= LETTERS_PER_NETWORK
+    ? sent.oldest + CODE_MS
+    : undefined;
+}
+
+function tooMany(inbox: Inbox, waitMs: number): Refusal {
+  return new Refusal('rate_limited', {
+    liveCode: liveCodeOf(inbox),
+    retryAfter: Math.max(1, Math.ceil(waitMs / 1000)),
+  });
+}
+
+/** Records a letter that carries the address's live code, or else a new one. */
+async function writeLetter(
+  book: Book,
+  tx: Transaction,
+  post: CodePost,
+  email: string,
+  network: string,
+): Promise<{letter: SignInCodeRow; code: string}> {
+  const {vault} = book;
+  const emailHash = vault.digest('email', email);
+  const ipHash = vault.digest('ip', network);
+  const earlier = await lockLetters(tx, emailHash);
+  const now = book.now();
+  const inbox = readInbox(earlier, now);
+  const until = inbox.fullUntil ?? (await networkFullUntil(tx, ipHash, now));
+  if (until !== undefined) throw tooMany(inbox, until - now);
+
+  const {live, needsLong} = inbox;
+  const serial = (earlier[0]?.serial ?? 0) + 1;
+  const code = live?.sealedCode
+    ? vault.unseal(live.sealedCode, emailHash)
+    : post.makeCode(needsLong ? LONG_DIGITS : SHORT_DIGITS);
+  const {codeSerial, madeAt, isLong} = live?.sealedCode
+    ? live
+    : ({codeSerial: serial, madeAt: now, isLong: needsLong ? 1 : 0} as const);
+  const letter: SignInCodeRow = {
+    emailHash,
+    serial,
+    ipHash,
+    codeSerial,
+    madeAt,
+    isLong,
+    codeHash: vault.digest('code', `${email}:${code}`),
+    sealedCode: vault.seal(code, emailHash),
+    wrongTries: 0,
+    used: 0,
+    unsent: 0,
+    createdAt: now,
+  };
+  await tx.insertAll('signInCodes', [letter]);
+  return {letter, code};
 }
 
 export async function sendCode(
   book: Book,
   post: CodePost,
   email: string,
-  ip: string,
+  network: string,
 ): Promise<void> {
-  const code = post.makeCode();
-  const emailHash = book.vault.digest('email', email);
-  const ipHash = book.vault.digest('ip', ip);
-  const row = await book.db.transaction(async tx => {
-    const now = book.now();
-    const earlier = await lockCodes(book, tx, emailHash);
-    await tx.lock(ipHash);
-    const fromIp = await tx.first(countFromIp, {
-      ipHash,
-      since: now - PER_IP.ms,
-      until: now + PER_IP.ms,
-    });
-    const recent = earlier.filter(sent => ageOf(sent, now) < PER_ADDRESS.ms);
-    if (
-      recent.length >= PER_ADDRESS.codes ||
-      (fromIp?.count ?? 0) >= PER_IP.codes
-    ) {
-      throw new Refusal('rate_limited');
-    }
-    const fresh: SignInCodeRow = {
-      emailHash,
-      serial: (earlier[0]?.serial ?? 0) + 1,
-      ipHash,
-      codeHash: book.vault.digest('code', `${email}:${code}`),
-      wrongTries: 0,
-      used: 0,
-      createdAt: now,
-    };
-    await tx.insertAll('signInCodes', [fresh]);
-    return fresh;
-  });
-
+  const {letter, code} = await book.db.transaction(tx =>
+    writeLetter(book, tx, post, email, network),
+  );
+  const msLeft = letter.madeAt + CODE_MS - letter.createdAt;
+  const minutesLeft = Math.max(1, Math.round(msLeft / 60_000));
   try {
-    await post.deliverCode(email, code);
+    await post.deliverCode(email, code, minutesLeft);
   } catch (error) {
     // A mail server's message can quote the address, so only its codes are logged.
     const {code: reason, responseCode} = error as Record<string, unknown>;
     book.log.error({reason, responseCode}, 'A sign-in code was not sent');
-    // A code that never went neither replaces the one before nor counts.
-    await book.db.transaction(tx => tx.run(deleteUntried, row));
-    throw new Refusal('mail_unavailable');
+    const refused = isAddressRefusal(error);
+    await book.db.transaction(async tx => {
+      await tx.lock(letter.emailHash);
+      await tx.run(markUnsent, letter);
+      // The mail server's own trouble counts against nobody.
+      if (!refused) await tx.run(deleteUntried, letter);
+    });
+    throw new Refusal(refused ? 'address_refused' : 'mail_unavailable');
   }
 }
 
@@ -139,25 +189,23 @@ export async function verifyCode(
   const emailHash = book.vault.digest('email', email);
   const codeHash = book.vault.digest('code', `${email}:${code}`);
   // A wrong try has to commit, so it is refused outside the transaction.
-  const signedIn = await book.db.transaction(async tx => {
-    const [latest] = await lockCodes(book, tx, emailHash);
-    if (
-      !latest ||
-      latest.used ||
-      latest.wrongTries >= TRIES_PER_CODE ||
-      ageOf(latest, book.now()) > CODE_MINUTES * MINUTE_MS
-    ) {
-      return null;
+  const outcome = await book.db.transaction(async tx => {
+    const letters = await lockLetters(tx, emailHash);
+    const now = book.now();
+    const {live} = readInbox(letters, now);
+    if (live && sameDigest(codeHash, live.codeHash)) {
+      await tx.run(saveTry, {...live, used: 1});
+      return openSession(book, tx, email);
     }
-    if (!sameDigest(codeHash, latest.codeHash)) {
-      await tx.run(saveTry, {...latest, wrongTries: latest.wrongTries + 1});
-      return null;
+    if (live && !live.isLong) {
+      live.wrongTries++;
+      await tx.run(saveTry, live);
     }
-    await tx.run(saveTry, {...latest, used: 1});
-    return openSession(book, tx, email);
+    const liveCode = liveCodeOf(readInbox(letters, now));
+    return new Refusal('wrong_code', {liveCode});
   });
-  if (!signedIn) throw new Refusal('wrong_code');
-  return signedIn;
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }
 
 export async function forgetOldCodes(book: Book): Promise<void> {

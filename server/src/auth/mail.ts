@@ -1,17 +1,25 @@
-import {toArabicDigits} from '@credit-book/core';
 import {isLoopback, type Settings} from '../settings';
-import {CODE_MINUTES, type CodePost} from './codes';
+import type {CodePost} from './codes';
 
 const SMTP_WAIT_MS = 10_000;
 
-function letter(code: string): {subject: string; text: string; html: string} {
+function letter(
+  code: string,
+  minutesLeft: number,
+): {subject: string; text: string; html: string} {
+  const minutes = (locale: string): string =>
+    minutesLeft.toLocaleString(locale, {
+      style: 'unit',
+      unit: 'minute',
+      unitDisplay: 'long',
+    });
   const arabic = [
     'رمز الدخول إلى دفتر الدين:',
-    `يصلح الرمز لمدة ${toArabicDigits(String(CODE_MINUTES))} دقائق. لا تشاركه مع أحد، وإن لم تطلبه فتجاهل هذه الرسالة.`,
+    `مدة صلاحية الرمز: ${minutes('ar-u-nu-arab')}. لا تشاركه مع أحد، وإن لم تطلبه فتجاهل هذه الرسالة.`,
   ];
   const english = [
     'Your Credit Book sign-in code:',
-    `It is good for ${CODE_MINUTES} minutes. Share it with nobody. If you did not ask for it, ignore this message.`,
+    `It is good for ${minutes('en')}. Share it with nobody. If you did not ask for it, ignore this message.`,
   ];
   const part = (lang: string, dir: string, [lead, rest]: string[]): string =>
     `<div lang="${lang}" dir="${dir}"><p>${lead}</p><p style="font-size:28px;font-weight:bold">${code}</p><p>${rest}</p></div>`;
@@ -22,6 +30,17 @@ function letter(code: string): {subject: string; text: string; html: string} {
       .join('\n\n'),
     html: `${part('ar', 'rtl', arabic)}<hr>${part('en', 'ltr', english)}`,
   };
+}
+
+/** Whether the mail server refused the recipient for good, and not the sender or its right to relay. */
+export function isAddressRefusal(error: unknown): boolean {
+  const {command, responseCode, response} = error as Record<string, unknown>;
+  return (
+    command === 'RCPT TO' &&
+    [501, 550, 551, 553].includes(Number(responseCode)) &&
+    // RFC 3463: these statuses are about the sender and the server's policy.
+    !/^\d+[ -]5\.(7\.|1\.[78]\b)/.test(String(response))
+  );
 }
 
 /** Mails codes. Settings allow no SMTP on loopback only, where codes are printed. */
@@ -40,12 +59,12 @@ export function codeDelivery({mail}: Settings): CodePost['deliverCode'] {
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
-  return async (email, code) => {
+  return async (email, code, minutesLeft) => {
     const {createTransport} = await import('nodemailer');
     await createTransport(url.href).sendMail({
       from: mail.from,
       to: email,
-      ...letter(code),
+      ...letter(code, minutesLeft),
     });
   };
 }

@@ -8,13 +8,16 @@ import {
 } from '@credit-book/core';
 import {callerReader} from '../access';
 import type {Book} from '../book';
+import {Refusal} from '../errors';
 import {NO_CONTENT, type Api} from '../http/api';
-import {networkOf} from '../http/protection';
+import {counter, networkOf} from '../http/limits';
 import {sendCode, verifyCode, type CodePost} from './codes';
-import {endSession, endSessionOf, refreshSession} from './sessions';
+import {endSession, refreshSession, sessionOf} from './sessions';
 
 export function authRoutes(api: Api, book: Book, post: CodePost): void {
-  const config = {public: true};
+  // These calls are counted by whom they concern, so that one client cannot use up its network's share.
+  const config = {public: true, rateLimit: false} as const;
+  const count = counter(api, book);
   const readCaller = callerReader(book);
 
   api.post(
@@ -28,7 +31,9 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
       },
     },
     async (request, reply) => {
-      await sendCode(book, post, request.body.email, networkOf(request));
+      const [{email}, network] = [request.body, networkOf(request)];
+      await count(request, `code ${network} ${email}`);
+      await sendCode(book, post, email, network);
       return reply.code(204).send();
     },
   );
@@ -43,7 +48,14 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
         response: {200: signInReply},
       },
     },
-    ({body}) => verifyCode(book, body.email, body.code),
+    async request => {
+      const [{email, code}, network] = [request.body, networkOf(request)];
+      await count(request, `verify ${network} ${email}`);
+      return verifyCode(book, email, code).catch(async (error: unknown) => {
+        await count(request, `wrong codes ${network}`);
+        throw error;
+      });
+    },
   );
 
   api.post(
@@ -56,7 +68,13 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
         response: {200: tokensReply},
       },
     },
-    ({body}) => refreshSession(book, body.refreshToken),
+    async request => {
+      const {refreshToken} = request.body;
+      const session = await sessionOf(book, refreshToken);
+      if (!session) throw new Refusal('unauthorized');
+      await count(request, `refresh ${session.id}`);
+      return refreshSession(book, session, refreshToken);
+    },
   );
 
   api.post(
@@ -72,8 +90,14 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
     },
     async (request, reply) => {
       const {refreshToken} = request.body;
-      if (refreshToken) await endSessionOf(book, refreshToken);
-      else await endSession(book, await readCaller(request));
+      if (refreshToken) {
+        const session = await sessionOf(book, refreshToken);
+        await (session
+          ? endSession(book, {sessionId: session.id, userId: session.userId})
+          : count(request, `unknown sign-outs ${networkOf(request)}`));
+      } else {
+        await endSession(book, await readCaller(request));
+      }
       return reply.code(204).send();
     },
   );

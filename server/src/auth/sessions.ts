@@ -4,10 +4,11 @@ import type {Caller} from '../access';
 import {batchedLookup} from '../batched';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
+import {StorageError} from '../db/driver';
 import {query} from '../db/query';
 import type {SessionRow} from '../db/schema';
 import {Refusal} from '../errors';
-import {findOrCreateUser, userView} from '../users/users';
+import {findOrCreateUser, userView, usualSide} from '../users/users';
 import {randomToken, sameDigest} from '../vault';
 
 const ACCESS_MS = 3_600_000;
@@ -22,16 +23,30 @@ const callersOf = query((db, p: {ids: string[]}, {oneOf}) =>
     .where(oneOf('sessions.id', p.ids)),
 );
 
-const lockBy = (column: 'refreshHash' | 'formerRefreshHash') =>
-  query((db, p: {hash: string}) =>
+const sessionHolding = query((db, p: {hash: string}) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where(eb =>
+      eb.or([
+        eb('refreshHash', '=', p.hash),
+        eb('formerRefreshHash', '=', p.hash),
+      ]),
+    ),
+);
+
+const rotate = query(
+  (db, p: {id: string; hash: string; nextHash: string; now: number}) =>
     db
-      .selectFrom('sessions')
-      .selectAll()
-      .where(column, '=', p.hash)
-      .forUpdate(),
-  );
-const lockByCurrent = lockBy('refreshHash');
-const lockByFormer = lockBy('formerRefreshHash');
+      .updateTable('sessions')
+      .set({
+        refreshHash: p.nextHash,
+        formerRefreshHash: p.hash,
+        refreshedAt: p.now,
+      })
+      .where('id', '=', p.id)
+      .where('refreshHash', 'in', [p.hash, p.nextHash]),
+);
 
 const deleteSession = query((db, p: {id: string}) =>
   db.deleteFrom('sessions').where('id', '=', p.id),
@@ -40,16 +55,6 @@ const deleteSession = query((db, p: {id: string}) =>
 const deleteIdle = query((db, p: {before: number}) =>
   db.deleteFrom('sessions').where('refreshedAt', '<', p.before),
 );
-
-/** In this order, a refresh that waited for its twin finds the token that it replaced. */
-async function lockSession(
-  tx: Transaction,
-  hash: string,
-): Promise<SessionRow | undefined> {
-  return (
-    (await tx.first(lockByCurrent, {hash})) ?? tx.first(lockByFormer, {hash})
-  );
-}
 
 function accessToken(book: Book, sessionId: string): string {
   const claim = `${sessionId}.${book.now() + ACCESS_MS}`;
@@ -66,18 +71,28 @@ export function sessionFinder(
   );
 }
 
+/** What an access token says, if this book signed it. */
+export function claimOf(
+  book: Book,
+  token: string,
+): {sessionId: string; expiresAt: number} | undefined {
+  const cut = token.lastIndexOf('.');
+  const claim = token.slice(0, cut);
+  const [sessionId = '', expiry] = claim.split('.');
+  return sameDigest(token.slice(cut + 1), book.vault.digest('access', claim))
+    ? {sessionId, expiresAt: Number(expiry)}
+    : undefined;
+}
+
 export function callerFinder(
   book: Book,
 ): (accessToken: string) => Promise<Caller | undefined> | undefined {
   const findSession = sessionFinder(book);
   return token => {
-    const cut = token.lastIndexOf('.');
-    const claim = token.slice(0, cut);
-    const [sessionId = '', expiry] = claim.split('.');
-    const good =
-      sameDigest(token.slice(cut + 1), book.vault.digest('access', claim)) &&
-      book.now() < Number(expiry);
-    return good ? findSession(sessionId) : undefined;
+    const claim = claimOf(book, token);
+    return claim && book.now() < claim.expiresAt
+      ? findSession(claim.sessionId)
+      : undefined;
   };
 }
 
@@ -103,35 +118,50 @@ export async function openSession(
     accessToken: accessToken(book, id),
     refreshToken,
     user: userView(user),
+    side: await usualSide(tx, user),
   };
+}
+
+/** Only reads, so a bad token never waits for the writer or holds it up. */
+export async function sessionOf(
+  book: Book,
+  refreshToken: string,
+): Promise<SessionRow | undefined> {
+  const hash = book.vault.digest('refresh', refreshToken);
+  const session = await book.db.first(sessionHolding, {hash});
+  return session && book.now() - session.refreshedAt <= IDLE_MS
+    ? session
+    : undefined;
 }
 
 /**
  * A token always has the same successor and stays good until that one is used, so
- * a lost reply or two refreshes at once sign nobody out.
+ * a lost reply or two refreshes at once sign nobody out. While the book cannot be
+ * written, the device keeps the token that it has and goes on reading.
  */
-export function refreshSession(book: Book, token: string): Promise<Tokens> {
-  const hash = book.vault.digest('refresh', token);
-  const refreshToken = book.vault.digest('successor', token);
-  return book.db.transaction(async tx => {
-    const session = await lockSession(tx, hash);
-    if (!session || book.now() - session.refreshedAt > IDLE_MS) {
-      throw new Refusal('unauthorized');
-    }
-    await tx.updateAll(
-      'sessions',
-      ['refreshHash', 'formerRefreshHash', 'refreshedAt'],
-      [
-        {
-          ...session,
-          refreshHash: book.vault.digest('refresh', refreshToken),
-          formerRefreshHash: hash,
-          refreshedAt: book.now(),
-        },
-      ],
+export async function refreshSession(
+  book: Book,
+  {id}: SessionRow,
+  token: string,
+): Promise<Tokens> {
+  const successor = book.vault.digest('successor', token);
+  try {
+    const changed = await book.db.transaction(tx =>
+      tx.run(rotate, {
+        id,
+        hash: book.vault.digest('refresh', token),
+        nextHash: book.vault.digest('refresh', successor),
+        now: book.now(),
+      }),
     );
-    return {accessToken: accessToken(book, session.id), refreshToken};
-  });
+    if (changed === 0) throw new Refusal('unauthorized');
+    return {accessToken: accessToken(book, id), refreshToken: successor};
+  } catch (error) {
+    if (error instanceof StorageError && error.trouble === 'outage') {
+      return {accessToken: accessToken(book, id), refreshToken: token};
+    }
+    throw error;
+  }
 }
 
 export function endSession(
@@ -142,18 +172,6 @@ export function endSession(
     await tx.run(deleteSession, {id: sessionId});
     book.events.endStreams(tx, userId, sessionId);
   });
-}
-
-/** For a device whose access token may have run out. An unknown token changes nothing. */
-export async function endSessionOf(
-  book: Book,
-  refreshToken: string,
-): Promise<void> {
-  const hash = book.vault.digest('refresh', refreshToken);
-  const session = await book.db.transaction(tx => lockSession(tx, hash));
-  if (session) {
-    await endSession(book, {sessionId: session.id, userId: session.userId});
-  }
 }
 
 export async function forgetIdleSessions(book: Book): Promise<void> {

@@ -110,12 +110,12 @@ test.each<[string, () => Promise<string>]>([
     async () => (await mailServer()).url.replace('word', 'wrong'),
   ],
   [
-    'refuses the address',
+    'will not relay',
     async () =>
       (
         await mailServer({
           onRcptTo: ({address}, _session, done) =>
-            done(refusal(`No ${address}`)),
+            done(refusal(`5.7.1 No relay to ${address}`)),
         })
       ).url,
   ],
@@ -146,6 +146,30 @@ test.each<[string, () => Promise<string>]>([
     expect(logged[0]).not.toMatch(/someone|"907314|p@ss|p%40ss/);
   },
 );
+
+test('an address that the mail server refuses is named as the cause, and counts', async () => {
+  const {url} = await mailServer({
+    onRcptTo: ({address}, _session, done) => done(refusal(`No ${address}`)),
+  });
+  const {nobody, clock, logged} = await mailingBy(url);
+  const ask = () => nobody.send('POST', '/auth/code', {email});
+  for (let tries = 0; tries < 5; tries++) {
+    expect(await ask()).toMatchObject({
+      status: 400,
+      error: {code: 'address_refused'},
+    });
+  }
+  expect((await ask()).error).toMatchObject({
+    code: 'rate_limited',
+    liveCode: 'none',
+  });
+  expect(
+    await nobody.outcome('POST', '/auth/verify', {email, code: '907314'}),
+  ).toBe('400 wrong_code');
+  clock.advance({minutes: 10, ms: 1});
+  expect((await ask()).status).toBe(400);
+  expect(logged.join()).not.toContain('someone');
+});
 
 test('mail that failed uses up none of an address’s codes', async () => {
   let working = false;

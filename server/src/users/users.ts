@@ -20,6 +20,10 @@ const userByEmail = query((db, p: {email: string}) =>
   db.selectFrom('users').selectAll().where('email', '=', p.email),
 );
 
+const storeOf = query((db, p: {id: string}) =>
+  db.selectFrom('stores').select('id').where('ownerId', '=', p.id),
+);
+
 export function userView(user: UserRow): User {
   return {
     id: user.id,
@@ -61,11 +65,19 @@ export async function findOrCreateUser(
     phone: null,
     roles: '[]',
     locale: 'system',
+    side: null,
     qrToken: randomToken(),
     createdAt: book.now(),
   };
   await tx.insertAll('users', [user]);
   return user;
+}
+
+/** The side last used. Store set-up opens only for someone who has no other side. */
+export async function usualSide(db: Reader, user: UserRow): Promise<Role> {
+  if (!userView(user).roles.includes('customer')) return 'owner';
+  const store = await db.first(storeOf, {id: user.id});
+  return store ? (user.side ?? 'owner') : 'customer';
 }
 
 export function changeUser(
@@ -82,7 +94,7 @@ export function changeUser(
     if (roles) user.roles = JSON.stringify([...new Set(roles)]);
     await tx.updateAll(
       'users',
-      ['displayName', 'phone', 'roles', 'locale', 'qrToken'],
+      ['displayName', 'phone', 'roles', 'locale', 'side', 'qrToken'],
       [user],
     );
     return userView(user);

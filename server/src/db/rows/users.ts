@@ -1,4 +1,4 @@
-import type {Locale} from '@credit-book/core';
+import type {Locale, Role} from '@credit-book/core';
 import type {Flag, Instant, Json} from './columns';
 
 export interface UserRow {
@@ -8,19 +8,30 @@ export interface UserRow {
   phone: string | null;
   roles: Json;
   locale: Locale;
+  /** The side of the book that they last switched to. */
+  side: Role | null;
   qrToken: string;
   createdAt: Instant;
 }
 
-/** Addresses are kept as keyed hashes: the limits only compare them. */
+/** One letter. Addresses are kept as keyed hashes: the limits only compare them. */
 export interface SignInCodeRow {
   emailHash: string;
-  /** Counts up for each address. Only the highest is good. */
+  /** Counts up for each address. Only the code of the last letter sent is good. */
   serial: number;
   ipHash: string;
+  /** The first letter that carried this code. */
+  codeSerial: number;
+  /** When the code was made. */
+  madeAt: Instant;
+  isLong: Flag;
   codeHash: string;
+  /** For sending it again. Format 1 did not keep it. */
+  sealedCode: string | null;
   wrongTries: number;
   used: Flag;
+  /** The mail server did not take the letter. */
+  unsent: Flag;
   createdAt: Instant;
 }
 
