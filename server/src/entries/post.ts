@@ -15,11 +15,10 @@ import {
   type Ledger,
 } from '../accounts/ledger';
 import {dayAt, takeIn} from '../accounts/standing';
-import {batched} from '../batched';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
-import {StorageError} from '../db/driver';
 import {flag, type EntryRow, type Instant} from '../db/schema';
+import {sharedCommits} from '../db/sharedCommits';
 import {Refusal} from '../errors';
 import {
   dropUnused,
@@ -209,19 +208,10 @@ export async function postEntry(
 
 /** Entries that arrive together share one commit, and are answered only after it. */
 export function entryPoster(book: Book): (draft: Draft) => Promise<Posted> {
-  async function commit(drafts: Draft[]): Promise<(Posted | Error)[]> {
-    try {
-      return await book.db.transaction(tx => postEntries(book, tx, drafts));
-    } catch (error) {
-      const outage =
-        error instanceof StorageError && error.trouble === 'outage';
-      if (outage || drafts.length === 1)
-        return drafts.map(() => error as Error);
-      // Whichever draft broke the batch must not take the others with it.
-      const outcomes: (Posted | Error)[] = [];
-      for (const draft of drafts) outcomes.push(...(await commit([draft])));
-      return outcomes;
-    }
-  }
-  return batched(commit);
+  // An owner has one shop, so a locked ledger holds up no other shop.
+  return sharedCommits(
+    book.db,
+    (draft: Draft) => draft.createdBy,
+    (tx, drafts) => postEntries(book, tx, drafts),
+  );
 }

@@ -2,6 +2,7 @@ import {readSettings, type Settings} from '../settings';
 import {backUp} from './backup';
 import type {Counts} from './backupFile';
 import {checkBook} from './check';
+import {replaceShortSecret} from './newSecret';
 import {restore} from './restore';
 import {placeOf} from './storage';
 
@@ -54,4 +55,14 @@ export async function checkCommand(): Promise<void> {
     `${verdict} (accounts: ${accounts}, card payments: ${payments}, faults: ${faults}).`,
   );
   if (faults > 0) process.exitCode = 1;
+}
+
+export async function newSecretCommand(): Promise<void> {
+  const file = await replaceShortSecret(bookSettings());
+  console.log(
+    `Wrote a new secret to ${file}. Copy it to a safe place: it opens the earlier backups too.`,
+  );
+  console.log(
+    "The server's next start seals the payment keys anew and signs everyone out. Earlier backups still expose those keys, so have the owners replace them.",
+  );
 }

@@ -12,6 +12,7 @@ const HELP = `Usage: credit-book [command]
                  and sign every device out
     --keep-sessions   Sign nobody out: for a move, with no use since the backup
   check          Recompute every standing from its entries; exit 1 on a fault
+  new-secret     Replace a secret file that is empty or too short
   --help, --version
 
 Settings come from the environment:
@@ -45,6 +46,7 @@ const COMMANDS = new Map<string, (file: string) => Promise<void> | void>([
       (await operator()).restoreCommand(file, given.includes(KEEP_SESSIONS)),
   ],
   ['check', async () => (await operator()).checkCommand()],
+  ['new-secret', async () => (await operator()).newSecretCommand()],
   ['--version', () => console.log(version)],
 ]);
 

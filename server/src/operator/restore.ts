@@ -42,7 +42,7 @@ export async function restore(
   const found = await findBook(settings);
   if (found && found.format !== format) throw occupied(settings);
   if (found) await withDatabase(settings, db => requireEmpty(db, settings));
-  if (givenVault(settings).check !== secretCheck) {
+  if (!givenVault(settings).matching(secretCheck)) {
     throw new StartupError(
       'This backup was made with another secret. Set SECRET_KEY to that secret, or copy its "secret" file into DATA_DIR.',
     );
