@@ -23,28 +23,31 @@ export function Settings(): ReactNode {
   const userChange = useUserChange();
   const roleSwitch = useRoleSwitch();
   const signOut = useSignOut();
-  const otherRole = useRole() === 'owner' ? 'customer' : 'owner';
+  const role = useRole();
+  const otherRole = role === 'owner' ? 'customer' : 'owner';
 
   return (
     <Screen>
-      <Card title={t('settings.profile')}>
-        <Row
-          icon="person"
-          title={user.displayName}
-          detail={
-            user.phone ? format.phone(user.phone) : t('settings.editProfile')
-          }
-          onPress={() => navigation.navigate('Profile')}
-        />
-        <Row
-          icon="swap-horiz"
-          title={t(`settings.switchTo.${otherRole}`)}
-          detail={t(`settings.switchHelp.${otherRole}`)}
-          disabled={roleSwitch.isPending}
-          onPress={() => roleSwitch.mutate({role: otherRole})}
-        />
-        <FailureNotice error={roleSwitch.error} />
-      </Card>
+      {role && (
+        <Card title={t('settings.profile')}>
+          <Row
+            icon="person"
+            title={user.displayName}
+            detail={
+              user.phone ? format.phone(user.phone) : t('settings.editProfile')
+            }
+            onPress={() => navigation.navigate('Profile')}
+          />
+          <Row
+            icon="swap-horiz"
+            title={t(`settings.switchTo.${otherRole}`)}
+            detail={t(`settings.switchHelp.${otherRole}`)}
+            disabled={roleSwitch.isPending}
+            onPress={() => roleSwitch.mutate({role: otherRole})}
+          />
+          <FailureNotice error={roleSwitch.error} />
+        </Card>
+      )}
       <Card title={t('settings.language')} icon="translate">
         <Chips
           label={t('settings.language')}
