@@ -44,6 +44,8 @@ export const shopAccountReply = accountReply.extend({
   /** The newest entry that counts in the balance. */
   lastEntry: entryReply.nullable(),
   news: z.array(z.enum(NEWS_KINDS)),
+  /** The same in detail, oldest first. */
+  changes: z.array(accountChangeNote),
   openPayment: z.object({id, amount}).nullable(),
 });
 export type ShopAccount = z.infer<typeof shopAccountReply>;

@@ -1,4 +1,9 @@
-import {toAmount, type Page, type ShopAccount} from '@credit-book/core';
+import {
+  newsKinds,
+  toAmount,
+  type Page,
+  type ShopAccount,
+} from '@credit-book/core';
 import {sql} from 'kysely';
 import {permit, type Caller} from '../access';
 import type {Book} from '../book';
@@ -8,6 +13,7 @@ import {entryView} from '../entries/view';
 import {activePayMode} from '../stores/paymentKeys';
 import {publicStoreView} from '../stores/stores';
 import {accountView, lockLedger} from './ledger';
+import {unseenChanges} from './news';
 
 const heldAccounts = query((db, p: {userId: string}) =>
   db
@@ -64,6 +70,7 @@ export async function listShops(
     const store = storeById.get(account.storeId);
     if (!store) return [];
     const {paymentId, paymentAmount} = account;
+    const changes = unseenChanges(account);
     return [
       {
         ...accountView(account, store, now),
@@ -73,7 +80,8 @@ export async function listShops(
           closed: store.closedAt !== null,
         },
         lastEntry: lastEntries.get(account.id) ?? null,
-        news: JSON.parse(account.news),
+        news: newsKinds(changes),
+        changes,
         openPayment:
           paymentId && paymentAmount
             ? {id: paymentId, amount: toAmount(paymentAmount)}

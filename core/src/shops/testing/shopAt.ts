@@ -52,6 +52,7 @@ function accountAt(name: string, terms: Terms = {}): ShopAccount {
     createdAt: terms.createdAt ?? '2027-01-01T00:00:00.000Z',
     lastEntry: null,
     news: [],
+    changes: [],
     openPayment: null,
     store: {
       id: name,

@@ -1,0 +1,62 @@
+import {
+  isNews,
+  toAmount,
+  withChange,
+  type AccountChangeNote as Note,
+  type NewsKind,
+} from '@credit-book/core';
+import type {AccountRow, EntryRow} from '../db/schema';
+
+// An account's `news` column holds what has changed since its customer last looked.
+
+type Unstamped<Each> = Each extends Note ? Omit<Each, 'revision'> : never;
+export type News = Unstamped<Note>;
+
+/** Format 1 stored each kind's name and no more. */
+export function unseenChanges({news}: Pick<AccountRow, 'news'>): Note[] {
+  const stored: (Note | NewsKind)[] = JSON.parse(news);
+  return stored.map(note =>
+    typeof note === 'string'
+      ? {kind: 'untold', about: note, revision: 0}
+      : note,
+  );
+}
+
+export function addNews(account: AccountRow, news: readonly News[]): void {
+  if (news.length === 0 || !account.customerUserId) return;
+  account.news = JSON.stringify(
+    news.reduce(
+      (notes, next) => withChange(notes, {...next, revision: account.revision}),
+      unseenChanges(account),
+    ),
+  );
+}
+
+/** Of a new entry, or of one that was edited or deleted since `before`. A test entry is no news. */
+export function entryNews(entry: EntryRow, before?: EntryRow): News[] {
+  if (entry.isTest) return [];
+  return [
+    {
+      kind: 'entry',
+      entryId: entry.id,
+      type: entry.type,
+      day: entry.day,
+      from: before ? toAmount(before.amount) : null,
+      to: toAmount(entry.amount),
+      edited: entry.edits > 0,
+      removed: entry.deletedAt !== null,
+    },
+  ];
+}
+
+export function termsNews(account: AccountRow, before: AccountRow): News[] {
+  const terms: News[] = [
+    {
+      kind: 'limit',
+      from: toAmount(before.creditLimit),
+      to: toAmount(account.creditLimit),
+    },
+    {kind: 'dueDay', from: before.dueDay, to: account.dueDay},
+  ];
+  return terms.filter(term => isNews({...term, revision: account.revision}));
+}
