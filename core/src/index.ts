@@ -20,6 +20,7 @@ export * from './money/formatAmount';
 export * from './money/parseAmount';
 export * from './parsed';
 export * from './payments/cardRules';
+export * from './shops/changeLines';
 export * from './shops/changes';
 export * from './shops/order';
 export * from './shops/position';
