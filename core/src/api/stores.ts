@@ -15,6 +15,7 @@ import {
   localPhone,
 } from './fields';
 import {pageQuery} from './paging';
+import {KEY_FAULTS} from './payments';
 import {amount, currency, id, instant} from './replyFields';
 import {CATEGORIES, NEARBY_KM, PAY_MODES} from './vocabulary';
 
@@ -83,6 +84,8 @@ export const storeReply = publicStoreReply.extend({
   payMode: z.enum(PAY_MODES),
   hasTestKeys: z.boolean(),
   hasLiveKeys: z.boolean(),
+  /** Why the key in use last gave a customer no card form. */
+  keyFault: z.enum(KEY_FAULTS).nullable(),
   /** Whether this server has a gateway for live payments. */
   liveAvailable: z.boolean(),
   version: z.int(),

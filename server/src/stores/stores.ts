@@ -71,7 +71,15 @@ export async function readSecrets(
   storeId: string,
 ): Promise<Tables['storeSecrets']> {
   const secrets = await db.first(secretsOf, {id: storeId});
-  return secrets ?? {storeId, testSecretKey: null, liveSecretKey: null};
+  return (
+    secrets ?? {
+      storeId,
+      testSecretKey: null,
+      liveSecretKey: null,
+      testKeyFault: null,
+      liveKeyFault: null,
+    }
+  );
 }
 
 export async function hasEntries(db: Reader, id: string): Promise<boolean> {
@@ -128,6 +136,11 @@ export async function ownStoreView(
     payMode: store.payMode,
     hasTestKeys: secrets.testSecretKey !== null,
     hasLiveKeys: secrets.liveSecretKey !== null,
+    keyFault: {
+      none: null,
+      test: secrets.testKeyFault,
+      live: secrets.liveKeyFault,
+    }[store.payMode],
     liveAvailable: liveAvailable(book),
     version: store.version,
     updatedAt: isoOf(store.updatedAt),

@@ -1,4 +1,11 @@
-import type {Category, Currency, Day, Fils, PayMode} from '@credit-book/core';
+import type {
+  Category,
+  Currency,
+  Day,
+  Fils,
+  KeyFault,
+  PayMode,
+} from '@credit-book/core';
 import type {Flag, Instant, Json} from './columns';
 
 export interface StoreRow {
@@ -35,4 +42,6 @@ export interface StoreSecretRow {
   storeId: string;
   testSecretKey: string | null;
   liveSecretKey: string | null;
+  testKeyFault: KeyFault | null;
+  liveKeyFault: KeyFault | null;
 }

@@ -16,6 +16,7 @@ import {useListing} from '../../../hooks/store/useStoreSave';
 import {useNow} from '../../../hooks/useNow';
 import {useOwnStore, useOwnStoreQuery} from '../../../hooks/useOwnStore';
 import {STORE_SECTIONS} from '../../../services/storeDrafts';
+import {KeyFaultNotice} from './KeyFaultNotice';
 import {LogoButton} from './LogoButton';
 import {MissingCard} from './MissingCard';
 import {NearbySwitch} from './NearbySwitch';
@@ -40,6 +41,7 @@ export function StoreProfile(): ReactNode {
   return (
     <Screen>
       <StaleNotice query={query} />
+      <KeyFaultNotice fault={store.keyFault} />
       <DraftNotices />
       <SectionCard name="about">
         <ShopHeading store={store} logo={<LogoButton store={store} />} />
