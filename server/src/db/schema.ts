@@ -1,5 +1,6 @@
 import type {AccountRow} from './rows/accounts';
 import type {ClockJumpRow, EntryRow, EntryRevisionRow} from './rows/entries';
+import type {ErasureRow, FormerLinkRow} from './rows/erasures';
 import type {MediaRow} from './rows/media';
 import type {PaymentRow, SandboxChargeRow} from './rows/payments';
 import type {StoreRow, StoreSecretRow} from './rows/stores';
@@ -8,6 +9,7 @@ import type {UserRow, SignInCodeRow, SessionRow} from './rows/users';
 export * from './rows/columns';
 export type * from './rows/accounts';
 export type * from './rows/entries';
+export type * from './rows/erasures';
 export type * from './rows/media';
 export type * from './rows/payments';
 export type * from './rows/stores';
@@ -23,6 +25,8 @@ export interface Tables {
   stores: StoreRow;
   storeSecrets: StoreSecretRow;
   accounts: AccountRow;
+  formerLinks: FormerLinkRow;
+  erasures: ErasureRow;
   payments: PaymentRow;
   sandboxCharges: SandboxChargeRow;
   entries: EntryRow;
