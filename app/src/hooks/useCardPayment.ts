@@ -1,48 +1,93 @@
-import type {CardPayment} from '@credit-book/core';
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {mayGoThrough, type CardPayment} from '@credit-book/core';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import {useRepository} from '../context/Session';
 import {keys} from './queryKeys';
 
-const POLL_MS = 1500;
-/** A moment without signal must not take away a half-filled card form. */
+const POLL_MS = {open: 1500, pending: 4000};
+/** A moment without signal must not cover a half-filled card form. */
 const POLL_RETRIES = 4;
+
+function refreshShop(
+  queries: QueryClient,
+  {accountId}: CardPayment,
+): Promise<unknown> {
+  void queries.invalidateQueries({queryKey: keys.account(accountId)});
+  return queries.invalidateQueries({queryKey: keys.shops});
+}
 
 interface FollowedPayment {
   /** As the server last gave it. */
   payment: CardPayment | undefined;
-  /** Stays true once the server has been silent for several tries. Polling goes on. */
+  /** While the server has been silent for several tries. Polling goes on. */
   unreachable: boolean;
-  /** If this does not reach the server, the payment runs out by itself. */
-  cancel(): void;
 }
 
 /** Polls a card payment until it ends. */
-export function useCardPayment(id: string): FollowedPayment {
+export function useCardPayment(
+  id: string,
+  started?: CardPayment,
+): FollowedPayment {
   const repository = useRepository();
   const queries = useQueryClient();
 
-  function refreshIfEnded(payment: CardPayment): CardPayment {
-    if (payment.state !== 'initiated') {
-      for (const queryKey of [keys.shops, keys.account(payment.accountId)])
-        void queries.invalidateQueries({queryKey});
-    }
-    return payment;
-  }
-
   const poll = useQuery({
     queryKey: keys.payment(id),
-    queryFn: () => repository.payment(id).then(refreshIfEnded),
+    async queryFn() {
+      const payment = await repository.payment(id);
+      const known = queries.getQueryData<CardPayment>(keys.payment(id));
+      if (payment.stage !== known?.stage) void refreshShop(queries, payment);
+      return payment;
+    },
+    initialData: started,
     meta: {saved: false},
+    gcTime: 0,
     retry: POLL_RETRIES,
-    retryDelay: POLL_MS,
+    retryDelay: POLL_MS.open,
     refetchInterval: ({state: {data}}) =>
-      !data || data.state === 'initiated' ? POLL_MS : false,
+      (!data || mayGoThrough(data)) &&
+      POLL_MS[data?.stage === 'pending' ? 'pending' : 'open'],
   });
 
   return {
     payment: poll.data,
-    unreachable: poll.errorUpdateCount > 0,
-    cancel: () =>
-      void repository.cancelPayment(id).then(refreshIfEnded, () => {}),
+    unreachable: poll.errorUpdatedAt > poll.dataUpdatedAt,
   };
+}
+
+/** Resolves to the payment as it then stands, which may be paid or still with the bank. */
+export function useCancelPayment(
+  id: string,
+): UseMutationResult<CardPayment, Error, void> {
+  const {cancelPayment} = useRepository();
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: () => cancelPayment(id),
+    async onSuccess(payment) {
+      // A poll under way may have been answered before the cancel.
+      await queries.cancelQueries({queryKey: keys.payment(id)});
+      queries.setQueryData<CardPayment>(
+        keys.payment(id),
+        known => known && payment,
+      );
+      await refreshShop(queries, payment);
+    },
+  });
+}
+
+/** Takes a payment's ending off its shop, on every device. */
+export function useEndingSeen(
+  id: string,
+): UseMutationResult<void, Error, void> {
+  const {markPaymentSeen} = useRepository();
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: () => markPaymentSeen(id),
+    onSuccess: () => queries.invalidateQueries({queryKey: keys.shops}),
+  });
 }

@@ -2,7 +2,7 @@ import {
   readyAmounts,
   typedCardAmount,
   type Amount,
-  type PaymentStart,
+  type CardPayment,
   type ReadyAmount,
   type ShopAccount,
 } from '@credit-book/core';
@@ -11,18 +11,17 @@ import {useState} from 'react';
 import * as z from 'zod';
 import {useReader} from '../context/Reader';
 import {useRepository} from '../context/Session';
-import {failedWith} from '../services/http/ApiError';
+import {ApiError} from '../services/http/ApiError';
 import {keys} from './queryKeys';
 import {useCheckedForm, type CheckedForm} from './useCheckedForm';
 
 type Choice = ReadyAmount['kind'] | 'other';
 
-export interface StartedPayment extends PaymentStart {
-  amount: Amount;
-}
-
-/** What came of asking the server for a card form. */
-export type PayAttempt = StartedPayment | 'unreachable';
+/** How far the request for a card form has come. */
+export type PayAttempt =
+  | {step: 'asking'}
+  | {step: 'started'; payment: CardPayment}
+  | {step: 'unreachable'; amount: Amount};
 
 interface PayForm {
   ready: ReadyAmount[];
@@ -35,23 +34,28 @@ interface PayForm {
 /** For a shop that a card can pay. The amounts follow its balance as that changes. */
 export function usePayForm(
   shop: ShopAccount,
-  onAttempt: (attempt: PayAttempt) => void,
+  lastAmount: Amount | undefined,
+  onAttempt: (attempt: PayAttempt | undefined) => void,
 ): PayForm {
-  const {decimalMark} = useReader();
+  const {decimalMark, format} = useReader();
   const {startPayment} = useRepository();
   const queries = useQueryClient();
-  const [picked, setPicked] = useState<Choice>('full');
 
   const ready = readyAmounts(shop);
+  const [picked, setPicked] = useState<Choice>(
+    lastAmount
+      ? (ready.find(({amount}) => amount === lastAmount)?.kind ?? 'other')
+      : 'full',
+  );
   // If the overdue amount goes while it is picked, no other sum is picked in its place.
   const chosen = ready.find(({kind}) => kind === picked);
   const form = useCheckedForm(
     z.object({
       amount: chosen
         ? z.string().transform(() => chosen.amount)
-        : typedCardAmount(decimalMark, shop.balance),
+        : typedCardAmount(decimalMark, shop),
     }),
-    {amount: ''},
+    {amount: lastAmount ? format.amount(lastAmount) : ''},
   );
 
   return {
@@ -63,13 +67,16 @@ export function usePayForm(
       setPicked(choice);
     },
     start: form.submit(async ({amount}) => {
+      onAttempt({step: 'asking'});
       try {
-        const started = await startPayment({accountId: shop.id, amount});
-        onAttempt({...started, amount});
+        const payment = await startPayment({accountId: shop.id, amount});
+        onAttempt({step: 'started', payment});
       } catch (error) {
-        if (failedWith(error, 'network')) return onAttempt('unreachable');
-        // A refusal often means that the balance or the shop's settings have moved on.
+        // The balance or the shop's settings may have moved on, or the payment opened after all.
         void queries.invalidateQueries({queryKey: keys.shops});
+        if (error instanceof ApiError && error.status === null)
+          return onAttempt({step: 'unreachable', amount});
+        onAttempt(undefined);
         throw error;
       }
     }),

@@ -34,8 +34,25 @@ describe('Pay', () => {
   });
 });
 
+test.each([
+  ['open', 'live', ['full 25.000', 'overdue 5.000']],
+  ['pending', 'live', ['full 25.000', 'overdue 5.000']],
+  ['pending', 'test', ['full 40.000', 'overdue 20.000']],
+  ['declined', 'live', ['full 40.000', 'overdue 20.000']],
+] as const)(
+  'with 40 owed, 20 past due and 15 %s in %s mode, Pay offers %j',
+  (stage, mode, offered) => {
+    const payments = [{amount: '15.000', stage, mode}];
+    expect(
+      readyAmounts({balance: '40.000', pastDue: '20.000', payments}).map(
+        ({kind, amount}) => `${kind} ${amount}`,
+      ),
+    ).toEqual(offered);
+  },
+);
+
 describe('a typed card amount against 40.000', () => {
-  const field = typedCardAmount('.', '40.000');
+  const field = typedCardAmount('.', {balance: '40.000'});
 
   test.each([
     ['0.1', '0.100'],

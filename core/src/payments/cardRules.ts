@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import {parsedBy} from '../api/fields';
-import type {Account} from '../api/accounts';
+import type {PaymentStage, ShopPayment} from '../api/payments';
 import type {PayMode} from '../api/vocabulary';
 import {
   MIN_CARD_PAYMENT,
@@ -13,7 +13,8 @@ import {parseAmount} from '../money/parseAmount';
 import type {Parsed} from '../parsed';
 import type {DecimalMark} from '../text/numberStyle';
 
-export type CardAmountRefusal = 'below_minimum' | 'above_balance';
+export type CardAmountRefusal =
+  'below_minimum' | 'above_balance' | 'above_payable';
 
 interface CardTerms {
   payMode: PayMode;
@@ -29,24 +30,59 @@ export function showsPay(shop: {balance: Amount; store: CardTerms}): boolean {
   return takesCards(shop.store) && toFils(shop.balance) > 0;
 }
 
-/** An amount that a card may pay against this balance. */
+export function mayGoThrough({stage}: {stage: PaymentStage}): boolean {
+  return stage === 'open' || stage === 'pending';
+}
+
+export const UNPAID_ENDINGS: readonly PaymentStage[] = [
+  'declined',
+  'timed_out',
+  'cancelled',
+];
+
+/** Whether it has surely ended with no charge, so that it may be tried again. */
+export function tookNoMoney({stage}: {stage: PaymentStage}): boolean {
+  return UNPAID_ENDINGS.includes(stage);
+}
+
+export interface Debt {
+  balance: Amount;
+  /** A copy that a device saved may lack them. */
+  payments?: Pick<ShopPayment, 'amount' | 'mode' | 'stage'>[];
+}
+
+/** What live payments may still take off the balance. */
+export function awaited({payments = []}: Debt): Fils {
+  return payments
+    .filter(payment => payment.mode === 'live' && mayGoThrough(payment))
+    .reduce((sum, {amount}) => sum + toFils(amount), 0);
+}
+
+/** The most that a new card payment may be. */
+export function payable(debt: Debt): Fils {
+  return Math.max(0, toFils(debt.balance) - awaited(debt));
+}
+
+/** An amount that a card may pay against this debt. */
 export function checkCardAmount(
   amount: Fils,
-  balance: Fils,
+  debt: Debt,
 ): Parsed<Fils, CardAmountRefusal> {
   if (amount < MIN_CARD_PAYMENT) return {ok: false, reason: 'below_minimum'};
-  if (amount > balance) return {ok: false, reason: 'above_balance'};
+  if (amount > toFils(debt.balance))
+    return {ok: false, reason: 'above_balance'};
+  if (amount > payable(debt)) return {ok: false, reason: 'above_payable'};
   return {ok: true, value: amount};
 }
 
 /** A card amount as typed into a form, made ready for the wire. */
 export function typedCardAmount(
   decimalMark: DecimalMark,
-  balance: Amount,
+  debt: Debt,
 ): z.ZodType<Amount, string> {
   return parsedBy((typed): Parsed<Fils, string> => {
     const parsed = parseAmount(typed, decimalMark);
-    return parsed.ok ? checkCardAmount(parsed.value, toFils(balance)) : parsed;
+    return parsed.ok ? checkCardAmount(parsed.value, debt) : parsed;
   }).transform(toAmount);
 }
 
@@ -55,14 +91,14 @@ export interface ReadyAmount {
   amount: Amount;
 }
 
-/** What can be paid without typing. None means that a card cannot pay this balance at all. */
-export function readyAmounts({
-  balance,
-  pastDue,
-}: Pick<Account, 'balance' | 'pastDue'>): ReadyAmount[] {
-  const full: ReadyAmount = {kind: 'full', amount: balance};
-  const overdue: ReadyAmount = {kind: 'overdue', amount: pastDue};
-  return (toFils(pastDue) < toFils(balance) ? [full, overdue] : [full]).filter(
-    ({amount}) => checkCardAmount(toFils(amount), toFils(balance)).ok,
-  );
+/** What can be paid without typing. None means that a card can pay nothing now. */
+export function readyAmounts(debt: Debt & {pastDue: Amount}): ReadyAmount[] {
+  const full = payable(debt);
+  // A payment clears the oldest debt first.
+  const overdue = toFils(debt.pastDue) - awaited(debt);
+  const sums: [ReadyAmount['kind'], Fils][] = [['full', full]];
+  if (overdue < full) sums.push(['overdue', overdue]);
+  return sums
+    .filter(([, sum]) => checkCardAmount(sum, debt).ok)
+    .map(([kind, sum]) => ({kind, amount: toAmount(sum)}));
 }

@@ -1,4 +1,4 @@
-import {DAY_MS, type PaymentState} from '@credit-book/core';
+import {DAY_MS, type PaymentStage, type PaymentState} from '@credit-book/core';
 import type {Instant, PaymentRow} from '../db/schema';
 
 // A payment's course in time, with no I/O.
@@ -9,13 +9,15 @@ const ASK_EVERY = {leastMs: 5000, mostMs: 3_600_000, shareOfAge: 1 / 60};
 
 export interface News {
   /** The gateway's answer, if it gave one. */
-  answer: PaymentState | undefined;
-  /** The payer has left it, and the gateway has been told. */
-  abandoned?: boolean;
+  answer?: PaymentState;
+  capturedAt?: Instant;
+  /** The gateway has just taken the order to close the form. */
+  closed?: boolean;
 }
 
-export function outOfTime(payment: PaymentRow, now: Instant): boolean {
-  return now - payment.createdAt >= ASK_FOR_MS;
+/** Whether nobody should be able to use its form any more. */
+export function formIsOver(payment: PaymentRow, now: Instant): boolean {
+  return payment.state !== 'initiated' || now - payment.createdAt >= OPEN_MS;
 }
 
 /** Less often as it ages, and on the dot at each of its two deadlines. */
@@ -28,17 +30,44 @@ export function nextAsk(createdAt: Instant, now: Instant): Instant {
   );
 }
 
+/** The date of its entry. A payer is not made late by the time that the server took to learn of it. */
+export function paidAt(
+  {createdAt}: PaymentRow,
+  news: News,
+  now: Instant,
+): Instant {
+  return Math.min(
+    now,
+    Math.max(createdAt, news.capturedAt ?? createdAt + OPEN_MS),
+  );
+}
+
 function stateAfter(
   payment: PaymentRow,
-  {answer = 'initiated', abandoned}: News,
+  {answer = 'initiated', closed}: News,
   now: Instant,
 ): PaymentState {
   // Money that was taken outranks whatever the payment has been called.
   if (answer === 'captured') return answer;
   if (payment.state !== 'initiated') return payment.state;
-  if (answer !== 'initiated') return answer;
-  if (now - payment.createdAt >= OPEN_MS) return 'failed';
-  return abandoned ? 'cancelled' : 'initiated';
+  if (formIsOver(payment, now)) return 'failed';
+  return answer === 'initiated' && closed ? 'cancelled' : answer;
+}
+
+function stageAfter(
+  payment: PaymentRow,
+  state: PaymentState,
+  {answer, closed}: News,
+  now: Instant,
+): PaymentStage {
+  if (answer === 'captured') return 'paid';
+  if (answer === 'failed') return 'declined';
+  if (answer === 'cancelled')
+    return state === 'failed' ? 'timed_out' : 'cancelled';
+  if (state === 'initiated') return 'open';
+  // Silence ends nothing, however long it lasts.
+  const givenUp = answer && closed && now - payment.createdAt >= ASK_FOR_MS;
+  return givenUp ? 'unconfirmed' : 'pending';
 }
 
 /** The same object if nothing changes. Once there is nothing left to ask, the key is forgotten. */
@@ -47,10 +76,11 @@ export function advance(
   news: News,
   now: Instant,
 ): PaymentRow {
+  const ended = payment.askAt === null;
+  if (ended && news.answer !== 'captured') return payment;
   const state = stateAfter(payment, news, now);
-  const final =
-    (news.answer ?? 'initiated') !== 'initiated' || outOfTime(payment, now);
-  const closing = final && payment.askAt !== null;
-  if (closing) return {...payment, state, askAt: null, secretKey: null};
-  return state === payment.state ? payment : {...payment, state};
+  const stage = stageAfter(payment, state, news, now);
+  if (stage === payment.stage) return payment;
+  const next: PaymentRow = {...payment, state, stage, formUrl: null, inView: 1};
+  return stage === 'pending' ? next : {...next, askAt: null, secretKey: null};
 }

@@ -36,9 +36,14 @@ export interface ChargeStatus {
   /** As the provider has them. */
   amount: Fils;
   currency: Currency;
+  /** When the money was taken, in milliseconds since 1970, if the provider says. */
+  capturedAt?: number;
 }
 
-/** A card payment provider. A call that has no sure answer rejects; it never guesses a state. */
+/**
+ * A card payment provider. A call that has no sure answer rejects; it never guesses a state.
+ * If the provider refuses the key, the error's `code` is `key_refused`.
+ */
 export interface PaymentGateway {
   /** Stored with each payment, so it must never change. */
   name: string;

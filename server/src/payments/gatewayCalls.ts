@@ -24,14 +24,21 @@ export const statusShape: z.ZodType<ChargeStatus> = z.object({
   state: z.enum(PAYMENT_STATES),
   amount: z.int(),
   currency: z.enum(CURRENCIES),
+  // A time that cannot be read must not keep money from being credited.
+  capturedAt: z.int().optional().catch(undefined),
 });
 
-/** Resolves to undefined, and logs why, if no answer comes in time. Never call it in a transaction. */
+const keyRefusal = z.object({code: z.literal('key_refused')});
+
+export type Called<Answer> =
+  {ok: true; answer: Answer} | {ok: false; keyRefused: boolean};
+
+/** Logs why, if no answer comes in time. Never call it in a transaction. */
 export async function callGateway<Answer>(
   book: Book,
   payment: {id: string; storeId: string; secretKey: string},
   ask: (call: GatewayCall) => Promise<Answer>,
-): Promise<Answer | undefined> {
+): Promise<Called<Answer>> {
   const secretKey = book.vault.unseal(payment.secretKey, payment.storeId);
   const patience = new AbortController();
   let timer: NodeJS.Timeout | undefined;
@@ -42,15 +49,16 @@ export async function callGateway<Answer>(
     }, book.settings.gatewayTimeoutMs);
   });
   try {
-    return await Promise.race([
+    const answer = await Promise.race([
       ask({secretKey, signal: patience.signal}),
       tooSlow,
     ]);
+    return {ok: true, answer};
   } catch (error) {
     // An HTTP client's error can hold the whole request, so only its words are logged.
     const reason = String(error).replaceAll(secretKey, '[key]');
     book.log.warn({paymentId: payment.id, reason}, 'A gateway call failed');
-    return undefined;
+    return {ok: false, keyRefused: keyRefusal.safeParse(error).success};
   } finally {
     clearTimeout(timer);
   }

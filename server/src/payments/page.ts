@@ -1,18 +1,24 @@
+import type {Language, SandboxLook} from '@credit-book/core';
 import type {FastifyReply} from 'fastify';
 
 // The pages that show in the card form's place. They hold no text that a user wrote, so nothing is escaped.
 
 export type Phrase = [arabic: string, english: string];
 
-export function inBoth([arabic, english]: Phrase): string {
+/** In both languages if the reader's is not known. */
+export function worded([arabic, english]: Phrase, language?: Language): string {
+  if (language) return language === 'ar' ? arabic : english;
   return `<span lang="ar" dir="rtl">${arabic}</span> <span lang="en">${english}</span>`;
 }
 
+const DARK = `color-scheme: dark; --ground: #121212; --card: #1e1e1e; --text: #ececec;
+  --detail: #b0b0b0; --accent: #90caf9; --danger: #ff8a80; --wash: #3f1f1f`;
+
 const STYLE = `
-:root { color-scheme: light dark; --ground: #f5f5f5; --card: #fff; --text: #212121; --detail: #616161;
+:root { color-scheme: light; --ground: #f5f5f5; --card: #fff; --text: #212121; --detail: #616161;
   --accent: #1565c0; --danger: #c62828; --wash: #ffebee }
-@media (prefers-color-scheme: dark) { :root { --ground: #121212; --card: #1e1e1e; --text: #ececec;
-  --detail: #b0b0b0; --accent: #90caf9; --danger: #ff8a80; --wash: #3f1f1f } }
+:root.dark { ${DARK} }
+@media (prefers-color-scheme: dark) { :root:not(.light) { ${DARK} } }
 body { margin: 0; padding: 12px; background: var(--ground); color: var(--text); text-align: center;
   font: 1rem/1.45 system-ui, "Noto Sans Arabic", sans-serif; overflow-wrap: anywhere }
 main, form { display: grid; gap: 12px }
@@ -35,15 +41,16 @@ export function sendPage(
   reply: FastifyReply,
   title: Phrase,
   body = '',
+  {language, theme}: SandboxLook = {},
 ): FastifyReply {
   return reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', POLICY).send(`<!doctype html>
-<html lang="en">
+<html lang="${language ?? 'en'}" dir="${language === 'ar' ? 'rtl' : 'ltr'}" class="${theme ?? ''}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title.join(' | ')}</title>
+<title>${language ? worded(title, language) : title.join(' | ')}</title>
 <style>${STYLE}</style>
-<main><h1>${inBoth(title)}</h1>${body}</main>
+<main><h1>${worded(title, language)}</h1>${body}</main>
 </html>`);
 }

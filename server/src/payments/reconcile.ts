@@ -1,10 +1,11 @@
 import type {Book} from '../book';
-import type {Reader} from '../db/database';
+import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {Instant, PaymentRow} from '../db/schema';
+import {Refusal} from '../errors';
 import type {Job} from '../jobs';
 import {nextAsk} from './course';
-import {abandonPayment, checkPayment} from './settle';
+import {checkPayment} from './settle';
 
 export const RECONCILE_PATTERN = '*/5 * * * * *';
 const ASKED_AT_ONCE = 20;
@@ -27,10 +28,25 @@ const moveAsk = query(
       .where('askAt', '=', p.from),
 );
 
-const unsettledOfStore = query((db, p: {storeId: string}) =>
+const unsettledLive = query((db, p: {storeId: string}) =>
   db
     .selectFrom('payments')
     .selectAll()
+    .where('storeId', '=', p.storeId)
+    .where('mode', '=', 'live')
+    .where('askAt', 'is not', null),
+);
+
+const endUnsettled = query((db, p: {storeId: string}) =>
+  db
+    .updateTable('payments')
+    .set({
+      state: 'cancelled',
+      stage: 'cancelled',
+      askAt: null,
+      secretKey: null,
+      formUrl: null,
+    })
     .where('storeId', '=', p.storeId)
     .where('askAt', 'is not', null),
 );
@@ -58,15 +74,15 @@ export function reconcilePayments(book: Book): Job {
   };
 }
 
-/** Those for which money may still be taken. */
+/** Those for which money may still be taken, which is never a test. */
 export function unsettledPayments(
   db: Reader,
   storeId: string,
 ): Promise<PaymentRow[]> {
-  return db.all(unsettledOfStore, {storeId});
+  return db.all(unsettledLive, {storeId});
 }
 
-/** Seeks a final answer for each of a store's payments. A customer who is paying now is left to finish. */
+/** Seeks a final answer for each of a store's live payments. A customer who is paying now is left to finish. */
 export async function settleStorePayments(
   book: Book,
   storeId: string,
@@ -74,10 +90,21 @@ export async function settleStorePayments(
   const unsettled = await unsettledPayments(book.db, storeId);
   while (unsettled.length > 0) {
     await Promise.all(
-      unsettled.splice(0, ASKED_AT_ONCE).map(async payment => {
-        const checked = await checkPayment(book, payment);
-        if (checked.state !== 'initiated') await abandonPayment(book, checked);
-      }),
+      unsettled
+        .splice(0, ASKED_AT_ONCE)
+        .map(payment => checkPayment(book, payment)),
     );
   }
+}
+
+/** For a store that is closing, under its lock. Tests are dropped, with their keys. */
+export async function closeStorePayments(
+  tx: Transaction,
+  storeId: string,
+): Promise<void> {
+  // Without the key, money taken later could never be credited.
+  if ((await unsettledPayments(tx, storeId)).length > 0) {
+    throw new Refusal('payments_open');
+  }
+  await tx.run(endUnsettled, {storeId});
 }

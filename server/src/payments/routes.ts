@@ -2,21 +2,19 @@ import {
   paymentReply,
   paymentRequest,
   paymentStartReply,
-  toAmount,
-  type CardPayment,
 } from '@credit-book/core';
 import formBody from '@fastify/formbody';
 import {permit, type Side} from '../access';
 import type {Book} from '../book';
 import {query} from '../db/query';
-import type {PaymentRow} from '../db/schema';
-import {isoOf} from '../iso';
 import {Refusal} from '../errors';
-import {idParams, type Api} from '../http/api';
+import {idParams, NO_CONTENT, type Api} from '../http/api';
+import {dismissEnding} from './inView';
 import {sendPage} from './page';
 import {sandboxRoutes} from './sandbox/form';
 import {abandonPayment, checkPayment} from './settle';
 import {RETURN_PATH, startPayment} from './start';
+import {paymentView} from './view';
 
 /** Its customer is whoever pays it, linked still or not. */
 const paymentById = query((db, p: {id: string}) =>
@@ -28,19 +26,6 @@ const paymentById = query((db, p: {id: string}) =>
     .where('payments.id', '=', p.id),
 );
 
-function paymentView(payment: PaymentRow): CardPayment {
-  const {id, accountId, currency, mode, state} = payment;
-  return {
-    id,
-    accountId,
-    amount: toAmount(payment.amount),
-    currency,
-    mode,
-    state,
-    createdAt: isoOf(payment.createdAt),
-  };
-}
-
 export function paymentRoutes(api: Api, book: Book): void {
   const onePayment = {params: idParams, response: {200: paymentReply}};
   const find = async (side: Side, userId: string, id: string) =>
@@ -50,7 +35,7 @@ export function paymentRoutes(api: Api, book: Book): void {
     '/payments',
     {
       schema: {
-        summary: 'Start a card payment, cancelling the account’s open one',
+        summary: 'Start a card payment, cancelling the account’s open ones',
         body: paymentRequest,
         response: {201: paymentStartReply},
       },
@@ -67,7 +52,11 @@ export function paymentRoutes(api: Api, book: Book): void {
     {schema: {summary: 'Ask the gateway how a payment stands', ...onePayment}},
     async ({caller, params}) => {
       const payment = await find('either', caller.userId, params.id);
-      return paymentView(await checkPayment(book, payment));
+      return paymentView(
+        book,
+        await checkPayment(book, payment),
+        caller.userId,
+      );
     },
   );
 
@@ -80,7 +69,25 @@ export function paymentRoutes(api: Api, book: Book): void {
       if (payment.state === 'initiated') {
         throw new Refusal('gateway_unavailable');
       }
-      return paymentView(payment);
+      return paymentView(book, payment, caller.userId);
+    },
+  );
+
+  api.post(
+    '/payments/:id/seen',
+    {
+      schema: {
+        summary: 'Take an ended payment off the customer’s account',
+        params: idParams,
+        response: NO_CONTENT,
+      },
+    },
+    async ({caller, params}, reply) => {
+      await dismissEnding(
+        book,
+        await find('customer', caller.userId, params.id),
+      );
+      return reply.code(204).send();
     },
   );
 

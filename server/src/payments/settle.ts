@@ -1,62 +1,20 @@
 import {randomUUID} from 'node:crypto';
-import {toAmount, type PaymentState} from '@credit-book/core';
+import {toAmount} from '@credit-book/core';
 import {lockLedger} from '../accounts/ledger';
 import type {Book} from '../book';
 import {query} from '../db/query';
 import type {PaymentRow} from '../db/schema';
 import {postEntry} from '../entries/post';
 import {Refusal} from '../errors';
-import {advance, outOfTime, type News} from './course';
-import {callGateway, statusShape} from './gatewayCalls';
-import {gatewayThatTook} from './gateways';
-import {SANDBOX} from './sandbox/sandbox';
+import {isoOf} from '../iso';
+import {askGateway, closeAndAsk} from './ask';
+import {advance, formIsOver, paidAt, type News} from './course';
 
 // The gateway is asked first, with no transaction open. Its answer is then recorded under locks.
 
 const lockPayment = query((db, p: {id: string}) =>
   db.selectFrom('payments').selectAll().where('id', '=', p.id).forNoKeyUpdate(),
 );
-
-async function askGateway(
-  book: Book,
-  payment: PaymentRow,
-): Promise<PaymentState | undefined> {
-  const {providerChargeId, secretKey} = payment;
-  if (!providerChargeId || !secretKey) return undefined;
-  const gateway = gatewayThatTook(book, payment);
-  // A provider may be set again and prove to have taken money. The sandbox took none.
-  if (!gateway) return payment.gateway === SANDBOX ? 'failed' : undefined;
-
-  const status = await callGateway(book, {...payment, secretKey}, async call =>
-    statusShape.parse(await gateway.chargeStatus(providerChargeId, call)),
-  );
-  if (
-    status?.state === 'captured' &&
-    (status.amount !== payment.amount || status.currency !== payment.currency)
-  ) {
-    book.log.error(
-      {paymentId: payment.id, providerChargeId, status},
-      'A charge was captured for another amount than was asked, and is not credited',
-    );
-    return undefined;
-  }
-  return status?.state;
-}
-
-/** False if its gateway is there and did not take the order. */
-async function tellGatewayToCancel(
-  book: Book,
-  payment: PaymentRow,
-): Promise<boolean> {
-  const {providerChargeId, secretKey} = payment;
-  const gateway = gatewayThatTook(book, payment);
-  if (!gateway || !providerChargeId || !secretKey) return true;
-  const told = await callGateway(book, {...payment, secretKey}, async call => {
-    await gateway.cancelCharge(providerChargeId, call);
-    return true;
-  });
-  return told ?? false;
-}
 
 async function record(
   book: Book,
@@ -71,20 +29,31 @@ async function record(
     const before = await tx.first(lockPayment, seen);
     if (!ledger || !before) throw new Refusal('not_found');
     const payment = advance(before, news, book.now());
-    await tx.updateAll('payments', ['state', 'askAt', 'secretKey'], [payment]);
-    if (payment.state === before.state) return payment;
+    if (payment === before || ledger.closedAt !== null) return before;
+    await tx.updateAll(
+      'payments',
+      ['state', 'stage', 'inView', 'askAt', 'secretKey', 'formUrl'],
+      [payment],
+    );
 
-    if (payment.state === 'captured') {
+    if (payment.stage === 'paid') {
       await postEntry(book, tx, {
         id: randomUUID(),
         accountId: payment.accountId,
         type: 'payment',
         amount: toAmount(payment.amount),
+        occurredAt: isoOf(paidAt(payment, news, book.now())),
         createdBy: payment.payerId,
         card: {paymentId: payment.id, isTest: payment.mode === 'test'},
       });
     } else {
       book.events.accountChanged(tx, ledger);
+    }
+    if (payment.stage === 'unconfirmed') {
+      book.log.error(
+        {paymentId: payment.id, providerChargeId: payment.providerChargeId},
+        'A payment had no final answer in 7 days. Look it up at the provider',
+      );
     }
     return payment;
   });
@@ -96,26 +65,22 @@ export async function checkPayment(
   payment: PaymentRow,
 ): Promise<PaymentRow> {
   if (payment.askAt === null) return payment;
-  // Nobody will ask again, so the form must not stay open.
-  const lastTime = outOfTime(payment, book.now());
-  if (lastTime) await tellGatewayToCancel(book, payment);
-  const answer = await askGateway(book, payment);
-  if (lastTime && (answer ?? 'initiated') === 'initiated') {
-    book.log.error(
-      {paymentId: payment.id, providerChargeId: payment.providerChargeId},
-      'A payment had no final answer in 7 days. Look it up at the provider',
-    );
-  }
-  return record(book, payment, {answer});
+  const news = await askGateway(book, payment);
+  // At every ask, since an order to close can be lost, or come while the card is with the bank.
+  const toClose =
+    news.answer === 'initiated' && formIsOver(payment, book.now());
+  return record(
+    book,
+    payment,
+    toClose ? await closeAndAsk(book, payment) : news,
+  );
 }
 
-/** Cancels it at the gateway and then asks, since the card may have been quicker. It stays open if the gateway is down. */
+/** Cancels it at the gateway. It stays open if the gateway does not take the order. */
 export async function abandonPayment(
   book: Book,
   payment: PaymentRow,
 ): Promise<PaymentRow> {
   if (payment.askAt === null) return payment;
-  const abandoned = await tellGatewayToCancel(book, payment);
-  const answer = await askGateway(book, payment);
-  return record(book, payment, {answer, abandoned});
+  return record(book, payment, await closeAndAsk(book, payment));
 }

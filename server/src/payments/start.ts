@@ -1,39 +1,38 @@
 import {randomUUID} from 'node:crypto';
 import {
   checkCardAmount,
+  toAmount,
   toFils,
+  type Debt,
   type Fils,
   type PaymentRequest,
   type PaymentStart,
 } from '@credit-book/core';
-import {sql} from 'kysely';
 import {permit, type Caller} from '../access';
 import {lockLedger, readLedger, type Ledger} from '../accounts/ledger';
 import type {Book} from '../book';
-import {query} from '../db/query';
 import type {PaymentRow} from '../db/schema';
 import {invalidFields, Refusal} from '../errors';
-import {KEY_OF_MODE} from '../stores/paymentKeys';
+import {KEY_OF_MODE, noteKeyFault} from '../stores/paymentKeys';
 import {readSecrets, readStore} from '../stores/stores';
 import {nextAsk} from './course';
 import type {Charge, KeyMode, PaymentGateway} from './gateway';
 import {callGateway, chargeShape} from './gatewayCalls';
 import {gatewayFor} from './gateways';
+import {dropFailedEndings, unsettledOf} from './inView';
 import {abandonPayment} from './settle';
+import {paymentView} from './view';
 
 export const RETURN_PATH = '/payments/return';
 
-type Draft = Omit<PaymentRow, 'providerChargeId' | 'askAt' | 'createdAt'> & {
+type Draft = Omit<
+  PaymentRow,
+  'providerChargeId' | 'formUrl' | 'askAt' | 'createdAt'
+> & {
   secretKey: string;
 };
 
-const openPaymentOf = query((db, p: {accountId: string}) =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('accountId', '=', p.accountId)
-    .where('state', '=', sql.lit('initiated' as const)),
-);
+const isOpen = ({stage}: PaymentRow): boolean => stage === 'open';
 
 function ledgerToPay(userId: string | null, found: Ledger | undefined): Ledger {
   const ledger = permit('customer', userId, found);
@@ -41,8 +40,16 @@ function ledgerToPay(userId: string | null, found: Ledger | undefined): Ledger {
   return ledger;
 }
 
-function requirePayable(amount: Fils, ledger: Ledger): void {
-  const checked = checkCardAmount(amount, ledger.balance);
+function requirePayable(
+  amount: Fils,
+  ledger: Ledger,
+  unsettled: PaymentRow[],
+): void {
+  const debt: Debt = {
+    balance: toAmount(ledger.balance),
+    payments: unsettled.map(row => ({...row, amount: toAmount(row.amount)})),
+  };
+  const checked = checkCardAmount(amount, debt);
   if (!checked.ok) throw invalidFields({amount: checked.reason});
 }
 
@@ -60,11 +67,12 @@ async function cardTerms(
   return {mode, secretKey, gateway};
 }
 
-async function cancelOpenPayment(book: Book, accountId: string): Promise<void> {
-  const open = await book.db.first(openPaymentOf, {accountId});
-  if (open && (await abandonPayment(book, open)).state === 'initiated') {
-    throw new Refusal('gateway_unavailable');
-  }
+async function cancelUnsettled(book: Book, accountId: string): Promise<void> {
+  const unsettled = await unsettledOf(book.db, accountId);
+  const left = await Promise.all(
+    unsettled.map(row => abandonPayment(book, row)),
+  );
+  if (left.some(isOpen)) throw new Refusal('gateway_unavailable');
 }
 
 async function createCharge(
@@ -75,43 +83,48 @@ async function createCharge(
   const {id: paymentId, amount, currency, mode} = draft;
   const returnUrl = book.publicUrl() + RETURN_PATH;
   const request = {paymentId, amount, currency, mode, returnUrl};
-  const charge = await callGateway(book, draft, async call =>
+  const called = await callGateway(book, draft, async call =>
     chargeShape.parse(await gateway.createCharge(request, call)),
   );
-  if (!charge) throw new Refusal('gateway_unavailable');
-  // A test key entered as live would clear debt with test cards. The other way round, money would be taken and not counted.
-  if (charge.mode !== mode) {
-    book.log.warn(
-      {storeId: draft.storeId},
-      `A store's ${mode} key is a ${charge.mode} key`,
+  if (!called.ok) {
+    await noteKeyFault(book, draft, called.keyRefused ? 'refused' : 'no_form');
+    throw new Refusal(
+      called.keyRefused ? 'payments_off' : 'gateway_unavailable',
     );
+  }
+  // A test key entered as live would clear debt with test cards. The other way round, money would be taken and not counted.
+  if (called.answer.mode !== mode) {
+    await noteKeyFault(book, draft, 'wrong_mode');
     throw new Refusal('payments_off');
   }
-  return charge;
+  await noteKeyFault(book, draft, null);
+  return called.answer;
 }
 
-/** False if another payment of the account has opened in the meantime. */
+/** Undefined if another payment of the account has opened in the meantime. */
 function savePayment(
   book: Book,
   draft: Draft,
   charge: Charge,
-): Promise<boolean> {
+): Promise<PaymentRow | undefined> {
   return book.db.transaction(async tx => {
     const found = await lockLedger(book, tx, draft.accountId);
     const ledger = ledgerToPay(draft.payerId, found);
-    requirePayable(draft.amount, ledger);
-    if (await tx.first(openPaymentOf, draft)) return false;
+    const unsettled = await unsettledOf(tx, draft.accountId);
+    if (unsettled.some(isOpen)) return undefined;
+    requirePayable(draft.amount, ledger, unsettled);
     const now = book.now();
-    await tx.insertAll('payments', [
-      {
-        ...draft,
-        providerChargeId: charge.chargeId,
-        askAt: nextAsk(now, now),
-        createdAt: now,
-      },
-    ]);
+    const payment: PaymentRow = {
+      ...draft,
+      providerChargeId: charge.chargeId,
+      formUrl: book.vault.seal(charge.formUrl, draft.storeId),
+      askAt: nextAsk(now, now),
+      createdAt: now,
+    };
+    await dropFailedEndings(tx, draft.accountId);
+    await tx.insertAll('payments', [payment]);
     book.events.accountChanged(tx, ledger);
-    return true;
+    return payment;
   });
 }
 
@@ -137,13 +150,28 @@ export async function startPayment(
     gateway: gateway.name,
     secretKey,
     state: 'initiated',
+    stage: 'open',
+    inView: 1,
   };
-  requirePayable(draft.amount, ledger);
+  // An amount that is wrong whatever becomes of the open payment leaves that alone.
+  requirePayable(draft.amount, ledger, []);
 
-  await cancelOpenPayment(book, accountId);
+  await cancelUnsettled(book, accountId);
+  requirePayable(
+    draft.amount,
+    ledgerToPay(userId, await readLedger(book.db, accountId)),
+    (await unsettledOf(book.db, accountId)).filter(row => !isOpen(row)),
+  );
   const charge = await createCharge(book, gateway, draft);
-  while (!(await savePayment(book, draft, charge))) {
-    await cancelOpenPayment(book, accountId);
+  for (;;) {
+    const payment = await savePayment(book, draft, charge);
+    if (payment) {
+      return {
+        ...paymentView(book, payment, userId),
+        paymentId: payment.id,
+        formUrl: charge.formUrl,
+      };
+    }
+    await cancelUnsettled(book, accountId);
   }
-  return {paymentId: draft.id, formUrl: charge.formUrl};
 }

@@ -1,4 +1,9 @@
-import type {PaymentSettingsChange, PayMode, Store} from '@credit-book/core';
+import type {
+  KeyFault,
+  PaymentSettingsChange,
+  PayMode,
+  Store,
+} from '@credit-book/core';
 import {ownStoreId, type Caller} from '../access';
 import type {Book} from '../book';
 import {query} from '../db/query';
@@ -17,8 +22,15 @@ export const KEY_OF_MODE = {
   live: 'liveSecretKey',
 } as const;
 
+const FAULT_OF_MODE = {test: 'testKeyFault', live: 'liveKeyFault'} as const;
+
 const saveSecrets = query((db, p: StoreSecretRow) => {
-  const keys = {testSecretKey: p.testSecretKey, liveSecretKey: p.liveSecretKey};
+  const keys = {
+    testSecretKey: p.testSecretKey,
+    liveSecretKey: p.liveSecretKey,
+    testKeyFault: p.testKeyFault,
+    liveKeyFault: p.liveKeyFault,
+  };
   return db
     .insertInto('storeSecrets')
     .values({storeId: p.storeId, ...keys})
@@ -44,10 +56,11 @@ export function changePaymentSettings(
   return book.db.transaction(async tx => {
     const store = await lockStore(tx, ownStoreId(caller));
     const secrets = await readSecrets(tx, store.id);
-    for (const name of Object.values(KEY_OF_MODE)) {
-      const key = change[name];
-      if (key !== undefined)
-        secrets[name] = key && book.vault.seal(key, store.id);
+    for (const mode of ['test', 'live'] as const) {
+      const key = change[KEY_OF_MODE[mode]];
+      if (key === undefined) continue;
+      secrets[KEY_OF_MODE[mode]] = key && book.vault.seal(key, store.id);
+      secrets[FAULT_OF_MODE[mode]] = null;
     }
 
     store.payMode = change.payMode ?? store.payMode;
@@ -63,5 +76,28 @@ export function changePaymentSettings(
     await tx.updateAll('stores', ['payMode', 'updatedAt'], [store]);
     await announceStore(book, tx, store);
     return ownStoreView(book, tx, store);
+  });
+}
+
+/** Tells the owner how a sealed key fared at the provider, unless it has been replaced since. */
+export async function noteKeyFault(
+  book: Book,
+  {
+    storeId,
+    mode,
+    secretKey,
+  }: {storeId: string; mode: keyof typeof KEY_OF_MODE; secretKey: string},
+  fault: KeyFault | null,
+): Promise<void> {
+  const isNews = (secrets: StoreSecretRow): boolean =>
+    secrets[KEY_OF_MODE[mode]] === secretKey &&
+    secrets[FAULT_OF_MODE[mode]] !== fault;
+  if (!isNews(await readSecrets(book.db, storeId))) return;
+  await book.db.transaction(async tx => {
+    const {ownerId} = await lockStore(tx, storeId);
+    const secrets = await readSecrets(tx, storeId);
+    if (!isNews(secrets)) return;
+    await tx.run(saveSecrets, {...secrets, [FAULT_OF_MODE[mode]]: fault});
+    book.events.tell(tx, [ownerId], {storeId});
   });
 }

@@ -4,17 +4,35 @@ export const pay = {
   howMuch: 'Amount to pay',
   choice: {
     full: 'Full balance',
+    rest: 'The rest',
     overdue: 'Overdue amount',
     other: 'Other amount',
   },
   amount: 'Amount',
   range: 'From {{least}} to {{most}}.',
   toCard: 'Continue to card',
-  balanceChanged: 'Your balance has changed. Check the amount and try again.',
+  balanceChanged:
+    'What you can pay has changed. Check the amount and try again.',
   testMode:
     'Test mode: no money is taken, and your balance at this shop will not change.',
-  inProgress:
-    'A card payment of {{amount}} is in progress. If it goes through, it will appear by itself. Starting another cancels it.',
+  kind: {
+    live: 'Card payment of {{amount}}',
+    test: 'Test payment of {{amount}}',
+  },
+  line: {
+    open: '{{payment}} in progress',
+    pending: '{{payment}} may still go through',
+    paid: '{{payment}} went through',
+    declined: '{{payment}} was declined',
+    timed_out: '{{payment}} ran out of time',
+    cancelled: '{{payment}} was cancelled',
+    unconfirmed: '{{payment}} was never confirmed',
+  },
+  resume: 'Resume',
+  cancelling: 'Cancelling the payment…',
+  notCancelled:
+    'The cancellation was not confirmed, so this payment may still go through.',
+  covered: 'There is nothing more to pay by card until that payment has ended.',
   nothingOwed: 'You owe this shop nothing.',
   atShop:
     'A card cannot pay less than {{least}}. Pay the remaining {{balance}} at the shop.',
@@ -33,10 +51,26 @@ export const pay = {
   tested: '{{amount}} to {{shop, isolate}}, as a test.',
   testResult: 'Test mode: no money was taken, and your balance is unchanged.',
   failed: 'Payment failed',
+  ending: {
+    pending: {
+      title: 'This payment may still go through',
+      text: 'The bank has not given its final answer. Do not pay this amount again: the result will appear by itself.',
+    },
+    declined: {
+      title: 'Card declined',
+      text: 'No money was taken. Try again, or use another card.',
+    },
+    timed_out: {
+      title: 'Payment timed out',
+      text: 'The card form was not finished in time. No money was taken.',
+    },
+    cancelled: {title: 'Payment cancelled', text: 'No money was taken.'},
+    unconfirmed: {
+      title: 'Payment not confirmed',
+      text: 'The bank gave no final answer in a week. If your card was charged, show the shop your statement.',
+    },
+  },
   why: {
-    failed:
-      'The card was declined or the payment ran out of time. Your balance is unchanged.',
-    cancelled: 'The payment was cancelled. Your balance is unchanged.',
     unreachable: 'The server could not be reached.',
     noForm: 'The card form could not be shown.',
   },

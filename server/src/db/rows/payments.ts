@@ -1,5 +1,10 @@
-import type {Currency, Fils, PaymentState} from '@credit-book/core';
-import type {Instant} from './columns';
+import type {
+  Currency,
+  Fils,
+  PaymentStage,
+  PaymentState,
+} from '@credit-book/core';
+import type {Flag, Instant} from './columns';
 
 export interface PaymentRow {
   id: string;
@@ -14,7 +19,12 @@ export interface PaymentRow {
   /** The store's key at the start, sealed. Null once the answer is final. */
   secretKey: string | null;
   providerChargeId: string | null;
+  /** Sealed. Null unless the form is open. */
+  formUrl: string | null;
   state: PaymentState;
+  stage: PaymentStage;
+  /** Until it has ended and its payer has seen how. */
+  inView: Flag;
   /** When to ask the gateway next. Null once its answer is final. */
   askAt: Instant | null;
   createdAt: Instant;

@@ -12,8 +12,9 @@ gatewayContract('the example module', async () => {
     currency: 'KWD',
     async submitCard({formUrl}, card) {
       const checkout = mock.at(formUrl);
-      if (checkout.status === 'open')
-        checkout.status = card === 'good' ? 'paid' : 'declined';
+      if (checkout.status !== 'open') return;
+      checkout.status = card === 'good' ? 'paid' : 'declined';
+      if (card === 'good') checkout.paidAt = new Date().toISOString();
     },
     shownAmount: async ({formUrl}) => mock.at(formUrl).total,
     provider: {wrongKey: 'not a key', reload},

@@ -16,6 +16,7 @@ const checkout = z.object({
   status: z.enum(['open', 'authorising', 'paid', 'declined', 'void']),
   total: z.string(),
   currency: z.enum(CURRENCIES),
+  paidAt: z.string().optional(),
 });
 type Checkout = z.infer<typeof checkout>;
 
@@ -46,6 +47,11 @@ export function createGateway({
       body: JSON.stringify(body),
       signal,
     });
+    if (reply.status === 401) {
+      throw Object.assign(new Error('The provider refused the key'), {
+        code: 'key_refused',
+      });
+    }
     if (!reply.ok) throw new Error(`The provider answered ${reply.status}`);
     return checkout.parse(await reply.json());
   }
@@ -62,8 +68,16 @@ export function createGateway({
       return {chargeId: id, formUrl: url, mode: livemode ? 'live' : 'test'};
     },
     async chargeStatus(chargeId, call) {
-      const {status, total, currency} = await send(`/${chargeId}`, call);
-      return {state: STATES[status], amount: toFils(total), currency};
+      const {status, total, currency, paidAt} = await send(
+        `/${chargeId}`,
+        call,
+      );
+      return {
+        state: STATES[status],
+        amount: toFils(total),
+        currency,
+        capturedAt: paidAt ? Date.parse(paidAt) : undefined,
+      };
     },
     async cancelCharge(chargeId, call) {
       await send(`/${chargeId}/void`, call, {});

@@ -17,6 +17,7 @@ export interface Checkout {
   total: string;
   currency: string;
   returnUrl: string;
+  paidAt?: string;
 }
 
 export interface MockProvider {
@@ -24,6 +25,8 @@ export interface MockProvider {
   checkouts: Checkout[];
   /** The checkout behind a form. A test plays the cardholder by setting its status. */
   at(formUrl: string): Checkout;
+  /** Keys that it no longer takes. */
+  revoked: string[];
   /** Every request so far, such as `POST /checkouts`. */
   requests: string[];
   /** Runs before each answer. It may hold the request, or throw for a 500. */
@@ -31,23 +34,35 @@ export interface MockProvider {
   close(): Promise<void>;
 }
 
-/** A made-up card provider on loopback. Its keys start with `sk_test_` or `sk_live_`. */
+/** A made-up card provider on loopback. Its keys start with `sk_test_` or `sk_live_`,
+ * and those that differ only after a dot belong to one merchant. */
 export async function startMockProvider(): Promise<MockProvider> {
   const app = Fastify({forceCloseConnections: true});
   const keyOf = (request: FastifyRequest): string =>
     request.headers.authorization?.replace('Bearer ', '') ?? '';
+  const merchantOf = (key: string): string | undefined => key.split('.')[0];
   const find = (matches: (checkout: Checkout) => boolean): Checkout => {
     const found = provider.checkouts.find(matches);
     if (found) return found;
     throw Object.assign(new Error('No such checkout'), {statusCode: 404});
   };
   const own = (request: FastifyRequest<{Params: {id: string}}>): Checkout =>
-    find(({id, key}) => id === request.params.id && key === keyOf(request));
+    find(
+      ({id, key}) =>
+        id === request.params.id &&
+        merchantOf(key) === merchantOf(keyOf(request)),
+    );
 
+  app.get('/form/:id', (_request, reply) =>
+    reply.type('text/html').send('<label>Cardholder <input></label>'),
+  );
   app.addHook('onRequest', async (request, reply) => {
+    if (request.url.startsWith('/form/')) return;
     provider.requests.push(`${request.method} ${request.routeOptions.url}`);
     await provider.before(request);
-    if (!/^sk_(test|live)_/.test(keyOf(request))) await reply.code(401).send();
+    const key = keyOf(request);
+    if (!/^sk_(test|live)_/.test(key) || provider.revoked.includes(key))
+      await reply.code(401).send();
   });
   app.post<{Body: Checkout}>('/checkouts', async request => {
     const id = randomUUID();
@@ -73,6 +88,7 @@ export async function startMockProvider(): Promise<MockProvider> {
     url: await app.listen({host: '127.0.0.1', port: 0}),
     checkouts: [],
     at: formUrl => find(({url}) => url === formUrl),
+    revoked: [],
     requests: [],
     before() {},
     close: () => app.close(),

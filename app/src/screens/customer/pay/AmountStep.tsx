@@ -1,5 +1,11 @@
-import {MIN_CARD_PAYMENT, type ShopAccount} from '@credit-book/core';
-import type {ReactNode} from 'react';
+import {
+  awaited,
+  MIN_CARD_PAYMENT,
+  payable,
+  type Amount,
+  type ShopAccount,
+} from '@credit-book/core';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -14,17 +20,32 @@ import {useFormat} from '../../../context/Reader';
 import {usePayForm, type PayAttempt} from '../../../hooks/usePayForm';
 import {space} from '../../../theme/metrics';
 import {isLargeText} from '../../../theme/textStyles';
+import {ShopPayments} from './ShopPayments';
+
+/** Continue comes up where Pay was, under the second half of a double tap. */
+const DOUBLE_TAP_MS = 700;
 
 interface Props {
   shop: ShopAccount;
-  onAttempt(attempt: PayAttempt): void;
+  /** Of the payment that is being tried again. */
+  lastAmount?: Amount;
+  onAttempt(attempt: PayAttempt | undefined): void;
 }
 
-export function AmountStep({shop, onAttempt}: Props): ReactNode {
+export function AmountStep({shop, lastAmount, onAttempt}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {ready, choice, choose, form, start} = usePayForm(shop, onAttempt);
-  const {currency, openPayment} = shop;
+  const {ready, choice, choose, form, start} = usePayForm(
+    shop,
+    lastAmount,
+    onAttempt,
+  );
+  const {currency} = shop;
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Screen
@@ -37,6 +58,7 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
           <Button
             icon="credit-card"
             title={t('pay.toCard')}
+            disabled={!armed}
             busy={form.busy}
             onPress={start}
           />
@@ -45,14 +67,7 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
       {shop.store.payMode === 'test' && (
         <Notice tone="warning" icon="science" text={t('pay.testMode')} />
       )}
-      {openPayment && !form.busy && (
-        <Notice
-          icon="hourglass-top"
-          text={t('pay.inProgress', {
-            amount: format.money(openPayment.amount, currency),
-          })}
-        />
-      )}
+      <ShopPayments shop={shop} atPay />
       <Card icon="storefront" title={format.storeName(shop.store)}>
         <View>
           <Txt kind="detail">{t('pay.youOwe')}</Txt>
@@ -69,7 +84,9 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
           {ready.map(({kind, amount}) => (
             <RadioRow
               key={kind}
-              title={t(`pay.choice.${kind}`)}
+              title={t(
+                `pay.choice.${kind === 'full' && awaited(shop) > 0 ? 'rest' : kind}`,
+              )}
               detail={format.money(amount, currency)}
               chosen={choice === kind}
               onPress={() => choose(kind)}
@@ -90,7 +107,7 @@ export function AmountStep({shop, onAttempt}: Props): ReactNode {
             label={t('pay.amount')}
             help={t('pay.range', {
               least: format.money(MIN_CARD_PAYMENT, currency),
-              most: format.money(shop.balance, currency),
+              most: format.money(payable(shop), currency),
             })}
             end={<CurrencyUnit currency={currency} />}
             autoFocus

@@ -1,8 +1,11 @@
 import {
+  awaited,
   MIN_CARD_PAYMENT,
   readyAmounts,
   showsPay,
   takesCards,
+  tookNoMoney,
+  type Amount,
   type ShopAccount,
 } from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
@@ -15,25 +18,28 @@ import {useShopAccounts} from '../../../hooks/useShopAccounts';
 import type {BookScreenProps} from '../../../navigation/routes';
 import {AmountStep} from './AmountStep';
 import {CardStep} from './CardStep';
-import {Ending, PaymentFailed} from './Outcomes';
+import {Ending, PaymentTrouble} from './Outcomes';
+import {paymentsOf} from './paymentWords';
+import {ShopPayments} from './ShopPayments';
 
-export function Pay({route}: BookScreenProps<'Pay'>): ReactNode {
-  const {accountId} = route.params;
+export function Pay({route, navigation}: BookScreenProps<'Pay'>): ReactNode {
+  const {accountId, paymentId: resumedId} = route.params;
   const {t} = useTranslation();
   const shops = useShopAccounts();
-  // With the shop as it was then, so that nothing in the list can take the card form away.
-  const [begun, setBegun] = useState<[PayAttempt, ShopAccount]>();
+  const [attempt, setAttempt] = useState<PayAttempt>();
+  const [lastAmount, setLastAmount] = useState<Amount>();
 
-  if (begun) {
-    const [attempt, paidShop] = begun;
-    return attempt === 'unreachable' ? (
-      <PaymentFailed accountId={accountId} why="unreachable" />
-    ) : (
-      <CardStep shop={paidShop} started={attempt} />
-    );
+  // Once a payment is under way the shop stays as it was, so that nothing in the list can take the card form away.
+  const listed = shops.data?.find(({id}) => id === accountId);
+  const [shop, setShop] = useState(listed);
+  if (shop !== listed && !(shop && (attempt || resumedId))) setShop(listed);
+
+  function retry(amount: Amount): void {
+    setLastAmount(amount);
+    setAttempt(undefined);
+    navigation.setParams({paymentId: undefined});
   }
 
-  const shop = shops.data?.find(({id}) => id === accountId);
   if (!shop) {
     return (
       <Screen>
@@ -45,8 +51,34 @@ export function Pay({route}: BookScreenProps<'Pay'>): ReactNode {
       </Screen>
     );
   }
+  if (attempt?.step === 'unreachable') {
+    return (
+      <PaymentTrouble
+        accountId={accountId}
+        why="unreachable"
+        onRetry={() => retry(attempt.amount)}
+      />
+    );
+  }
+  const started = attempt?.step === 'started' ? attempt.payment : undefined;
+  const paymentId = started?.id ?? resumedId;
+  if (paymentId) {
+    return (
+      <CardStep
+        key={paymentId}
+        shop={shop}
+        paymentId={paymentId}
+        started={started}
+        onRetry={retry}
+      />
+    );
+  }
   return showsPay(shop) && readyAmounts(shop).length > 0 ? (
-    <AmountStep shop={shop} onAttempt={attempt => setBegun([attempt, shop])} />
+    <AmountStep
+      shop={shop}
+      lastAmount={lastAmount ?? paymentsOf(shop).find(tookNoMoney)?.amount}
+      onAttempt={setAttempt}
+    />
   ) : (
     <NotByCard shop={shop} />
   );
@@ -59,6 +91,7 @@ function NotByCard({shop}: {shop: ShopAccount}): ReactNode {
   function why(): string {
     if (!takesCards(shop.store)) return t('errors.request.payments_off');
     if (!showsPay(shop)) return t('pay.nothingOwed');
+    if (awaited(shop) > 0) return t('pay.covered');
     return t('pay.atShop', {
       least: format.money(MIN_CARD_PAYMENT, shop.currency),
       balance: format.money(shop.balance, shop.currency),
@@ -67,6 +100,7 @@ function NotByCard({shop}: {shop: ShopAccount}): ReactNode {
 
   return (
     <Ending accountId={shop.id}>
+      <ShopPayments shop={shop} atPay />
       <Placard
         icon="storefront"
         title={format.storeName(shop.store)}

@@ -1,0 +1,16 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components/Notice';
+import {useErrorText} from '../../../hooks/useErrorText';
+
+/** Nothing while there is no error. */
+export function CancelFailure({error}: {error: unknown}): ReactNode {
+  const {t} = useTranslation();
+  const errorText = useErrorText();
+  return error ? (
+    <Notice
+      tone="danger"
+      text={`${t('pay.notCancelled')} ${errorText.request(error)}`}
+    />
+  ) : null;
+}
