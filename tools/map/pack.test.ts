@@ -177,7 +177,9 @@ describe('the atlas', () => {
   ])('knows the country and zone of %s', (_, lat, lng, country, timeZone) => {
     const around = surroundingsOf(atlas, {lat, lng});
     expect(around.atSea).toBe(false);
-    expect(spotAt({lat, lng}, around, () => 'from the grid')).toMatchObject({
+    expect(
+      spotAt({lat, lng}, {...around, area: null}, () => 'from the grid'),
+    ).toMatchObject({
       country,
       timeZone,
     });

@@ -1,9 +1,11 @@
 import {describe, expect, it} from 'vitest';
+import {searchPlaces} from './addresses';
+import {areasFor} from './areas';
 import {doubtAbout, spotAt, surroundingsOf, type Atlas} from './atlas';
 import {closestFirst} from './nearby';
 import type {Ring} from './outlines';
 import {findingFor} from './finding';
-import {searchPlaces, type Place, type PlaceKind} from './places';
+import type {Place, PlaceKind} from './places';
 import type {Point} from './point';
 import {indexTiles, tileAt, tileCorner} from './tiles';
 
@@ -45,6 +47,8 @@ const PLACES = [
   place('Manama|المنامة', 26.22, 50.58, 'BH', 'city'),
   place('Naeem|النعيم', 26.23, 50.57, 'BH'),
   place('Naeem|النعيم', 29.33, 47.69),
+  place('Kuwait City|مدينة الكويت|Kuwait|الكويت', 29.376, 47.977, 'KW', 'city'),
+  place('Baghdad|بغداد', 33.32, 44.39, 'IQ', 'city'),
 ];
 const atlas: Atlas = {
   places: PLACES,
@@ -73,13 +77,34 @@ describe('searchPlaces', () => {
     ['cordoba', 'Qortuba'],
     ['sabah al', 'Sabah Al Salem'],
     ['Sabah el-Salim', 'Sabah Al Salem'],
+    ['Salmiya, Kuwait', 'Salmiya'],
+    ['Kuwait - Salmiya', 'Salmiya'],
+    ['salmiya kuwait', 'Salmiya'],
+    ['Salmiya block 10', 'Salmiya'],
+    ['Salmia Blk10', 'Salmiya'],
+    ['Block 10, Street 5, Salmiya', 'Salmiya'],
+    ['Salmiya street 5', 'Salmiya'],
+    ['Salmiya bl', 'Salmiya'],
+    ['Hawalli Governorate, Salmiya', 'Salmiya'],
+    ['Qortuba St., Salmiya', 'Salmiya'],
+    ['Salmiya Baghdad Street', 'Salmiya'],
+    ['السالمية قطعة 10', 'Salmiya'],
+    ['السالميه ق١٠ ش٥', 'Salmiya'],
+    ['الكويت، السالمية', 'Salmiya'],
+    ['شارع قرطبة السالمية', 'Salmiya'],
+    ['محافظة حولي - السالمية', 'Salmiya'],
+    ['Sabah Al Salem block 2', 'Sabah Al Salem'],
+    ['Block 2, Kuwait', 'Kuwait City'],
   ])('puts %j first as %s', (query, name) => {
     expect(searchPlaces(PLACES, query, SHOP)[0]?.en).toBe(name);
   });
 
-  it.each(['', ' ', '.*', 'Zanzibar'])('finds nothing for %j', query => {
-    expect(searchPlaces(PLACES, query, SHOP)).toEqual([]);
-  });
+  it.each(['', ' ', '.*', 'Zanzibar', 'block 10', 'قطعة ١٠'])(
+    'finds nothing for %j',
+    query => {
+      expect(searchPlaces(PLACES, query, SHOP)).toEqual([]);
+    },
+  );
 
   it('offers names that only sound alike when nothing matches as typed', () => {
     const places = [place('Sabah|صباح', 29, 48), place('Seeb|السيب', 23, 58)];
@@ -93,11 +118,20 @@ describe('searchPlaces', () => {
     expect(countries(SHOP)).toEqual(['KW', 'BH']);
     expect(countries({lat: 26, lng: 50})).toEqual(['BH', 'KW']);
   });
+
+  it('keeps to the country that an address names', () => {
+    for (const address of ['Naeem, Bahrain', 'النعيم مجمع 314 البحرين'])
+      expect(searchPlaces(PLACES, address, SHOP)).toEqual([PLACES[7]]);
+  });
 });
 
 it('completes a short plus code from the town named beside it', () => {
   const manama = {lat: 26.22, lng: 50.58};
-  for (const text of ['83QG+26 Salmiya, Kuwait', '83QG+26، السالمية']) {
+  for (const text of [
+    '83QG+26 Salmiya, Kuwait',
+    '83QG+26، السالمية',
+    '83QG+26 Salmiya block 10',
+  ]) {
     expect(findingFor(text, PLACES, manama)).toMatchObject({
       point: {
         lat: expect.closeTo(SHOP.lat, 3),
@@ -110,7 +144,7 @@ it('completes a short plus code from the town named beside it', () => {
 describe('surroundingsOf', () => {
   it('names the known area rather than a slightly closer hamlet', () => {
     expect(surroundingsOf(atlas, SHOP)).toEqual({
-      place: PLACES[0],
+      places: [0, 4, 1, 3, 2].map(index => PLACES[index]),
       country: 'KW',
       offTheMap: false,
       atSea: false,
@@ -119,7 +153,7 @@ describe('surroundingsOf', () => {
 
   it('names no place across a border', () => {
     expect(surroundingsOf(atlas, DESERT)).toMatchObject({
-      place: null,
+      places: [],
       country: 'KW',
     });
   });
@@ -129,6 +163,32 @@ describe('surroundingsOf', () => {
       country: 'KW',
       atSea: false,
     });
+  });
+});
+
+describe('areasFor', () => {
+  const BORDER = {lat: 29.335, lng: 48.043};
+  const salmiya = {en: 'Salmiya', ar: 'السالمية'};
+  const areaAt = (pin: Point, choice) =>
+    areasFor(pin, surroundingsOf(atlas, pin).places, choice ? [choice] : []);
+
+  it('guesses the nearest, and offers its neighbours', () => {
+    const {area, offered} = areaAt(BORDER, null);
+    expect(area?.en).toBe('Hawalli');
+    expect(offered[1]).toEqual(salmiya);
+  });
+
+  it('keeps a choice along the border, and drops it in the middle of another area', () => {
+    const choice = {...BORDER, area: salmiya};
+    expect(areaAt({...BORDER, lat: 29.345}, choice).area).toEqual(salmiya);
+    expect(areaAt({...BORDER, lng: 48.021}, choice).area?.en).toBe('Hawalli');
+  });
+
+  it('keeps a saved area that the map does not know, until the pin really moves', () => {
+    const choice = {...BORDER, area: {en: 'Old Souq', ar: 'السوق القديم'}};
+    expect(areaAt(BORDER, choice).area).toEqual(choice.area);
+    expect(areaAt(BORDER, choice).offered).toContainEqual(choice.area);
+    expect(areaAt(SHOP, choice).area).toEqual(salmiya);
   });
 });
 
@@ -151,7 +211,11 @@ describe('doubtAbout', () => {
 
 it('takes the zone from the country, and from the grid only abroad', () => {
   const zone = (point: Point) =>
-    spotAt(point, surroundingsOf(atlas, point), () => 'Asia/Riyadh').timeZone;
+    spotAt(
+      point,
+      {...surroundingsOf(atlas, point), area: null},
+      () => 'Asia/Riyadh',
+    ).timeZone;
   expect(zone(DESERT)).toBe('Asia/Kuwait');
   expect(zone(OVER_THE_BORDER)).toBe('Asia/Riyadh');
 });

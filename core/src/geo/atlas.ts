@@ -1,6 +1,7 @@
 import {currencyAt, HOMELANDS} from '../money/currencies';
+import {placesAround, type AreaName} from './areas';
 import {nearestLand, type Outline} from './outlines';
-import {nearestPlace, type Place} from './places';
+import type {Place} from './places';
 import {distanceMetres, type Point} from './point';
 import {hasTile, STREET_TILE_ZOOM, tileAt, type TileIndex} from './tiles';
 
@@ -15,7 +16,8 @@ export interface Atlas {
 export const BASE_TILE_ZOOM = 9;
 
 export interface Surroundings {
-  place: Place | null;
+  /** The nearest, the likeliest first. */
+  places: Place[];
   country: string | null;
   /** Beyond the edge of the pack, where nothing can be checked. */
   offTheMap: boolean;
@@ -24,7 +26,7 @@ export interface Surroundings {
 
 /** A confirmed pin, with what a store's profile takes from it. */
 export interface PickedSpot extends Point {
-  area: {ar: string; en: string} | null;
+  area: AreaName | null;
   /** ISO 3166-1 alpha-2. */
   country: string | null;
   timeZone: string;
@@ -42,7 +44,7 @@ const FAR_MOVE_METRES = 1000;
 
 /** For when the pack cannot be read. */
 export const UNKNOWN_SURROUNDINGS: Surroundings = {
-  place: null,
+  places: [],
   country: null,
   offTheMap: false,
   atSea: false,
@@ -59,16 +61,16 @@ export function surroundingsOf(atlas: Atlas, point: Point): Surroundings {
   const land = nearestLand(atlas.outlines, point);
   const country =
     land && land.metres < COASTAL_WATERS_METRES ? land.country : null;
-  const place = nearestPlace(
+  const places = placesAround(
     atlas.places.filter(candidate => candidate.country === country),
     point,
   );
   const fromLand = Math.min(
     land?.metres ?? Infinity,
-    place ? distanceMetres(place, point) : Infinity,
+    places[0] ? distanceMetres(places[0], point) : Infinity,
   );
   return {
-    place,
+    places,
     country,
     offTheMap: false,
     atSea: fromLand > SHORE_METRES,
@@ -94,7 +96,7 @@ export function doubtAbout(
  */
 export function spotAt(
   point: Point,
-  {place, country}: Surroundings,
+  {area, country}: Pick<PickedSpot, 'area' | 'country'>,
   zoneAt: (point: Point) => string,
 ): PickedSpot {
   const currency = country ? currencyAt(country) : undefined;
@@ -102,7 +104,7 @@ export function spotAt(
     // Seven decimals are a centimetre.
     lat: Number(point.lat.toFixed(7)),
     lng: Number(point.lng.toFixed(7)),
-    area: place && {ar: place.ar, en: place.en},
+    area,
     country,
     timeZone: currency ? HOMELANDS[currency].timeZone : zoneAt(point),
   };

@@ -8,6 +8,8 @@ const pair = (mark: string, separator: string): RegExp =>
 
 /** A decimal comma is only believed when something else parts the two numbers. */
 const DECIMAL_PAIRS = [pair('\\.', ' ?[,;/] ?| '), pair(',', ' ?[;/] ?|,? ')];
+/** As GPS units write it, with no mark after the minutes: `N 29° 20.250`. */
+const BARE_MINUTES = /(° ?[0-5]?\d[.,]\d+)(?![\d'′’"″”°])/g;
 const HAS_MINUTES = /°\s*\d+(?:[.,]\d+)?\s*['′’]/;
 
 function signed(degrees = '', side = ''): number {
@@ -38,12 +40,40 @@ function readDegreesAndMinutes(text: string): Point | null {
   }
 }
 
-/** Latitude, then longitude, in any usual notation. The range is not checked. */
-export function readCoordinates(text: string): Point | null {
-  const bare = text
+function bareOf(text: string): string {
+  return text
     .replace(/\b(?:lat(?:itude)?|l(?:ng|on|ong|ongitude))\b\s*[:=]?/gi, '')
     .replace(/[()[\]]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
-  return readDecimalDegrees(bare) ?? readDegreesAndMinutes(bare);
+}
+
+/** Latitude, then longitude, in any usual notation. The range is not checked. */
+export function readCoordinates(text: string): Point | null {
+  const bare = bareOf(text);
+  return (
+    readDecimalDegrees(bare) ??
+    readDegreesAndMinutes(bare.replace(BARE_MINUTES, "$1'"))
+  );
+}
+
+const PRECISE = '\\d{1,3}\\.\\d{3,}°?';
+const ANGLE = `(?:${PRECISE}|\\d{1,3} ?° ?\\d[\\d.'′’"″” ]*)`;
+/** A lone N or W may be part of an address, so sides count only when both are given. */
+const AMONG_WORDS = [
+  `\\b[NS] ?${ANGLE}[,; ]*[EW] ?${ANGLE}`,
+  `${ANGLE} ?[NS][,; ]*${ANGLE} ?[EW]\\b`,
+  `-?${PRECISE}(?: ?[,;] ?| )-?${PRECISE}`,
+].map(source => new RegExp(`(?:^|[^\\d.])(${source})`, 'g'));
+
+/** Coordinates alone, or the one precise pair among other words. */
+export function findCoordinates(text: string): Point | null {
+  const bare = bareOf(text);
+  const alone = readDecimalDegrees(bare);
+  if (alone) return alone;
+  for (const pattern of AMONG_WORDS) {
+    const [first, second] = bare.matchAll(pattern);
+    if (first) return second ? null : readCoordinates(first[1] ?? '');
+  }
+  return readCoordinates(text);
 }

@@ -1,12 +1,15 @@
 import {plainTyping} from '../text/digits';
+import {placeNamedIn, searchPlaces} from './addresses';
 import {parseLocation, type LocationRefusal} from './parseLocation';
-import {placeNamedIn, searchPlaces, type Place} from './places';
+import type {Place} from './places';
 import {findPlusCode} from './plusCode';
 import type {Point} from './point';
 
 export type Finding =
   | {kind: 'nothing'}
   | {kind: 'point'; point: Point}
+  /** Somewhere to look, too wide to be a door. */
+  | {kind: 'view'; point: Point}
   | {kind: 'places'; places: Place[]}
   | {kind: 'refused'; reason: Exclude<LocationRefusal, 'empty'>};
 
@@ -21,6 +24,7 @@ export function findingFor(
   const town = placeNamedIn(known, findPlusCode(typed)?.rest ?? '', near);
   const parsed = parseLocation(text, town ?? near);
   if (parsed.ok) return {kind: 'point', point: parsed.value};
+  if (parsed.reason === 'wide_view') return {kind: 'view', point: parsed.view};
   const {reason} = parsed;
   if (reason === 'empty') return {kind: 'nothing'};
   if (reason !== 'not_a_location') return {kind: 'refused', reason};
@@ -29,3 +33,6 @@ export function findingFor(
     ? {kind: 'refused', reason}
     : {kind: 'places', places};
 }
+
+export * from './addresses';
+export * from './areas';

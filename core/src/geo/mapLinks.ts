@@ -2,7 +2,7 @@ import {readCoordinates} from './coordinates';
 import type {Point} from './point';
 
 const LINK =
-  /(?:https?:\/\/|geo:|[a-z]+:\/\/|(?:[a-z]+\.)+[a-z]{2,}\/)[^\s<>]*(?:\s[-+]?\d+\.\d+\S*)?/i;
+  /(?:https?:\/\/|geo:|[a-z]+:\/\/|(?:[a-z]+\.)+[a-z]{2,}\/)(?:[^\s<>]*\d,\s[-+]?\d+\.\d+\S*|[^\s<>]*)/gi;
 const SHORT_LINK =
   /(?:goo\.gl|g\.co|g\.page|share\.google|maps\.apple\/p|(?:osm|openstreetmap)\.org\/go|bit\.ly)\/|waze\.com\/ul\/h/i;
 
@@ -21,13 +21,20 @@ const PLACE = patterns(
   `/(?:place|search)/${PAIR}(?=$|[/?])`,
   `/dir/(?:[^/]*/)+${PAIR}/?(?=$|[@?]|data)`,
   `^geo:${PAIR}`,
-  `[?&]ll=${PAIR}`,
+  // Beside a zoom and no name, `ll` is only the middle of the view.
+  `^(?:(?!.*[?&]z=)|(?=.*[?&]q=)).*[?&]ll=${PAIR}`,
 );
 const VIEWPORT = patterns(
   `/@${PAIR}`,
   `#map=[\\d.]+/${NUMBER}/${NUMBER}`,
-  `[?&](?:center|cp)=${NUMBER}[,~]${NUMBER}`,
+  `[?&](?:center|cp|ll)=${NUMBER}[,~]${NUMBER}`,
 );
+
+const ZOOM = /(?:\/@[^/]*,(?=[\d.]+z)|#map=|[?&](?:z|zoom|lvl)=)(\d+)/i;
+/** Google's satellite view gives its height in metres instead. */
+const VIEW_METRES = /\/@[^/]*,(\d+)(?:\.\d+)?m\b/i;
+/** Any wider, and the middle of a view is not a particular building. */
+const DOOR_VIEW = {zoom: 16, metres: 2000};
 
 function unescaped(link: string): string {
   return link.replace(/(?:%[0-9a-f]{2})+/gi, escapes => {
@@ -50,10 +57,12 @@ function firstPoint(link: string, candidates: RegExp[]): Point | null {
   return null;
 }
 
-/** The link in a shared message, with its escapes undone. */
-export function findLink(text: string): string | null {
-  const link = LINK.exec(text)?.[0];
-  return link ? unescaped(link) : null;
+/** The links in a shared message, with their escapes undone, and the words around them. */
+export function findLinks(text: string): {links: string[]; words: string} {
+  return {
+    links: (text.match(LINK) ?? []).map(unescaped),
+    words: text.replace(LINK, ' '),
+  };
 }
 
 export function isShortLink(link: string): boolean {
@@ -70,4 +79,11 @@ export function placeInLink(link: string): Point | null {
 /** The middle of a route is neither of its ends, so a route has no useful viewport. */
 export function viewportInLink(link: string): Point | null {
   return link.includes('/dir/') ? null : firstPoint(link, VIEWPORT);
+}
+
+export function showsWideView(link: string): boolean {
+  return (
+    Number(ZOOM.exec(link)?.[1]) < DOOR_VIEW.zoom ||
+    Number(VIEW_METRES.exec(link)?.[1]) > DOOR_VIEW.metres
+  );
 }

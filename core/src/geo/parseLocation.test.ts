@@ -51,6 +51,18 @@ describe('parseLocation', () => {
     'https://www.openstreetmap.org/#map=17/29.3375/48.0756',
     'https://www.openstreetmap.org/?mlat=29.3375&mlon=48.0756#map=12/29.3/48.0',
     'https://www.bing.com/maps?cp=29.3375~48.0756',
+    'My shop 29.3375, 48.0756',
+    'My shop -  29.3375, 48.0756. Come by!',
+    'Block 10, shop 4: 29.3375 48.0756',
+    'My shop: Lat 29.3375, Long 48.0756',
+    'My shop 29.3375° N, 48.0756° E today',
+    'محلنا ٢٩٫٣٣٧٥، ٤٨٫٠٧٥٦ غرب مشرف',
+    'https://maps.app.goo.gl/AbCdEf123 29.3375, 48.0756',
+    'Find us at https://maps.example/x1/Shop or geo:29.3375,48.0756 in any map',
+    'https://www.google.com/maps/@29.3,48.0,17z or geo:29.3375,48.0756',
+    'https://maps.apple.com/?ll=29.3375,48.0756&q=Shop&z=10',
+    'https://maps.google.com/?ll=29.3375,48.0756&z=18',
+    'https://www.google.com/maps/@29.3375,48.0756,350m/data=!3m1!1e3',
     'https://yandex.com/maps/?ll=48.0756%2C29.3375',
     'موقع البقالة: https://maps.google.com/?q=29.3375,48.0756 حياكم',
   ])('reads %j exactly', text => {
@@ -63,6 +75,10 @@ describe('parseLocation', () => {
     '29°20’15.0”N 48°04’32.2”E',
     `29° 20.25' N 48° 4.536' E`,
     `https://www.google.com/maps/place/29%C2%B020'15.0%22N+48%C2%B004'32.2%22E/@29.3,48.0,12z`,
+    'N 29° 20.250 E 048° 04.536',
+    '29° 20.250 N, 48° 04.536 E',
+    'Shop 4 at N 29° 20.250 E 048° 04.536',
+    `Shop 4 at 29°20'15.0"N 48°04'32.2"E, block 10`,
     '7HXC83QG+26',
     '7hxc83qg+26',
     'https://plus.codes/7HXC83QG+26',
@@ -77,6 +93,11 @@ describe('parseLocation', () => {
     expect(read('29.33N 48.07E')).toEqual({lat: 29.33, lng: 48.07});
     expect(read('33.9 S, 18.4 W')).toEqual({lat: -33.9, lng: -18.4});
     expect(read('S 33.9 W 18.4')).toEqual({lat: -33.9, lng: -18.4});
+    expect(read('Shop 33.925 S, 18.425 W')).toEqual({
+      lat: -33.925,
+      lng: -18.425,
+    });
+    expect(read('Shop -33.925, -18.425')).toEqual({lat: -33.925, lng: -18.425});
     expect(read('−33.9, 18')).toEqual({lat: -33.9, lng: 18});
   });
 
@@ -90,6 +111,9 @@ describe('parseLocation', () => {
     ['83QG+26', 'code_needs_area'],
     ['129.3, 48.0', 'out_of_range'],
     ['https://maps.google.com/?q=29.3,248.0', 'out_of_range'],
+    ['From 29.3375, 48.0756 to 29.1111, 48.1111', 'not_a_location'],
+    ['My shop 129.3375, 48.0756', 'out_of_range'],
+    ['Open 8.30, 22.30', 'not_a_location'],
     ['29,3375', 'not_a_location'],
     ['29.3375', 'not_a_location'],
     ['10, 12', 'not_a_location'],
@@ -99,6 +123,21 @@ describe('parseLocation', () => {
     ['Salmiya', 'not_a_location'],
   ])('refuses %j as %s', (text, reason) => {
     expect(parseLocation(text)).toEqual({ok: false, reason});
+  });
+
+  it.each([
+    'https://www.google.com/maps/search/grocery/@26.225,50.578,12z',
+    'https://www.google.com/maps/@26.225,50.578,14.75z',
+    'https://www.google.com/maps/@26.225,50.578,24000m/data=!3m1!1e3',
+    'https://maps.google.com/?ll=26.225,50.578&z=11',
+    'https://www.openstreetmap.org/#map=12/26.225/50.578',
+    'https://www.bing.com/maps?cp=26.225~50.578&lvl=11.0',
+  ])('takes %j for a wide view, which is not a place', text => {
+    expect(parseLocation(text)).toEqual({
+      ok: false,
+      reason: 'wide_view',
+      view: {lat: 26.225, lng: 50.578},
+    });
   });
 
   it('finds any point again from its short plus code and a spot nearby', () => {

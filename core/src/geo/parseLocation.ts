@@ -1,7 +1,13 @@
 import type {Parsed} from '../parsed';
 import {plainTyping} from '../text/digits';
-import {readCoordinates} from './coordinates';
-import {findLink, isShortLink, placeInLink, viewportInLink} from './mapLinks';
+import {findCoordinates} from './coordinates';
+import {
+  findLinks,
+  isShortLink,
+  placeInLink,
+  showsWideView,
+  viewportInLink,
+} from './mapLinks';
 import {findPlusCode, placePlusCode} from './plusCode';
 import type {Point} from './point';
 
@@ -12,7 +18,9 @@ export type LocationRefusal =
   | 'code_needs_area'
   | 'out_of_range'
   | 'not_a_location';
-export type ParsedLocation = Parsed<Point, LocationRefusal>;
+export type ParsedLocation =
+  | Parsed<Point, LocationRefusal>
+  | {ok: false; reason: 'wide_view'; view: Point};
 
 const LONGEST_TEXT = 4000;
 const PLAIN_FORMS: [RegExp, string][] = [
@@ -50,19 +58,23 @@ export function parseLocation(text: string, near?: Point): ParsedLocation {
   const typed = tidy(text);
   if (typed === '') return {ok: false, reason: 'empty'};
 
-  const link = findLink(typed);
-  const stated = link ? placeInLink(link) : readCoordinates(typed);
+  const {links, words} = findLinks(typed);
+  const stated = links.map(placeInLink).find(Boolean) ?? findCoordinates(words);
   if (stated) return checked(stated, 'not_a_location');
 
-  const viewport = link ? viewportInLink(link) : null;
-  const plusCode = findPlusCode(link ? `${link} ${typed}` : typed);
+  const viewing = links.find(viewportInLink) ?? '';
+  const viewport = viewportInLink(viewing);
+  const plusCode = findPlusCode([...links, words].join(' '));
   if (plusCode) {
     const point = placePlusCode(plusCode, viewport ?? near);
     return checked(point, 'code_needs_area');
   }
-  if (!link) return {ok: false, reason: 'not_a_location'};
-  return checked(
+  if (links.length === 0) return {ok: false, reason: 'not_a_location'};
+  const view = checked(
     viewport,
-    isShortLink(link) ? 'short_link' : 'link_without_place',
+    links.some(isShortLink) ? 'short_link' : 'link_without_place',
   );
+  return view.ok && showsWideView(viewing)
+    ? {ok: false, reason: 'wide_view', view: view.value}
+    : view;
 }

@@ -14,8 +14,7 @@ export interface Place extends Point {
 }
 
 const ARTICLE = /(^|[\s-])(?:ال|(?:al|el|a[dnrstz]|ash|ath|adh)[\s-])/gi;
-const SOUNDS_ALIKE = 3;
-const NEAR_METRES = 20_000;
+export const SOUNDS_ALIKE = 3;
 
 /** A name as it is compared: folded, and without "al-" in either script. */
 export function placeKey(name: string): string {
@@ -67,11 +66,18 @@ function looseness(name: Spelling, query: Spelling): number {
   return alike ? SOUNDS_ALIKE : Infinity;
 }
 
-function matching(
+export interface PlaceMatch {
+  place: Place;
+  /** 0 for the very name, up to `SOUNDS_ALIKE`. */
+  loose: number;
+}
+
+/** The best matches first, and among equals the closest to `near`. */
+export function matchingPlaces(
   places: readonly Place[],
   text: string,
   near: Point,
-): {place: Place; loose: number}[] {
+): PlaceMatch[] {
   const query = spellingOf(text.trim());
   if (query.whole === '') return [];
   return places
@@ -89,46 +95,16 @@ function matching(
     .sort((a, b) => a.order - b.order || a.metres - b.metres);
 }
 
-/** The best matches first, and among equals the closest to `near`. */
-export function searchPlaces(
+/** The places of exactly this name, the closest to `near` first. */
+export function placesCalled(
   places: readonly Place[],
-  query: string,
+  name: string,
   near: Point,
 ): Place[] {
-  const matches = matching(places, query, near);
-  // Names that only sound alike are noise once a known area matches as typed.
-  const isSure = matches.some(
-    ({place, loose}) => loose < 2 && place.kind !== 'hamlet',
-  );
-  return matches
-    .filter(({loose}) => !isSure || loose < SOUNDS_ALIKE)
-    .map(({place}) => place);
-}
-
-/** The first place that an address such as "Block 2, Salmiya, Kuwait" names in full. */
-export function placeNamedIn(
-  places: readonly Place[],
-  address: string,
-  near: Point,
-): Place | null {
-  for (const part of address.split(/[,،]/)) {
-    const match = matching(places, part, near).find(({loose}) => loose === 0);
-    if (match) return match.place;
-  }
-  return null;
-}
-
-/** The place by which a local would describe a point, if any is near. */
-export function nearestPlace(
-  places: readonly Place[],
-  point: Point,
-): Place | null {
-  let best: Place | null = null;
-  let least = NEAR_METRES;
-  for (const place of places) {
-    const metres =
-      distanceMetres(point, place) * (place.kind === 'hamlet' ? 2 : 1);
-    if (metres < least) [best, least] = [place, metres];
-  }
-  return best;
+  const {key, whole} = spellingOf(name);
+  return places
+    .filter(place =>
+      spellingsOf(place).some(it => it.key === key || it.whole === whole),
+    )
+    .sort((a, b) => distanceMetres(near, a) - distanceMetres(near, b));
 }

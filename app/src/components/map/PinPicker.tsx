@@ -5,6 +5,7 @@ import {useRef, type ReactNode} from 'react';
 import {Modal, Platform} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {BUNDLED, useAtlas} from '../../hooks/map/useAtlas';
+import type {StartingPin} from '../../hooks/map/usePinDraft';
 import {keys} from '../../hooks/queryKeys';
 import {Column} from '../Column';
 import {Unloaded} from '../States';
@@ -13,7 +14,7 @@ import {PickerHeader} from './picker/PickerHeader';
 export interface PinPickerProps {
   visible: boolean;
   /** Where the pin starts. Without one there is no pin until the owner places it. */
-  initial: Point | null;
+  initial: StartingPin | null;
   /** The store's saved location. A pin far from it asks first. */
   saved: Point | null;
   onCancel(): void;

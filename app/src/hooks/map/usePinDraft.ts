@@ -1,8 +1,11 @@
 import {
+  areasFor,
   hasStreets,
   homeCentre,
   surroundingsOf,
   UNKNOWN_SURROUNDINGS,
+  type AreaChoice,
+  type AreaName,
   type Atlas,
   type Place,
   type Point,
@@ -19,6 +22,11 @@ export interface PinStep extends Point {
   accuracy?: number;
 }
 
+/** A pin as it was left, with the area chosen for it. */
+export interface StartingPin extends Point {
+  area?: AreaName | null;
+}
+
 export type Locating =
   'idle' | 'waiting' | 'denied' | 'timeout' | 'unavailable';
 
@@ -26,8 +34,11 @@ export interface PinDraft {
   pin: PinStep | null;
   /** Of the pin, or before there is one, of the middle of the frame. */
   around: Surroundings;
-  /** The area jumped to since the pin last moved. */
-  visiting: Place | null;
+  area: AreaName | null;
+  /** The areas that the pin may be in. */
+  offered: AreaName[];
+  /** The area, or the pasted view, jumped to since the pin last moved. */
+  visiting: Place | Point | null;
   frame: MapFrame;
   here: Here | undefined;
   locating: Locating;
@@ -37,7 +48,8 @@ export interface PinDraft {
   placeByHand(point: Point, zoom: number): void;
   placeAt(point: Point): void;
   locate(): Promise<void>;
-  visit(place: Place): void;
+  visit(place: Place | Point): void;
+  chooseArea(area: AreaName): void;
   undo(): void;
 }
 
@@ -54,7 +66,7 @@ const RADIUS_METRES = {
 /** The picker's pin, its history and the view that follows it. */
 export function usePinDraft(
   atlas: Atlas | undefined,
-  initial: Point | null,
+  initial: StartingPin | null,
 ): PinDraft {
   const reader = useReader();
   const streetsAt = (point: Point): boolean =>
@@ -68,7 +80,8 @@ export function usePinDraft(
       ? closeTo(initial)
       : {centre: homeCentre(reader), radiusMetres: RADIUS_METRES.home},
   );
-  const [visiting, setVisiting] = useState<Place | null>(null);
+  const [visiting, setVisiting] = useState<PinDraft['visiting']>(null);
+  const [choices, setChoices] = useState<AreaChoice[]>([]);
   const [here, setHere] = useState<Here>();
   const [locating, setLocating] = useState<Locating>('idle');
   /** Counts the owner's actions, so that a late position never overrules a newer one. */
@@ -81,10 +94,21 @@ export function usePinDraft(
     [atlas, lat, lng],
   );
 
+  // The latest choice that fits wins, so undoing a move brings back the area too.
+  const saved = initial?.area ? [{...initial, area: initial.area}] : [];
+  const {area, offered} = areasFor({lat, lng}, around.places, [
+    ...choices,
+    ...saved,
+  ]);
+
+  function choose({ar, en}: AreaName, at: Point): void {
+    setChoices([{lat: at.lat, lng: at.lng, area: {ar, en}}, ...choices]);
+  }
+
   function act(next: {
     steps?: PinStep[];
     frame?: MapFrame;
-    visiting?: Place;
+    visiting?: Place | Point;
   }): void {
     actions.current++;
     setLocating('idle');
@@ -96,11 +120,15 @@ export function usePinDraft(
   return {
     pin,
     around,
+    area,
+    offered,
     visiting,
     frame,
     here,
     locating,
-    changed: steps.length > 0,
+    changed:
+      steps.length > 0 ||
+      (choices.length > 0 && initial !== null && area?.en !== initial.area?.en),
     canUndo: pin !== null && (steps.length > 0 || visiting !== null),
     placeByHand: (point, zoom) =>
       act({
@@ -127,9 +155,14 @@ export function usePinDraft(
     },
     visit(place) {
       const least = closeTo(place).radiusMetres;
-      const radiusMetres = Math.max(least, RADIUS_METRES[place.kind]);
+      const named = 'kind' in place;
+      const kind = named ? place.kind : 'city';
+      const radiusMetres = Math.max(least, RADIUS_METRES[kind]);
+      // Whoever searched for Salmiya and then taps at its edge means Salmiya.
+      if (named) choose(place, place);
       act({frame: {centre: place, radiusMetres}, visiting: place});
     },
+    chooseArea: chosen => choose(chosen, {lat, lng}),
     undo() {
       // A jump moved only the view, so undoing it returns to the pin.
       const earlier = visiting ? steps : steps.slice(0, -1);

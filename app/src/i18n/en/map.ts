@@ -34,6 +34,9 @@ export const map = {
     paste: 'Paste a location',
     nothingCopied: 'Nothing to paste. Copy a map link or coordinates first.',
     putPinHere: 'Put the pin here',
+    lookThere: 'Show it on the map',
+    wideView: 'This link shows a wide area, not a shop',
+    area: 'Your area',
     where: 'Where is your shop’s door?',
     ways: 'Use your location if you are there now, or search for your area and tap the map.',
     findDoorIn: 'Find your door in {{area, isolate}}',
@@ -91,5 +94,12 @@ export const map = {
     noneHelp: 'Shops that use Credit Book appear here.',
     offline: 'Nearby needs a connection',
     allShops: 'All nearby shops',
+  },
+  crop: {
+    stage: 'The part of your picture that customers see',
+    help: 'Customers see this square. Drag the picture to move it.',
+    whole: 'Whole picture',
+    fill: 'Fill the square',
+    framing: 'How the picture fits',
   },
 };

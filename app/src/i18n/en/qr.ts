@@ -1,6 +1,7 @@
 export const qr = {
   label: 'Your QR code',
   help: 'Show this to a shop and it can add you at once.',
+  onCard: 'Scan to add me to your shop’s book',
   saveToGallery: 'Save to gallery',
   share: 'Share',
   saved: 'Your code is saved.',

@@ -58,7 +58,9 @@ export function Picker({
 
   function keep(): void {
     // Without the atlas the grid cannot be checked, and the device's zone is the better guess.
-    if (pin) onConfirm(spotAt(pin, around, atlas ? zoneAt : () => timeZone));
+    const zone = atlas ? zoneAt : () => timeZone;
+    const {country} = around;
+    if (pin) onConfirm(spotAt(pin, {area: draft.area, country}, zone));
   }
 
   function confirm(): void {

@@ -24,7 +24,7 @@ interface Props extends PropsWithChildren {
   places: Place[];
   near: Point;
   onPoint(point: Point): void;
-  onPlace(place: Place): void;
+  onPlace(place: Place | Point): void;
 }
 
 /** One box for an area's name or a pasted location. What it finds covers its children. */
@@ -48,6 +48,7 @@ export function PickerSearch({
 
   function take(found: Finding): void {
     if (found.kind === 'point') onPoint(found.point);
+    else if (found.kind === 'view') onPlace(found.point);
     else if (found.kind === 'places' && found.places[0])
       onPlace(found.places[0]);
     else return;
@@ -59,7 +60,7 @@ export function PickerSearch({
     const pasted = await readClipboard();
     const found = findingFor(pasted, places, near);
     setNothingCopied(found.kind === 'nothing');
-    if (found.kind === 'point') take(found);
+    if ('point' in found) take(found);
     else onText(pasted.replace(/\s+/g, ' '));
   }
 
@@ -118,6 +119,14 @@ export function PickerSearch({
                 icon="place"
                 title={t('map.picker.putPinHere')}
                 detail={coordinatesText(finding.point)}
+                onPress={() => take(finding)}
+              />
+            )}
+            {finding.kind === 'view' && (
+              <Row
+                icon="map"
+                title={t('map.picker.lookThere')}
+                detail={t('map.picker.wideView')}
                 onPress={() => take(finding)}
               />
             )}

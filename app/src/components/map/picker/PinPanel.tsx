@@ -4,12 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useReader} from '../../../context/Reader';
 import type {PinDraft} from '../../../hooks/map/usePinDraft';
-import {space} from '../../../theme/metrics';
+import {space, TOUCH} from '../../../theme/metrics';
 import {isLargeText} from '../../../theme/textStyles';
 import {Icon} from '../../Icon';
 import {Notice} from '../../Notice';
 import {Txt} from '../../Txt';
 import {PositionNotice} from '../PositionNotice';
+import {AreaChips} from './AreaChips';
 
 /** Worse than this, a position may be a neighbour's door. */
 const ROUGH_METRES = 30;
@@ -19,7 +20,7 @@ export function coordinatesText({lat, lng}: Point): string {
   return `\u2066${lat.toFixed(6)}, ${lng.toFixed(6)}\u2069`;
 }
 
-function useWording({pin, around, visiting}: PinDraft): {
+function useWording({pin, around, area, visiting}: PinDraft): {
   title: string;
   detail: string;
 } {
@@ -27,14 +28,17 @@ function useWording({pin, around, visiting}: PinDraft): {
   const {language} = useReader();
   if (visiting) {
     return {
-      title: t('map.picker.findDoorIn', {area: visiting[language]}),
+      title:
+        'kind' in visiting
+          ? t('map.picker.findDoorIn', {area: visiting[language]})
+          : t('map.picker.wideView'),
       detail: t('map.picker.tapDoor'),
     };
   }
   if (!pin) return {title: t('map.picker.where'), detail: t('map.picker.ways')};
 
   let title = t('map.picker.placed');
-  if (around.place) title = t('map.near', {area: around.place[language]});
+  if (area) title = t('map.near', {area: area[language]});
   if (around.atSea) title = t('map.picker.inSea');
   if (pin.accuracy === undefined)
     return {title, detail: t('map.picker.adjust')};
@@ -64,19 +68,22 @@ export function PinPanel({
   return (
     <>
       {failure && <PositionNotice failure={failure} />}
-      <View style={styles.line} aria-live="polite">
-        {!isLargeText() && (
-          <Icon name={showsPin ? 'place' : 'touch-app'} size={28} />
-        )}
-        <View style={styles.words}>
-          <Txt kind="title">{title}</Txt>
-          <Txt kind="detail">{detail}</Txt>
-          {showsPin && (
-            <Txt kind="detail" selectable>
-              {coordinatesText(pin)}
-            </Txt>
+      <View style={styles.steady}>
+        <View style={styles.line} aria-live="polite">
+          {!isLargeText() && (
+            <Icon name={showsPin ? 'place' : 'touch-app'} size={28} />
           )}
+          <View style={styles.words}>
+            <Txt kind="title">{title}</Txt>
+            <Txt kind="detail">{detail}</Txt>
+            {showsPin && (
+              <Txt kind="detail" selectable>
+                {coordinatesText(pin)}
+              </Txt>
+            )}
+          </View>
         </View>
+        {showsPin && <AreaChips draft={draft} />}
       </View>
       {noStreets && !failure && <Notice text={t('map.picker.noStreets')} />}
     </>
@@ -84,9 +91,13 @@ export function PinPanel({
 }
 
 const styles = StyleSheet.create({
-  // Room for three lines, so that the map does not shift under a finger as the words change.
+  // Room for three lines and the areas, so that the map does not shift under a finger as they change.
+  steady: {
+    minHeight: 64 + space.sm + TOUCH,
+    justifyContent: 'center',
+    gap: space.sm,
+  },
   line: {
-    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
