@@ -110,6 +110,7 @@ const TABLE: Row[] = [
   {route: 'POST /payments', statuses: theCustomer(201), about: s => ({body: {accountId: s.account.id, amount: '1'}})},
   {route: 'GET /payments/:id', statuses: bothSides, about: payment()},
   {route: 'POST /payments/:id/cancel', statuses: theCustomer(200), about: payment('/cancel')},
+  {route: 'POST /payments/:id/seen', statuses: theCustomer(204), about: payment('/seen')},
   {route: 'GET /payments/return', statuses: anyone(200)},
   {route: 'POST /payments/return', statuses: anyone(200)},
   {route: 'GET /sandbox/:id/:pass', statuses: anyone(200), about: s => ({path: new URL(s.payment.formUrl).pathname})},
