@@ -1,4 +1,6 @@
 export * from './api';
+export * from './geo/addresses';
+export * from './geo/areas';
 export * from './geo/atlas';
 export * from './geo/finding';
 export * from './geo/homeCentre';
@@ -14,6 +16,7 @@ export * from './hours/occasions';
 export * from './hours/openState';
 export * from './hours/readHours';
 export * from './hours/writeHours';
+export * from './logo/crop';
 export * from './money/currencies';
 export * from './money/fils';
 export * from './money/formatAmount';

@@ -4,6 +4,7 @@ import type {
   AccountRequest,
   AccountStatus,
   CardPayment,
+  Crop,
   Entry,
   EntryChange,
   EntryDetail,
@@ -72,7 +73,7 @@ export interface Repository {
   markPaymentSeen(id: string): Promise<void>;
 
   /** Resolves to the picture's key. */
-  uploadPicture(form: FormData): Promise<string>;
+  uploadPicture(form: FormData, crop?: Crop): Promise<string>;
   /** Resolves to a data URI. */
   picture(key: string, size: MediaSize): Promise<string>;
 

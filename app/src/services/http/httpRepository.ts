@@ -90,10 +90,11 @@ export function httpRepository(
     cancelPayment: id => write('POST', `/payments/${id}/cancel`),
     markPaymentSeen: id => write('POST', `/payments/${id}/seen`),
 
-    uploadPicture: form =>
+    uploadPicture: (form, crop) =>
       send<{key: string}>({
         method: 'POST',
         url: '/media',
+        params: crop,
         data: form,
         headers: {'Content-Type': 'multipart/form-data'},
         timeout: UPLOAD_TIMEOUT_MS,
