@@ -31,6 +31,7 @@ import {
   revise,
   saveLedgers,
 } from './ledger';
+import {termsNews} from './news';
 import {changeDueDay, dayAt, openingFigures} from './standing';
 
 export interface Outcome {
@@ -192,10 +193,7 @@ export function changeAccount(
       ledger.archivedAt = status === 'archived' ? book.now() : null;
     }
     if (SETTINGS_COLUMNS.some(column => ledger[column] !== before[column])) {
-      revise(
-        ledger,
-        ledger.creditLimit === before.creditLimit ? undefined : 'limit',
-      );
+      revise(ledger, termsNews(ledger, before));
       await saveLedgers(book, tx, [ledger], SETTINGS_COLUMNS);
     }
     return ledgerView(book, ledger);

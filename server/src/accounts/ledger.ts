@@ -1,9 +1,4 @@
-import {
-  accountFigures,
-  toAmount,
-  type Account,
-  type NewsKind,
-} from '@credit-book/core';
+import {accountFigures, toAmount, type Account} from '@credit-book/core';
 import type {Kysely} from 'kysely';
 import type {Parties} from '../access';
 import {batchedLookup} from '../batched';
@@ -12,6 +7,7 @@ import type {Reader, Transaction} from '../db/database';
 import {memoized, query} from '../db/query';
 import type {AccountRow, Instant, StoreRow, Tables} from '../db/schema';
 import {isoOf} from '../iso';
+import {addNews, type News} from './news';
 import {
   dayAt,
   rollBackTo,
@@ -96,13 +92,10 @@ export async function lockLedger(
   return (await lockLedgers(book, tx, [id]))[0];
 }
 
-/** Counts a change, and marks it as news for the customer if it is of a kind. */
-export function revise(ledger: Ledger, kind?: NewsKind): void {
+/** Counts a change, and keeps what the customer should be told of it. */
+export function revise(ledger: Ledger, news: readonly News[] = []): void {
   ledger.revision++;
-  if (!kind || !ledger.customerUserId) return;
-  ledger.news = JSON.stringify([
-    ...new Set([...JSON.parse(ledger.news), kind]),
-  ]);
+  addNews(ledger, news);
 }
 
 /** Writes the figures and any other `columns`, and tells both sides after the commit. */

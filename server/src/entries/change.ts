@@ -13,6 +13,7 @@ import {
   saveLedgers,
   type Ledger,
 } from '../accounts/ledger';
+import {entryNews} from '../accounts/news';
 import {takeIn} from '../accounts/standing';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
@@ -62,7 +63,7 @@ async function saveChange(
     [entry],
   );
   if (amount !== 0) await takeIn(tx, ledger, [change]);
-  revise(ledger, 'edit');
+  revise(ledger, entryNews(entry, before));
   await saveLedgers(book, tx, [ledger]);
   return {entry: entryView(entry), account: ledgerView(book, ledger)};
 }

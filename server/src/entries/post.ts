@@ -14,6 +14,7 @@ import {
   saveLedgers,
   type Ledger,
 } from '../accounts/ledger';
+import {addNews, entryNews} from '../accounts/news';
 import {dayAt, takeIn} from '../accounts/standing';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
@@ -84,7 +85,7 @@ function admit(
   const photoKey = ledger.customerDeleted ? null : draft.photoKey;
   if (photoKey) requireUpload(uploaders, photoKey, draft.createdBy);
 
-  revise(ledger, card?.isTest ? undefined : 'entry');
+  revise(ledger);
   const entry: EntryRow = {
     id: draft.id,
     accountId: ledger.id,
@@ -108,6 +109,7 @@ function admit(
   };
   ledger.runningBalance = balance;
   ledger.added.push(entry);
+  addNews(ledger, entryNews(entry));
   return entry;
 }
 
