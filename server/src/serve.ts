@@ -4,6 +4,10 @@ import {readSettings} from './settings';
 
 /** Runs the server as this process: settings from the environment, and a drain at SIGINT or SIGTERM. */
 export async function serve(): Promise<void> {
+  // A line that cannot be written, as on a full disk, is lost. Unheard, it would end the process.
+  for (const output of [process.stdout, process.stderr]) {
+    output.on('error', () => {});
+  }
   try {
     const server = await startServer(readSettings(process.env));
     for (const signal of ['SIGINT', 'SIGTERM']) {

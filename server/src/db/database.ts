@@ -105,8 +105,8 @@ export class Transaction extends Reader {
 export interface DatabaseOptions {
   /** For transactions that name none. */
   patience?: Patience;
-  /** Told when a transaction has to wait for a lock. */
-  onLocked?(error: unknown): void;
+  /** Told of a time-out after which the work is tried again. */
+  onDelay?(error: unknown): void;
 }
 
 /** Reads committed data by itself. Every write needs a transaction. */
@@ -157,13 +157,18 @@ export class Database extends Reader {
       } catch (error) {
         if (isTrouble(error, 'outage')) this.#outages++;
         if (isTrouble(error, 'locked') && trying !== patience) {
-          this.options.onLocked?.(error);
+          this.report(error);
           trying = patience;
         } else if (!isTrouble(error, 'race') || tries >= RACE_TRIES) {
           throw error;
         }
       }
     }
+  }
+
+  /** For a time-out that no caller will see, since the work is tried again. */
+  report(error: unknown): void {
+    this.options.onDelay?.(error);
   }
 
   hasRoom(): boolean {

@@ -43,13 +43,15 @@ function bringUpToDate(db: Database, vault: Vault): Promise<void> {
   }, 'endless');
 }
 
-export async function openDriver({
-  databaseUrl,
-  dataDir,
-}: Settings): Promise<Driver> {
-  return databaseUrl
-    ? (await import('./postgres')).openPostgres(databaseUrl)
-    : (await import('./sqlite')).openSqlite(join(dataDir, BOOK_FILE));
+export async function openDriver(
+  {databaseUrl, dataDir}: Settings,
+  user: 'server' | 'command' = 'server',
+): Promise<Driver> {
+  if (databaseUrl)
+    return (await import('./postgres')).openPostgres(databaseUrl);
+  const {openSqlite, openSqliteAnyhow} = await import('./sqlite');
+  const file = join(dataDir, BOOK_FILE);
+  return user === 'server' ? openSqlite(file) : openSqliteAnyhow(file);
 }
 
 /** Words a failure of the storage for the operator. Any other error is returned as it is. */
@@ -78,7 +80,8 @@ export async function openDatabase(
       settings.secretKey ?? (await secretIn(settings.dataDir)),
     );
     db = new Database(await openDriver(settings), {
-      onLocked: err => log?.warn({err}, 'A transaction waits for a lock'),
+      onDelay: err =>
+        log?.warn({err}, 'A transaction timed out, and is tried again'),
     });
     await bringUpToDate(db, vault);
     return {db, vault};

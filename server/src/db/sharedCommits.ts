@@ -14,7 +14,10 @@ interface Lane<Item, Result> {
 export function sharedCommits<Item, Result>(
   db: Database,
   laneOf: (item: Item) => unknown,
-  work: (tx: Transaction, items: Item[]) => Promise<(Result | Error)[]>,
+  work: (
+    tx: Transaction,
+    items: Item[],
+  ) => Promise<(NoInfer<Result> | Error)[]>,
 ): (item: Item) => Promise<Result> {
   const lanes = new Map<unknown, Lane<Item, Result>>();
 
@@ -49,6 +52,7 @@ export function sharedCommits<Item, Result>(
       return await db.transaction(tx => work(tx, items), 'brief');
     } catch (error) {
       if (isTrouble(error, 'outage')) throw error;
+      if (isTrouble(error, 'slow')) db.report(error);
       return items.map(postApart);
     }
   });

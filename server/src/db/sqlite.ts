@@ -132,11 +132,38 @@ function writerTo(handle: Sqlite.Database, shred: () => void): Writer {
   };
 }
 
-export function openSqlite(file: string): Driver {
+/**
+ * Connections share the book through an index file, which the last one removes and a
+ * full disk has no room for. A reader leaves it in place for the next start.
+ */
+function leaveIndex(file: string): void {
+  try {
+    const handle = new Sqlite(file, {readonly: true});
+    try {
+      handle.pragma('schema_version');
+    } finally {
+      handle.close();
+    }
+  } catch {
+    // The book is closed and whole either way.
+  }
+}
+
+const lacksRoomForIndex = (error: unknown): boolean =>
+  error instanceof Sqlite.SqliteError && error.code === 'SQLITE_IOERR_SHMSIZE';
+
+/** `alone` needs no index file, but keeps other processes out and does one thing at a time. */
+export function openSqlite(file: string, alone = false): Driver {
   // SQLite gives its journal files the mode of this one.
   closeSync(openSync(file, 'a', 0o600));
   const writing = new Sqlite(file);
-  writing.pragma('journal_mode = WAL');
+  try {
+    if (alone) writing.pragma('locking_mode = EXCLUSIVE');
+    writing.pragma('journal_mode = WAL');
+  } catch (error) {
+    writing.close();
+    throw error;
+  }
   // The driver's default for WAL can lose commits at a power cut.
   writing.pragma('synchronous = FULL');
   writing.pragma('fullfsync = ON');
@@ -144,7 +171,7 @@ export function openSqlite(file: string): Driver {
   writing.pragma('wal_autocheckpoint = 4000');
   writing.pragma('foreign_keys = ON');
   writing.pragma('secure_delete = ON');
-  const reading = new Sqlite(file, {readonly: true});
+  const reading = alone ? writing : new Sqlite(file, {readonly: true});
   const shredder = shredderFor(writing);
   const writer = writerTo(writing, shredder.request);
   let lastInLine: Promise<unknown> = Promise.resolve();
@@ -167,6 +194,7 @@ export function openSqlite(file: string): Driver {
       return turn;
     },
     async snapshot(work) {
+      if (alone) return work(connectionTo(reading));
       const handle = new Sqlite(file, {readonly: true});
       try {
         handle.exec('begin');
@@ -185,6 +213,17 @@ export function openSqlite(file: string): Driver {
       await lastInLine;
       reading.close();
       writing.close();
+      leaveIndex(file);
     },
   };
+}
+
+/** For a command, which must be able to take a backup off a full disk. */
+export function openSqliteAnyhow(file: string): Driver {
+  try {
+    return openSqlite(file);
+  } catch (error) {
+    if (!lacksRoomForIndex(error)) throw error;
+    return openSqlite(file, true);
+  }
 }

@@ -14,8 +14,8 @@ const DRAIN_MS = 10_000;
 /** Where log lines go: standard output, nowhere, or a function. */
 export type LogTarget = boolean | ((line: string) => void);
 
-/** The console drops a line that it cannot write. The logger's own stream would try it for ever. */
-const print = (line: string): void => console.log(line.trimEnd());
+/** The logger's own stream would try a line for ever on a full disk. */
+const print = (line: string): void => void process.stdout.write(line);
 
 export function createApp(settings: Settings, log: LogTarget): FastifyInstance {
   const app = Fastify<Server>({

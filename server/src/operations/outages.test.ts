@@ -50,6 +50,7 @@ async function expectFull(
     '503 unavailable',
   );
   expect((await owner.account(account)).balance).toBe(`${saved}.000`);
+  expect(await owner.outcome('GET', '/health')).toBe('503 unavailable');
 }
 
 async function expectRecovered(
@@ -58,6 +59,7 @@ async function expectRecovered(
   account: Account,
   {saved, refused}: Outage,
 ): Promise<void> {
+  expect(await owner.outcome('GET', '/health')).toBe('200');
   expect(await owner.outcome('POST', '/entries', refused)).toBe('201');
   expect((await owner.account(account)).balance).toBe(`${saved + 1}.000`);
   expect(await owner.list(`/accounts/${account.id}/entries`)).toHaveLength(
@@ -118,11 +120,12 @@ describe.runIf(ON_POSTGRES)('PostgreSQL', () => {
     await runSql(
       server.env.DATABASE_URL!,
       `create function no_room() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
-       create trigger no_room before update on accounts for each row when (new.balance > 3000) execute function no_room()`,
+       create trigger no_room before update on accounts for each row when (new.balance > 3000) execute function no_room();
+       create trigger no_room before insert on meta for each row execute function no_room()`,
     );
     const outage = await chargeUntilRefused(owner, account);
     await expectFull(owner, account, outage);
-    await runSql(server.env.DATABASE_URL!, 'drop trigger no_room on accounts');
+    await runSql(server.env.DATABASE_URL!, 'drop function no_room cascade');
     await expectRecovered(server.env, owner, account, outage);
   });
 

@@ -34,7 +34,7 @@ export async function withDatabase<Result>(
   if (!settings.databaseUrl) {
     mkdirSync(settings.dataDir, {recursive: true, mode: 0o700});
   }
-  const driver = await openDriver(settings).catch(error => {
+  const driver = await openDriver(settings, 'command').catch(error => {
     throw asOpeningError(error, settings);
   });
   try {
