@@ -9,6 +9,20 @@ scenes('sign-in', async ({world, open, snap, t, language}) => {
   await signIn(page, world, 'new@example.com', language);
   await page.getByLabel(t('auth.name')).fill('سارة Demo');
   await snap(page, 'role-choice');
+  await page.getByRole('button', {name: t('common.tabs.settings')}).click();
+  await page.getByRole('button', {name: t('settings.erase.title')}).waitFor();
+  await snap(page, 'settings-before-set-up');
+});
+
+scenes('a spent code', async ({world, open, snap, t}) => {
+  const page = await open();
+  await page.getByLabel(t('auth.email')).fill('new@example.com');
+  await page.getByRole('button', {name: t('auth.sendCode')}).click();
+  await page.getByLabel(t('auth.code'), {exact: true}).fill('123456');
+  await world.passDays(1);
+  await page.getByRole('button', {name: t('auth.verify'), exact: true}).click();
+  await page.getByText(t('auth.refused.none')).waitFor();
+  await snap(page, 'sign-in-spent-code');
 });
 
 scenes('QR and settings', async ({world, open, snap, t}) => {

@@ -1,6 +1,7 @@
 import type {Role, UserChange} from '@credit-book/core';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {usePreferences} from '../context/Preferences';
+import {useRepository} from '../context/Session';
 import {useUser, useUserChange} from './useUser';
 
 /** The side of the book that is open. Undefined until the user has given a name and picked one. */
@@ -13,10 +14,11 @@ export function useRole(): Role | undefined {
 
 type Switch = {role: Role; profile?: UserChange};
 
-/** Needs the server only for a role that the user does not hold yet, or with a profile. */
+/** Waits for the server only for a role that the user does not hold yet, or with a profile. */
 export function useRoleSwitch(): UseMutationResult<void, Error, Switch> {
   const {roles} = useUser();
   const {prefer} = usePreferences();
+  const {changeUser} = useRepository();
   const change = useUserChange();
   return useMutation({
     async mutationFn({role, profile}: Switch) {
@@ -24,7 +26,11 @@ export function useRoleSwitch(): UseMutationResult<void, Error, Switch> {
         await change.mutateAsync({
           ...profile,
           roles: [...new Set([...roles, role])],
+          side: role,
         });
+      } else {
+        // Only the next new device needs this, so being offline holds nothing up.
+        changeUser({side: role}).catch(() => {});
       }
       prefer({role});
     },

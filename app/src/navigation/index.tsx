@@ -1,9 +1,12 @@
+import {useNavigation} from '@react-navigation/native';
+import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useOwnStoreQuery} from '../hooks/useOwnStore';
 import {useRole} from '../hooks/useRole';
 import {useUserState} from '../hooks/useUser';
+import {IconButton} from '../components/IconButton';
 import {EntryDetail} from '../components/ledger/EntryDetail';
 import {Waiting} from '../components/States';
 import {RoleChoice} from '../screens/auth/RoleChoice';
@@ -11,6 +14,7 @@ import {SignIn} from '../screens/auth/SignIn';
 import {StoreSetup} from '../screens/owner/store/StoreSetup';
 import {DeleteData} from '../screens/settings/DeleteData';
 import {Profile} from '../screens/settings/Profile';
+import {Settings} from '../screens/settings/Settings';
 import {customerScreens} from './customerScreens';
 import {Frame} from './Frame';
 import {ownerScreens} from './ownerScreens';
@@ -26,6 +30,53 @@ export function SignedOut(): ReactNode {
         options={{title: t('auth.title')}}
       />
     </Frame>
+  );
+}
+
+/** What Settings leads to. */
+function accountScreens(t: TFunction): ReactNode {
+  return (
+    <>
+      <Stack.Screen
+        name="Profile"
+        component={Profile}
+        options={{title: t('settings.editProfile')}}
+      />
+      <Stack.Screen
+        name="DeleteData"
+        component={DeleteData}
+        options={{title: t('settings.erase.title')}}
+      />
+    </>
+  );
+}
+
+function SettingsButton(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      onBrand
+      icon="settings"
+      label={t('common.tabs.settings')}
+      onPress={() => navigation.navigate('SetupSettings')}
+    />
+  );
+}
+
+const headerRight = (): ReactNode => <SettingsButton />;
+
+/** Before there are tabs, Settings opens from the header. */
+function setupSettings(t: TFunction): ReactNode {
+  return (
+    <>
+      <Stack.Screen
+        name="SetupSettings"
+        component={Settings}
+        options={{title: t('common.tabs.settings')}}
+      />
+      {accountScreens(t)}
+    </>
   );
 }
 
@@ -47,8 +98,9 @@ export function SignedIn(): ReactNode {
         <Stack.Screen
           name="RoleChoice"
           component={RoleChoice}
-          options={{title: t('auth.welcome')}}
+          options={{title: t('auth.welcome'), headerRight}}
         />
+        {setupSettings(t)}
       </Frame>
     );
   }
@@ -58,8 +110,9 @@ export function SignedIn(): ReactNode {
         <Stack.Screen
           name="StoreSetup"
           component={StoreSetup}
-          options={{title: t('store.setup.title')}}
+          options={{title: t('store.setup.title'), headerRight}}
         />
+        {setupSettings(t)}
       </Frame>
     );
   }
@@ -71,16 +124,7 @@ export function SignedIn(): ReactNode {
         component={EntryDetail}
         options={{title: t('owner.entry.title')}}
       />
-      <Stack.Screen
-        name="Profile"
-        component={Profile}
-        options={{title: t('settings.editProfile')}}
-      />
-      <Stack.Screen
-        name="DeleteData"
-        component={DeleteData}
-        options={{title: t('settings.erase.title')}}
-      />
+      {accountScreens(t)}
     </Frame>
   );
 }

@@ -32,5 +32,3 @@ export function setHeaders(app: FastifyInstance, book: Book): void {
     secure(request.raw, raw, () => done());
   });
 }
-
-export {limitRate} from './limits';

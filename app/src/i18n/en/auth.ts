@@ -5,10 +5,19 @@ export const auth = {
   emailHelp: 'We will send you a code. There is no password.',
   sendCode: 'Send code',
   code: 'Code',
-  codeSent: 'Enter the six digits that we sent to {{email, isolate}}.',
+  codeSent: 'Enter the code that we sent to {{email, isolate}}.',
   verify: 'Sign in',
-  resend: 'Send a new code',
-  resent: 'A new code is on its way.',
+  resend: 'Send again',
+  letter: {
+    sent: 'Sent. Use the code in the newest e-mail.',
+    earlier:
+      'We have already sent you a code that still works. Use the newest e-mail, and look in spam too.',
+  },
+  refused: {
+    short: 'That code is wrong. Check it against the newest e-mail.',
+    long: 'That code is wrong. Use the 12-digit code in the newest e-mail.',
+    none: 'That code no longer works: it is too old, was used, or had too many wrong tries. Tap “Send again” for a new one.',
+  },
   otherEmail: 'Use another address',
   otherLanguage: 'العربية',
   server: 'Server',

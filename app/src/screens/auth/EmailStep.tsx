@@ -7,13 +7,13 @@ import {Card} from '../../components/Card';
 import {FormField} from '../../components/Field';
 import {FailureNotice} from '../../components/Notice';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
-import {useSignIn} from '../../hooks/useSignIn';
+import {useSignIn, type Sending} from '../../hooks/useSignIn';
 
 const schema = z.object({email: emailField});
 
 interface Props {
   email: string;
-  onSent(email: string): void;
+  onSent(email: string, sending: Sending): void;
 }
 
 export function EmailStep({email, onSent}: Props): ReactNode {
@@ -21,8 +21,7 @@ export function EmailStep({email, onSent}: Props): ReactNode {
   const {sendCode} = useSignIn();
   const form = useCheckedForm(schema, {email});
   const send = form.submit(async values => {
-    await sendCode(values.email);
-    onSent(values.email);
+    onSent(values.email, await sendCode(values.email));
   });
   return (
     <Card>

@@ -8,6 +8,7 @@ import {ProfileFields} from '../../components/ProfileFields';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
+import {usePreferences} from '../../context/Preferences';
 import {useDoor} from '../../context/Session';
 import {useProfileForm} from '../../hooks/useProfileForm';
 import {useRoleSwitch} from '../../hooks/useRole';
@@ -15,6 +16,8 @@ import {useRoleSwitch} from '../../hooks/useRole';
 export function RoleChoice(): ReactNode {
   const {t} = useTranslation();
   const {sessions} = useDoor();
+  // A language chosen at Sign-in becomes the account's.
+  const {locale} = usePreferences().preferences;
   const form = useProfileForm();
   const roleSwitch = useRoleSwitch();
   return (
@@ -29,7 +32,7 @@ export function RoleChoice(): ReactNode {
             detail={t(`auth.${role}Help`)}
             disabled={form.busy}
             onPress={form.submit(profile =>
-              roleSwitch.mutateAsync({role, profile}),
+              roleSwitch.mutateAsync({role, profile: {...profile, locale}}),
             )}
           />
         ))}

@@ -8,7 +8,7 @@ import {Screen} from '../../components/Screen';
 import {Placard} from '../../components/States';
 import {usePreferences} from '../../context/Preferences';
 import {useReader} from '../../context/Reader';
-import {useSignIn} from '../../hooks/useSignIn';
+import {useSignIn, useSignInStep} from '../../hooks/useSignIn';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {ServerDialog} from './ServerDialog';
@@ -18,8 +18,10 @@ export function SignIn(): ReactNode {
   const {rtl} = useReader();
   const {prefer} = usePreferences();
   const {server, wasRefused} = useSignIn();
-  const [{email, sent}, setStep] = useState({email: '', sent: false});
+  const [step, setStep] = useSignInStep();
   const [changingServer, setChangingServer] = useState(false);
+  if (!step) return null;
+  const {email, sending} = step;
 
   return (
     <Screen>
@@ -28,17 +30,18 @@ export function SignIn(): ReactNode {
         title={t('common.appName')}
         text={t('auth.tagline')}
       />
-      {sent ? (
+      {sending ? (
         <CodeStep
           email={email}
-          onOtherEmail={() => setStep({email, sent: false})}
+          sending={sending}
+          onOtherEmail={() => setStep({email})}
         />
       ) : (
         <>
           {wasRefused && <Notice text={t('errors.request.unauthorized')} />}
           <EmailStep
             email={email}
-            onSent={to => setStep({email: to, sent: true})}
+            onSent={(to, how) => setStep({email: to, sending: how})}
           />
           <Card>
             <Row
