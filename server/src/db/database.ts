@@ -180,6 +180,11 @@ export class Database extends Reader {
     return this.driver.snapshot(reader => work(new Reader(reader, this.meter)));
   }
 
+  /** Takes what was deleted out of the database's files, while it is in use. False if that must be tried again. */
+  scrub(stopping: AbortSignal): Promise<boolean> {
+    return this.driver.scrub(stopping);
+  }
+
   openChannel(listener: ChannelListener): Promise<Channel> {
     return this.driver.openChannel(listener);
   }

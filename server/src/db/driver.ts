@@ -12,6 +12,7 @@ export interface Driver {
   snapshot<Result>(
     work: (reader: Connection) => Promise<Result>,
   ): Promise<Result>;
+  scrub(stopping: AbortSignal): Promise<boolean>;
   openChannel(listener: ChannelListener): Promise<Channel>;
   /** False if the book's disk is in this process's sight, and full. */
   hasRoom(): boolean;

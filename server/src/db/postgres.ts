@@ -15,6 +15,7 @@ import {
   type Writer,
 } from './driver';
 import {openPostgresChannel} from './postgresChannel';
+import {vacuumPostgres} from './postgresVacuum';
 import {memoized, statementCompiler} from './query';
 
 const compile = statementCompiler(
@@ -151,7 +152,7 @@ function writerTo(client: pg.PoolClient): Writer {
         rows.map(row => row.id),
       );
     },
-    // Left to autovacuum and the operator's WAL settings.
+    // Its log is left to the operator's WAL settings.
     shred() {},
     lock: name =>
       run('select pg_advisory_xact_lock(hashtextextended($1, 0))', name),
@@ -218,6 +219,7 @@ export function openPostgres(url: string): Driver {
       ),
     snapshot: work =>
       within(pool, BEGIN_SNAPSHOT, client => work(connectionTo(client))),
+    scrub: stopping => vacuumPostgres(config, stopping),
     openChannel: listener => openPostgresChannel(config, listener),
     hasRoom: () => true,
     async close() {

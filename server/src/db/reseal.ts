@@ -36,8 +36,12 @@ export async function reseal(
   );
   await tx.updateAll(
     'payments',
-    ['secretKey'],
-    open.map(row => ({...row, secretKey: anew(row.secretKey, row.storeId)})),
+    ['secretKey', 'formUrl'],
+    open.map(row => ({
+      ...row,
+      secretKey: anew(row.secretKey, row.storeId),
+      formUrl: null,
+    })),
   );
 
   await tx.once(db => db.deleteFrom('sessions'));

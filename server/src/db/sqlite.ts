@@ -203,6 +203,7 @@ export function openSqlite(file: string, alone = false): Driver {
         handle.close();
       }
     },
+    scrub: shredder.scrub,
     // One process serves a SQLite book, so there is nobody to tell.
     openChannel: async () => ({send() {}, async close() {}}),
     hasRoom() {
@@ -213,6 +214,7 @@ export function openSqlite(file: string, alone = false): Driver {
       await lastInLine;
       reading.close();
       writing.close();
+      shredder.close();
       leaveIndex(file);
     },
   };
