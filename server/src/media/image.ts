@@ -1,5 +1,6 @@
 import {MEDIA_LIMITS, type MediaSize} from '@credit-book/core';
 import {Refusal} from '../errors';
+import {Turns} from './turns';
 
 const LONGEST_SIDE: Record<MediaSize, number> = {full: 1600, thumb: 256};
 
@@ -10,12 +11,16 @@ const notAnImage = (): never => {
   throw new Refusal('not_an_image');
 };
 
-/** One image is decoded at a time, which bounds the memory that uploads take. */
-let lastInLine: Promise<unknown> = Promise.resolve();
+/** Above what the app sends. Such a picture takes a moment, and the largest take seconds. */
+const SMALL_PIXELS = 4_000_000;
+
+/** One image of each size is decoded at a time, which bounds the memory that decoding takes. */
+const turns = {small: new Turns(), large: new Turns()};
 
 /** Upright JPEGs without metadata, from an upload that is judged by its content. */
 export async function cleanImage(
   upload: Buffer,
+  userId: string,
 ): Promise<Record<MediaSize, Buffer>> {
   if (!SIGNATURE.test(upload.toString('latin1', 0, 12))) notAnImage();
   const {default: sharp} = await import('sharp');
@@ -35,8 +40,9 @@ export async function cleanImage(
       .flatten({background: '#ffffff'})
       .jpeg({quality: 82})
       .toBuffer();
-  const turn = lastInLine.then(() => shrink(upload, 'full'));
-  lastInLine = turn.catch(() => {});
-  const full = await turn.catch(notAnImage);
-  return {full, thumb: await shrink(full, 'thumb')};
+  const lane = width * height > SMALL_PIXELS ? turns.large : turns.small;
+  return lane.take(userId, async () => {
+    const full = await shrink(upload, 'full').catch(notAnImage);
+    return {full, thumb: await shrink(full, 'thumb')};
+  });
 }

@@ -92,7 +92,7 @@ export async function saveUpload(
   caller: Caller,
   upload: Buffer,
 ): Promise<string> {
-  const images = await cleanImage(upload);
+  const images = await cleanImage(upload, caller.userId);
   const key = `${randomToken()}.jpg`;
   await book.db.transaction(tx =>
     tx.insertAll('media', [

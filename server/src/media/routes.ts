@@ -12,6 +12,7 @@ import type {Book} from '../book';
 import {invalidFields, Refusal} from '../errors';
 import type {Api} from '../http/api';
 import {readImage, saveUpload} from './media';
+import {UploadRoom} from './uploadRoom';
 
 /** An upload costs far more than other requests. */
 const UPLOAD_SHARE_OF_LIMIT = 0.1;
@@ -47,6 +48,7 @@ export function mediaRoutes(api: Api, book: Book): void {
     const max = Math.ceil(
       book.settings.rateLimitPerMinute * UPLOAD_SHARE_OF_LIMIT,
     );
+    const room = new UploadRoom();
     uploads.post(
       '/media',
       {
@@ -57,10 +59,11 @@ export function mediaRoutes(api: Api, book: Book): void {
         },
       },
       async (request, reply) => {
-        const key = await saveUpload(
-          book,
-          request.caller,
-          await uploadedFile(request),
+        const {caller, headers} = request;
+        const key = await room.hold(
+          caller.userId,
+          Number(headers['content-length']) || undefined,
+          async () => saveUpload(book, caller, await uploadedFile(request)),
         );
         reply.code(201);
         return {key};
