@@ -23,6 +23,7 @@ import {Refusal} from '../errors';
 import {pageFrom, readCursor} from '../http/paging';
 import {readField} from '../http/validation';
 import {holdStore, readStore} from '../stores/stores';
+import {shareSetback} from './clockJumps';
 import {
   accountView,
   ledgerView,
@@ -120,6 +121,7 @@ export async function openAccount(
     ...given,
   };
   await tx.insertAll('accounts', [account]);
+  await shareSetback(tx, account);
   book.events.accountChanged(tx, {...account, ownerId: store.ownerId});
   return accountView(account, store, now);
 }

@@ -7,10 +7,11 @@ import type {Reader, Transaction} from '../db/database';
 import {memoized, query} from '../db/query';
 import type {AccountRow, Instant, StoreRow, Tables} from '../db/schema';
 import {isoOf} from '../iso';
+import {DATED_COLUMNS, followClock, isJump} from './clockJumps';
 import {addNews, type News} from './news';
 import {
   dayAt,
-  rollBackTo,
+  replayTo,
   rollTo,
   STANDING_COLUMNS,
   standingOn,
@@ -76,9 +77,13 @@ export async function lockLedgers(
   ids: readonly string[],
 ): Promise<Ledger[]> {
   const locked = await tx.all(lockByIds, {ids: [...new Set(ids)]});
+  const now = book.now();
   for (const ledger of locked) {
-    const today = dayAt(ledger, book.now());
-    if (ledger.asOf > today) await rollBackTo(tx, ledger, today);
+    const today = dayAt(ledger, now);
+    if (isJump(ledger.asOf, today) && (await followClock(tx, ledger, now))) {
+      // At once, since its entries have moved and the caller may save nothing.
+      await saveLedgers(book, tx, [ledger], DATED_COLUMNS);
+    } else if (ledger.asOf > today) await replayTo(tx, ledger, today);
     else rollTo(ledger, today);
   }
   return locked;

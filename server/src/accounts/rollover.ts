@@ -1,5 +1,6 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import type {Day} from '@credit-book/core';
+import {sql} from 'kysely';
 import type {Book} from '../book';
 import {query} from '../db/query';
 import {lockLedgers} from './ledger';
@@ -8,10 +9,22 @@ import {dayAt, STANDING_COLUMNS} from './standing';
 const STORES_AT_ONCE = 500;
 const ACCOUNTS_AT_ONCE = 200;
 
+// The accounts' own days say what is left to do, since a wrong clock can move any one of them.
 const openStoresAfter = query((db, p: {after: string}) =>
   db
     .selectFrom('stores')
-    .select(['id', 'timeZone', 'formerZones', 'closedAt', 'rolledTo'])
+    .select(['id', 'timeZone', 'formerZones', 'closedAt'])
+    .select(({selectFrom, fn}) => {
+      const accounts = selectFrom('accounts').whereRef(
+        'storeId',
+        '=',
+        'stores.id',
+      );
+      return [
+        accounts.select(fn.min<Day>(sql.ref('asOf')).as('day')).as('earliest'),
+        accounts.select(fn.max<Day>(sql.ref('asOf')).as('day')).as('latest'),
+      ];
+    })
     .where('id', '>', p.after)
     .where('closedAt', 'is', null)
     .orderBy('id')
@@ -24,10 +37,6 @@ const accountsOfOtherDays = query((db, p: {storeId: string; today: Day}) =>
     .select('id')
     .where('storeId', '=', p.storeId)
     .where('asOf', '<>', p.today),
-);
-
-const markRolled = query((db, p: {storeId: string; today: Day}) =>
-  db.updateTable('stores').set({rolledTo: p.today}).where('id', '=', p.storeId),
 );
 
 async function rollStore(
@@ -47,9 +56,6 @@ async function rollStore(
     );
     await letRequestsIn();
   }
-  // Apart, since two processes that each share the store's lock could not both write it.
-  await book.db.transaction(tx => tx.run(markRolled, {storeId, today}));
-  await letRequestsIn();
 }
 
 /** Stores each account's figures for its store's today. A second run changes nothing. */
@@ -64,7 +70,9 @@ export async function rollAccounts(
     for (const store of stores) {
       if (stopping.aborted) return;
       const today = dayAt(store, book.now());
-      if (store.rolledTo !== today) await rollStore(book, store.id, today);
+      if ([store.earliest, store.latest].some(day => day && day !== today)) {
+        await rollStore(book, store.id, today);
+      }
     }
     after = stores[STORES_AT_ONCE - 1]?.id;
     await letRequestsIn();

@@ -77,10 +77,10 @@ export function rollTo(account: AccountRow, today: Day): void {
 }
 
 /**
- * Undoes the days that a clock running fast has counted, back to today or to the
- * ledger's last entry or change of due day, whichever is latest.
+ * Replays the whole ledger up to today, or to its last entry or change of due day if
+ * that is later.
  */
-export async function rollBackTo(
+export async function replayTo(
   tx: Transaction,
   account: AccountRow,
   today: Day,

@@ -69,7 +69,7 @@ function admit(
     now,
     draft.occurredAt ? Date.parse(draft.occurredAt) : now,
   );
-  const occurredAt = Math.max(savedAt, ledger.createdAt);
+  const occurredAt = Math.max(savedAt, Math.min(ledger.createdAt, now));
   if (type === 'charge' && savedAt >= (ledger.archivedAt ?? Infinity)) {
     throw new Refusal('account_archived');
   }

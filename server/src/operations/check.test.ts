@@ -22,8 +22,10 @@ async function faultsAfter(harm?: Harm): Promise<string[]> {
   if (harm) await server.book.db.transaction(tx => tx.once(harm));
 
   const faults: string[] = [];
-  const findings = await checkBook(readSettings(server.env), fault =>
-    faults.push(fault),
+  const findings = await checkBook(
+    readSettings(server.env),
+    fault => faults.push(fault),
+    server.clock.now,
   );
   expect(findings).toEqual({accounts: 2, payments: 2, faults: faults.length});
   return faults;

@@ -2,7 +2,7 @@ import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
 import {BOOK_FILE} from '../db/open';
-import {runCommand} from '../testing/serverProcess';
+import {clockAt, runCommand} from '../testing/serverProcess';
 import {
   freshBook,
   ON_POSTGRES,
@@ -60,13 +60,17 @@ test('backup, restore and check run beside the server, and say how they ended', 
   ).toBe(0);
   owner.url = (await testServer(moved)).url;
   expect(await owner.outcome('GET', '/me')).toBe('200');
-  expect(await runCommand(['check'], copy)).toEqual(
+  expect(
+    await runCommand(['check'], {...copy, ...clockAt('2026-11-29T09:00:00Z')}),
+  ).toEqual(ending(1, 'ahead of today, 2026-11-29'));
+  const today = clockAt('2027-03-01T10:00:00Z');
+  expect(await runCommand(['check'], {...copy, ...today})).toEqual(
     ending(0, '^The book adds up'),
   );
   await server.book.db.transaction(tx =>
     tx.once(db => db.updateTable('accounts').set({balance: 1})),
   );
-  expect(await runCommand(['check'], server.env)).toEqual(
+  expect(await runCommand(['check'], {...server.env, ...today})).toEqual(
     ending(1, /^(Account .*\n){2}The book is wrong.*faults: 2/),
   );
 });

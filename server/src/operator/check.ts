@@ -5,13 +5,20 @@ import {
   toAmount,
   type Standing,
 } from '@credit-book/core';
+import {readLedger} from '../accounts/ledger';
 import {recountStanding, storedStanding} from '../accounts/standing';
 import type {Tally} from '../accounts/tally';
 import type {Reader} from '../db/database';
 import {query} from '../db/query';
-import type {AccountRow, PaymentRow, StoreSecretRow} from '../db/schema';
+import type {
+  AccountRow,
+  Instant,
+  PaymentRow,
+  StoreSecretRow,
+} from '../db/schema';
 import type {Settings} from '../settings';
 import type {Vault} from '../vault';
+import {clockFault} from './clockFaults';
 import {readBook} from './storage';
 import {pagesOf} from './tables';
 
@@ -75,10 +82,14 @@ function keyFault(vault: Vault, keys: StoreSecretRow): string | undefined {
   }
 }
 
-/** Recomputes every standing from the entries, and matches card payments with theirs. It changes nothing. */
+/**
+ * Recomputes every standing from the entries, and matches card payments with theirs. Given
+ * the time, it also looks for what a wrong clock has left. It changes nothing.
+ */
 export function checkBook(
   settings: Settings,
   report: (fault: string) => void,
+  now?: () => Instant,
 ): Promise<Findings> {
   return readBook(settings, async (reader, vault) => {
     const findings = {accounts: 0, payments: 0, faults: 0};
@@ -89,7 +100,11 @@ export function checkBook(
     };
     for await (const accounts of pagesOf(reader, 'accounts')) {
       findings.accounts += accounts.length;
-      for (const account of accounts) note(await accountFault(reader, account));
+      for (const account of accounts) {
+        note(await accountFault(reader, account));
+        const ledger = now && (await readLedger(reader, account.id));
+        if (ledger) note(await clockFault(reader, ledger, now()));
+      }
     }
     for await (const payments of pagesOf(reader, 'payments')) {
       findings.payments += payments.length;

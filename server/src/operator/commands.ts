@@ -47,8 +47,10 @@ export async function restoreCommand(
 }
 
 export async function checkCommand(): Promise<void> {
-  const {accounts, payments, faults} = await checkBook(bookSettings(), fault =>
-    console.log(fault),
+  const {accounts, payments, faults} = await checkBook(
+    bookSettings(),
+    fault => console.log(fault),
+    Date.now,
   );
   const verdict = faults === 0 ? 'The book adds up' : 'The book is wrong';
   console.log(

@@ -1,0 +1,208 @@
+import type {Entry} from '@credit-book/core';
+import {describe, expect, test} from 'vitest';
+import {checkBook} from '../operator/check';
+import {readSettings} from '../settings';
+import {entryFor} from '../testing/client';
+import {testServer} from '../testing/testServer';
+
+/** On 1 July a customer of four months owes 50, charged on 20 June and due on the 10th. */
+async function oldShop() {
+  const server = await testServer();
+  const {owner, account} = await server.shop();
+  const setClock = (day: string) => server.clock.set(`${day}T12:00:00+03:00`);
+  async function runOn(day: string) {
+    setClock(day);
+    await server.runDailyJob();
+  }
+  setClock('2027-06-20');
+  const {entry: first} = await owner.record(account, 'charge', '50');
+  await runOn('2027-07-01');
+  const entries = (of = account) =>
+    owner.list<Entry>(`/accounts/${of.id}/entries`);
+  const days = async (of = account) => (await entries(of)).map(({day}) => day);
+  async function faults() {
+    const found: string[] = [];
+    await checkBook(
+      readSettings(server.env),
+      fault => found.push(fault),
+      server.clock.now,
+    );
+    return found;
+  }
+  return {
+    server,
+    owner,
+    account,
+    first,
+    setClock,
+    runOn,
+    entries,
+    days,
+    faults,
+  };
+}
+
+const ON_TIME = {asOf: '2027-07-01', pastDue: '0.000', score: 100};
+
+describe('a clock that was 92 days fast', () => {
+  test.each([true, false])(
+    'leaves nothing ahead of today (the daily job ran meanwhile: %s)',
+    async jobRan => {
+      const {owner, account, setClock, runOn, days, faults} = await oldShop();
+      await (jobRan ? runOn : setClock)('2027-10-01');
+      const {entry} = await owner.record(account, 'charge', '5');
+      setClock('2027-07-01');
+      expect(await faults()).toEqual([
+        expect.stringContaining('2027-10-01, ahead of today'),
+      ]);
+
+      await runOn('2027-07-01');
+      expect(await owner.account(account)).toMatchObject({
+        ...ON_TIME,
+        balance: '55.000',
+      });
+      expect(await days()).toEqual(['2027-07-01', '2027-06-20']);
+      expect(await faults()).toEqual([]);
+      await runOn('2027-07-03');
+      expect(await owner.outcome('DELETE', `/entries/${entry.id}`)).toBe(
+        '409 edit_window_closed',
+      );
+    },
+  );
+
+  test('leaves no opening, due day or archiving ahead either', async () => {
+    const {server, owner, account, setClock, runOn, days} = await oldShop();
+    setClock('2027-10-01');
+    const added = await owner.addAccount();
+    await owner.call('PATCH', `/accounts/${account.id}`, {
+      dueDay: 20,
+      status: 'archived',
+    });
+    await runOn('2027-07-01');
+    const occurredAt = new Date(server.clock.now()).toISOString();
+    await runOn('2027-07-15');
+
+    expect(await owner.account(account)).toMatchObject({
+      pastDue: '0.000',
+      nextDueDate: '2027-07-20',
+    });
+    expect(
+      await owner.outcome('POST', '/entries', entryFor(account, 'charge', '1')),
+    ).toBe('409 account_archived');
+    await owner.record(added, 'charge', '1', {occurredAt});
+    expect(await days(added)).toEqual(['2027-07-01']);
+  });
+
+  test('moves nothing when its day really comes, after a week with the server off', async () => {
+    const {owner, account, setClock, runOn, days} = await oldShop();
+    setClock('2027-10-01');
+    await owner.record(account, 'charge', '5');
+    await runOn('2027-07-01');
+    await runOn('2027-08-15');
+    await owner.record(account, 'payment', '5');
+    await runOn('2027-09-27');
+    await runOn('2027-10-04');
+    expect(await days()).toEqual(['2027-08-15', '2027-07-01', '2027-06-20']);
+  });
+
+  test('costs no true date when the same fault comes again', async () => {
+    const {owner, account, setClock, runOn, days, faults} = await oldShop();
+    setClock('2027-10-01');
+    await owner.record(account, 'charge', '5');
+    await runOn('2027-07-01');
+    await runOn('2027-07-03');
+    await owner.record(account, 'payment', '5');
+    await runOn('2027-07-05');
+    await runOn('2027-10-05');
+    await runOn('2027-07-05');
+    expect(await days()).toEqual(['2027-07-03', '2027-07-01', '2027-06-20']);
+    expect(await faults()).toEqual([]);
+  });
+});
+
+describe('a clock that was 90 days slow', () => {
+  test.each([true, false])(
+    'leaves an entry of today that can be deleted (the daily job ran meanwhile: %s)',
+    async jobRan => {
+      const {owner, account, first, setClock, runOn, entries, faults} =
+        await oldShop();
+      await (jobRan ? runOn : setClock)('2027-04-02');
+      const {entry} = await owner.record(account, 'charge', '5');
+      setClock('2027-07-01');
+      expect(await faults()).toEqual([
+        expect.stringContaining('a slow clock left it on 2027-04-02'),
+      ]);
+
+      await runOn('2027-07-01');
+      expect(await owner.account(account)).toMatchObject({
+        ...ON_TIME,
+        balance: '55.000',
+      });
+      expect(await entries()).toMatchObject([
+        {id: entry.id, day: '2027-07-01'},
+        first,
+      ]);
+      expect(await faults()).toEqual([]);
+      expect(await owner.outcome('DELETE', `/entries/${first.id}`)).toBe(
+        '409 edit_window_closed',
+      );
+      expect(await owner.outcome('DELETE', `/entries/${entry.id}`)).toBe('200');
+    },
+  );
+
+  test('keeps the days between entries, for a customer added meanwhile too', async () => {
+    const {owner, runOn, days} = await oldShop();
+    await runOn('2027-04-02');
+    const added = await owner.addAccount();
+    await owner.record(added, 'charge', '5');
+    await runOn('2027-04-03');
+    await owner.record(added, 'charge', '5');
+    await runOn('2027-07-02');
+    expect(await days(added)).toEqual(['2027-07-02', '2027-07-01']);
+    expect(await owner.account(added)).toMatchObject({
+      pastDue: '0.000',
+      createdAt: '2027-07-01T09:00:00.000Z',
+    });
+  });
+});
+
+test('a start in 1970 changes nothing for good, after a fast clock too', async () => {
+  const {owner, account, runOn, entries} = await oldShop();
+  await owner.call('PATCH', `/accounts/${account.id}`, {dueDay: 5});
+  await runOn('2027-07-08');
+  const read = async () => [
+    {...(await owner.account(account)), revision: 0},
+    await entries(),
+  ];
+  const before = await read();
+  for (const day of ['2027-10-01', '2027-07-08', '1970-01-02', '2027-07-08'])
+    await runOn(day);
+  expect(await read()).toEqual(before);
+});
+
+test('a clock a moment behind at midnight moves no entry', async () => {
+  const {server, owner, account, days} = await oldShop();
+  server.clock.set('2027-07-02T00:00:01+03:00');
+  await owner.record(account, 'charge', '5');
+  server.clock.advance({ms: -2000});
+  await owner.record(account, 'charge', '5');
+  expect(await days()).toEqual(['2027-07-02', '2027-07-01', '2027-06-20']);
+});
+
+test('check names an entry that a slow clock dated and nothing put right', async () => {
+  const {server, owner, account, faults} = await oldShop();
+  const occurredAt = '2027-04-02T09:00:00Z';
+  const {entry} = await owner.record(account, 'charge', '5', {occurredAt});
+  expect(await faults()).toEqual([]);
+  await server.book.db.transaction(tx =>
+    tx.once(db =>
+      db
+        .updateTable('entries')
+        .set({createdAt: Date.parse(occurredAt)})
+        .where('id', '=', entry.id),
+    ),
+  );
+  expect(await faults()).toEqual([
+    expect.stringContaining(`${entry.id} (2027-04-02)`),
+  ]);
+});
