@@ -59,6 +59,8 @@ export interface ErrorBody {
     fields?: Record<string, FieldCode>;
     /** With a refusal to send or accept a sign-in code: the good code that is in the inbox. */
     liveCode?: 'short' | 'long' | 'none';
+    /** With `over_limit`: the credit that the charge is judged by. */
+    available?: string;
     /** With `confirm_link`: the scanned person, and the customer that they may be. */
     link?: {displayName: string; accountId: string; accountName: string};
   };
