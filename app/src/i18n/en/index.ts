@@ -6,6 +6,7 @@ import {map} from './map';
 import {owner} from './owner';
 import {pay} from './pay';
 import {qr} from './qr';
+import {saving} from './saving';
 import {settings} from './settings';
 import {shops} from './shops';
 import {store} from './store';
@@ -19,6 +20,7 @@ export const en = {
   owner,
   pay,
   qr,
+  saving,
   settings,
   shops,
   store,
