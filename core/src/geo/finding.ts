@@ -33,6 +33,3 @@ export function findingFor(
     ? {kind: 'refused', reason}
     : {kind: 'places', places};
 }
-
-export * from './addresses';
-export * from './areas';
