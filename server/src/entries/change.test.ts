@@ -74,7 +74,10 @@ test('an edit judges the mark by the credit that there was when the charge was m
   const refused = await owner.send('PATCH', `/entries/${over.entry.id}`, {
     amount: '10.001',
   });
-  expect(refused.error).toMatchObject({code: 'over_limit'});
+  expect(refused.error).toMatchObject({
+    code: 'over_limit',
+    available: '10.000',
+  });
 });
 
 test('a deleted entry leaves the lists and figures, and no retry revives it', async () => {

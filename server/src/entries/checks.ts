@@ -1,4 +1,4 @@
-import {MAX_FILS, type Fils} from '@credit-book/core';
+import {MAX_FILS, toAmount, type Fils} from '@credit-book/core';
 import {Refusal} from '../errors';
 
 /** Whether a charge is marked "over limit". One that would be needs confirming. */
@@ -8,7 +8,9 @@ export function confirmedOverLimit(
   confirmed: boolean | undefined,
 ): boolean {
   const over = charge > available;
-  if (over && !confirmed) throw new Refusal('over_limit');
+  if (over && !confirmed) {
+    throw new Refusal('over_limit', {available: toAmount(available)});
+  }
   return over;
 }
 

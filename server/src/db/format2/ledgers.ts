@@ -5,7 +5,8 @@ import type {Transaction} from '../database';
  * Format 1 kept no past limits. So the credit before each entry is worked out from today's
  * limit, and then brought into line with the mark that a charge has.
  */
-const fillAvailable = sql`
+export async function fillAvailable(tx: Transaction): Promise<void> {
+  const update = sql`
   update entries set available = case
     when type = 'charge' and "overLimit" = 0 and credit < amount then amount
     when "overLimit" = 1 and credit >= amount then amount - 1
@@ -26,6 +27,8 @@ const fillAvailable = sql`
     from entries join accounts on accounts.id = "accountId"
   ) as earlier
   where "entryId" = entries.id`;
+  await tx.once(db => ({compile: () => update.compile(db)}));
+}
 
 export async function upgradeLedgers(tx: Transaction): Promise<void> {
   await tx.once(db =>
@@ -35,7 +38,7 @@ export async function upgradeLedgers(tx: Transaction): Promise<void> {
         column.notNull().defaultTo(0),
       ),
   );
-  await tx.once(db => ({compile: () => fillAvailable.compile(db)}));
+  await fillAvailable(tx);
 
   await tx.once((db, _, {keyType}) =>
     db.schema

@@ -11,7 +11,8 @@ import {useFormat} from '../../../context/Reader';
 
 interface OverLimitQuestion {
   isNeeded(charge: Amount): boolean;
-  ask(charge: Amount): Promise<boolean>;
+  /** An edit is judged by the credit that there was when its charge was made, which the server tells. */
+  ask(charge: Amount, availableThen?: Amount): Promise<boolean>;
 }
 
 /** `counted` is what the balance already holds of a charge that is being changed. */
@@ -26,17 +27,22 @@ export function useOverLimitQuestion(
   const balance = toFils(account.balance) - toFils(counted);
   return {
     isNeeded: charge => exceedsLimit(toFils(charge), limit, balance),
-    ask: charge =>
+    ask: (charge, availableThen) =>
       confirm({
         title: t('owner.entry.overLimitTitle'),
-        message: t('owner.entry.overLimitHelp', {
-          name: format.customerName(account.name, account.customerDeleted),
-          available: format.money(
-            availableCredit(limit, balance),
-            account.currency,
-          ),
-          amount: format.money(charge, account.currency),
-        }),
+        message: t(
+          availableThen
+            ? 'owner.entry.overLimitEditHelp'
+            : 'owner.entry.overLimitHelp',
+          {
+            name: format.customerName(account.name, account.customerDeleted),
+            available: format.money(
+              availableThen ?? availableCredit(limit, balance),
+              account.currency,
+            ),
+            amount: format.money(charge, account.currency),
+          },
+        ),
         confirm: t('owner.entry.overLimitConfirm'),
         danger: true,
       }),
