@@ -8,6 +8,12 @@ export const TALL = {viewport: {width: 360, height: 2200}};
 export const shopRow = (page, name) =>
   page.getByTestId('shop').filter({hasText: name});
 
+export const openShop = (page, name) =>
+  shopRow(page, name).getByRole('button').first().click();
+
+export const goBack = page =>
+  page.getByRole('button', {name: 'Back', exact: true}).click();
+
 /** Text as it is heard, without direction marks and unbreakable spaces. */
 export const withoutMarks = text =>
   text.replace(/[\u2068\u2069]/g, '').replace(/\u00a0/g, ' ');

@@ -7,14 +7,26 @@ const rowOf = (page, index = 0) =>
   page.getByTestId('shop').nth(index).getByRole('button').first();
 
 scenes('six shops', async ({world, open, snap, t}) => {
-  const {customer, bakery} = await sixShops(world);
+  const {customer, bakery, grocery} = await sixShops(world);
   await bakery.enter('charge', '0.5');
+  const {entry} = await grocery.enter('charge', '3');
+  await grocery.call('DELETE', `/entries/${entry.id}`);
+  await grocery.enter('charge', '1.75', {note: 'Water'});
   const page = await open(customer);
-  await page.getByTestId('due-strip').getByTestId('shop-logo').nth(2).waitFor();
+  await page.getByTestId('shop-logo').nth(2).waitFor();
   await snap(page, 'shops-6');
   await rowOf(page).click();
   await page.getByTestId('entry').first().waitFor();
   await snap(page, 'shop-detail');
+  for (const [name, opener] of Object.entries({
+    score: page.getByTestId('score'),
+    menu: page.getByRole('button', {name: t('shops.detail.menu')}),
+  })) {
+    await opener.click();
+    await page.getByRole('dialog').waitFor();
+    await snap(page, `shop-detail-${name}`);
+    await page.getByRole('button', {name: t('common.close')}).click();
+  }
   await page.setViewportSize(TALL.viewport);
   await page.getByRole('button', {name: t('shops.detail.showCard')}).click();
   await page.locator('.maplibregl-map[aria-busy=false]').waitFor();
@@ -41,7 +53,7 @@ scenes('no shop, then one', async ({world, open, snap, t}) => {
   await rowOf(page).waitFor();
   await snap(page, 'shops-1-new');
   await shop.enter('charge', '30');
-  await page.getByTestId('due-strip').waitFor();
+  await page.getByTestId('shop-news').waitFor();
   await snap(page, 'shops-1');
   await rowOf(page).click();
   await page.getByTestId('entry').waitFor();
@@ -66,10 +78,13 @@ scenes('sixty shops', async ({world, open, snap, t}) => {
   const page = await open(await manyShops(world, 60));
   await rowOf(page).waitFor();
   await snap(page, 'shops-60');
-  await page.getByTestId('due-strip').getByRole('button').first().click();
+  await page.getByTestId('summary').getByRole('button').click();
   await page.getByRole('dialog').waitFor();
-  await snap(page, 'shops-60-day');
+  await snap(page, 'shops-60-dates');
   await page.getByRole('button', {name: t('common.close')}).click();
+  await page
+    .getByRole('button', {name: t('shops.find.open'), exact: true})
+    .click();
   await page.getByLabel(t('shops.find.search')).fill('4');
   await page.getByTestId('summary').waitFor({state: 'hidden'});
   await snap(page, 'shops-60-search');
@@ -115,9 +130,12 @@ scenes('long names and the top amount', async ({world, open, snap}) => {
 
 scenes('the demo book', async ({world, open, snap}) => {
   const {customer} = await fillBook(world, world.now());
-  const page = await open(customer, {viewport: {width: 360, height: 3200}});
-  await page.getByTestId('due-strip').getByTestId('shop-logo').nth(1).waitFor();
+  const page = await open(customer);
+  await page.getByTestId('shop-logo').first().waitFor();
   await snap(page, 'shops-demo');
+  await page.setViewportSize({width: 360, height: 3600});
+  await page.getByTestId('shop').nth(9).waitFor();
+  await snap(page, 'shops-demo-whole');
   await page.getByTestId('shop').last().getByRole('button').click();
   await page.getByTestId('entry').first().waitFor();
   await page.setViewportSize({width: 360, height: 740});

@@ -1,5 +1,13 @@
 import {expect, signIn, test} from '../harness';
-import {shopOf, shopRow, sixShops, TALL} from '../harness/shopLists';
+import {ownerAt} from '../harness/ownerSteps';
+import {
+  goBack,
+  openShop,
+  shopOf,
+  shopRow,
+  sixShops,
+  TALL,
+} from '../harness/shopLists';
 
 const LIST = '**/me/accounts*';
 const EMPTY = 'Show your QR to a shop to start.';
@@ -122,9 +130,7 @@ test("due today turns overdue at the store's midnight, with no server and in any
   await expect(page.getByTestId('shop-group')).toHaveText('Due today');
   await page.clock.fastForward('06:00');
   await expect(page.getByTestId('shop-group')).toHaveText('Overdue');
-  await expect(page.getByTestId('shop')).toContainText(
-    'KD 50.000 overdue since 5 March',
-  );
+  await expect(page.getByTestId('shop')).toContainText('Overdue since 5 March');
 });
 
 test('the list opens from its saved copy before any answer, and says when it cannot refresh', async ({
@@ -140,6 +146,10 @@ test('the list opens from its saved copy before any answer, and says when it can
   await page.route(api, route => held.push(route));
   await page.reload();
   await expect(balance(page)).toHaveText('KD 50.000');
+  // Long before the request gives up.
+  await expect(page.getByText(/Refreshing… Last updated Today/)).toBeVisible({
+    timeout: 10_000,
+  });
 
   await page.route(api, route => route.abort());
   await Promise.all(held.map(route => route.abort().catch(() => {})));
@@ -169,6 +179,83 @@ test('the list and a ledger open after a reload with the whole server down', asy
   ).toBeAttached();
   await shopRow(page, 'Al Noor Grocery').getByRole('button').first().click();
   await expect(page.getByTestId('entry')).toHaveCount(2);
+});
+
+/** Signed in on a device whose clock `passDays` moves together with the server's. */
+async function withClock(world, open, person) {
+  const page = await open();
+  await page.clock.install({time: world.now()});
+  await page.reload();
+  await signIn(page, world, person.email);
+  async function passDays(days) {
+    await world.passDays(days);
+    await page.clock.setSystemTime(world.now());
+  }
+  return {page, passDays};
+}
+
+async function expectOwnAges(page) {
+  await expect(page.getByTestId('balance')).toHaveText('KD 30.000');
+  await expect(page.getByText(/Figures as of Today/)).toBeVisible();
+  await expect(page.getByText(/Entries as of 5\sMarch/)).toBeVisible();
+  await page.getByTestId('entry').click();
+  await expect(
+    page.getByText(/Could not refresh\. Last updated 5\sMarch/),
+  ).toBeVisible();
+}
+
+test('an old ledger under a newer balance states its own age', async ({
+  world,
+  open,
+}) => {
+  const {customer, shop} = await oneShop(world);
+  const {page, passDays} = await withClock(world, open, customer);
+  await openShop(page, 'Al Noor Grocery');
+  await expect(page.getByTestId('entry')).toHaveCount(1);
+  await goBack(page);
+
+  await passDays(4);
+  await shop.enter('payment', '20');
+  await page.reload();
+  await expect(balance(page)).toHaveText('KD 30.000');
+  await world.stop();
+  await expect(page.getByText(/Could not refresh/)).toBeVisible();
+  await openShop(page, 'Al Noor Grocery');
+  await expectOwnAges(page);
+});
+
+test("so does an owner's", async ({world, open}) => {
+  const {shop} = await oneShop(world);
+  const {page, passDays} = await withClock(world, open, shop);
+  await ownerAt(page).openCustomer('Sara Demo');
+  await expect(page.getByTestId('entry')).toHaveCount(1);
+  await goBack(page);
+
+  await passDays(4);
+  await shop.enter('payment', '20');
+  await page.reload();
+  await expect(page.getByTestId('customers')).toContainText('30.000');
+  await world.stop();
+  await expect(page.getByText(/Could not refresh/)).toBeVisible();
+  await ownerAt(page).openCustomer('Sara Demo');
+  await expectOwnAges(page);
+});
+
+test('a list in the shape that the first release saved still opens', async ({
+  world,
+  open,
+}) => {
+  const {customer} = await oneShop(world);
+  const page = await open();
+  await page.route(LIST, async route => {
+    const list = await (await route.fetch()).json();
+    const items = list.items.map(({changes, ...account}) => account);
+    await route.fulfill({json: {...list, items}});
+  });
+  await signIn(page, world, customer.email);
+  await openShop(page, 'Al Noor Grocery');
+  await expect(page.getByTestId('balance')).toHaveText('KD 50.000');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
 });
 
 test('a first load shows placeholders, and a failed one never looks empty', async ({

@@ -1,10 +1,5 @@
-import {expect, test} from '../harness';
-import {shopRow, sixShops, TALL} from '../harness/shopLists';
-
-const openShop = (page, name) =>
-  shopRow(page, name).getByRole('button').first().click();
-const back = page =>
-  page.getByRole('button', {name: 'Back', exact: true}).click();
+import {expect, test, wordsIn} from '../harness';
+import {openShop, shopRow, sixShops, TALL} from '../harness/shopLists';
 
 test('the detail has the figures, a live read-only ledger and the score explained', async ({
   world,
@@ -14,15 +9,14 @@ test('the detail has the figures, a live read-only ledger and the score explaine
   const page = await open(customer, TALL);
   await openShop(page, 'Al Noor Grocery');
 
-  const figures = {
-    balance: 'KD 20.500',
-    limit: 'KD 60.000',
-    available: 'KD 39.500',
-    'past-due': 'KD 12.500',
-    'next-due': '10 March',
-  };
-  for (const [figure, text] of Object.entries(figures))
-    await expect(page.getByTestId(figure)).toHaveText(text);
+  await expect(page.getByTestId('balance')).toHaveText('KD 20.500');
+  for (const figure of [
+    'KD 12.500 overdue since 10 February',
+    'KD 8.000 due in 5 days, 10 March',
+    'KD 39.500 available of 60.000',
+  ])
+    await expect(page.getByTestId('standing')).toContainText(figure);
+  await expect(page.getByText('Open until 11 pm')).toBeVisible();
   await expect(page.getByTestId('entry')).toHaveText([
     /Milk, eggs, bread/,
     /Rice and oil/,
@@ -30,7 +24,8 @@ test('the detail has the figures, a live read-only ledger and the score explaine
   await expect(
     page.getByRole('button', {name: 'Pay', exact: true}),
   ).toBeVisible();
-  const score = page.getByTestId('score-explained');
+  await page.getByTestId('score').click();
+  const score = page.getByRole('dialog');
   await expect(score).toContainText(
     'It is 54 and falls 2 points a day, because a payment has been overdue since 10 February.',
   );
@@ -43,6 +38,8 @@ test('the detail has the figures, a live read-only ledger and the score explaine
   await expect(score).toContainText(
     'rises 5 points a day.It is back to 100 on 15 March.',
   );
+  await score.getByRole('button', {name: 'Close'}).click();
+  await expect(page.getByTestId('balance')).toHaveText('Settled');
   await expect(
     page.getByRole('button', {name: 'Pay', exact: true}),
   ).toBeHidden();
@@ -82,42 +79,28 @@ test("the map is downloaded only once the shop's card is asked for", async ({
   await expect.poll(mapFiles).not.toEqual([]);
 });
 
-test('a shop is marked with what changed, until it is looked at on any device', async ({
-  world,
-  open,
-}) => {
-  const {customer, grocery, bakery, pharmacy} = await sixShops(world);
-  const page = await open(customer, TALL);
-  const marks = page
-    .getByTestId('shop')
-    .getByText(/^(New entry|Entry changed|New limit)$/);
-  await expect(page.getByTestId('shop')).toHaveCount(6);
-  await expect(marks).toHaveCount(0);
-
-  await grocery.enter('charge', '1.75');
-  const {entry} = await bakery.enter('charge', '2');
-  await bakery.call('PATCH', `/entries/${entry.id}`, {amount: '3'});
-  await pharmacy.call('PATCH', `/accounts/${pharmacy.account.id}`, {
-    creditLimit: '150',
+for (const language of ['en', 'ar'])
+  test(`a small phone shows entries at once, and the overdue amount once (${language})`, async ({
+    world,
+    open,
+  }) => {
+    const t = wordsIn(language);
+    const {customer, grocery} = await sixShops(world);
+    await grocery.enter('charge', '1');
+    const page = await open(customer, {language});
+    await page.getByTestId('shop-name').first().click();
+    for (const shown of [
+      page.getByTestId('news'),
+      page.getByRole('button', {name: t('store.card.call')}),
+      page.getByRole('button', {name: t('store.card.directions')}),
+      page.getByTestId('entry').first(),
+    ])
+      await expect(shown).toBeInViewport({ratio: 1});
+    await expect(
+      page.getByTestId('standing').getByText(/12\.500|١٢٫٥٠٠/),
+    ).toHaveCount(1);
+    await expect(page.getByText(t('settings.leave.open.action'))).toBeHidden();
   });
-  await expect(marks).toHaveText(['New entry', 'Entry changed', 'New limit']);
-  await expect(shopRow(page, 'Al Noor Grocery')).toContainText(
-    'Today: Charge KD 1.750',
-  );
-
-  await openShop(page, 'Sanabel Bakery');
-  await expect(
-    page.getByText('Since you last looked: new entry, entry changed'),
-  ).toBeVisible();
-  await back(page);
-  await expect(marks).toHaveText(['New entry', 'New limit']);
-  const other = await open(customer, TALL);
-  await expect(
-    other
-      .getByTestId('shop')
-      .getByText(/^(New entry|Entry changed|New limit)$/),
-  ).toHaveText(['New entry', 'New limit']);
-});
 
 test('"Not my shop" asks, shows a failure, and leaves the shop its ledger', async ({
   world,
@@ -126,6 +109,7 @@ test('"Not my shop" asks, shows a failure, and leaves the shop its ledger', asyn
   const {customer, grocery} = await sixShops(world);
   const page = await open(customer);
   const answer = async name => {
+    await page.getByRole('button', {name: 'More'}).click();
     await page.getByRole('button', {name: 'Not my shop'}).click();
     await page.getByRole('dialog').getByRole('button', {name}).click();
   };

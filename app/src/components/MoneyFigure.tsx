@@ -43,13 +43,17 @@ export function MoneyFigure({
   const dinars = format.amount(amount).slice(0, -FILS_LENGTH);
   const at = text.indexOf(dinars);
   const [kind, lesser] = kindsFor(size, text.length);
+  const {fontSize = 0} = textStyles[kind];
   const small = {fontSize: textStyles[lesser].fontSize};
   return (
     <Txt
       kind={kind}
       tone={tone}
       testID={testID}
-      style={{writingDirection: directionOf(text)}}>
+      style={{
+        writingDirection: directionOf(text),
+        lineHeight: fontSize * 1.25,
+      }}>
       <Text style={small}>{text.slice(0, at)}</Text>
       {dinars}
       <Text style={small}>{text.slice(at + dinars.length)}</Text>

@@ -13,8 +13,9 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {useReader} from '../context/Reader';
 
 export interface ShopFinder {
-  search: string;
-  setSearch(search: string): void;
+  /** Null while the box is closed. */
+  search: string | null;
+  setSearch(search: string | null): void;
   sort: ShopSort;
   setSort(sort: ShopSort): void;
 }
@@ -32,10 +33,12 @@ export function useShopList(
   now: number,
 ): ShopList {
   const {language, format} = useReader();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState<string | null>(null);
   const [sort, setSort] = useState<ShopSort>('due');
-  const query = useDeferredValue(search);
+  const query = useDeferredValue(search ?? '');
   const long = accounts.length > HANDFUL;
+  // A search goes with its box, or it would come back with it and hide the shop just added.
+  if (!long && search !== null) setSearch(null);
 
   const shops = useMemo(
     () => accounts.map(account => shopPosition(account, now)),

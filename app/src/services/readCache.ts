@@ -33,6 +33,18 @@ function shortened(copy: PersistedQuery): PersistedQuery {
   return {...copy, state: {...copy.state, data}};
 }
 
+/** Patching a part of a copy, which is what an updater function does, leaves the rest as old as it was. */
+class AgeKeepingClient extends QueryClient {
+  override setQueryData: QueryClient['setQueryData'] = (key, update, options) =>
+    super.setQueryData(key, update as never, {
+      updatedAt:
+        (typeof update === 'function' &&
+          this.getQueryState(key)?.dataUpdatedAt) ||
+        undefined,
+      ...options,
+    });
+}
+
 /**
  * One user's server data. Each query opens from its saved copy, however old, and
  * is then fetched again. A query opts out with `meta: {saved: false}`.
@@ -54,7 +66,7 @@ export function openReadCache(scope: string): ReadCache {
   });
 
   // Offline, a request should fail and say so rather than wait.
-  const queries = new QueryClient({
+  const queries = new AgeKeepingClient({
     defaultOptions: {
       queries: {
         persister: persister.persisterFn,

@@ -45,13 +45,3 @@ export function creditUse(
   if (balance >= limit) return use(excess > 0 ? 'overLimit' : 'atLimit');
   return use(share >= NEAR_LIMIT ? 'nearLimit' : 'room');
 }
-
-/** The one change to name, the least expected first. */
-export function newsWording(
-  news: ShopAccount['news'],
-): ShopAccount['news'][number] | null {
-  return (
-    (['edit', 'limit', 'entry'] as const).find(kind => news.includes(kind)) ??
-    null
-  );
-}

@@ -49,6 +49,45 @@ test('news gathers until the customer has seen the newest revision', async () =>
   expect(await row()).toMatchObject({news: [], revision});
 });
 
+test('`changes` says what each change was, from what was last seen', async () => {
+  const {owner, customer, account} = await (await testServer()).shop();
+  const path = `/accounts/${account.id}`;
+  const known = await owner.record(account, 'charge', '8');
+  await customer.call('POST', `${path}/seen`, known.account);
+
+  const {entry} = await owner.record(account, 'payment', '2');
+  await owner.call('PATCH', `/entries/${known.entry.id}`, {amount: '9'});
+  await owner.call('DELETE', `/entries/${known.entry.id}`);
+  await owner.call('PATCH', path, {creditLimit: '20', dueDay: 21});
+  await owner.call('PATCH', path, {name: 'Another name'});
+
+  const [row] = await customer.list<ShopAccount>('/me/accounts');
+  expect(shopAccountReply.parse(row)).toMatchObject({
+    news: ['entry', 'edit', 'limit', 'dueDay'],
+    changes: [
+      {entryId: entry.id, type: 'payment', from: null, to: '2.000'},
+      {entryId: known.entry.id, from: '8.000', removed: true},
+      {kind: 'limit', from: account.creditLimit, to: '20.000'},
+      {kind: 'dueDay', from: account.dueDay, to: 21},
+    ],
+  });
+});
+
+test('news that format 1 stored is kept, and added to', async () => {
+  const server = await testServer();
+  const {owner, customer, account} = await server.shop();
+  await server.book.db.transaction(tx =>
+    tx.updateAll('accounts', ['news'], [{id: account.id, news: '["limit"]'}]),
+  );
+  await owner.record(account, 'charge', '8');
+  expect(await customer.list('/me/accounts')).toMatchObject([
+    {
+      news: ['limit', 'entry'],
+      changes: [{kind: 'untold', about: 'limit'}, {to: '8.000'}],
+    },
+  ]);
+});
+
 test('the list takes as many statements for 200 shops as for one', async () => {
   const server = await testServer();
   const {customer} = await server.shop();

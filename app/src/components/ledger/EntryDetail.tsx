@@ -10,10 +10,10 @@ import {useNow} from '../../hooks/useNow';
 import {useRole} from '../../hooks/useRole';
 import type {BookScreenProps} from '../../navigation/routes';
 import {failedWith} from '../../services/http/ApiError';
-import {isLargeText} from '../../theme/textStyles';
 import {Button, ButtonRow} from '../Button';
 import {Card} from '../Card';
-import {FailureNotice, Notice} from '../Notice';
+import {MoneyFigure} from '../MoneyFigure';
+import {FailureNotice, Notice, StaleNotice} from '../Notice';
 import {Row} from '../Row';
 import {Screen} from '../Screen';
 import {Placard} from '../States';
@@ -27,7 +27,7 @@ export function EntryDetail({
   route,
   navigation,
 }: BookScreenProps<'EntryDetail'>): ReactNode {
-  const {currency, timeZone} = route.params;
+  const {fetchedAt = 0, currency, timeZone} = route.params;
   const {t} = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -86,12 +86,23 @@ export function EntryDetail({
           </>
         )
       }>
+      {fetchedAt > 0 && (
+        <StaleNotice
+          query={{
+            isRefetchError: detail.isError,
+            isRefetching: detail.isFetching,
+            dataUpdatedAt: detail.dataUpdatedAt || fetchedAt,
+          }}
+        />
+      )}
       <Card testID="entry-detail">
         <View>
           <Txt kind="detail">{kindOf(entry, t)}</Txt>
-          <Txt kind={isLargeText() ? 'heading' : 'figure'} tone={toneOf(entry)}>
-            {amount}
-          </Txt>
+          <MoneyFigure
+            amount={entry.amount}
+            currency={currency}
+            tone={toneOf(entry)}
+          />
         </View>
         <EntryMarks line={entry} />
         {isOwner && entry.customerName ? (

@@ -1,4 +1,4 @@
-import type {Currency, Day} from '@credit-book/core';
+import type {Currency, Day, EntryNews} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import {memo, useCallback, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,8 +28,8 @@ export interface EntryListProps {
   unsent?: readonly UnsentLine[];
   /** What else a pull should refresh. */
   onRefresh?(): Promise<unknown>;
-  /** For a header that says so itself. */
-  hideStaleNotice?: boolean;
+  /** The entries that the reader has not seen as they now are. */
+  marked?: ReadonlyMap<string, EntryNews>;
 }
 
 type ListRow = EntryLine | Day;
@@ -74,7 +74,7 @@ export function EntryList({
   header,
   unsent,
   onRefresh,
-  hideStaleNotice,
+  marked,
 }: EntryListProps): ReactNode {
   const {t} = useTranslation();
   const today = useToday(timeZone);
@@ -85,12 +85,18 @@ export function EntryList({
     Promise.allSettled([query.refetch(), onRefresh?.()]),
   );
 
+  const fetchedAt = query.dataUpdatedAt;
   const open = useCallback(
     (line: EntryLine) =>
       'unsent' in line
         ? navigation.navigate('Outbox')
-        : navigation.navigate('EntryDetail', {entry: line, currency, timeZone}),
-    [navigation, currency, timeZone],
+        : navigation.navigate('EntryDetail', {
+            entry: line,
+            fetchedAt,
+            currency,
+            timeZone,
+          }),
+    [navigation, fetchedAt, currency, timeZone],
   );
   const noteInView = useCallback(
     ({viewableItems}: {viewableItems: ViewToken<ListRow>[]}) =>
@@ -123,6 +129,7 @@ export function EntryList({
       refreshControl={pull}
       testID="entries"
       data={rows}
+      extraData={marked}
       keyExtractor={keyOf}
       renderItem={({item}) =>
         typeof item === 'string' ? (
@@ -130,6 +137,7 @@ export function EntryList({
         ) : (
           <EntryRow
             line={item}
+            news={marked?.get(item.id)}
             currency={currency}
             timeZone={timeZone}
             onOpen={open}
@@ -139,7 +147,7 @@ export function EntryList({
       ListHeaderComponent={
         <View style={styles.padded}>
           {header}
-          {!hideStaleNotice && <StaleNotice query={query} />}
+          <StaleNotice query={query} of="entries" />
         </View>
       }
       ListFooterComponent={<>{foot()}</>}
@@ -151,7 +159,7 @@ export function EntryList({
 }
 
 const styles = StyleSheet.create({
-  padded: {gap: space.md, padding: space.md},
+  padded: {gap: space.sm, padding: space.md, paddingBottom: space.sm},
   day: {
     paddingHorizontal: space.lg,
     paddingTop: space.xs,

@@ -1,4 +1,4 @@
-import {wallClock, type Currency} from '@credit-book/core';
+import {wallClock, type Currency, type EntryNews} from '@credit-book/core';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
@@ -15,6 +15,7 @@ import {EntryMarks} from './EntryMarks';
 
 interface Props {
   line: EntryLine;
+  news?: EntryNews;
   currency: Currency;
   timeZone: string;
   onOpen(line: EntryLine): void;
@@ -36,6 +37,7 @@ function Thumbnail({photoKey}: {photoKey: string}): ReactNode {
 
 export const EntryRow = memo(function Row({
   line,
+  news,
   currency,
   timeZone,
   onOpen,
@@ -79,7 +81,7 @@ export const EntryRow = memo(function Row({
             {line.note}
           </Txt>
         ) : null}
-        <EntryMarks line={line} />
+        <EntryMarks line={line} news={news} />
       </View>
     </Touch>
   );

@@ -8,6 +8,7 @@ import {space} from '../../theme/metrics';
 import type {Tone} from '../../theme/palette';
 import {isLargeText} from '../../theme/textStyles';
 import {Card} from '../Card';
+import {MoneyFigure} from '../MoneyFigure';
 import {ScoreBadge} from '../Tag';
 import {Txt} from '../Txt';
 
@@ -47,12 +48,12 @@ export function StandingCard({
           <Txt kind="detail" tone={inCredit ? 'success' : undefined}>
             {t(inCredit ? 'book.inCredit' : 'book.balance')}
           </Txt>
-          <Txt
-            kind={isLargeText() ? 'heading' : 'figure'}
+          <MoneyFigure
+            amount={account.balance}
+            currency={account.currency}
             tone={inCredit ? 'success' : undefined}
-            testID="balance">
-            {money(account.balance)}
-          </Txt>
+            testID="balance"
+          />
         </View>
         <View accessible testID="score" style={styles.score}>
           <Txt kind="detail">{t('book.score')}</Txt>

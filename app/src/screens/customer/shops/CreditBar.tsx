@@ -9,7 +9,7 @@ import {useShopWords} from './shopWords';
 /** How much of the limit is used, with the figures under it. */
 export function CreditBar({shop}: {shop: ShopPosition}): ReactNode {
   const palette = usePalette();
-  const credit = useShopWords().credit(shop);
+  const credit = useShopWords().credit(shop, 'full');
   if (!credit) return null;
   const {text, tone, share} = credit;
   const backgroundColor = palette.ink[tone === 'neutral' ? 'accent' : tone];
@@ -25,7 +25,7 @@ export function CreditBar({shop}: {shop: ShopPosition}): ReactNode {
           )}
         </View>
       )}
-      <Txt kind="detail" tone={tone}>
+      <Txt kind="detail" tone={tone} testID="available">
         {text}
       </Txt>
     </View>
@@ -35,7 +35,7 @@ export function CreditBar({shop}: {shop: ShopPosition}): ReactNode {
 const THICKNESS = 6;
 
 const styles = StyleSheet.create({
-  stack: {gap: space.xs},
+  stack: {gap: space.xs, paddingTop: space.xs},
   track: {flexDirection: 'row', height: THICKNESS, borderRadius: PILL},
   used: {minWidth: THICKNESS, borderRadius: PILL},
 });

@@ -2,37 +2,58 @@ import {SHOP_SORTS} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
 import {IconButton} from '../../../components/IconButton';
 import {RadioRow} from '../../../components/Row';
 import {SearchBox} from '../../../components/SearchBox';
-import {usePalette} from '../../../context/Look';
 import type {ShopFinder} from '../../../hooks/useShopList';
-import {RADIUS, space} from '../../../theme/metrics';
+import {space} from '../../../theme/metrics';
 
-/** Search and order on one line, so that the first shop stays in sight. */
-export function Finder({
+/** The box, once it has been asked for. */
+export function ShopSearch({search, setSearch}: ShopFinder): ReactNode {
+  const {t} = useTranslation();
+  if (search === null) return null;
+  return (
+    <View style={styles.line}>
+      <View style={styles.search}>
+        <SearchBox
+          autoFocus
+          label={t('shops.find.search')}
+          value={search}
+          onChange={setSearch}
+        />
+      </View>
+      <Button
+        look="plain"
+        title={t('common.cancel')}
+        onPress={() => setSearch(null)}
+      />
+    </View>
+  );
+}
+
+/** Search and order, on the first heading's line so that they cost the list no room. */
+export function FinderButtons({
   search,
   setSearch,
   sort,
   setSort,
 }: ShopFinder): ReactNode {
   const {t} = useTranslation();
-  const palette = usePalette();
   const [choosing, setChoosing] = useState(false);
   return (
-    <View style={styles.line}>
-      <View style={styles.search}>
-        <SearchBox
-          label={t('shops.find.search')}
-          value={search}
-          onChange={setSearch}
+    <View style={styles.buttons}>
+      {search === null && (
+        <IconButton
+          icon="search"
+          label={t('shops.find.open')}
+          onPress={() => setSearch('')}
         />
-      </View>
+      )}
       <IconButton
         icon="swap-vert"
         label={t('shops.find.sortedBy', {order: t(`shops.find.${sort}`)})}
-        style={[styles.sort, {backgroundColor: palette.wash.accent}]}
         onPress={() => setChoosing(true)}
       />
       {choosing && (
@@ -57,7 +78,7 @@ export function Finder({
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', gap: space.sm},
+  line: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   search: {flex: 1},
-  sort: {width: 48, borderRadius: RADIUS},
+  buttons: {flexDirection: 'row'},
 });

@@ -13,7 +13,6 @@ function inArabic() {
   return {
     t,
     words: shopWords(t, {
-      language: 'ar',
       format: createFormat(t, 'ar', 'KW', style),
     }),
   };
@@ -41,16 +40,20 @@ test('on a phone, a pull refreshes the list and a row opens its shop', async () 
 test('Arabic counts shops in four forms', () => {
   const {t} = inArabic();
   expect(
-    [2, 3, 11, 100].map(count => t('shops.summary.shops', {count})),
-  ).toEqual(['محلّان', '٣ محلات', '١١ محلًا', '١٠٠ محل']);
+    [2, 3, 11, 100].map(count => t('shops.summary.youOwe', {count})),
+  ).toEqual(
+    ['محلّين', '٣ محلات', '١١ محلًا', '١٠٠ محل'].map(
+      shops => `عليك عند ${shops}`,
+    ),
+  );
 });
 
 test('Arabic says "in credit" with no minus', () => {
   const sentence = inArabic().words.sentence(
     shopPosition(madeUpShop({balance: '-3.500'}), Date.now()),
-    undefined,
+    null,
   );
-  expect(sentence).toContain('لك رصيد دائن ٣٫٥٠٠');
+  expect(sentence).toContain('لك ٣٫٥٠٠');
   expect(sentence).not.toMatch(/[-−]/);
 });
 

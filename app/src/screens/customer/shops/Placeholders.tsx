@@ -35,19 +35,16 @@ export function Placeholders(): ReactNode {
         <Block width="40%" />
         <Block width="60%" height={32} />
         <Block width="85%" />
-        <Block width="100%" height={44} />
       </Card>
       {[0, 1, 2].map(row => (
         <Card key={row}>
           <View style={styles.head}>
-            <Block width={44} height={44} />
+            <Block width={40} height={40} />
             <View style={styles.lines}>
               <Block width="70%" />
               <Block width="45%" />
             </View>
           </View>
-          <Block width="80%" />
-          <Block width="100%" height={6} />
         </Card>
       ))}
     </View>

@@ -1,25 +1,31 @@
-import {shopPosition, showsPay, type ShopAccount} from '@credit-book/core';
+import {
+  markedEntries,
+  shopPosition,
+  showsPay,
+  type ShopAccount,
+} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useLayoutEffect, type ReactNode} from 'react';
+import {useLayoutEffect, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {LedgerList} from '../../../components/ledger/LedgerList';
-import {StandingCard} from '../../../components/ledger/StandingCard';
-import {Notice, StaleNotice} from '../../../components/Notice';
+import {IconButton} from '../../../components/IconButton';
+import {EntryList} from '../../../components/ledger/EntryList';
+import {FailureNotice, Notice, StaleNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Placard, Unloaded} from '../../../components/States';
-import {usePalette} from '../../../context/Look';
+import {useLeaveShop} from '../../../hooks/useLeaveShop';
+import {useLedger} from '../../../hooks/useLedger';
 import {useNow} from '../../../hooks/useNow';
 import {useShopAccounts} from '../../../hooks/useShopAccounts';
 import {useShopNews} from '../../../hooks/useShopNews';
 import type {BookScreenProps} from '../../../navigation/routes';
 import {space} from '../../../theme/metrics';
 import {AboutShop} from './AboutShop';
-import {FactLine} from './FactLine';
-
-import {ScoreCard} from './ScoreCard';
+import {BalanceCard} from './BalanceCard';
+import {NewsCard} from './NewsCard';
+import {ShopMenu} from './ShopMenu';
 import {useShopWords} from './shopWords';
 
 export function ShopDetail({
@@ -47,6 +53,10 @@ export function ShopDetail({
   );
 }
 
+const menuButton = (label: string, onPress: () => void) => () => (
+  <IconButton onBrand icon="more-vert" label={label} onPress={onPress} />
+);
+
 function LinkedShop({
   saved,
   query,
@@ -55,52 +65,43 @@ function LinkedShop({
   query: UseQueryResult;
 }): ReactNode {
   const {t} = useTranslation();
-  const palette = usePalette();
   const navigation = useNavigation();
   const words = useShopWords();
-  const shop = shopPosition(saved, useNow());
-  const news = useShopNews(saved);
+  const now = useNow();
+  const shop = shopPosition(saved, now);
   const {account} = shop;
   const {store} = account;
-  const score = words.score(shop);
+  const entries = useLedger(account.id);
+  const changes = useShopNews(saved, entries.query);
+  const marked = useMemo(() => markedEntries(changes), [changes]);
+  const leaving = useLeaveShop(account, () => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  const [menuOpen, setMenuOpen] = useState(false);
   const title = words.name(shop);
-  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useLayoutEffect(
+    () =>
+      navigation.setOptions({
+        title,
+        headerRight: menuButton(t('shops.detail.menu'), () =>
+          setMenuOpen(true),
+        ),
+      }),
+    [navigation, title, t],
+  );
 
   const header = (
     <>
-      <StaleNotice query={query} />
-      {news.length > 0 && (
-        <Notice icon="notifications" text={words.changes(shop, news)} />
-      )}
+      <StaleNotice query={query} of="figures" />
       {store.closed ? (
         <Notice tone="neutral" icon="lock" text={words.frozen(shop)} />
       ) : (
         <>
-          <StandingCard account={account}>
-            <View style={[styles.dues, {borderColor: palette.line}]}>
-              {words.dues(shop).map(fact => (
-                <FactLine key={fact.icon} {...fact} />
-              ))}
-              {account.penalty === 0 && (
-                <FactLine
-                  icon="speed"
-                  tone="neutral"
-                  text={`${score.why} ${score.next}`.trim()}
-                />
-              )}
-              {account.status === 'archived' && (
-                <FactLine
-                  icon="block"
-                  tone="neutral"
-                  text={t('shops.credit.stopped')}
-                />
-              )}
-            </View>
-          </StandingCard>
-          {account.penalty > 0 && <ScoreCard {...score} />}
+          <BalanceCard shop={shop} />
+          <AboutShop store={store} now={now} />
         </>
       )}
-      <AboutShop account={account} />
+      <NewsCard account={{...account, changes}} />
     </>
   );
 
@@ -116,22 +117,31 @@ function LinkedShop({
           />
         )
       }>
-      <LedgerList
-        accountId={account.id}
+      {leaving.error && (
+        <View style={styles.failure}>
+          <FailureNotice error={leaving.error} />
+        </View>
+      )}
+      <EntryList
+        entries={entries}
+        marked={marked}
+        emptyText={t('book.noEntries')}
         currency={account.currency}
         timeZone={store.timeZone}
         header={header}
         onRefresh={query.refetch}
-        hideStaleNotice={query.isRefetchError}
       />
+      {menuOpen && (
+        <ShopMenu
+          title={title}
+          leaving={leaving}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  dues: {
-    gap: space.xs,
-    paddingTop: space.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
+  failure: {padding: space.md, paddingBottom: 0},
 });

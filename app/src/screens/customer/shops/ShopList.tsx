@@ -7,19 +7,26 @@ import {
 } from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {StaleNotice} from '../../../components/Notice';
 import {PullToRefresh} from '../../../components/PullToRefresh';
 import {Placard} from '../../../components/States';
+import {Tag} from '../../../components/Tag';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/Reader';
 import {useNow} from '../../../hooks/useNow';
 import {useShopList} from '../../../hooks/useShopList';
 import {space} from '../../../theme/metrics';
-import {Finder} from './Finder';
+import {FinderButtons, ShopSearch} from './Finder';
 import {ShopRow} from './ShopRow';
 import {StartButtons} from './Shortcuts';
 import {SummaryCard} from './SummaryCard';
@@ -29,26 +36,32 @@ interface Props {
   query: UseQueryResult;
 }
 
-type Line = ShopGroup | ShopPosition;
+type Line = ShopGroup | {shop: ShopPosition; first: boolean; last: boolean};
+
+const linesOf = (group: ShopGroup): Line[] => [
+  group,
+  ...group.shops.map((shop, index, all) => ({
+    shop,
+    first: index === 0,
+    last: index === all.length - 1,
+  })),
+];
 
 const keyOf = (line: Line): string =>
-  'heading' in line ? line.heading : line.account.id;
+  'heading' in line ? line.heading : line.shop.account.id;
 
 export function ShopList({accounts, query}: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const {summary, groups, finder} = useShopList(accounts, now);
-  const lines = useMemo(
-    () => groups.flatMap((group): Line[] => [group, ...group.shops]),
-    [groups],
-  );
+  const lines = useMemo(() => groups.flatMap(linesOf), [groups]);
   const [pulled, setPulled] = useState(false);
   const open = useCallback(
     (accountId: string) => navigation.navigate('ShopDetail', {accountId}),
     [navigation],
   );
-  const searching = Boolean(finder?.search.trim());
+  const searching = typeof finder?.search === 'string';
 
   async function refresh(): Promise<void> {
     setPulled(true);
@@ -61,11 +74,13 @@ export function ShopList({accounts, query}: Props): ReactNode {
       testID="shops"
       data={lines}
       keyExtractor={keyOf}
-      renderItem={({item}) =>
+      renderItem={({item, index}) =>
         'heading' in item ? (
-          <Heading {...item} />
+          <Heading {...item}>
+            {index === 0 && finder && <FinderButtons {...finder} />}
+          </Heading>
         ) : (
-          <ShopRow shop={item} now={now} onOpen={open} />
+          <ShopRow {...item} onOpen={open} />
         )
       }
       ListHeaderComponent={
@@ -85,13 +100,13 @@ export function ShopList({accounts, query}: Props): ReactNode {
           {accounts.length > 0 && !searching && (
             <SummaryCard summary={summary} onOpen={open} />
           )}
-          {finder && <Finder {...finder} />}
+          {finder && <ShopSearch {...finder} />}
         </View>
       }
       ListEmptyComponent={
         finder ? (
           <Txt tone="neutral" align="center" style={styles.none}>
-            {t('shops.find.none', {query: finder.search.trim()})}
+            {t('shops.find.none', {query: finder.search?.trim()})}
           </Txt>
         ) : (
           <Placard
@@ -104,9 +119,9 @@ export function ShopList({accounts, query}: Props): ReactNode {
       }
       refreshControl={<PullToRefresh refreshing={pulled} onRefresh={refresh} />}
       contentContainerStyle={styles.content}
-      // A heading and three shops fill a phone.
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
+      // Four shops and their headings fill a phone.
+      initialNumToRender={7}
+      maxToRenderPerBatch={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
     />
@@ -116,37 +131,50 @@ export function ShopList({accounts, query}: Props): ReactNode {
 const isCurrency = (heading: string): heading is Currency =>
   CURRENCIES.some(currency => currency === heading);
 
-function Heading({heading, shops}: ShopGroup): ReactNode {
+function Heading({
+  heading,
+  shops,
+  children,
+}: PropsWithChildren<ShopGroup>): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   return (
     <View style={styles.heading}>
-      <Txt
-        kind="label"
-        tone={heading === 'overdue' ? 'danger' : 'neutral'}
-        role="heading"
-        testID="shop-group"
-        style={styles.title}>
-        {isCurrency(heading)
-          ? t(`common.currencyName.${heading}`)
-          : t(`shops.heading.${heading}`)}
-      </Txt>
-      {shops.length > 1 && (
-        <Txt kind="detail">{format.number(shops.length)}</Txt>
-      )}
+      <View style={styles.words}>
+        <Txt
+          kind="label"
+          tone={heading === 'overdue' ? 'danger' : 'neutral'}
+          role="heading"
+          testID="shop-group"
+          style={styles.title}>
+          {isCurrency(heading)
+            ? t(`common.currencyName.${heading}`)
+            : t(`shops.heading.${heading}`)}
+        </Txt>
+        {shops.length > 1 && <Tag text={format.number(shops.length)} />}
+      </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1},
-  header: {gap: space.md, padding: space.md},
+  content: {flexGrow: 1, paddingBottom: space.md},
+  header: {gap: space.sm, padding: space.md, paddingBottom: 0},
   heading: {
     flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingStart: space.xl,
+    paddingEnd: space.md,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingTop: space.md,
     paddingBottom: space.sm,
   },
-  title: {flex: 1},
+  title: {flexShrink: 1},
   none: {padding: space.xl},
 });

@@ -1,172 +1,173 @@
-import type {ShopPosition} from '@credit-book/core';
+import {showsPay, type ShopPosition} from '@credit-book/core';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ShopLogo, useHoursWords, type OpenLine} from '../../../components/shop';
-import {Tag} from '../../../components/Tag';
+import {MoneyFigure} from '../../../components/MoneyFigure';
+import {ShopLogo} from '../../../components/shop';
 import {Touch} from '../../../components/Touch';
 import {Txt} from '../../../components/Txt';
 import {usePalette} from '../../../context/Look';
-import {useFormat} from '../../../context/Reader';
-import {CARD_SHADOW, RADIUS, space} from '../../../theme/metrics';
+import {PILL, RADIUS, space} from '../../../theme/metrics';
 import {isLargeText} from '../../../theme/textStyles';
-import {CreditBar} from './CreditBar';
+import {useChangeWords} from './changeWords';
 import {FactLine} from './FactLine';
-import {RowActions} from './RowActions';
+import {PayPill, PAY_PILL_WIDTH} from './PayPill';
 import {URGENCY_LOOK, useShopWords} from './shopWords';
 
 interface Props {
   shop: ShopPosition;
-  now: number;
+  /** Its place in its group, whose rows make up one card. */
+  first: boolean;
+  last: boolean;
   onOpen(accountId: string): void;
 }
 
-/** An amount longer than this would squeeze the name beside it, so it goes below. */
-const BESIDE_NAME = 12;
+const LOGO = 40;
+/** A larger balance would squeeze the name beside it, so it goes below. */
+const BESIDE_NAME = 9_999_999;
 
-/** One button that says everything, with the actions beside it rather than inside it. */
+/** One button that says everything, with Pay beside it rather than inside it. */
 export const ShopRow = memo(function Row({
   shop,
-  now,
+  first,
+  last,
   onOpen,
 }: Props): ReactNode {
-  const {t} = useTranslation();
   const palette = usePalette();
-  const format = useFormat();
   const words = useShopWords();
   const {account} = shop;
-  const open = useHoursWords().openLine(account.store, now);
-  const place = words.place(shop);
-  const news = words.news(shop);
-  const note = account.lastEntry?.note.replace(/\s+/g, ' ');
-  const amount = format.money(shop.balance, account.currency);
+  const news = useChangeWords().brief(account);
+  const due = words.due(shop);
+  const paying = words.paying(shop);
+  const credit = words.credit(shop, 'brief');
   const large = isLargeText();
-  const long = amount.length > BESIDE_NAME;
-  const below = large || long;
+  const below = large || Math.abs(shop.balance) > BESIDE_NAME;
+  const pay = showsPay(account);
 
-  const {tone} = URGENCY_LOOK[shop.urgency];
-
-  const inCredit = shop.balance < 0 && (
-    <Txt kind="label" tone={tone} align="end">
-      {t('book.inCredit')}
-    </Txt>
-  );
-  const where = <Place place={place} open={open} end={!below && inCredit} />;
-  const balance = (
-    <View style={styles.balance}>
-      <Txt
-        kind={large && long ? 'label' : 'heading'}
-        tone={tone}
-        testID="shop-balance">
-        {amount}
-      </Txt>
-      {below && inCredit}
+  const logo = (
+    <View>
+      <ShopLogo store={account.store} size={LOGO} />
+      {news && (
+        <View
+          style={[
+            styles.dot,
+            {backgroundColor: palette.ink.accent, borderColor: palette.card},
+          ]}
+        />
+      )}
     </View>
   );
 
   return (
-    <View testID="shop" style={[styles.card, {backgroundColor: palette.card}]}>
+    <View
+      testID="shop"
+      style={[
+        styles.card,
+        first && styles.first,
+        last && styles.last,
+        {backgroundColor: palette.card},
+      ]}>
+      {!first && (
+        <View style={[styles.rule, {backgroundColor: palette.line}]} />
+      )}
       <Touch
-        aria-label={words.sentence(shop, open?.text)}
+        aria-label={words.sentence(shop, news)}
         style={styles.body}
         onPress={() => onOpen(account.id)}>
-        <View style={styles.head}>
-          <ShopLogo store={account.store} size={44} />
-          <View style={styles.fill}>
-            <View style={styles.nameLine}>
-              <Txt
-                kind="title"
-                numberOfLines={large ? 4 : 2}
-                style={styles.fill}
-                testID="shop-name">
-                {words.name(shop)}
+        {!large && logo}
+        <View style={styles.fill}>
+          <View style={large ? styles.logoLine : styles.nameLine}>
+            {large && logo}
+            <Txt
+              kind="title"
+              numberOfLines={large ? 4 : 2}
+              style={styles.fill}
+              testID="shop-name">
+              {words.name(shop)}
+            </Txt>
+            {!below && <Balance shop={shop} />}
+          </View>
+          {below && <Balance shop={shop} />}
+          <Txt kind="detail" tone={due.tone}>
+            {due.text}
+          </Txt>
+          {news && (
+            <Txt kind="label" tone="accent" testID="shop-news">
+              {news}
+            </Txt>
+          )}
+          {paying && <FactLine {...paying} />}
+          <View style={pay && !large && styles.besidePay}>
+            {credit && (
+              <Txt kind="detail" tone={credit.tone}>
+                {credit.text}
               </Txt>
-              {!below && balance}
-            </View>
-            {!large && where}
+            )}
           </View>
         </View>
-        {large && where}
-        {below && balance}
-        <View style={styles.facts}>
-          {words.dues(shop).map(fact => (
-            <FactLine key={fact.icon} {...fact} />
-          ))}
-        </View>
-        <CreditBar shop={shop} />
-        <View style={large ? styles.latestStacked : styles.latest}>
-          {news && <Tag tone="accent" icon="notifications" text={news} />}
-          <Txt kind="detail" style={styles.shrink}>
-            {words.latest(shop)}
-          </Txt>
-          {note && !news && !large ? (
-            <Txt
-              kind="detail"
-              align="end"
-              numberOfLines={1}
-              style={styles.fill}>
-              {note}
-            </Txt>
-          ) : null}
-        </View>
       </Touch>
-      {!account.store.closed && <RowActions account={account} />}
+      {pay && (
+        <PayPill
+          account={account}
+          style={large ? styles.payBelow : styles.payInCorner}
+        />
+      )}
     </View>
   );
 });
 
-interface PlaceProps {
-  place: string | null;
-  open: OpenLine | null;
-  /** Takes the spot under the amount, and moves the open line down. */
-  end: ReactNode;
-}
-
-function Place({place, open, end}: PlaceProps): ReactNode {
-  const openLine = open && (
-    <Txt kind="detail" tone={open.tone} style={styles.shrink}>
-      {open.text}
-    </Txt>
-  );
+function Balance({shop}: Pick<Props, 'shop'>): ReactNode {
+  const {t} = useTranslation();
+  if (shop.balance === 0)
+    return (
+      <Txt kind="label" tone="neutral" testID="shop-balance">
+        {t('book.settled')}
+      </Txt>
+    );
   return (
-    <>
-      <View style={styles.place}>
-        <Txt kind="detail" style={end ? styles.fill : styles.shrink}>
-          {place}
-        </Txt>
-        {end || openLine}
-      </View>
-      {end && openLine}
-    </>
+    <MoneyFigure
+      size="row"
+      amount={shop.balance}
+      currency={shop.account.currency}
+      tone={URGENCY_LOOK[shop.urgency].tone}
+      testID="shop-balance"
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    marginHorizontal: space.md,
-    marginBottom: space.md,
-    borderRadius: RADIUS,
-    boxShadow: CARD_SHADOW,
+  card: {marginHorizontal: space.md},
+  first: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},
+  last: {borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS},
+  rule: {
+    height: StyleSheet.hairlineWidth,
+    marginStart: isLargeText() ? 0 : LOGO + 2 * space.md,
   },
-  body: {gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md},
-  head: {flexDirection: 'row', alignItems: 'center', gap: space.md},
-  nameLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
+  body: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
   fill: {flex: 1},
-  shrink: {flexShrink: 1},
-
-  balance: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: space.sm,
+  nameLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
+  logoLine: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  dot: {
+    position: 'absolute',
+    top: -4,
+    end: -4,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderRadius: PILL,
   },
-  place: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
+  besidePay: {
+    justifyContent: 'center',
+    minHeight: 28,
+    marginTop: space.xs,
+    paddingEnd: PAY_PILL_WIDTH + space.xs,
   },
-  facts: {gap: space.xs, paddingVertical: 2},
-  latest: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  latestStacked: {alignItems: 'flex-start', gap: space.xs},
+  payInCorner: {position: 'absolute', bottom: 2, end: space.md},
+  payBelow: {paddingHorizontal: space.md, paddingBottom: space.md},
 });

@@ -1,14 +1,12 @@
 import {
   creditUse,
   dueWording,
-  newsWording,
   PENALTY,
   scoreOf,
   scoreOutlook,
   type CreditUse,
   type Due,
   type DueMark,
-  type NewsKind,
   type ShopPosition,
   type Urgency,
 } from '@credit-book/core';
@@ -16,7 +14,6 @@ import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../../components/Icon';
-import {kindOf} from '../../../components/ledger/entryLine';
 import {useReader, type Reader} from '../../../context/Reader';
 import type {Tone} from '../../../theme/palette';
 import {isolate} from '../../../utils/isolate';
@@ -50,33 +47,29 @@ export interface ShopWords {
   /** Phrases run together, without the missing ones. */
   join(...phrases: (string | null | undefined)[]): string;
   name(shop: ShopPosition): string;
-  /** What the shop sells, and where. */
-  place(shop: ShopPosition): string | null;
-  overdue(shop: ShopPosition, due: Due): Fact;
-  /** The shop, or how many. */
-  who(mark: DueMark): string;
   /** All that falls due on one date, a sum for each currency. */
   mark(mark: DueMark): Fact;
   /** A closed shop's last balance. */
   frozen(shop: ShopPosition): string;
-  /** What is owed by when, and any payment under way. */
+  /** A row's one line: the most pressing part of the balance, and its date. */
+  due(shop: ShopPosition): Fact;
+  /** Each part of the balance, and its date. */
   dues(shop: ShopPosition): Fact[];
+  /** A card payment under way. */
+  paying(shop: ShopPosition): Fact | null;
   /** `share` is null where there is no limit to draw. */
   credit(
     shop: ShopPosition,
+    length: 'brief' | 'full',
   ): {text: string; tone: Tone; share: number | null} | null;
-  news(shop: ShopPosition): string | null;
-  latest(shop: ShopPosition): string;
-  /** Every kind of change, and the new entry itself. */
-  changes(shop: ShopPosition, news: readonly NewsKind[]): string;
   /** A whole row for a screen reader, the most pressing facts first. */
-  sentence(shop: ShopPosition, openLine: string | undefined): string;
+  sentence(shop: ShopPosition, news: string | null): string;
   score(shop: ShopPosition): {why: string; next: string};
 }
 
 export function shopWords(
   t: TFunction,
-  {format, language}: Pick<Reader, 'format' | 'language'>,
+  {format}: Pick<Reader, 'format'>,
 ): ShopWords {
   const dated = (
     {account}: ShopPosition,
@@ -102,20 +95,6 @@ export function shopWords(
   const words: ShopWords = {
     join: (...phrases) => phrases.filter(Boolean).join(t('shops.row.comma')),
     name: shop => format.storeName(shop.account.store),
-    place: ({account: {store}}) =>
-      store.closed
-        ? null
-        : [t(`store.category.${store.category}`), store.area?.[language]]
-            .filter(Boolean)
-            .join(t('store.card.and')),
-    overdue: (shop, due) => ({
-      ...URGENCY_LOOK.overdue,
-      text: t('shops.row.overdue', dated(shop, due)),
-    }),
-    who: ({dues}) =>
-      dues.length > 1
-        ? t('shops.summary.shops', {count: dues.length})
-        : words.name(dues[0].shop),
     mark: ({dues, sums}) =>
       coming(
         dues[0].due,
@@ -125,44 +104,57 @@ export function shopWords(
       ),
     frozen: shop => t('shops.detail.closed', {balance: balanceOf(shop)}),
 
+    due(shop) {
+      const {balance, urgency, overdue} = shop;
+      const look = URGENCY_LOOK[urgency];
+      if (urgency === 'inCredit')
+        return {...look, text: t('shops.row.isInCredit')};
+      // The balance beside it is not said again.
+      if (overdue?.amount === balance)
+        return {...look, text: t('shops.row.allOverdue', dated(shop, overdue))};
+      if (shop.coming?.amount === balance)
+        return {
+          ...look,
+          text: t(`shops.row.allDue.${dueWording(shop.coming)}`, {
+            ...dated(shop, shop.coming),
+            count: shop.coming.days,
+          }),
+        };
+      return words.dues(shop)[0] as Fact;
+    },
+
     dues(shop) {
       const {account, overdue} = shop;
       if (account.store.closed)
         return [{...URGENCY_LOOK.closed, text: t('shops.row.closed')}];
       const facts: Fact[] = [];
-      if (overdue) facts.push(words.overdue(shop, overdue));
+      if (overdue) {
+        const text = t('shops.row.overdue', dated(shop, overdue));
+        facts.push({...URGENCY_LOOK.overdue, text});
+      }
       if (shop.coming)
-        facts.push(
-          coming(
-            shop.coming,
-            format.money(shop.coming.amount, account.currency),
-          ),
-        );
-      if (facts.length === 0) {
-        const text = t('shops.row.nothingDue', {
-          date: format.date(account.nextDueDate),
-        });
-        facts.push({...URGENCY_LOOK.settled, text});
-      }
-      if (account.openPayment) {
-        const amount = format.money(
-          account.openPayment.amount,
-          account.currency,
-        );
-        facts.push({
-          icon: 'hourglass-top',
-          tone: 'accent',
-          text: t('shops.row.paying', {amount}),
-        });
-      }
-      return facts;
+        return [...facts, coming(shop.coming, dated(shop, shop.coming).amount)];
+      const date = format.date(account.nextDueDate);
+      return [
+        ...facts,
+        {icon: 'event', tone: 'neutral', text: t('shops.row.nextDue', {date})},
+      ];
     },
 
-    credit({account}) {
+    paying: ({account: {openPayment, currency}}) =>
+      openPayment && {
+        icon: 'hourglass-top',
+        tone: 'accent',
+        text: t('shops.row.paying', {
+          amount: format.money(openPayment.amount, currency),
+        }),
+      },
+
+    credit({account}, length) {
       if (account.store.closed) return null;
       const {wording, share, excess} = creditUse(account);
       return {
-        text: t(`shops.credit.${wording}`, {
+        text: t(`shops.credit.${length}.${wording}`, {
           available: format.money(account.available, account.currency),
           limit: format.amount(account.creditLimit),
           excess: format.money(excess, account.currency),
@@ -172,42 +164,15 @@ export function shopWords(
       };
     },
 
-    news({account}) {
-      const kind = newsWording(account.news);
-      return kind && t(`shops.news.${kind}`);
-    },
-
-    latest({account: {lastEntry, asOf, currency, store}}) {
-      if (!lastEntry) return t('shops.row.noEntries');
-      return t('shops.row.latest', {
-        day: store.closed
-          ? format.date(lastEntry.day)
-          : format.day(lastEntry.day, asOf),
-        kind: kindOf(lastEntry, t),
-        amount: format.money(lastEntry.amount, currency),
-      });
-    },
-
-    changes(shop, news) {
-      const changes = words
-        .join(...news.map(kind => t(`shops.news.${kind}`)))
-        .toLowerCase();
-      const said = t('shops.detail.changed', {changes});
-      return news.includes('entry') ? `${said}\n${words.latest(shop)}` : said;
-    },
-
-    sentence(shop, openLine) {
-      return words.join(
+    sentence: (shop, news) =>
+      words.join(
         isolate(words.name(shop)),
-        shop.balance === 0 ? null : balanceOf(shop),
+        shop.balance === 0 ? t('book.settled') : balanceOf(shop),
         ...words.dues(shop).map(fact => fact.text),
-        words.credit(shop)?.text,
-        words.news(shop),
-        words.latest(shop),
-        words.place(shop)?.replace(t('store.card.and'), t('shops.row.comma')),
-        openLine,
-      );
-    },
+        words.paying(shop)?.text,
+        words.credit(shop, 'brief')?.text,
+        news,
+      ),
 
     score(shop) {
       const outlook = scoreOutlook(shop);

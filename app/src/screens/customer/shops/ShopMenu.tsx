@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {Row} from '../../../components/Row';
+import {useDismissal} from '../../../hooks/useDismissal';
+import type {Leaving} from '../../../hooks/useLeaveShop';
+
+interface Props {
+  title: string;
+  leaving: Leaving;
+  onClose(): void;
+}
+
+/** What is seldom wanted on a shop's page. */
+export function ShopMenu({title, leaving, onClose}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {dialog, stepAside} = useDismissal();
+
+  async function leave(): Promise<void> {
+    await stepAside();
+    onClose();
+    await leaving.ask();
+  }
+
+  return (
+    <Dialog title={title} onClose={onClose} {...dialog}>
+      <Row
+        danger
+        icon="link-off"
+        title={leaving.title}
+        aria-label={leaving.title}
+        disabled={leaving.isPending}
+        onPress={leave}
+      />
+      <Button look="tinted" title={t('common.close')} onPress={onClose} />
+    </Dialog>
+  );
+}
