@@ -62,7 +62,6 @@ export const shops = {
     isInCredit: 'لك عند المحل، ولا شيء عليك',
     nextDue: 'موعد السداد القادم {{date}}',
     closed: 'أغلق هذا المحل دفتره',
-    paying: 'تسديد بالبطاقة لم يكتمل بعد: {{amount}}',
     pay: 'ادفع',
     actionAt: '{{action}}: {{shop, isolate}}',
     comma: '، ',

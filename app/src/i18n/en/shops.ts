@@ -51,7 +51,6 @@ export const shops = {
     isInCredit: 'In credit, nothing to pay',
     nextDue: 'Next due date {{date}}',
     closed: 'This shop has closed its book',
-    paying: 'Card payment of {{amount}} in progress',
     pay: 'Pay',
     actionAt: '{{action}}: {{shop, isolate}}',
     comma: ', ',

@@ -16,7 +16,6 @@ import {useShopWords} from './shopWords';
 export function BalanceCard({shop}: {shop: ShopPosition}): ReactNode {
   const {t} = useTranslation();
   const words = useShopWords();
-  const paying = words.paying(shop);
   const tone = shop.balance < 0 ? 'success' : undefined;
   return (
     <Card testID="standing" style={styles.card}>
@@ -44,7 +43,6 @@ export function BalanceCard({shop}: {shop: ShopPosition}): ReactNode {
         {words.dues(shop).map(fact => (
           <FactLine key={fact.icon} {...fact} />
         ))}
-        {paying && <FactLine {...paying} />}
         <CreditBar shop={shop} />
       </View>
     </Card>

@@ -22,6 +22,7 @@ import {useShopAccounts} from '../../../hooks/useShopAccounts';
 import {useShopNews} from '../../../hooks/useShopNews';
 import type {BookScreenProps} from '../../../navigation/routes';
 import {space} from '../../../theme/metrics';
+import {ShopPayments} from '../pay/ShopPayments';
 import {AboutShop} from './AboutShop';
 import {BalanceCard} from './BalanceCard';
 import {NewsCard} from './NewsCard';
@@ -98,6 +99,7 @@ function LinkedShop({
       ) : (
         <>
           <BalanceCard shop={shop} />
+          <ShopPayments shop={account} />
           <AboutShop store={store} now={now} />
         </>
       )}

@@ -17,6 +17,7 @@ import type {IconName} from '../../../components/Icon';
 import {useReader, type Reader} from '../../../context/Reader';
 import type {Tone} from '../../../theme/palette';
 import {isolate} from '../../../utils/isolate';
+import {paymentFact} from '../pay/paymentWords';
 
 export interface Fact {
   icon: IconName;
@@ -55,7 +56,7 @@ export interface ShopWords {
   due(shop: ShopPosition): Fact;
   /** Each part of the balance, and its date. */
   dues(shop: ShopPosition): Fact[];
-  /** A card payment under way. */
+  /** A card payment under way, or how the latest ended. */
   paying(shop: ShopPosition): Fact | null;
   /** `share` is null where there is no limit to draw. */
   credit(
@@ -141,14 +142,7 @@ export function shopWords(
       ];
     },
 
-    paying: ({account: {openPayment, currency}}) =>
-      openPayment && {
-        icon: 'hourglass-top',
-        tone: 'accent',
-        text: t('shops.row.paying', {
-          amount: format.money(openPayment.amount, currency),
-        }),
-      },
+    paying: shop => paymentFact(shop.account, t, format),
 
     credit({account}, length) {
       if (account.store.closed) return null;
