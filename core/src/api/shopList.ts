@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {ENTRY_TYPES} from '../standing/standing';
 import {accountReply} from './accounts';
 import {entryReply} from './entries';
+import {accountPaymentFields} from './payments';
 import {amount, day, id} from './replyFields';
 import {publicStoreReply} from './stores';
 import {NEWS_KINDS, PAY_MODES} from './vocabulary';
@@ -46,6 +47,6 @@ export const shopAccountReply = accountReply.extend({
   news: z.array(z.enum(NEWS_KINDS)),
   /** The same in detail, oldest first. */
   changes: z.array(accountChangeNote),
-  openPayment: z.object({id, amount}).nullable(),
+  ...accountPaymentFields,
 });
 export type ShopAccount = z.infer<typeof shopAccountReply>;

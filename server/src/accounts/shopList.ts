@@ -1,15 +1,11 @@
-import {
-  newsKinds,
-  toAmount,
-  type Page,
-  type ShopAccount,
-} from '@credit-book/core';
+import {newsKinds, type Page, type ShopAccount} from '@credit-book/core';
 import {sql} from 'kysely';
 import {permit, type Caller} from '../access';
 import type {Book} from '../book';
 import {query} from '../db/query';
 import {entriesByIds} from '../entries/lists';
 import {entryView} from '../entries/view';
+import {paymentsInView} from '../payments/inView';
 import {activePayMode} from '../stores/paymentKeys';
 import {publicStoreView} from '../stores/stores';
 import {accountView, lockLedger} from './ledger';
@@ -18,15 +14,8 @@ import {unseenChanges} from './news';
 const heldAccounts = query((db, p: {userId: string}) =>
   db
     .selectFrom('accounts')
-    .leftJoin('payments', join =>
-      join
-        .onRef('payments.accountId', '=', 'accounts.id')
-        .on('payments.state', '=', sql.lit('initiated' as const)),
-    )
     .selectAll('accounts')
     .select(eb => [
-      'payments.id as paymentId',
-      'payments.amount as paymentAmount',
       eb
         .selectFrom('entries')
         .select('entries.id')
@@ -39,7 +28,19 @@ const heldAccounts = query((db, p: {userId: string}) =>
         .as('lastEntryId'),
     ])
     .where('customerUserId', '=', p.userId)
-    .where(eb => eb('status', '=', 'active').or('balance', '!=', 0))
+    .where(eb =>
+      eb.or([
+        eb('status', '=', 'active'),
+        eb('balance', '!=', 0),
+        eb.exists(
+          eb
+            .selectFrom('payments')
+            .select('payments.id')
+            .whereRef('payments.accountId', '=', 'accounts.id')
+            .where('inView', '=', sql.lit(1 as const)),
+        ),
+      ]),
+    )
     .orderBy('accounts.createdAt')
     .orderBy('accounts.id'),
 );
@@ -48,17 +49,22 @@ const storesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
   db.selectFrom('stores').selectAll().where(oneOf('id', p.ids)),
 );
 
-/** The customer's whole list, in three statements however long it is. */
+/** The customer's whole list, in four statements however long it is. */
 export async function listShops(
   book: Book,
   {userId}: Caller,
 ): Promise<Page<ShopAccount>> {
   const accounts = await book.db.all(heldAccounts, {userId});
-  const [stores, entries] = await Promise.all([
+  const [stores, entries, paymentsOf] = await Promise.all([
     book.db.all(storesByIds, {ids: accounts.map(row => row.storeId)}),
     book.db.all(entriesByIds, {
       ids: accounts.flatMap(row => row.lastEntryId ?? []),
     }),
+    paymentsInView(
+      book.db,
+      userId,
+      accounts.map(row => row.id),
+    ),
   ]);
   const storeById = new Map(stores.map(store => [store.id, store]));
   const lastEntries = new Map(
@@ -69,7 +75,6 @@ export async function listShops(
   const items = accounts.flatMap((account): ShopAccount[] => {
     const store = storeById.get(account.storeId);
     if (!store) return [];
-    const {paymentId, paymentAmount} = account;
     const changes = unseenChanges(account);
     return [
       {
@@ -82,10 +87,7 @@ export async function listShops(
         lastEntry: lastEntries.get(account.id) ?? null,
         news: newsKinds(changes),
         changes,
-        openPayment:
-          paymentId && paymentAmount
-            ? {id: paymentId, amount: toAmount(paymentAmount)}
-            : null,
+        ...paymentsOf(account.id),
       },
     ];
   });

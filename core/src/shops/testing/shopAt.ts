@@ -54,6 +54,7 @@ function accountAt(name: string, terms: Terms = {}): ShopAccount {
     news: [],
     changes: [],
     openPayment: null,
+    payments: [],
     store: {
       id: name,
       name,
