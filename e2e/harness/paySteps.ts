@@ -8,13 +8,19 @@ export async function owingByCard(world: World, owed, payMode = 'live') {
   const customer = await world.customer();
   const shop = await shopOf(world, customer, {altName: 'بقالة النور'});
   await shop.call('PUT', '/stores/me/payment', {
-    testSecretKey: 'made-up test key',
-    liveSecretKey: 'made-up live key',
+    testSecretKey: 'sk_test_made_up',
+    liveSecretKey: 'sk_live_made_up',
     payMode,
   });
   await shop.enter('charge', owed);
   return {customer, shop};
 }
+
+const ARABIC_BUTTONS = {
+  Approve: 'قبول البطاقة',
+  Decline: 'رفض البطاقة',
+  Cancel: 'إلغاء',
+};
 
 export function payerAt(page: Page, language = 'en') {
   const t = wordsIn(language);
@@ -26,13 +32,18 @@ export function payerAt(page: Page, language = 'en') {
         .getByTestId('shop')
         .getByRole('button', {name: new RegExp(`^${t('shops.row.pay')}`)})
         .click(),
+    openShop: () => page.getByTestId('shop-name').click(),
     async otherAmount(typed) {
       await page.getByRole('radio', {name: t('pay.choice.other')}).click();
       await page.getByLabel(t('pay.amount'), {exact: true}).fill(typed);
     },
     toCard: () => press(t('pay.toCard')),
     formButton: (name: 'Approve' | 'Decline' | 'Cancel') =>
-      page.frameLocator('iframe').getByRole('button', {name}),
+      page
+        .frameLocator('iframe')
+        .getByRole('button', {
+          name: language === 'ar' ? ARABIC_BUTTONS[name] : name,
+        }),
     heading: key => page.getByRole('heading', {name: t(key)}),
     backToShop: () => press(t('pay.backToShop')),
   };

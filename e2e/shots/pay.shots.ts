@@ -32,8 +32,28 @@ scenes('pay', async ({world, open, snap, t, language}) => {
   await payAgain();
   await payer.toCard();
   await payer.formButton('Decline').click();
-  await payer.heading('pay.failed').waitFor();
-  await snap(page, 'pay-failed');
+  await payer.heading('pay.ending.declined.title').waitFor();
+  await snap(page, 'pay-declined');
+
+  await payer.press(t('common.retry'));
+  await payer.toCard();
+  await payer.formButton('Approve').waitFor();
+  await page.route('**/cancel', route => route.abort(), {times: 1});
+  await payer.press(t('common.back'));
+  await payer.press(t('pay.leave.confirm'));
+  await page.getByText(t('pay.notCancelled')).waitFor();
+  await snap(page, 'pay-not-cancelled');
+  await payer.press(t('common.back'));
+  await page.getByRole('button', {name: t('pay.resume')}).waitFor();
+  await snap(page, 'pay-in-progress');
+  await payer.press(t('shops.row.pay'));
+  await snap(page, 'pay-covered');
+  await payer.backToShop();
+  await payer.press(t('pay.resume'));
+  await payer.formButton('Approve').waitFor();
+  world.setTime(world.now() + 31 * 60_000);
+  await payer.heading('pay.ending.timed_out.title').waitFor();
+  await snap(page, 'pay-timed-out');
 
   await shop.call('PUT', '/stores/me/payment', {payMode: 'test'});
   await customer.call('POST', '/payments', {

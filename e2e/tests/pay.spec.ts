@@ -42,8 +42,7 @@ test('acceptance 8: a declined card shows Failed and leaves the balance', async 
   await payer.payFromList();
   await payer.toCard();
   await payer.formButton('Decline').click();
-  await expect(payer.heading('pay.failed')).toBeVisible();
-  await expect(page.getByText('The card was declined')).toBeVisible();
+  await expect(payer.heading('pay.ending.declined.title')).toBeVisible();
   await payer.backToShop();
   await expect(page.getByTestId('balance')).toContainText('40.000');
   await expect(page.getByTestId('entry')).toHaveCount(1);
@@ -104,8 +103,9 @@ test('leaving the card form asks first, and cancels the payment', async ({
   const page = await open(customer);
   const payer = payerAt(page);
   await payer.payFromList();
-  await expect(page.getByText('Starting another cancels it')).toContainText(
-    '5.000',
+  await expect(page.getByText(/5\.000 in progress/).last()).toBeVisible();
+  await expect(page.getByRole('radio', {name: 'The rest'})).toContainText(
+    '35.000',
   );
   await payer.toCard();
   await expect(payer.formButton('Approve')).toBeVisible();
@@ -118,7 +118,7 @@ test('leaving the card form asks first, and cancels the payment', async ({
   await expect(page.getByTestId('shop-balance')).toBeVisible();
   await expect
     .poll(async () => (await customer.call('GET', '/me/accounts')).items)
-    .toMatchObject([{openPayment: null, balance: '40.000'}]);
+    .toMatchObject([{payments: [], balance: '40.000'}]);
 });
 
 test('an unreachable server shows Failed, and a charge that went through appears by itself', async ({
@@ -147,6 +147,44 @@ test('an unreachable server shows Failed, and a charge that went through appears
   await expect(page.getByTestId('balance')).toContainText('25.000', {
     timeout: 30_000,
   });
+});
+
+test('the sandbox’s form has the app’s language, digits and theme', async ({
+  world,
+  open,
+}) => {
+  const {customer} = await owingByCard(world, '40');
+  const page = await open(customer, {language: 'ar', colorScheme: 'dark'});
+  const payer = payerAt(page, 'ar');
+  await payer.payFromList();
+  await payer.toCard();
+  const form = page.frameLocator('iframe');
+  await expect(form.locator('html')).toHaveClass('dark');
+  await expect(form.locator('body')).toHaveCSS(
+    'background-color',
+    'rgb(18, 18, 18)',
+  );
+  await expect(form.locator('main')).toContainText('٤٠٫٠٠٠');
+  await expect(form.locator('main')).not.toContainText(/[a-z\d]/i);
+});
+
+test('two quick touches on Pay stop at the amount', async ({world, open}) => {
+  const {customer} = await owingByCard(world, '40');
+  const page = await open(customer);
+  const payer = payerAt(page);
+  await payer.openShop();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await payer.press('Pay');
+  await page.clock.runFor(300);
+  // Not a browser's double click, which is dropped for every button.
+  await page
+    .getByRole('button', {name: 'Continue to card'})
+    .click({force: true});
+  await page.clock.resume();
+  await payer.otherAmount('15');
+  const {items} = await customer.call('GET', '/me/accounts');
+  expect(items[0].payments).toEqual([]);
 });
 
 test.describe('with default settings', () => {

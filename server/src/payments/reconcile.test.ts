@@ -1,6 +1,5 @@
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import type {ShopAccount} from '@credit-book/core';
 import {describe, expect, test} from 'vitest';
 import {Client} from '../testing/client';
 import {
@@ -9,22 +8,7 @@ import {
   testServer,
   type TestServer,
 } from '../testing/testServer';
-import {
-  cardShop,
-  KEYS,
-  providerShop,
-  restart,
-  sandboxServer,
-  submitForm,
-} from './testing/cardShop';
-
-async function reconcileAfter(
-  server: TestServer,
-  wait: Parameters<TestServer['clock']['advance']>[0],
-): Promise<void> {
-  server.clock.advance(wait);
-  await server.runReconciliation();
-}
+import {KEYS, providerShop, reconcileAfter, restart} from './testing/cardShop';
 
 const storedPayments = (server: TestServer) =>
   server.book.db.once(db => db.selectFrom('payments').selectAll());
@@ -70,26 +54,93 @@ describe('without the app', () => {
     expect([...server.logged, ...other.logged]).toEqual([]);
   });
 
-  test('a payment fails at 30 minutes, and a capture at minute 31 is credited once', async () => {
-    const server = await sandboxServer();
-    const shop = await cardShop(server);
-    const openPayment = async () =>
-      (await shop.customer.list<ShopAccount>('/me/accounts'))[0]?.openPayment;
+  test('a form is closed at the gateway at 30 minutes', async () => {
+    const {server, provider, ...shop} = await providerShop();
     const payment = await shop.start('15');
     await reconcileAfter(server, {minutes: 30, ms: -1});
-    expect(await openPayment()).not.toBeNull();
+    expect(await shop.inView()).toEqual(['open 15.000']);
     await reconcileAfter(server, {ms: 1});
-    expect(await openPayment()).toBeNull();
+    expect(provider.at(payment.formUrl).status).toBe('void');
+    expect(await shop.inView()).toEqual(['timed_out 15.000']);
     expect(await shop.poll(payment)).toBe('failed');
+  });
 
-    server.clock.advance({minutes: 1});
-    await submitForm(payment, 'captured');
-    await server.runReconciliation();
+  test('an order to close that was lost is given again', async () => {
+    const {server, provider, ...shop} = await providerShop();
+    await shop.start('15');
+    provider.before = ({url}) => {
+      if (url.endsWith('/void')) throw new Error('down');
+    };
+    await reconcileAfter(server, {minutes: 30});
+    await reconcileAfter(server, {days: 8});
+    expect(await shop.inView()).toEqual(['pending 15.000']);
+    provider.before = () => {};
+    await reconcileAfter(server, {minutes: 60});
+    expect(await shop.inView()).toEqual(['timed_out 15.000']);
+  });
+
+  test('a capture at minute 31 is credited once', async () => {
+    const {server, provider, ...shop} = await providerShop();
+    const payment = await shop.start('15');
+    provider.at(payment.formUrl).status = 'authorising';
+    await reconcileAfter(server, {minutes: 30});
+    expect(await shop.poll(payment)).toBe('failed');
+    provider.at(payment.formUrl).status = 'paid';
+    await reconcileAfter(server, {minutes: 1});
     expect(await shop.balance()).toBe('25.000');
     expect(await shop.poll(payment)).toBe('captured');
     await reconcileAfter(server, {days: 1});
     expect(await shop.cardEntries()).toHaveLength(1);
   });
+
+  test('silence after 8 days off ends nothing, and the payment is credited on time', async () => {
+    const {server, provider, owner, account, ...shop} = await providerShop();
+    server.clock.set('2027-03-09T12:00:00+03:00');
+    provider.at((await shop.start('40')).formUrl).status = 'paid';
+    provider.before = () => Promise.reject(new Error('down'));
+    await reconcileAfter(server, {days: 8});
+    expect(await shop.inView()).toEqual(['pending 40.000']);
+    provider.before = () => {};
+    await reconcileAfter(server, {minutes: 60});
+    expect(await owner.account(account)).toMatchObject({
+      balance: '0.000',
+      score: 100,
+    });
+  });
+
+  test.each([
+    [
+      'the provider’s time',
+      '2027-03-09T09:04:00.000Z',
+      '2027-03-09T09:04:00.000Z',
+    ],
+    ['no time', undefined, '2027-03-09T09:30:00.000Z'],
+    ['a time that cannot be read', 'yesterday', '2027-03-09T09:30:00.000Z'],
+    [
+      'a time before its start',
+      '1970-01-21T00:00:00Z',
+      '2027-03-09T09:00:00.000Z',
+    ],
+  ])(
+    'paid the day before the due day, with %s, and found 60 days later: score 100',
+    async (_, paidAt, occurredAt) => {
+      const {server, provider, owner, account, ...shop} = await providerShop();
+      server.clock.set('2027-03-09T09:00:00Z');
+      Object.assign(provider.at((await shop.start('40')).formUrl), {
+        status: 'paid',
+        paidAt,
+      });
+      server.clock.advance({days: 60});
+      await server.runDailyJob();
+      expect((await owner.account(account)).score).toBeLessThan(100);
+      await server.runReconciliation();
+      expect(await shop.cardEntries()).toMatchObject([{occurredAt}]);
+      expect(await owner.account(account)).toMatchObject({
+        balance: '0.000',
+        score: 100,
+      });
+    },
+  );
 
   test('a capture six days after a cancel is credited, with the key that it started with', async () => {
     const {server, provider, owner, ...shop} = await providerShop();
@@ -129,6 +180,7 @@ describe('without the app', () => {
     provider.at(payment.formUrl).status = 'authorising';
     await reconcileAfter(server, {days: 7});
     expect(server.logged.join()).toContain(provider.at(payment.formUrl).id);
+    expect(await shop.inView()).toEqual(['unconfirmed 15.000']);
     expect(await shop.poll(payment)).toBe('failed');
   });
 

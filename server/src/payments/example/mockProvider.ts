@@ -22,6 +22,8 @@ export interface Checkout {
 
 export interface MockProvider {
   url: string;
+  /** Where its forms' addresses point. It serves none. */
+  formsAt: string;
   checkouts: Checkout[];
   /** The checkout behind a form. A test plays the cardholder by setting its status. */
   at(formUrl: string): Checkout;
@@ -53,11 +55,7 @@ export async function startMockProvider(): Promise<MockProvider> {
         merchantOf(key) === merchantOf(keyOf(request)),
     );
 
-  app.get('/form/:id', (_request, reply) =>
-    reply.type('text/html').send('<label>Cardholder <input></label>'),
-  );
   app.addHook('onRequest', async (request, reply) => {
-    if (request.url.startsWith('/form/')) return;
     provider.requests.push(`${request.method} ${request.routeOptions.url}`);
     await provider.before(request);
     const key = keyOf(request);
@@ -69,7 +67,7 @@ export async function startMockProvider(): Promise<MockProvider> {
     const checkout: Checkout = {
       ...request.body,
       id,
-      url: `${provider.url}/form/${id}`,
+      url: `${provider.formsAt}/${id}`,
       key: keyOf(request),
       livemode: keyOf(request).startsWith('sk_live_'),
       status: 'open',
@@ -84,10 +82,12 @@ export async function startMockProvider(): Promise<MockProvider> {
     return checkout;
   });
 
+  const url = await app.listen({host: '127.0.0.1', port: 0});
   const provider: MockProvider = {
-    url: await app.listen({host: '127.0.0.1', port: 0}),
+    url,
+    formsAt: `${url}/form`,
     checkouts: [],
-    at: formUrl => find(({url}) => url === formUrl),
+    at: formUrl => find(checkout => checkout.url === formUrl),
     revoked: [],
     requests: [],
     before() {},

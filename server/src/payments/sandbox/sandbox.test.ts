@@ -55,6 +55,27 @@ describe('the sandbox’s form', () => {
     expect(page).not.toMatch(/<input|<script/);
   });
 
+  test('follows the reader’s language, digits and theme, also once it has ended', async () => {
+    const shop = await cardShop(await sandboxServer());
+    const {formUrl} = await shop.start('15');
+    const read = async (query: string) =>
+      (await fetch(`${formUrl}?${query}`)).text();
+    const arabic = await read('language=ar&digits=arabic&theme=dark');
+    expect(arabic).toContain('<html lang="ar" dir="rtl" class="dark">');
+    expect(arabic).toContain('١٥٫٠٠٠ دينار كويتي');
+    expect(arabic).not.toContain('Approve');
+    expect(await read('language=ar&digits=western&decimalMark=,')).toContain(
+      '15,000',
+    );
+    const {page} = await submitForm(
+      {formUrl: `${formUrl}?language=en`},
+      'failed',
+    );
+    expect(page).toContain('Declined');
+    expect(page).not.toMatch(/\p{Script=Arabic}/u);
+    expect((await fetch(`${formUrl}?theme="><b>`)).status).toBe(400);
+  });
+
   test('cannot be reached from the payment’s id or with a changed address', async () => {
     const shop = await cardShop(await sandboxServer());
     const payment = await shop.start('15');

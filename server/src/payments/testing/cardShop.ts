@@ -3,6 +3,7 @@ import type {
   Entry,
   PaymentStart,
   PaymentState,
+  ShopAccount,
 } from '@credit-book/core';
 import {onTestFinished, vi} from 'vitest';
 import type {Person} from '../../testing/client';
@@ -25,7 +26,9 @@ export interface CardShop extends Awaited<ReturnType<TestServer['shop']>> {
   /** Such as `201` or `409 payments_off`. */
   tryStart(amount: string): Promise<string>;
   poll(payment: PaymentStart): Promise<PaymentState>;
-  /** These two never ask the gateway. */
+  cancel(payment: PaymentStart): Promise<CardPayment>;
+  /** These three never ask the gateway. This gives such as `pending 15.000`, newest first. */
+  inView(): Promise<string[]>;
   balance(): Promise<string>;
   cardEntries(): Promise<Entry[]>;
 }
@@ -47,12 +50,26 @@ export async function cardShop(
       customer.outcome('POST', '/payments', {accountId, amount}),
     poll: async ({paymentId}) =>
       (await customer.get<CardPayment>(`/payments/${paymentId}`)).state,
+    cancel: ({paymentId}) =>
+      customer.call('POST', `/payments/${paymentId}/cancel`),
+    inView: async () =>
+      (await customer.list<ShopAccount>('/me/accounts')).flatMap(({payments}) =>
+        payments.map(({stage, amount}) => `${stage} ${amount}`),
+      ),
     balance: async () => (await owner.account(account)).balance,
     cardEntries: async () =>
       (await owner.list<Entry>(`/accounts/${accountId}/entries`)).filter(
         ({source}) => source === 'card',
       ),
   };
+}
+
+export async function reconcileAfter(
+  server: TestServer,
+  wait: Parameters<TestServer['clock']['advance']>[0],
+): Promise<void> {
+  server.clock.advance(wait);
+  await server.runReconciliation();
 }
 
 export function sandboxServer(): Promise<TestServer> {

@@ -9,28 +9,31 @@ const owing = balance => ({
   store: madeUpStore({payMode: 'live', closed: false}),
   lastEntry: null,
   news: [],
-  openPayment: null,
+  changes: [],
+  payments: [],
 });
 
-/** At Pay, with a stand-in gateway that gives whatever state is set. */
+/** At Pay, with a stand-in gateway that gives whatever stage is set. */
 async function openPay() {
   const {backend, book} = renderApp({
     user: madeUpUser({displayName: 'Sara Demo', roles: ['customer']}),
     shops: [owing('40.000')],
   });
+  const payment = () => ({
+    id: 'payment',
+    accountId: 'account',
+    amount: '40.000',
+    currency: 'KWD',
+    mode: 'live',
+    stage: gateway.stage,
+    formUrl: 'https://pay.test/form?signed=1',
+    sandbox: false,
+  });
   const gateway = {
-    state: 'initiated',
-    startPayment: jest.fn(async () => ({
-      paymentId: 'payment',
-      formUrl: 'https://pay.test/form',
-    })),
-    payment: async () => ({
-      accountId: 'account',
-      amount: '40.000',
-      currency: 'KWD',
-      mode: 'live',
-      state: gateway.state,
-    }),
+    stage: 'open',
+    startPayment: jest.fn(async () => payment()),
+    payment: async () => payment(),
+    markPaymentSeen: async () => {},
   };
   Object.assign(backend.open(), gateway);
   await signIn();
@@ -41,11 +44,13 @@ async function openPay() {
 test('a web view that fails shows Failed, and Success if the card was charged all the same', async () => {
   const {gateway} = await openPay();
   await press('Continue to card');
-  fireEvent(await screen.findByLabelText('Card form'), 'error');
+  const form = await screen.findByLabelText('Card form');
+  expect(form.props.source).toEqual({uri: 'https://pay.test/form?signed=1'});
+  fireEvent(form, 'error');
   await seen('The card form could not be shown.');
   await seen(/will appear by itself/);
 
-  gateway.state = 'captured';
+  gateway.stage = 'paid';
   await seen('Payment successful');
   expect(gateway.startPayment.mock.calls).toEqual([
     [{accountId: 'account', amount: '40.000'}],
@@ -60,7 +65,7 @@ test('a full balance that has since fallen is refused, explained and brought up 
     new ApiError('invalid_request', 400, {fields: {amount: 'above_balance'}}),
   );
   await press('Continue to card');
-  await seen(/Your balance has changed/);
+  await seen(/What you can pay has changed/);
   await waitFor(() =>
     expect(screen.getByRole('radio', {name: 'Full balance'})).toHaveTextContent(
       /10\.000/,
