@@ -35,14 +35,19 @@ function shortened(copy: PersistedQuery): PersistedQuery {
 
 /** Patching a part of a copy, which is what an updater function does, leaves the rest as old as it was. */
 class AgeKeepingClient extends QueryClient {
-  override setQueryData: QueryClient['setQueryData'] = (key, update, options) =>
-    super.setQueryData(key, update as never, {
-      updatedAt:
-        (typeof update === 'function' &&
-          this.getQueryState(key)?.dataUpdatedAt) ||
-        undefined,
+  override setQueryData: QueryClient['setQueryData'] = (
+    key,
+    update,
+    options,
+  ) => {
+    const patched = typeof update === 'function' && this.getQueryState(key);
+    const updatedAt = (patched && patched.dataUpdatedAt) || undefined;
+    // The library's own signature, which TypeScript cannot match against itself.
+    return super.setQueryData(key, update as never, {
+      updatedAt,
       ...options,
-    });
+    }) as never;
+  };
 }
 
 /**
