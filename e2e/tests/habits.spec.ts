@@ -149,10 +149,10 @@ test('a ledger’s notes and photos leave a device once they are no longer its u
   await phone.getByTestId('shop-name').click();
   await traces(phone).toHaveLength(2);
   await ownerAt(phone).tap('Not my shop');
-  await ownerAt(phone).tap(t('shops.unlink.confirm'));
+  await ownerAt(phone).tap(t('settings.leave.confirm'));
   await traces(phone).toEqual([]);
 
-  // The till is closed while a second customer deletes their data.
+  // The till is closed while a second customer deletes their data. It saw their photo in History alone.
   const mona = await world.customer({displayName: 'Mona Demo'});
   const other = await world.owner();
   const upload = await other.call('POST', '/media', photo);
@@ -163,9 +163,6 @@ test('a ledger’s notes and photos leave a device once they are no longer its u
   const till = await open(other);
   const at = ownerAt(till);
   await at.tap('History');
-  await at.shown('entry').waitFor();
-  await till.getByRole('tab', {name: 'Customers'}).click();
-  await at.openCustomer('Mona Demo');
   await at.shown('entry').waitFor();
   await traces(till).toHaveLength(2);
   await till.goto('about:blank');

@@ -1,38 +1,57 @@
-import {
-  ENTRY_TYPES,
-  type Account,
-  type Entry,
-  type ShopAccount,
-} from '@credit-book/core';
+import type {Account, ShopAccount, Store} from '@credit-book/core';
 import {hashKey, type QueryKey} from '@tanstack/react-query';
 import type {ReadCache} from '../services/readCache';
-import type {EntryPages} from './entryPages';
+import {cacheShelf} from '../services/shelves';
 import {keys} from './queryKeys';
 
-async function forgetLedger(cache: ReadCache, id: string): Promise<void> {
-  const ledger = await cache.forget<EntryPages<Entry>>(keys.ledger(id));
-  for (const {photoKey} of ledger?.pages.flatMap(page => page.items) ?? []) {
-    if (photoKey) await cache.forget(keys.picture(photoKey, 'thumb'));
-  }
+/** Of every copy in memory or on the device, where it is named by its scope and its key in JSON. */
+async function heldKeys({queries}: ReadCache): Promise<QueryKey[]> {
+  const saved = (await cacheShelf.keys()).flatMap(
+    name => /-(\[".*)$/.exec(name)?.[1] ?? [],
+  );
+  const open = queries
+    .getQueryCache()
+    .getAll()
+    .map(query => query.queryHash);
+  return [...new Set([...saved, ...open])].map(hash => JSON.parse(hash));
 }
 
-/** Calls `onGone` for each item of a cached list that was `intact` and is now missing or no longer so. */
+/** A picture outlasts the page of entries that led to it, so all go but the logos. The others are fetched again. */
+async function forgetLedgers(cache: ReadCache, ids: string[]): Promise<void> {
+  const {queries} = cache;
+  const logos = [
+    queries.getQueryData<Store | null>(keys.store),
+    ...(queries.getQueryData<ShopAccount[]>(keys.shops) ?? []).map(
+      ({store}) => store,
+    ),
+  ].map(store => store?.logoKey);
+  const mayShowThem = ([kind, id]: QueryKey): boolean =>
+    kind === 'history' ||
+    (kind === 'account' && ids.includes(id as string)) ||
+    (kind === 'picture' && !logos.includes(id as string));
+  await Promise.all(
+    (await heldKeys(cache)).filter(mayShowThem).map(key => cache.forget(key)),
+  );
+}
+
+/** Forgets the ledger of each item of a cached list that was `intact` and is now missing or no longer so. */
 function watchList<Item extends {id: string}>(
-  {queries}: ReadCache,
+  cache: ReadCache,
   queryKey: QueryKey,
   intact: (item: Item) => boolean,
-  onGone: (id: string) => Promise<unknown>,
 ): () => void {
+  const {queries} = cache;
   const hash = hashKey(queryKey);
   let known = queries.getQueryData<Item[]>(queryKey);
   return queries.getQueryCache().subscribe(({query}) => {
     const list = query.state.data as Item[] | undefined;
     if (query.queryHash !== hash || !list || list === known) return;
     const kept = new Set(list.filter(intact).map(({id}) => id));
-    for (const item of known ?? []) {
-      // If the storage fails, sign-out still clears it.
-      if (intact(item) && !kept.has(item.id)) onGone(item.id).catch(() => {});
-    }
+    const gone = (known ?? [])
+      .filter(item => intact(item) && !kept.has(item.id))
+      .map(({id}) => id);
+    // If the storage fails, sign-out still clears it.
+    if (gone.length > 0) forgetLedgers(cache, gone).catch(() => {});
     known = list;
   });
 }
@@ -40,23 +59,11 @@ function watchList<Item extends {id: string}>(
 /** Drops the device's copy of a ledger once it is unlinked, or its other side deletes their data. Returns what stops it. */
 export function forgetLostLedgers(cache: ReadCache): () => void {
   const stops = [
-    watchList<ShopAccount>(
-      cache,
-      keys.shops,
-      account => !account.store.closed,
-      id => forgetLedger(cache, id),
-    ),
+    watchList<ShopAccount>(cache, keys.shops, account => !account.store.closed),
     watchList<Account>(
       cache,
       keys.customers,
       account => !account.customerDeleted,
-      id =>
-        Promise.all([
-          forgetLedger(cache, id),
-          ...[undefined, ...ENTRY_TYPES].map(type =>
-            cache.forget(keys.history({type})),
-          ),
-        ]),
     ),
   ];
   return () => stops.forEach(stop => stop());

@@ -1,5 +1,6 @@
 import type {SignInReply, User} from '@credit-book/core';
 import type {Backend} from './backend';
+import {onWake} from './connectivity';
 import {
   eraseCredentials,
   readCredentials,
@@ -8,6 +9,7 @@ import {
 } from './credentials';
 import {identifyForCrashes} from './device/crashReports';
 import {announce, onAnnounce} from './device/tabSignal';
+import {dropUnsent, dropUnsentOfErased} from './leftovers';
 import {openReadCache, type ReadCache} from './readCache';
 import type {Repository} from './repository';
 import {cacheShelf} from './shelves';
@@ -16,6 +18,7 @@ import {cacheShelf} from './shelves';
 export interface Session {
   /** Names this user and server in storage keys. */
   scope: string;
+  server: string;
   userId: string;
   /** The user as at sign-in, until a newer copy is loaded. */
   firstUser: User;
@@ -28,10 +31,18 @@ export interface Sessions {
   current(): Session | null | undefined;
   /** Whether the server, and not the user, ended the last session. */
   wasRefused(): boolean;
+  /** Whether the last session ended with the deletion of its user. */
+  wasErased(): boolean;
   subscribe(listener: () => void): () => void;
   begin(server: string, reply: SignInReply): Promise<void>;
   signOut(): Promise<void>;
+  /** Whether the server says that the signed-in user has been deleted. False without an answer. */
+  askIfErased(): Promise<boolean>;
+  /** Ends the session of a deleted user, and removes their unsent work too. */
+  endErased(): Promise<void>;
 }
+
+type Ending = 'signedOut' | 'refused' | 'erased';
 
 const TOPIC = 'session';
 const USER_KEY = 'signed-in-user';
@@ -42,27 +53,50 @@ const scopeOf = ({userId, server}: Credentials): string =>
 /** Keeps who is signed in, the same in every browser tab. */
 export function keepSessions(backend: Backend): Sessions {
   let session: Session | null | undefined;
-  let refused = false;
+  let ending: Ending = 'signedOut';
   const listeners = new Set<() => void>();
 
   function show(next: Session | null): void {
     session?.cache.stopSaving();
     session?.cache.queries.clear();
     session = next;
+    if (next) ending = 'signedOut';
     identifyForCrashes(next?.userId ?? null);
     listeners.forEach(listener => listener());
+    dropLeftovers();
+  }
+
+  /** A deletion can happen unheard: on another device, or with its reply lost. */
+  function dropLeftovers(): void {
+    dropUnsentOfErased(backend, session?.scope).catch(() => {});
+  }
+
+  async function askIfErased(): Promise<boolean> {
+    if (!session) return false;
+    return backend.wasErased(session.server, session.userId).catch(() => false);
+  }
+
+  async function endRefused(refused: Session): Promise<void> {
+    if (session !== refused) return;
+    const erased = await askIfErased();
+    if (session === refused) await end(erased ? 'erased' : 'refused');
   }
 
   function open(credentials: Credentials, firstUser: User): Session {
     const scope = scopeOf(credentials);
+    let refusal: Promise<void> | undefined;
     const opened: Session = {
       scope,
+      server: credentials.server,
       userId: credentials.userId,
       firstUser,
       cache: openReadCache(scope),
       repository: backend.open(
         credentials,
-        () => session === opened && void end(true),
+        () =>
+          void (refusal ??= endRefused(opened).finally(
+            () => (refusal = undefined),
+          )),
       ),
     };
     return opened;
@@ -79,31 +113,38 @@ export function keepSessions(backend: Backend): Sessions {
       show(open(credentials, user));
   }
 
-  async function end(byServer: boolean): Promise<void> {
-    refused = byServer;
+  async function end(how: Ending): Promise<void> {
+    const scope = session?.scope;
+    if (ending !== 'erased') ending = how;
     // The screens stay up while storage is wiped, and still need what is in memory.
     session?.cache.stopSaving();
     await Promise.all([eraseCredentials(), cacheShelf.clear()]);
+    // Should this fail, it is tried again with the other leftovers.
+    if (how === 'erased' && scope) await dropUnsent(scope).catch(() => {});
     show(null);
     announce(TOPIC);
   }
 
   return {
     current: () => session,
-    wasRefused: () => refused,
+    wasRefused: () => ending === 'refused',
+    wasErased: () => ending === 'erased',
+    askIfErased,
+    endErased: () => end('erased'),
 
     subscribe(listener) {
       listeners.add(listener);
       if (session === undefined) restore().catch(() => show(null));
       const stopListening = onAnnounce(TOPIC, () => void restore());
+      const stopWaking = onWake(dropLeftovers);
       return () => {
+        stopWaking();
         listeners.delete(listener);
         stopListening();
       };
     },
 
     async begin(server, {user, ...tokens}) {
-      refused = false;
       const credentials = {...tokens, server, userId: user.id};
       await cacheShelf.clear();
       await Promise.all([
@@ -116,7 +157,7 @@ export function keepSessions(backend: Backend): Sessions {
 
     async signOut() {
       const credentials = await readCredentials();
-      await end(false);
+      await end('signedOut');
       // Offline the server cannot be told, but the device no longer holds the tokens.
       if (credentials) await backend.signOut(credentials).catch(() => {});
     },

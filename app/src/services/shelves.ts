@@ -4,6 +4,7 @@ export interface Shelf {
   read<Value>(key: string): Promise<Value | null>;
   write(key: string, value: unknown): Promise<void>;
   remove(key: string): Promise<void>;
+  keys(): Promise<string[]>;
   clear(): Promise<void>;
 }
 
@@ -14,6 +15,7 @@ function shelf(name: string): Shelf {
     read: async key => JSON.parse((await storage.getItem(key)) ?? 'null'),
     write: (key, value) => storage.setItem(key, JSON.stringify(value)),
     remove: key => storage.removeItem(key),
+    keys: () => storage.getAllKeys(),
     clear: () => storage.clear(),
   };
 }

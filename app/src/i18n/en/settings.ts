@@ -39,7 +39,7 @@ export const settings = {
     asCustomer:
       'Shops keep the amounts and dates in their books under “Deleted customer”. Notes and photos are deleted.',
     asOwner:
-      'Your store, payment keys, photos and the customers that you added by hand are deleted. Linked customers keep a list of amounts under “Closed shop”.',
+      'Your store, payment keys, photos and the customers who are not linked to the app are deleted. Linked customers keep a list of amounts under “Closed shop”.',
     openBalances:
       'You still have a balance at these shops. Deleting your data does not settle it.',
     unsent_one: '{{count, digits}} entry has not been sent and will be lost.',
@@ -48,6 +48,17 @@ export const settings = {
     owed: 'You owe {{amount}}',
     inCredit: '{{amount}} in credit',
     done: 'Your data has been deleted.',
+    losesBook:
+      'You lose the whole book of {{shop, isolate}}, with every record of who owes you.',
+    ledgers_one: '{{count, digits}} ledger',
+    ledgers_other: '{{count, digits}} ledgers',
+    owedToYou: '{{amount}} owed to you',
+    heldByYou: '{{amount}} that you hold for customers',
+    typeName: 'This cannot be undone. To go on, type “{{shop, isolate}}”.',
+    shopName: 'Shop’s name',
+    wrongName: 'That is not your shop’s name.',
+    inDoubt:
+      'The server did not answer, so your data may or may not have been deleted. Check your connection and try again.',
     confirmTitle: 'Delete everything?',
     confirmHelp: 'This cannot be undone.',
     confirm: 'Delete for good',

@@ -1,30 +1,55 @@
-import {toFils} from '@credit-book/core';
-import type {ReactNode} from 'react';
+import {toFils, type Account, type Store} from '@credit-book/core';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FailureNotice, Notice, StaleNotice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
-import {Unloaded} from '../../components/States';
+import {Unloaded, Waiting} from '../../components/States';
 import {Txt} from '../../components/Txt';
 import {useOutbox} from '../../context/Outbox';
 import {useConfirm} from '../../context/Prompts';
 import {useFormat} from '../../context/Reader';
+import {useCustomers} from '../../hooks/useCustomers';
 import {useErasure} from '../../hooks/useErasure';
+import {useOwnStoreQuery} from '../../hooks/useOwnStore';
 import {useShopAccounts} from '../../hooks/useShopAccounts';
-import {useUser} from '../../hooks/useUser';
+import {LostLedgers} from './LostLedgers';
+import {ShopNameDialog} from './ShopNameDialog';
 
+/** Nobody may delete their data without first seeing the money that it concerns. */
 export function DeleteData(): ReactNode {
+  const store = useOwnStoreQuery();
+  const {refetch} = store;
+  // It may have been set up on another device.
+  useEffect(() => void refetch(), [refetch]);
+  if (store.data) return <OwnerDeletion store={store.data} />;
+  if (store.data === undefined || store.isError)
+    return <Unloaded query={store} />;
+  return store.isFetchedAfterMount ? <Deletion /> : <Waiting />;
+}
+
+function OwnerDeletion({store}: {store: Store}): ReactNode {
+  const customers = useCustomers(true);
+  if (!customers.data) return <Unloaded query={customers} />;
+  return <Deletion owned={{store, customers}} />;
+}
+
+interface Props {
+  owned?: {store: Store; customers: UseQueryResult<Account[]>};
+}
+
+function Deletion({owned}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
-  const {roles} = useUser();
+  const [askingName, setAskingName] = useState(false);
   const unsent = useOutbox().items.length;
   const shops = useShopAccounts();
   const erasure = useErasure();
 
-  // Nobody may delete their data without first seeing their open balances.
   if (!shops.data) return <Unloaded query={shops} />;
   const open = shops.data.filter(
     ({balance, store}) => toFils(balance) !== 0 && !store.closed,
@@ -44,17 +69,22 @@ export function DeleteData(): ReactNode {
     <Screen
       footer={
         <>
-          <FailureNotice error={erasure.error} />
+          {erasure.inDoubt ? (
+            <Notice tone="warning" text={t('settings.erase.inDoubt')} />
+          ) : (
+            <FailureNotice error={erasure.error} />
+          )}
           <Button
             danger
             icon="delete-forever"
             title={t('settings.erase.title')}
             busy={erasure.isPending}
-            onPress={askToErase}
+            onPress={owned ? () => setAskingName(true) : askToErase}
           />
         </>
       }>
-      <StaleNotice query={shops} />
+      {owned && <LostLedgers {...owned} />}
+      {shops.data.length > 0 || !owned ? <StaleNotice query={shops} /> : null}
       {open.length > 0 && (
         <Card>
           <Notice tone="warning" text={t('settings.erase.openBalances')} />
@@ -82,8 +112,17 @@ export function DeleteData(): ReactNode {
       <Card>
         <Txt>{t('settings.erase.you')}</Txt>
         {shops.data.length > 0 && <Txt>{t('settings.erase.asCustomer')}</Txt>}
-        {roles.includes('owner') && <Txt>{t('settings.erase.asOwner')}</Txt>}
+        {owned && <Txt>{t('settings.erase.asOwner')}</Txt>}
       </Card>
+      {owned && askingName && (
+        <ShopNameDialog
+          store={owned.store}
+          onAnswer={yes => {
+            setAskingName(false);
+            if (yes) erasure.mutate();
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import {toFils, type Account, type Store} from '@credit-book/core';
+import type {UseQueryResult} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {Notice, StaleNotice} from '../../components/Notice';
+import {Row} from '../../components/Row';
+import {useFormat} from '../../context/Reader';
+
+interface Props {
+  store: Store;
+  customers: UseQueryResult<Account[]>;
+}
+
+/** What an owner gives up with their store. */
+export function LostLedgers({store, customers}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const balances = (customers.data ?? []).map(({balance}) => toFils(balance));
+  const total = (sign: 1 | -1): number =>
+    balances.reduce((sum, fils) => sum + Math.max(sign * fils, 0), 0);
+  const [owed, held] = [total(1), total(-1)];
+  return (
+    <>
+      <StaleNotice query={customers} />
+      <Card>
+        <Notice
+          tone="danger"
+          text={t('settings.erase.losesBook', {shop: format.storeName(store)})}
+        />
+        <Row
+          icon="menu-book"
+          title={t('settings.erase.ledgers', {count: balances.length})}
+        />
+        <Row
+          icon="payments"
+          title={t('settings.erase.owedToYou', {
+            amount: format.money(owed, store.currency),
+          })}
+        />
+        {held > 0 && (
+          <Row
+            icon="savings"
+            title={t('settings.erase.heldByYou', {
+              amount: format.money(held, store.currency),
+            })}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
