@@ -155,9 +155,32 @@ test.each(['owner', 'customer'] as const)(
       balance: '5.000',
       customerUserId: null,
     });
-    const rescan = await owner.send('POST', '/accounts/link', {
-      qrToken: customer.user.qrToken,
-    });
+    const {qrToken} = await customer.get<{qrToken: string}>('/me');
+    expect(qrToken === customer.user.qrToken).toBe(side === 'owner');
+    const rescan = await owner.send('POST', '/accounts/link', {qrToken});
     expect(rescan.error?.link?.accountId).toBe(account.id);
   },
 );
+
+test('a shop that was left cannot use the code that it kept, and the customer’s other devices are told', async () => {
+  const {server} = await counter();
+  const {owner, customer, account} = await server.shop();
+  const elsewhere = await (await server.shop()).owner.link(customer);
+  const otherDevice = await customer.events();
+  await customer.call('DELETE', `/accounts/${account.id}/link`);
+  expect(await otherDevice.next()).toEqual({userId: customer.user.id});
+
+  const {qrToken} = customer.user;
+  for (const how of [
+    {},
+    {confirm: false},
+    {accountId: account.id, confirm: true},
+  ]) {
+    expect(
+      await owner.outcome('POST', '/accounts/link', {qrToken, ...how}),
+    ).toBe('404 code_not_recognised');
+  }
+  expect(await customer.list('/me/accounts')).toMatchObject([
+    {id: elsewhere.id},
+  ]);
+});

@@ -2,6 +2,7 @@ import {
   HOMELANDS,
   parsePhone,
   type Account,
+  type Currency,
   type LinkRequest,
 } from '@credit-book/core';
 import {ownStoreId, permit, type Caller} from '../access';
@@ -11,6 +12,8 @@ import {query} from '../db/query';
 import type {UserRow} from '../db/schema';
 import {Refusal} from '../errors';
 import {holdStore} from '../stores/stores';
+import {lockUser} from '../users/users';
+import {randomToken} from '../vault';
 import {openAccount, type Outcome} from './accounts';
 import {
   ledgerView,
@@ -40,6 +43,16 @@ const linkedAccount = query((db, p: {storeId: string; userId: string}) =>
     .where('customerUserId', '=', p.userId)
     .where('storeId', '=', p.storeId),
 );
+
+const forgetFormerLink = query((db, p: {id: string}) =>
+  db.deleteFrom('formerLinks').where('accountId', '=', p.id),
+);
+
+/** A user's phone as a store of this currency keeps it. */
+export function phoneAtStore(user: UserRow, currency: Currency): string | null {
+  const parsed = parsePhone(user.phone ?? '', HOMELANDS[currency].country);
+  return parsed.ok ? parsed.value : null;
+}
 
 interface Person {
   storeId: string;
@@ -94,6 +107,11 @@ async function setCustomer(
   customerUserId: string | null,
 ): Promise<Account> {
   book.events.accountChanged(tx, ledger);
+  if (ledger.customerUserId) {
+    await tx.insertAll('formerLinks', [
+      {accountId: ledger.id, userId: ledger.customerUserId},
+    ]);
+  } else await tx.run(forgetFormerLink, ledger);
   const changed = {...ledger, customerUserId, news: '[]'};
   revise(changed);
   await saveLedgers(book, tx, [changed], ['customerUserId']);
@@ -111,11 +129,7 @@ export function linkAccount(
     const store = await holdStore(tx, storeId);
     // Two phones that scan one person take turns, and the second finds the link.
     await tx.lock(`link:${storeId}:${user.id}`);
-    const parsed = parsePhone(
-      user.phone ?? '',
-      HOMELANDS[store.currency].country,
-    );
-    const phone = parsed.ok ? parsed.value : null;
+    const phone = phoneAtStore(user, store.currency);
     const person = {storeId, userId: user.id, phone};
     const linked = await tx.first(linkedAccount, person);
     if (linked && (accountId ?? linked.id) === linked.id) {
@@ -165,17 +179,28 @@ export function linkAccount(
   });
 }
 
+/** A customer who leaves gets a new code, since the shop may have kept the old one. */
 export function unlinkAccount(
   book: Book,
   caller: Caller,
   id: string,
 ): Promise<Account> {
   return book.db.transaction(async tx => {
+    // Before the ledger, as a scan and a deletion lock them.
+    const user = await lockUser(tx, caller.userId);
     const ledger = permit(
       'either',
       caller.userId,
       await lockLedger(book, tx, id),
     );
+    if (ledger.customerUserId === user.id && ledger.closedAt === null) {
+      await tx.updateAll(
+        'users',
+        ['qrToken'],
+        [{...user, qrToken: randomToken()}],
+      );
+      book.events.qrChanged(tx, user.id);
+    }
     return ledger.customerUserId
       ? setCustomer(book, tx, ledger, null)
       : ledgerView(book, ledger);

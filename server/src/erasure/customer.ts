@@ -1,15 +1,15 @@
-import {DELETED_CUSTOMER} from '@credit-book/core';
+import {DELETED_CUSTOMER, foldText} from '@credit-book/core';
 import {
   lockLedgers,
   revise,
   saveLedgers,
   type Ledger,
 } from '../accounts/ledger';
-import {NAMELESS} from '../accounts/linking';
+import {NAMELESS, phoneAtStore} from '../accounts/linking';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
-import type {AccountRow} from '../db/schema';
+import type {AccountRow, UserRow} from '../db/schema';
 import {dropUnused} from '../media/media';
 import {blankLedgers, deleteLedgers} from './ledgers';
 
@@ -27,8 +27,19 @@ const accountsNaming = query((db, p: {userId: string}) => {
   return by('customerUserId').union([
     by('nameFromUserId'),
     by('phoneFromUserId'),
+    db
+      .selectFrom('formerLinks')
+      .select('accountId as id')
+      .where('userId', '=', p.userId),
   ]);
 });
+
+const forgetFormerLinks = query((db, p: {userId: string}) =>
+  db
+    .deleteFrom('formerLinks')
+    .where('userId', '=', p.userId)
+    .returning('accountId'),
+);
 
 const displayNameOf = query((db, p: {id: string}) =>
   db.selectFrom('users').select('displayName').where('id', '=', p.id),
@@ -49,9 +60,23 @@ const forgetCardEntries = query((db, p: {ids: string[]}, {oneOf}) =>
     .where(oneOf('paymentId', p.ids)),
 );
 
-/** Linked to them, or made by a scan of them, still under their name and linked to nobody else. */
-function isTheirs(ledger: Ledger, userId: string): boolean {
-  return (ledger.customerUserId ?? ledger.nameFromUserId) === userId;
+/** Copied from their profile, or typed as it stands there. */
+function carriesProfile(ledger: Ledger, user: UserRow): boolean {
+  const phone = phoneAtStore(user, ledger.currency);
+  const name = foldText(user.displayName);
+  return (
+    [ledger.nameFromUserId, ledger.phoneFromUserId].includes(user.id) ||
+    (phone !== null && phone === ledger.phone) ||
+    (name !== '' && name === foldText(ledger.name))
+  );
+}
+
+/** A scan can be a mistake, so having been linked last is not enough. A closed shop's ledgers carry no names. */
+function isTheirs(ledger: Ledger, user: UserRow, linkedLast: boolean): boolean {
+  if (ledger.customerUserId) return ledger.customerUserId === user.id;
+  return (
+    linkedLast && (ledger.closedAt !== null || carriesProfile(ledger, user))
+  );
 }
 
 function anonymise(ledger: Ledger): void {
@@ -76,10 +101,12 @@ async function removeCopies(
     ledger.phone = null;
     ledger.phoneFromUserId = null;
   }
-  if (ledger.nameFromUserId === userId && ledger.customerUserId) {
-    const holder = await tx.first(displayNameOf, {id: ledger.customerUserId});
+  if (ledger.nameFromUserId === userId) {
+    // Someone who has left is not named: the shop may no longer read their profile.
+    const id = ledger.customerUserId;
+    const holder = id ? await tx.first(displayNameOf, {id}) : undefined;
     ledger.name = holder?.displayName || NAMELESS;
-    ledger.nameFromUserId = ledger.customerUserId;
+    ledger.nameFromUserId = id;
   }
 }
 
@@ -87,15 +114,20 @@ async function removeCopies(
 export async function forgetCustomer(
   book: Book,
   tx: Transaction,
-  userId: string,
+  user: UserRow,
 ): Promise<void> {
+  const userId = user.id;
   const named = await tx.all(accountsNaming, {userId});
   const ledgers = await lockLedgers(
     book,
     tx,
     named.map(({id}) => id),
   );
-  const theirs = ledgers.filter(ledger => isTheirs(ledger, userId));
+  const left = await tx.all(forgetFormerLinks, {userId});
+  const leftIds = new Set(left.map(({accountId}) => accountId));
+  const theirs = ledgers.filter(ledger =>
+    isTheirs(ledger, user, leftIds.has(ledger.id)),
+  );
   for (const ledger of ledgers) {
     if (theirs.includes(ledger)) anonymise(ledger);
     else await removeCopies(tx, ledger, userId);

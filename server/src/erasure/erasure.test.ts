@@ -21,6 +21,8 @@ import {
 } from '../payments/testing/cardShop';
 import {Person} from '../testing/client';
 import {ON_POSTGRES, type TestServer} from '../testing/testServer';
+import {beginErasure} from './erasure';
+import {accountBatches, clearAccounts} from './owner';
 
 const EMAIL = 'layla.made-up@example.com';
 const NAME = 'ليلى Made-Up';
@@ -123,6 +125,14 @@ async function payByCard(customer: Person, {id}: Account): Promise<void> {
   await customer.get(`/payments/${payment.paymentId}`);
 }
 
+function linkTo(owner: Person, {id}: Account, {user}: Person) {
+  return owner.call('POST', '/accounts/link', {
+    qrToken: user.qrToken,
+    accountId: id,
+    confirm: true,
+  });
+}
+
 async function figuresOf(reader: Person, account: Account) {
   const {balance, pastDue, score, creditLimit} = await reader.account(account);
   const entries = await reader.list<Entry>(`/accounts/${account.id}/entries`);
@@ -200,40 +210,105 @@ describe('a customer who deletes their data', () => {
   test('also goes from accounts since unlinked', async () => {
     const server = await sandboxServer();
     const customer = await layla(server);
-    const [left, renamed, passedOn] = await Promise.all(
-      [1, 2, 3].map(async () => {
-        const {owner} = await cardShop(server);
-        const account = await owner.link(customer);
-        const marks = await fillLedger(owner, account);
-        await payByCard(customer, account);
-        await customer.call('DELETE', `/accounts/${account.id}/link`);
-        return {owner, account, marks, now: () => owner.account(account)};
-      }),
-    );
-    await renamed!.owner.call('PATCH', `/accounts/${renamed!.account.id}`, {
+    async function leaveShop() {
+      const {owner} = await cardShop(server);
+      customer.user = await customer.get('/me');
+      const account = await owner.link(customer);
+      const marks = await fillLedger(owner, account);
+      await payByCard(customer, account);
+      await customer.call('DELETE', `/accounts/${account.id}/link`);
+      return {owner, account, marks, now: () => owner.account(account)};
+    }
+    const [left, renamed, passedOn] = [
+      await leaveShop(),
+      await leaveShop(),
+      await leaveShop(),
+    ];
+    await renamed.owner.call('PATCH', `/accounts/${renamed.account.id}`, {
       name: 'Flat 4',
+      phone: null,
     });
-    await passedOn!.owner.call('POST', '/accounts/link', {
+    await passedOn.owner.call('POST', '/accounts/link', {
       qrToken: (await server.person({displayName: 'Another'})).user.qrToken,
-      accountId: passedOn!.account.id,
+      accountId: passedOn.account.id,
       confirm: true,
     });
 
     await customer.call('DELETE', '/me');
     expect(
-      await traces(server, [...identityOf(server, customer), ...left!.marks]),
+      await traces(server, [...identityOf(server, customer), ...left.marks]),
     ).toEqual([]);
     const rest = {phone: null, balance: '20.000'};
     expect([
-      await left!.now(),
-      await renamed!.now(),
-      await passedOn!.now(),
+      await left.now(),
+      await renamed.now(),
+      await passedOn.now(),
     ]).toMatchObject([
       {...rest, name: DELETED_CUSTOMER, customerDeleted: true},
       {...rest, name: 'Flat 4', customerDeleted: false},
       {...rest, name: 'Another', customerDeleted: false},
     ]);
-    expect(await traces(server, passedOn!.marks)).toEqual(passedOn!.marks);
+    expect(await traces(server, passedOn.marks)).toEqual(passedOn.marks);
+  });
+
+  test.each([
+    ['phone', {name: 'Flat 4', phone: PHONE.slice(4)}, true],
+    ['name', {name: ' ليلي  made-up'}, true],
+    ['neither', {name: 'Flat 4', phone: '55500000'}, false],
+  ])(
+    'goes from a ledger typed by hand and unlinked since, by what it carries: %s',
+    async (_, typed, theirs) => {
+      const server = await sandboxServer();
+      const {owner} = await server.shop();
+      const customer = await layla(server);
+      const account = await owner.addAccount(typed);
+      const marks = await fillLedger(owner, account);
+      await linkTo(owner, account, customer);
+      await customer.call('DELETE', `/accounts/${account.id}/link`);
+
+      await customer.call('DELETE', '/me');
+      expect(
+        await traces(server, [...identityOf(server, customer), ...marks]),
+      ).toEqual(theirs ? [] : marks);
+      expect(await owner.account(account)).toMatchObject(
+        theirs
+          ? {name: DELETED_CUSTOMER, phone: null}
+          : {name: account.name, phone: account.phone},
+      );
+    },
+  );
+
+  test('scanned by mistake, takes only their name and phone from the right person’s ledger', async () => {
+    const server = await sandboxServer();
+    const {owner} = await server.shop();
+    const wrong = await layla(server);
+    const right = await server.person({displayName: 'Right'});
+    const account = await owner.link(wrong);
+    await owner.call('DELETE', `/accounts/${account.id}/link`);
+    await linkTo(owner, account, right);
+    const marks = await fillLedger(owner, account);
+    await right.call('DELETE', `/accounts/${account.id}/link`);
+
+    await wrong.call('DELETE', '/me');
+    expect(
+      await traces(server, [...identityOf(server, wrong), ...marks]),
+    ).toEqual(marks);
+    expect(await owner.account(account)).toMatchObject({
+      name: '—',
+      phone: null,
+      customerDeleted: false,
+    });
+  });
+
+  test('can be asked about by a device that missed the reply', async () => {
+    const server = await sandboxServer();
+    const customer = await layla(server);
+    const ask = (id: string) => server.nobody.get(`/erasures/${id}`);
+    expect(await ask(customer.user.id)).toEqual({erased: false});
+    await customer.call('DELETE', '/me');
+    await server.runDailyJob();
+    expect(await ask(customer.user.id)).toEqual({erased: true});
+    expect(await ask(randomUUID())).toEqual({erased: false});
   });
 
   test('still has an open payment credited to the shop', async () => {
@@ -347,6 +422,50 @@ describe('an owner who deletes their data', () => {
     expect(await traces(server, [account.id])).toEqual([]);
   });
 
+  test('is out at once, and a deletion cut short is finished at the next start', async () => {
+    const server = await sandboxServer();
+    const {book} = server;
+    const owner = await layla(server);
+    const store = await owner.saveStore();
+    const customer = await server.person({displayName: 'Customer'});
+    const account = await owner.link(customer);
+    const byHand = await owner.addAccount({name: 'Abu Made-Up'});
+    const marks = [
+      byHand.name,
+      ...(await fillLedger(owner, account)),
+      ...(await fillLedger(owner, byHand)),
+    ];
+    await book.db.transaction(async tx => {
+      const [row] = await tx.once(db =>
+        db.selectFrom('accounts').selectAll().where('id', '=', byHand.id),
+      );
+      await tx.insertAll(
+        'accounts',
+        Array.from({length: 200}, () => ({...row!, id: randomUUID()})),
+      );
+    });
+    const before = await figuresOf(customer, account);
+
+    const userId = owner.user.id;
+    await beginErasure(book, {userId, storeId: store.id, sessionId: ''});
+    const [first, ...later] = await accountBatches(book.db, store.id);
+    await book.db.transaction(tx => clearAccounts(book, tx, first!, userId));
+    expect(later.length).toBeGreaterThan(1);
+    expect(await owner.outcome('GET', '/me')).toBe('401 unauthorized');
+    expect(await customer.list('/me/accounts')).toMatchObject([
+      {store: {closed: true, name: CLOSED_SHOP}},
+    ]);
+    await server.close();
+
+    const restarted = await server.another();
+    await restarted.runDailyJob();
+    expect(
+      await traces(restarted, [...identityOf(restarted, owner), ...marks]),
+    ).toEqual([]);
+    customer.url = restarted.url;
+    expect(await figuresOf(customer, account)).toEqual(before);
+  });
+
   test('with no linked customer, leaves no store at all', async () => {
     const server = await sandboxServer();
     const {owner, customer, store, account} = await cardShop(server);
@@ -395,3 +514,16 @@ test.skipIf(ON_POSTGRES)(
     expect(await traces(server, [EMAIL])).toEqual([]);
   },
 );
+
+test.runIf(ON_POSTGRES)('a deletion is followed by a vacuum', async () => {
+  const server = await sandboxServer();
+  await (await layla(server)).call('DELETE', '/me');
+  await server.runDailyJob();
+  const vacuumed = sql`(select relname as name from pg_stat_user_tables where last_vacuum is not null)`;
+  const tables = await server.book.db.once(db =>
+    db.selectFrom(vacuumed.$castTo<{name: string}>().as('t')).select('name'),
+  );
+  expect(tables.map(({name}) => name)).toEqual(
+    expect.arrayContaining(['users', 'accounts', 'entries', 'media']),
+  );
+});

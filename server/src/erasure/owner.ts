@@ -1,13 +1,15 @@
 import {CLOSED_SHOP} from '@credit-book/core';
 import {lockLedgers, revise, saveLedgers} from '../accounts/ledger';
 import type {Book} from '../book';
-import type {Transaction} from '../db/database';
+import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {StoreRow} from '../db/schema';
 import {Refusal} from '../errors';
 import {unsettledPayments} from '../payments/reconcile';
 import {PERSON_COLUMNS} from './customer';
 import {blankLedgers, deleteLedgers} from './ledgers';
+
+const ROWS_AT_ONCE = 300;
 
 /** What is left keeps its currency and zone, by which its ledgers are read. */
 const BLANK_STORE = {
@@ -35,22 +37,26 @@ const lockOwnStore = query((db, p: {userId: string}) =>
 );
 
 const accountsOf = query((db, p: {id: string}) =>
-  db.selectFrom('accounts').select('id').where('storeId', '=', p.id),
-);
-
-const forgetRecorder = query((db, p: {id: string; userId: string}) =>
   db
-    .updateTable('entries')
-    .set({createdBy: null})
-    .where('storeId', '=', p.id)
-    .where('createdBy', '=', p.userId),
+    .selectFrom('accounts')
+    .select(['id', 'revision'])
+    .where('storeId', '=', p.id),
 );
 
-const forgetCharges = query((db, p: {id: string}) =>
+const forgetRecorder = query(
+  (db, p: {ids: string[]; userId: string}, {oneOf}) =>
+    db
+      .updateTable('entries')
+      .set({createdBy: null})
+      .where(oneOf('accountId', p.ids))
+      .where('createdBy', '=', p.userId),
+);
+
+const forgetCharges = query((db, p: {ids: string[]}, {oneOf}) =>
   db
     .updateTable('payments')
     .set({providerChargeId: null})
-    .where('storeId', '=', p.id),
+    .where(oneOf('accountId', p.ids)),
 );
 
 const deleteSecrets = query((db, p: {id: string}) =>
@@ -64,43 +70,68 @@ const blankStore = query((db, p: {id: string; now: number}) =>
     .where('id', '=', p.id),
 );
 
-const deleteStore = query((db, p: {id: string}) =>
-  db.deleteFrom('stores').where('id', '=', p.id),
+const deleteIfEmpty = query((db, p: {id: string}) =>
+  db
+    .deleteFrom('stores')
+    .where('id', '=', p.id)
+    .where(({not, exists, selectFrom}) =>
+      not(
+        exists(selectFrom('accounts').select('id').where('storeId', '=', p.id)),
+      ),
+    ),
 );
 
-/** Removes a user's store, if they have one. Its linked customers keep a frozen ledger of amounts. */
+/** Blanks a user's store and freezes its ledgers, whatever their number. Returns its id, if they have one. */
 export async function closeStore(
   book: Book,
   tx: Transaction,
   userId: string,
-): Promise<void> {
+): Promise<string | null> {
   // No payment can start while this lock is held.
   const store = await tx.first(lockOwnStore, {userId});
-  if (!store) return;
+  if (!store) return null;
   // Without the key, money taken later could never be credited.
   if ((await unsettledPayments(tx, store.id)).length > 0) {
     throw new Refusal('payments_open');
   }
+  await tx.run(deleteSecrets, store);
+  await tx.run(blankStore, {...store, now: book.now()});
+  return store.id;
+}
 
-  const accounts = await tx.all(accountsOf, store);
-  const ledgers = await lockLedgers(
-    book,
-    tx,
-    accounts.map(({id}) => id),
-  );
+/** A store's accounts, in groups of about equal work. An account has no more entries than revisions. */
+export async function accountBatches(
+  db: Reader,
+  storeId: string,
+): Promise<string[][]> {
+  const batches: string[][] = [];
+  let rows = Infinity;
+  for (const {id, revision} of await db.all(accountsOf, {id: storeId})) {
+    rows += revision + 1;
+    if (rows > ROWS_AT_ONCE) {
+      batches.push([]);
+      rows = revision + 1;
+    }
+    batches.at(-1)?.push(id);
+  }
+  return batches;
+}
+
+/** Of a closed store. Its linked customers keep a ledger of amounts, and the other accounts go. */
+export async function clearAccounts(
+  book: Book,
+  tx: Transaction,
+  ids: string[],
+  ownerId: string,
+): Promise<void> {
+  const ledgers = await lockLedgers(book, tx, ids);
   await deleteLedgers(
     tx,
     ledgers.filter(ledger => !ledger.customerUserId),
   );
   const kept = ledgers.filter(ledger => ledger.customerUserId);
-  if (kept.length === 0) {
-    await tx.run(deleteStore, store);
-    return;
-  }
-
   for (const ledger of kept) {
     Object.assign(ledger, {
-      ownerId: null,
       name: '',
       nameFromUserId: null,
       phone: null,
@@ -111,8 +142,13 @@ export async function closeStore(
   }
   await saveLedgers(book, tx, kept, PERSON_COLUMNS);
   await blankLedgers(tx, kept);
-  await tx.run(forgetRecorder, {...store, userId});
-  await tx.run(forgetCharges, store);
-  await tx.run(deleteSecrets, store);
-  await tx.run(blankStore, {...store, now: book.now()});
+  await tx.run(forgetRecorder, {ids, userId: ownerId});
+  await tx.run(forgetCharges, {ids});
+}
+
+export async function dropEmptyStore(
+  tx: Transaction,
+  id: string,
+): Promise<void> {
+  await tx.run(deleteIfEmpty, {id});
 }

@@ -1,48 +1,37 @@
-import type {Caller} from '../access';
+import {setTimeout as pause} from 'node:timers/promises';
+import * as z from 'zod';
 import type {Book} from '../book';
-import {query} from '../db/query';
-import {NO_CONTENT, type Api} from '../http/api';
-import {settleStorePayments} from '../payments/reconcile';
-import {lockUser} from '../users/users';
-import {forgetCustomer} from './customer';
-import {closeStore} from './owner';
+import {idParams, NO_CONTENT, type Api} from '../http/api';
+import {beginErasure, finishErasure, wasErased} from './erasure';
 
-const deleteUploads = query((db, p: {id: string}) =>
-  db.deleteFrom('media').where('uploaderId', '=', p.id),
-);
-
-const deleteCodes = query((db, p: {emailHash: string}) =>
-  db.deleteFrom('signInCodes').where('emailHash', '=', p.emailHash),
-);
-
-/** Their sessions go with them. */
-const deleteUser = query((db, p: {id: string}) =>
-  db.deleteFrom('users').where('id', '=', p.id),
-);
-
-async function eraseUser(book: Book, {userId, storeId}: Caller): Promise<void> {
-  if (storeId) await settleStorePayments(book, storeId);
-  await book.db.transaction(async tx => {
-    const user = await lockUser(tx, userId);
-    await closeStore(book, tx, userId);
-    await forgetCustomer(book, tx, userId);
-    await tx.run(deleteUploads, user);
-    await tx.run(deleteCodes, {
-      emailHash: book.vault.digest('email', user.email),
-    });
-    await tx.run(deleteUser, user);
-    tx.shred();
-    book.events.endStreams(tx, userId);
-  });
-}
+/** Most deletions are complete by then. A larger one goes on after its reply. */
+const REPLY_WITHIN_MS = 3000;
 
 export function erasureRoutes(api: Api, book: Book): void {
   api.delete(
     '/me',
     {schema: {summary: 'Delete the user’s data', response: NO_CONTENT}},
     async ({caller}, reply) => {
-      await eraseUser(book, caller);
+      const erasure = await beginErasure(book, caller);
+      await Promise.race([
+        book.jobs.run(stopping => finishErasure(book, erasure, stopping)),
+        pause(REPLY_WITHIN_MS, undefined, {ref: false}),
+      ]);
       return reply.code(204).send();
     },
+  );
+
+  api.get(
+    '/erasures/:id',
+    {
+      // The device that asks has no token that still works.
+      config: {public: true},
+      schema: {
+        summary: 'Whether the user with this id has deleted their data',
+        params: idParams,
+        response: {200: z.object({erased: z.boolean()})},
+      },
+    },
+    async ({params}) => ({erased: await wasErased(book, params.id)}),
   );
 }

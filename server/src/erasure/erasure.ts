@@ -1,0 +1,173 @@
+import {createHash} from 'node:crypto';
+import {setTimeout as pause} from 'node:timers/promises';
+import type {Caller} from '../access';
+import type {Book} from '../book';
+import type {Transaction} from '../db/database';
+import {query} from '../db/query';
+import type {ErasureRow} from '../db/schema';
+import {settleStorePayments} from '../payments/reconcile';
+import {lockUser} from '../users/users';
+import {randomToken} from '../vault';
+import {forgetCustomer} from './customer';
+import {
+  accountBatches,
+  clearAccounts,
+  closeStore,
+  dropEmptyStore,
+} from './owner';
+import {scrubFiles} from './scrub';
+
+const UPLOADS_AT_ONCE = 4;
+/** Between steps. A request needs several turns of the event loop, and should not wait a step for each. */
+const PAUSE_MS = 10;
+
+const receiptOf = (userId: string): string =>
+  createHash('sha256').update(userId).digest('base64url');
+
+const erasureById = query((db, p: {id: string}) =>
+  db.selectFrom('erasures').selectAll().where('id', '=', p.id),
+);
+
+const unfinished = query(db =>
+  db
+    .selectFrom('erasures')
+    .selectAll()
+    .where('scrubbed', '=', 0)
+    .where('userId', 'is not', null),
+);
+
+const deleteCodes = query((db, p: {emailHash: string}) =>
+  db.deleteFrom('signInCodes').where('emailHash', '=', p.emailHash),
+);
+
+const deleteSessions = query((db, p: {userId: string}) =>
+  db.deleteFrom('sessions').where('userId', '=', p.userId),
+);
+
+const deleteSomeUploads = query((db, p: {userId: string}) =>
+  db
+    .deleteFrom('media')
+    .where(
+      'key',
+      'in',
+      db
+        .selectFrom('media')
+        .select('key')
+        .where('uploaderId', '=', p.userId)
+        .limit(UPLOADS_AT_ONCE),
+    ),
+);
+
+const deleteUser = query((db, p: {userId: string}) =>
+  db.deleteFrom('users').where('id', '=', p.userId),
+);
+
+/** Whether this user has deleted their data. */
+export async function wasErased(book: Book, userId: string): Promise<boolean> {
+  return Boolean(await book.db.first(erasureById, {id: receiptOf(userId)}));
+}
+
+/**
+ * Ends the user's access, removes who they were and closes their store, in one short transaction.
+ * Their row stays, blank, for as long as their uploads refer to it. Returns what is left to do.
+ */
+export async function beginErasure(
+  book: Book,
+  {userId, storeId}: Caller,
+): Promise<ErasureRow> {
+  if (storeId) await settleStorePayments(book, storeId);
+  return book.db.transaction(async tx => {
+    const user = await lockUser(tx, userId);
+    const id = receiptOf(userId);
+    const begun = await tx.first(erasureById, {id});
+    if (begun) return begun;
+
+    const closedId = await closeStore(book, tx, userId);
+    await forgetCustomer(book, tx, user);
+    await tx.run(deleteCodes, {
+      emailHash: book.vault.digest('email', user.email),
+    });
+    await tx.updateAll(
+      'users',
+      ['email', 'displayName', 'phone', 'qrToken'],
+      [
+        {
+          ...user,
+          email: userId,
+          displayName: '',
+          phone: null,
+          qrToken: randomToken(),
+        },
+      ],
+    );
+    await tx.run(deleteSessions, {userId});
+    book.events.endStreams(tx, userId);
+    const erasure: ErasureRow = {id, userId, storeId: closedId, scrubbed: 0};
+    await tx.insertAll('erasures', [erasure]);
+    return erasure;
+  });
+}
+
+/** Removes the rest in steps. Each can be repeated, so any process can take over after a crash. */
+async function removeRows(
+  book: Book,
+  erasure: ErasureRow,
+  stopping: AbortSignal,
+): Promise<void> {
+  const {userId, storeId} = erasure;
+  if (!userId) return;
+  async function step<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    await pause(PAUSE_MS);
+    return book.db.transaction(work);
+  }
+
+  if (storeId) {
+    for (const ids of await accountBatches(book.db, storeId)) {
+      if (stopping.aborted) return;
+      await step(tx => clearAccounts(book, tx, ids, userId));
+    }
+    await step(tx => dropEmptyStore(tx, storeId));
+  }
+  while (await step(tx => tx.run(deleteSomeUploads, {userId}))) {
+    if (stopping.aborted) return;
+  }
+  const rest = await step(async tx => {
+    // A request that was under way when the deletion began may have made one.
+    const lateId = await closeStore(book, tx, userId);
+    const left = {...erasure, userId: lateId && userId, storeId: lateId};
+    if (!lateId) await tx.run(deleteUser, {userId});
+    await tx.updateAll('erasures', ['userId', 'storeId'], [left]);
+    tx.shred();
+    return left;
+  });
+  await removeRows(book, rest, stopping);
+}
+
+export async function finishErasure(
+  book: Book,
+  erasure: ErasureRow,
+  stopping: AbortSignal,
+): Promise<void> {
+  try {
+    await removeRows(book, erasure, stopping);
+    await scrubFiles(book, stopping);
+  } catch (err) {
+    book.log.error(
+      {err},
+      'A deletion is left for the next daily job to finish',
+    );
+  }
+}
+
+/** Whatever a crash, a shutdown or a backup interrupted. */
+export async function finishErasures(
+  book: Book,
+  stopping: AbortSignal,
+): Promise<void> {
+  for (const erasure of await book.db.all(unfinished, undefined)) {
+    await finishErasure(book, erasure, stopping);
+  }
+  await scrubFiles(book, stopping);
+}
