@@ -207,15 +207,6 @@ test('saving does not wait for a request, and a stopped outbox sends no more', a
   expect(served).toEqual([]);
 });
 
-test('erasing leaves nothing, even when a reply comes after it', async () => {
-  const {scheduler, served, device, tab, save, rest, finish} = await counter();
-  await save('charge', '1', {photo: PHOTO});
-  await scheduler.runUntil(() => served.includes('/entries 201'));
-  await finish(tab.outbox.erase());
-  await rest();
-  expect([device.shelf.size, device.photos.size]).toEqual([0, 0]);
-});
-
 test('no name is stored, and the figures of sent entries are dropped in time', async () => {
   const {device, tab, account, save, rest, finish} = await counter();
   await save('charge', '1');

@@ -148,6 +148,7 @@ test('a ledger’s notes and photos leave a device once they are no longer its u
   const phone = await open(sara);
   await phone.getByTestId('shop-name').click();
   await traces(phone).toHaveLength(2);
+  await ownerAt(phone).tap('More');
   await ownerAt(phone).tap('Not my shop');
   await ownerAt(phone).tap(t('settings.leave.confirm'));
   await traces(phone).toEqual([]);

@@ -4,8 +4,7 @@ import type {Book} from '../book';
 import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {StoreRow} from '../db/schema';
-import {Refusal} from '../errors';
-import {unsettledPayments} from '../payments/reconcile';
+import {closeStorePayments} from '../payments/reconcile';
 import {PERSON_COLUMNS} from './customer';
 import {blankLedgers, deleteLedgers} from './ledgers';
 
@@ -90,10 +89,7 @@ export async function closeStore(
   // No payment can start while this lock is held.
   const store = await tx.first(lockOwnStore, {userId});
   if (!store) return null;
-  // Without the key, money taken later could never be credited.
-  if ((await unsettledPayments(tx, store.id)).length > 0) {
-    throw new Refusal('payments_open');
-  }
+  await closeStorePayments(tx, store.id);
   await tx.run(deleteSecrets, store);
   await tx.run(blankStore, {...store, now: book.now()});
   return store.id;

@@ -6,7 +6,7 @@ import {
   without,
   withoutOldBases,
 } from './contents';
-import {EMPTY, type Contents, type OutboxItem} from './format';
+import {type Contents, type OutboxItem} from './format';
 import type {OutboxPorts} from './ports';
 import {createSender, type Sender} from './sender';
 import {openStorage, type OutboxStorage} from './storage';
@@ -34,8 +34,6 @@ export interface Outbox
   discard(id: string): Promise<boolean>;
   /** Forgets the figures of entries sent long ago. Call it once every account has been fetched. */
   tidy(): Promise<void>;
-  /** Removes this user's items and their photos, for good. */
-  erase(): Promise<void>;
 }
 
 export function createOutbox(ports: OutboxPorts): Outbox {
@@ -136,15 +134,6 @@ export function createOutbox(ports: OutboxPorts): Outbox {
 
     async tidy() {
       await storage.update(contents => withoutOldBases(contents, clock.now()));
-    },
-
-    async erase() {
-      let erased: OutboxItem[] = [];
-      await storage.update(({items}) => {
-        erased = items;
-        return EMPTY;
-      });
-      await Promise.all(erased.map(item => drop(item.payload.photo)));
     },
   };
 }

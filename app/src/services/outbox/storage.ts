@@ -47,9 +47,7 @@ export function openStorage({
       const stored = await load();
       const changed = change(stored);
       if (changed !== stored) {
-        await (changed === EMPTY
-          ? shelf.remove(key)
-          : shelf.write(key, changed));
+        await shelf.write(key, changed);
         tabs.announce(key);
       }
       publish(changed);
