@@ -2,6 +2,7 @@ import {rollAccounts} from './accounts/rollover';
 import {forgetOldCodes} from './auth/codes';
 import {forgetIdleSessions} from './auth/sessions';
 import type {Book} from './book';
+import {finishErasures} from './erasure/erasure';
 import type {Job} from './jobs';
 import {sweepUploads} from './media/media';
 
@@ -15,5 +16,6 @@ export function dailyJob(book: Book): Job {
     await sweepUploads(book, stopping);
     await forgetOldCodes(book);
     await forgetIdleSessions(book);
+    await finishErasures(book, stopping);
   };
 }

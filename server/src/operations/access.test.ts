@@ -77,6 +77,7 @@ const TABLE: Row[] = [
   {route: 'GET /me', statuses: signedIn(200)},
   {route: 'PATCH /me', statuses: signedIn(200), about: sending({displayName: 'Someone'})},
   {route: 'DELETE /me', statuses: [401, 204, 204, 204, 409]},
+  {route: 'GET /erasures/:id', statuses: anyone(200), about: s => ({path: `/erasures/${s.customer.user.id}`})},
   {route: 'POST /me/qr-token', statuses: signedIn(200)},
   {route: 'GET /me/accounts', statuses: signedIn(200)},
   {route: 'GET /events', statuses: signedIn(200)},
