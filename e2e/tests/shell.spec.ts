@@ -195,6 +195,7 @@ test('a deletion whose reply is lost still clears unsent entries from the device
     await (response.ok() ? route.abort() : route.fulfill({response}));
   });
   await button(page, 'Delete my data').click();
+  await page.getByLabel('Shop’s name').fill('Al Noor Grocery');
   await button(page, 'Delete for good').click();
   await page.getByLabel('E-mail address').waitFor();
   await expect.poll(() => onDevice(page)).not.toContain('Private note');

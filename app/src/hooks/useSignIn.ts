@@ -16,6 +16,7 @@ export type Sending = 'sent' | 'earlier';
 interface SignInSteps {
   server: string;
   wasRefused: boolean;
+  wasErased: boolean;
   changeServer(server: string): Promise<void>;
   sendCode(email: string): Promise<Sending>;
   verify(email: string, code: string): Promise<void>;
@@ -28,6 +29,7 @@ export function useSignIn(): SignInSteps {
   return {
     server,
     wasRefused: sessions.wasRefused(),
+    wasErased: sessions.wasErased(),
     changeServer: next =>
       moveToServer(next, backend, () => prefer({server: next})),
     async sendCode(email) {

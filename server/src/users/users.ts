@@ -97,6 +97,7 @@ export function changeUser(
       ['displayName', 'phone', 'roles', 'locale', 'side', 'qrToken'],
       [user],
     );
+    if (change.qrToken) book.events.qrChanged(tx, id);
     return userView(user);
   });
 }

@@ -17,7 +17,7 @@ export function SignIn(): ReactNode {
   const {t} = useTranslation();
   const {rtl} = useReader();
   const {prefer} = usePreferences();
-  const {server, wasRefused} = useSignIn();
+  const {server, wasRefused, wasErased} = useSignIn();
   const [step, setStep] = useSignInStep();
   const [changingServer, setChangingServer] = useState(false);
   if (!step) return null;
@@ -38,6 +38,7 @@ export function SignIn(): ReactNode {
         />
       ) : (
         <>
+          {wasErased && <Notice text={t('settings.erase.done')} />}
           {wasRefused && <Notice text={t('errors.request.unauthorized')} />}
           <EmailStep
             email={email}
