@@ -20,6 +20,7 @@ import type {Book} from '../book';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow, type Instant} from '../db/schema';
 import {sharedCommits} from '../db/sharedCommits';
+import {scrubLater} from '../erasure/scrub';
 import {Refusal} from '../errors';
 import {
   dropUnused,
@@ -184,7 +185,7 @@ export async function postEntries(
   }
   await saveLedgers(book, tx, changed);
   await dropUnused(tx, unwantedPhotos);
-  if (unwantedPhotos.length > 0) tx.shred();
+  if (unwantedPhotos.length > 0) await scrubLater(tx);
 
   return outcomes.map(outcome =>
     outcome instanceof Refusal
