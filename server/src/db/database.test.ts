@@ -80,7 +80,7 @@ describe('opening a book', () => {
         schema.createTable('later').addColumn('id', 'text'),
       );
     const next = (fails: boolean) =>
-      migrate(db, vault.check, [
+      migrate(db, vault, [
         ...MIGRATIONS,
         async tx => {
           await addTable(tx);

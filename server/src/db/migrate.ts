@@ -1,7 +1,9 @@
 import {StartupError} from '../errors';
+import type {Vault} from '../vault';
 import type {Database, Reader, Transaction} from './database';
 import {createFormat1} from './format1';
 import {upgradeToFormat2} from './format2';
+import {reseal} from './reseal';
 
 export type Migration = (tx: Transaction) => Promise<void>;
 
@@ -46,7 +48,7 @@ export function requireReadable(
 }
 
 /** Keeps other processes from making or upgrading the book until the transaction ends. */
-export async function lockMeta(tx: Transaction): Promise<Meta> {
+async function lockMeta(tx: Transaction): Promise<Meta> {
   await tx.lock('migrate');
   await tx.once(({schema}) =>
     schema
@@ -75,14 +77,15 @@ export async function migrateWithin(
   ]);
 }
 
-/** Brings a book to the newest format in one transaction, or leaves it untouched. */
+/** Brings a book to the newest format and to this secret in one transaction, or leaves it untouched. */
 export function migrate(
   db: Database,
-  secretCheck: string,
+  vault: Vault,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
-  return db.transaction(
-    tx => migrateWithin(tx, secretCheck, migrations),
-    'endless',
-  );
+  return db.transaction(async tx => {
+    const madeWith = vault.matching((await lockMeta(tx)).secretCheck) ?? vault;
+    await migrateWithin(tx, madeWith.check, migrations);
+    if (madeWith !== vault) await reseal(tx, madeWith, vault);
+  }, 'endless');
 }

@@ -6,8 +6,7 @@ import type {Settings} from '../settings';
 import {randomSecret, SECRET_LEAST, Vault} from '../vault';
 import {Database} from './database';
 import {StorageError, type Driver} from './driver';
-import {lockMeta, migrateWithin} from './migrate';
-import {reseal} from './reseal';
+import {migrate} from './migrate';
 import {readSecret, SECRET_FILE, writeSecret} from './secretFile';
 
 export const BOOK_FILE = 'book.sqlite';
@@ -32,15 +31,6 @@ async function secretIn(dataDir: string): Promise<string> {
     );
   }
   return secret;
-}
-
-/** Takes the book to the newest format and to this secret, or leaves it untouched. */
-function bringUpToDate(db: Database, vault: Vault): Promise<void> {
-  return db.transaction(async tx => {
-    const madeWith = vault.matching((await lockMeta(tx)).secretCheck) ?? vault;
-    await migrateWithin(tx, madeWith.check);
-    if (madeWith !== vault) await reseal(tx, madeWith, vault);
-  }, 'endless');
 }
 
 export async function openDriver(
@@ -83,7 +73,7 @@ export async function openDatabase(
       onDelay: err =>
         log?.warn({err}, 'A transaction timed out, and is tried again'),
     });
-    await bringUpToDate(db, vault);
+    await migrate(db, vault);
     return {db, vault};
   } catch (error) {
     await db?.close();

@@ -81,6 +81,8 @@ describe.runIf(!ON_POSTGRES)('SQLite on a disk that is really full', () => {
         '503 unavailable',
       );
     }
+    // As an hour later: the access token is refused, and refreshed.
+    owner.accessToken = 'expired';
     expect((await owner.account(account)).balance).toBe('1.000');
     const {counts} = await backUp(readSettings(first.env), await tempDir());
     expect(counts.entries).toBe(1);
