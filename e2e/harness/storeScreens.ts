@@ -55,6 +55,27 @@ export function storeScreens(page: Page, t) {
       await button(t('map.picker.confirm')).click();
     },
 
+    /** From the first step of set-up. */
+    async toLastStep(pin, phone) {
+      await this.field('name').fill('Al Noor Grocery');
+      await this.next();
+      await button(t('store.location.place')).click();
+      await this.pinAt(pin);
+      await this.field('phone').fill(phone);
+      await this.next();
+    },
+
+    async choose(label, option) {
+      await picker(label).click();
+      await dialog.getByRole('radio', {name: option}).click();
+    },
+
+    async pickTime(field, ...keys) {
+      await field.click();
+      for (const key of keys) await radio(key, dialog).click();
+      await button(t('common.done')).click();
+    },
+
     async pickLogo(file) {
       const choosing = page.waitForEvent('filechooser');
       await page.getByRole('button', {name: t('common.photo.gallery')}).click();

@@ -1,5 +1,6 @@
 import {mapsDrawn} from '../harness/mapSteps';
 import {scenes} from '../harness/scenes';
+import {faultsOn} from '../harness/storeFaults';
 import {logoFile, onStoreTab, storeScreens} from '../harness/storeScreens';
 
 const FULL = {
@@ -181,4 +182,25 @@ scenes('store clashes', async ({world, open, snap, t}) => {
   await ui.pressSave();
   await ui.dialog.locator('.maplibregl-map[aria-busy=false]').nth(1).waitFor();
   await snap(page, 'store-clash-pin');
+});
+
+scenes('store doubts', async ({world, open, snap, t}) => {
+  const owner = await world.owner({
+    addressText: 'Salmiya, Block 4',
+    area: {en: 'Salmiya', ar: 'السالمية'},
+  });
+  const {page, ui} = await onStoreTab(open, owner, t);
+  await ui.edit('location');
+  await ui.button(t('store.location.move')).click();
+  await ui.pinAt('33.3152, 44.3661');
+  await ui.button(t('map.doubt.keep')).click();
+  await ui.picker(t('store.part.timeZone')).scrollIntoViewIfNeeded();
+  await snap(page, 'store-location-far');
+  await faultsOn(page, '**/stores/me').loseReply(502);
+  await ui.pressSave();
+  await ui.button(t('store.edit.later')).waitFor();
+  await snap(page, 'store-unsure');
+  await ui.back();
+  await ui.button(t('saving.leave.confirm')).waitFor();
+  await snap(page, 'store-leave-unsure');
 });

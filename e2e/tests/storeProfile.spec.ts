@@ -79,26 +79,21 @@ test('each section saves by itself, until nothing is missing from the preview', 
 
 test('hours are set without typing', async ({world, open}) => {
   const {page, ui, saved} = await onStoreTab(open, await world.owner(), t);
-  const pickTime = async (field, ...keys) => {
-    await field.click();
-    for (const key of keys) await ui.radio(key, ui.dialog).click();
-    await ui.button('Done').click();
-  };
   await ui.edit('hours');
   await page.getByRole('button', {name: /Same every day/}).click();
-  await pickTime(ui.picker('Closes'), '1', '30', 'am');
+  await ui.pickTime(ui.picker('Closes'), '1', '30', 'am');
   await expect(page.getByText('Closes the next day.')).toBeVisible();
 
   await ui.unfold('Friday');
   await ui.radio('Closed').click();
   await ui.unfold('Sunday');
   await ui.button('Add a shift').click();
-  await pickTime(ui.picker('Closes').first(), '5');
+  await ui.pickTime(ui.picker('Closes').first(), '5');
   await ui.pressSave();
   await expect(
     page.getByRole('group', {name: 'Sunday'}).getByRole('alert'),
   ).toHaveText(t('store.hours.overlap'));
-  await pickTime(ui.picker('Closes').first(), '2');
+  await ui.pickTime(ui.picker('Closes').first(), '2');
   await ui.button('Copy to…').click();
   await page.getByRole('checkbox', {name: 'Monday'}).click();
   await ui.button('Copy').click();
@@ -183,7 +178,7 @@ test('leaving with changes asks, and a draft outlives a lost connection and a cl
   await page.context().setOffline(true);
   await ui.field('name').fill('Al Noor Market');
   await ui.pressSave();
-  await expect(page.getByRole('alert')).toContainText(t('store.edit.offline'));
+  await expect(page.getByRole('alert')).toContainText(t('saving.kept'));
   await ui.button('Finish later').click();
   await expect(ui.card('about')).toContainText('Al Noor Grocery');
 

@@ -7,15 +7,6 @@ const MANAMA = {lat: 26.2285, lng: 50.586};
 const newOwner = world =>
   world.person({displayName: 'Omar Demo', roles: ['owner']});
 
-async function toLastStep(ui, pin, phone) {
-  await ui.field('name').fill('Al Noor Grocery');
-  await ui.next();
-  await ui.button(t('store.location.place')).click();
-  await ui.pinAt(pin);
-  await ui.field('phone').fill(phone);
-  await ui.next();
-}
-
 test('a baker in Manama signs up and opens a book, typing only a name and a phone', async ({
   world,
   open,
@@ -73,7 +64,7 @@ test('set-up outlives a lost connection and a closed app', async ({
   const owner = await newOwner(world);
   const page = await open(owner);
   const ui = storeScreens(page, t);
-  await toLastStep(ui, '29.3375, 48.0756', '50000001');
+  await ui.toLastStep('29.3375, 48.0756', '50000001');
   await ui.field('limit').fill('75.5');
   await ui.field('dueDay').fill('31');
   await page.getByRole('switch').click();
@@ -84,7 +75,7 @@ test('set-up outlives a lost connection and a closed app', async ({
   await ui.field('dueDay').fill('25');
   await page.context().setOffline(true);
   await ui.button(t('store.setup.finish')).click();
-  await expect(page.getByRole('alert')).toContainText(t('store.edit.offline'));
+  await expect(page.getByRole('alert')).toContainText(t('saving.kept'));
 
   await page.context().setOffline(false);
   await page.reload();
@@ -109,7 +100,7 @@ test('going back and moving the pin abroad changes what is proposed', async ({
 }) => {
   const page = await open(await newOwner(world));
   const ui = storeScreens(page, t);
-  await toLastStep(ui, '29.3375, 48.0756', '+965 5000 0001');
+  await ui.toLastStep('29.3375, 48.0756', '+965 5000 0001');
   await ui.field('dueDay').fill('5');
   await page.goBack();
   await ui.button(t('store.location.move')).click();
@@ -133,7 +124,7 @@ test('set-up never overwrites a store made meanwhile on another phone', async ({
   await page.route('**/events', () => {});
   await signIn(page, world, owner.email);
   const ui = storeScreens(page, t);
-  await toLastStep(ui, '29.3375, 48.0756', '50000001');
+  await ui.toLastStep('29.3375, 48.0756', '50000001');
   const first = await owner.call('PUT', '/stores/me', {
     name: 'First',
     category: 'cafe',

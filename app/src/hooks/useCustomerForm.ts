@@ -8,7 +8,6 @@ import {
   typedAmount,
   typedDueDay,
   type Account,
-  type AccountChange,
 } from '@credit-book/core';
 import {useQueryClient} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
@@ -43,16 +42,6 @@ export function useCustomerForm(account?: Account): CustomerForm {
       ),
       dueDay: format.number(account?.dueDay ?? store.defaultDueDay),
     },
-  );
-}
-
-/** Only what was edited, so that a change made on another device meanwhile stays. */
-export function editedTerms(form: CustomerForm, terms: Terms): AccountChange {
-  return Object.fromEntries(
-    Object.entries(terms).filter(([name]) => {
-      const field = name as keyof Terms;
-      return form.getValues(field) !== form.formState.defaultValues?.[field];
-    }),
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {useRef} from 'react';
 import {useRepository} from '../context/Session';
 import {photoForm} from '../services/device/photoFiles';
 import type {LocalPhoto} from '../services/device/types';
@@ -30,8 +31,20 @@ export function useEntryChange({
 }: Entry): (change: Correction) => Promise<void> {
   const queries = useQueryClient();
   const {changeEntry, uploadPicture} = useRepository();
+  // A second upload would make a repeated save look like another edit.
+  const uploaded = useRef<{uri: string; key: string}>(null);
+
+  async function keyOf(photo: LocalPhoto): Promise<string> {
+    if (uploaded.current?.uri !== photo.uri)
+      uploaded.current = {
+        uri: photo.uri,
+        key: await uploadPicture(await photoForm(photo)),
+      };
+    return uploaded.current.key;
+  }
+
   return async ({photo, ...change}) => {
-    const photoKey = photo && (await uploadPicture(await photoForm(photo)));
+    const photoKey = photo && (await keyOf(photo));
     const posting = await changeEntry(id, {...change, photoKey});
     queries.setQueryData<EntryDetail>(
       keys.entry(accountId, id),

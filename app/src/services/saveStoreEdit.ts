@@ -1,55 +1,49 @@
 import {
   mergeSaves,
-  partsOf,
+  type Clash,
+  type Edit,
   type Store,
   type StoreDetails,
-  type StorePart,
 } from '@credit-book/core';
 import {ApiError, failedWith} from './http/ApiError';
 import type {Repository} from './repository';
 
-export interface StoreEdit {
-  /** The store when the edit began. */
-  base: StoreDetails;
-  mine: StoreDetails;
-  /** The newest copy known. */
-  theirs: Store;
-}
-
-export interface Clash {
+export interface Disagreement {
   mine: StoreDetails;
   theirs: StoreDetails;
-  parts: StorePart[];
+  clashes: Clash[];
 }
 
-/** Resolves to the parts in which the other device's version stays, or to null to stop. */
-export type SettleClash = (clash: Clash) => Promise<StorePart[] | null>;
+/** Resolves to the ids of the clashes in which the other device's version stays, or to null to stop. */
+export type Settle = (found: Disagreement) => Promise<string[] | null>;
 
-/** Saves on top of whatever was saved meanwhile, asking only where both changed the same part. Null if the owner stopped. */
+/** Saves on top of whatever was saved since the `known` copy, asking only where both changed the same thing. Null if the owner stopped. */
 export async function saveStoreEdit(
   repository: Pick<Repository, 'saveStore' | 'ownStore'>,
-  {base, mine, theirs}: StoreEdit,
-  settle: SettleClash,
+  edit: Edit<StoreDetails>,
+  known: Store,
+  settle: Settle,
 ): Promise<Store | null> {
-  const {merged, clashes} = mergeSaves(base, mine, theirs);
-  const yielded =
-    clashes.length > 0
-      ? await settle({mine: merged, theirs, parts: clashes})
-      : [];
-  if (!yielded) return null;
-
-  const settled = {...merged, ...partsOf(theirs, yielded)};
-  try {
-    return await repository.saveStore({...settled, version: theirs.version});
-  } catch (error) {
-    if (!failedWith(error, 'stale_version')) throw error;
-    const newer = await repository.ownStore();
-    if (!newer) throw new ApiError('no_store', 404);
-    if (newer.version === theirs.version) throw error;
-    return saveStoreEdit(
-      repository,
-      {base: theirs, mine: settled, theirs: newer},
-      settle,
-    );
+  const asked: string[] = [];
+  const yielded: string[] = [];
+  for (let theirs = known; ;) {
+    const found = mergeSaves(edit, theirs);
+    const clashes = found.clashes.filter(({id}) => !asked.includes(id));
+    if (clashes.length > 0) {
+      const answer = await settle({mine: found.merged, theirs, clashes});
+      if (!answer) return null;
+      asked.push(...clashes.map(({id}) => id));
+      yielded.push(...answer);
+    }
+    try {
+      const {merged} = mergeSaves(edit, theirs, yielded);
+      return await repository.saveStore({...merged, version: theirs.version});
+    } catch (error) {
+      if (!failedWith(error, 'stale_version')) throw error;
+      const newer = await repository.ownStore();
+      if (!newer) throw new ApiError('no_store', 404);
+      if (newer.version === theirs.version) throw error;
+      theirs = newer;
+    }
   }
 }

@@ -1,3 +1,4 @@
+import type {StoreDetails} from '@credit-book/core';
 import {exclusive} from './device/exclusive';
 import {dropKeptPhoto} from './device/photoFiles';
 import {unsentShelf} from './shelves';
@@ -12,12 +13,9 @@ export const STORE_SECTIONS = [
 ] as const;
 export type StoreSection = (typeof STORE_SECTIONS)[number];
 
-const DRAFT_NAMES = [
-  ...STORE_SECTIONS,
-  'setupShop',
-  'setupPlace',
-  'setupTerms',
-] as const;
+export const SETUP_STEPS = ['setupShop', 'setupPlace', 'setupTerms'] as const;
+
+const DRAFT_NAMES = [...STORE_SECTIONS, ...SETUP_STEPS] as const;
 export type DraftName = (typeof DRAFT_NAMES)[number];
 
 export interface Draft {
@@ -25,6 +23,8 @@ export interface Draft {
   base: unknown;
   /** As typed. `photo` names a kept photo, which lasts as long as the draft. */
   values: {photo?: string | null};
+  /** Its saves that may have been stored, each with what the form showed then. */
+  tries?: {change: StoreDetails; shown: string}[];
 }
 export type Drafts = Partial<Record<DraftName, Draft | null>>;
 

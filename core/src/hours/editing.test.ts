@@ -9,6 +9,7 @@ import {
   WEEK_PRESETS,
   withAnotherShift,
   withDays,
+  withNightsPlaced,
 } from './editing';
 import {shiftBetween, type Shifts} from './hours';
 import {proposeSpecial} from './occasions';
@@ -62,6 +63,47 @@ test('special dates may not be shared, and are sorted when saved', () => {
   expect(
     hoursAreSound({...hours, special: [eid, {...ramadan, to: eid.from}]}),
   ).toBe(false);
+});
+
+test.each([
+  [
+    'after an evening are that night’s',
+    [
+      [18, 23],
+      [0.5, 3],
+    ],
+    [
+      [18, 23],
+      [24.5, 27],
+    ],
+  ],
+  [
+    'before it are that morning’s',
+    [
+      [0.5, 3],
+      [18, 23],
+    ],
+    [
+      [0.5, 3],
+      [18, 23],
+    ],
+  ],
+  [
+    'that begin a baker’s day stay so',
+    [
+      [16, 22],
+      [4, 11],
+    ],
+    [
+      [16, 22],
+      [4, 11],
+    ],
+  ],
+  ['left alone are that morning’s', [[24.5, 27]], [[0.5, 3]]],
+])('small hours %s', (_, lines, meant) => {
+  const minutes = hours =>
+    hours.map(([opens, closes]) => ({opens: opens * 60, closes: closes * 60}));
+  expect(withNightsPlaced(minutes(lines))).toEqual(minutes(meant));
 });
 
 test('special dates leave the editor once their last night is over', () => {

@@ -5,7 +5,9 @@ import {
   DAY_MINUTES,
   inOrder,
   MONDAY_FIRST,
+  movedBy,
   sameShifts,
+  shiftBetween,
   shareDates,
   weekOf,
   type Hours,
@@ -97,6 +99,23 @@ export function withAnotherShift(shifts: Shifts): Shifts {
         ...ordered,
         {opens: opens % DAY_MINUTES, closes: (opens % DAY_MINUTES) + 3 * HOUR},
       ];
+}
+
+/** A shift that opens before this, and is over by noon, can be the end of a night. */
+const DAWN = 4 * HOUR;
+
+/** Reads a day's lines as the owner means them: small hours listed after a later shift are that night's. */
+export function withNightsPlaced(lines: Shifts): Shifts {
+  const byClock = lines.map(({opens, closes}) =>
+    shiftBetween(opens % DAY_MINUTES, closes % DAY_MINUTES),
+  );
+  return byClock.flatMap((line, index) =>
+    line.opens < DAWN &&
+    line.closes <= 12 * HOUR &&
+    byClock.slice(0, index).some(({opens}) => opens >= DAWN)
+      ? movedBy(1, [line])
+      : [line],
+  );
 }
 
 export function shiftsOverlap(shifts: Shifts): boolean {

@@ -38,6 +38,8 @@ const anyShifts = fc.oneof(
   fc.constant(ALL_DAY),
   fc.constant(shifts([18, 26])),
   fc.constant(shifts([8, 32])),
+  fc.constant(shifts([18, 23], [24.5, 27])),
+  fc.constant(shifts([20, 25], [26, 28], [29, 30])),
   {
     weight: 4,
     arbitrary: fc
@@ -153,8 +155,21 @@ describe('the text that we write', () => {
     );
   });
 
+  test('puts a night’s shift on the next day, marked as that night’s', () => {
+    const week = weekOf(day => (day === 3 ? shifts([18, 23], [24.5, 27]) : []));
+    const text = writeHours({week, special: []});
+    expect(text).toBe('Th 18:00-23:00, Fr 00:30-03:00 open "night"');
+    expect(new OpeningHours(text).getWarnings()).toEqual([]);
+    const stateAt = instant =>
+      openState(readHours(text)!, Date.parse(instant), 'UTC').kind;
+    expect(['2027-03-04T01:00Z', '2027-03-05T01:00Z'].map(stateAt)).toEqual([
+      'closed',
+      'open',
+    ]);
+  });
+
   test('fits the API at the editor’s limits', () => {
-    const busy = (n: number) => shifts([3 + n, 11], [12, 13], [20, 26]);
+    const busy = (n: number) => shifts([3 + n, 11], [20, 25], [26, 27 + n]);
     const hours = writeHours({
       week: weekOf(busy),
       special: Array.from({length: MOST_SPECIAL}, (_, n) => ({

@@ -3,8 +3,8 @@ import {addDays, type Day} from '../time/days';
 export const DAY_MINUTES = 1440;
 
 /**
- * In minutes since the midnight before it opens. A shift belongs to the day
- * that it opens on, so one that runs past midnight closes after 1440.
+ * In minutes since its day's first midnight. A night belongs to the day before it, so a
+ * shift that runs past midnight closes after 1440, and one in the small hours opens after it too.
  */
 export interface Shift {
   opens: number;
@@ -77,6 +77,19 @@ export function passesMidnight(shifts: Shifts): boolean {
   return shifts.some(({closes}) => closes > DAY_MINUTES);
 }
 
+export function opensAtNight({opens}: Shift): boolean {
+  return opens >= DAY_MINUTES;
+}
+
+/** The same times, counted from so many days earlier. */
+export function movedBy(days: number, shifts: Shifts): Shifts {
+  const minutes = days * DAY_MINUTES;
+  return shifts.map(({opens, closes}) => ({
+    opens: opens + minutes,
+    closes: closes + minutes,
+  }));
+}
+
 /** Neighbouring days of `order` that keep the same hours. */
 export function dayRuns(
   week: Week,
@@ -108,16 +121,16 @@ export function shiftsOn(hours: Hours, day: Day): Shifts {
  * midnight. It includes the end of the night before, and joins shifts that touch.
  */
 export function openSpans(hours: Hours, first: Day, count: number): Shifts {
+  const shifts: Shift[] = [];
+  for (let offset = -1; offset < count; offset++)
+    shifts.push(...movedBy(offset, shiftsOn(hours, addDays(first, offset))));
   const spans: Shift[] = [];
-  for (let offset = -1; offset < count; offset++) {
-    for (const shift of shiftsOn(hours, addDays(first, offset))) {
-      const opens = Math.max(0, shift.opens + offset * DAY_MINUTES);
-      const closes = shift.closes + offset * DAY_MINUTES;
-      const last = spans[spans.length - 1];
-      if (last && opens <= last.closes)
-        last.closes = Math.max(last.closes, closes);
-      else if (closes > 0) spans.push({opens, closes});
-    }
+  for (const {opens, closes} of inOrder(shifts)) {
+    if (closes <= 0 || opens >= count * DAY_MINUTES) continue;
+    const last = spans[spans.length - 1];
+    if (last && opens <= last.closes)
+      last.closes = Math.max(last.closes, closes);
+    else spans.push({opens: Math.max(0, opens), closes});
   }
   return spans;
 }

@@ -1,6 +1,6 @@
 import {addDays, laterDay} from '../time/days';
 import {wallClock, type WallClock} from '../time/zones';
-import {DAY_MINUTES, openSpans, shiftsOn, specialOn, type Hours} from './hours';
+import {DAY_MINUTES, openSpans, specialOn, type Hours} from './hours';
 
 export type OpenState =
   /** Open, and for the next 24 hours at least. */
@@ -34,12 +34,14 @@ function nextOpening(hours: Hours, now: WallClock): WallClock | null {
   // A year past 9999 has no `Day`, and starts with a plus.
   while (day >= now.day) {
     const after = day === now.day ? now.minutes : -1;
-    const shift = shiftsOn(hours, day).find(({opens}) => opens > after);
+    const shift = openSpans(hours, day, 1).find(({opens}) => opens > after);
     if (shift) return {day, minutes: shift.opens};
 
     const special = specialOn(hours, day);
-    const next = addDays(special?.shifts.length === 0 ? special.to : day, 1);
-    const coming = hours.special.find(({to}) => to >= next);
+    const last = special?.shifts.length === 0 ? special.to : day;
+    const next = addDays(last, 1);
+    // The night of its last day may still be to come.
+    const coming = hours.special.find(({to}) => to >= last);
     if (weekOpens) day = next;
     else if (coming) day = laterDay(next, coming.from);
     else break;

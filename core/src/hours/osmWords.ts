@@ -10,3 +10,6 @@ export const OSM_COMMENTS: Record<Occasion, string> = {
   fitr: 'Eid al-Fitr',
   adha: 'Eid al-Adha',
 };
+
+/** No time may start after 24:00, so a night's shift is written on the next day, with this mark. */
+export const OSM_NIGHT = ' open "night"';

@@ -5,6 +5,7 @@ import {
   DAY_MINUTES,
   inOrder,
   MONDAY_FIRST,
+  movedBy,
   OCCASIONS,
   shareDates,
   shiftBetween,
@@ -15,7 +16,7 @@ import {
   type SpecialHours,
   type Week,
 } from './hours';
-import {OSM_COMMENTS, OSM_DAYS, OSM_MONTHS} from './osmWords';
+import {OSM_COMMENTS, OSM_DAYS, OSM_MONTHS, OSM_NIGHT} from './osmWords';
 import {writeHours} from './writeHours';
 
 // The opening_hours package reads the whole syntax but outweighs the app, so it
@@ -28,7 +29,8 @@ const WEEK_RULE = new RegExp(`^(?:(${DAYS}(?:,${DAYS})*) )?(\\S+)$`);
 const DATED_RULE = new RegExp(
   `^(${DATE})(?:-(${DATE}))? (\\S+)(?:(?: open)? "(.*)")?$`,
 );
-const ADDED_RULE = new RegExp(`(\\d),(?=${DAY})`, 'g');
+const DATED_NIGHT = new RegExp(`,${DATE}(?:-${DATE})? (\\S+)${OSM_NIGHT}$`);
+const ADDED_RULE = new RegExp(`([\\d"]),(?=${DAY})`, 'g');
 const SPAN = /^(\d\d?):([0-5]\d)-(\d\d?):([0-5]\d)$/;
 
 /** Null for empty text, and for text that says more than `Hours` can hold. */
@@ -53,7 +55,10 @@ export function readHours(text: string): Hours | null {
     const hours = {week, special: special.slice(0, count)};
     if (writeHours(hours) === text) return hours;
   }
-  return clash < 0 ? {week, special: byDate(special)} : null;
+  if (clash >= 0) return null;
+  const hours = {week, special: byDate(special)};
+  // The mark of a night means what we take it to only in our own text.
+  return text.includes(OSM_NIGHT) && writeHours(hours) !== text ? null : hours;
 }
 
 function readWeek(rules: string[]): Week | null {
@@ -61,14 +66,18 @@ function readWeek(rules: string[]): Week | null {
   for (const rule of rules) {
     const parts = rule.replace(ADDED_RULE, '$1;').split(';');
     for (const [index, part] of parts.entries()) {
-      const [, days = 'Mo-Su', times = ''] = WEEK_RULE.exec(part) ?? [];
+      const night = part.endsWith(OSM_NIGHT) ? 1 : 0;
+      const [, days = 'Mo-Su', times = ''] =
+        WEEK_RULE.exec(part.replace(OSM_NIGHT, '')) ?? [];
       const shifts = readShifts(times);
       if (!shifts) return null;
       const adds = index > 0 && shifts.length > 0;
       const before = week;
       week = weekOf(day => {
-        if (!includesDay(days, day)) return before[day];
-        return adds ? inOrder([...before[day], ...shifts]) : shifts;
+        if (!includesDay(days, day + night)) return before[day];
+        return adds
+          ? inOrder([...before[day], ...movedBy(night, shifts)])
+          : shifts;
       });
     }
   }
@@ -87,8 +96,10 @@ function includesDay(days: string, day: number): boolean {
 
 function readSpecial(rule: string): SpecialHours | null {
   const [, first = '', last = first, times = '', comment] =
-    DATED_RULE.exec(rule) ?? [];
-  const shifts = readShifts(times);
+    DATED_RULE.exec(rule.replace(DATED_NIGHT, '')) ?? [];
+  const byDay = readShifts(times);
+  const byNight = readShifts(DATED_NIGHT.exec(rule)?.[1] ?? 'off');
+  const shifts = byDay && byNight && [...byDay, ...movedBy(1, byNight)];
   const [from, to] = [first, last].map(readDate);
   const occasion =
     comment === undefined

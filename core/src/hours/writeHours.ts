@@ -4,17 +4,21 @@ import {
   dayRuns,
   isAllDay,
   MONDAY_FIRST,
+  movedBy,
+  opensAtNight,
   openSpans,
   passesMidnight,
   SATURDAY_FIRST,
   shiftsOn,
   weekdayOf,
+  weekOf,
   type Hours,
   type Shifts,
   type SpecialHours,
   type Week,
+  type Weekday,
 } from './hours';
-import {OSM_COMMENTS, OSM_DAYS, OSM_MONTHS} from './osmWords';
+import {OSM_COMMENTS, OSM_DAYS, OSM_MONTHS, OSM_NIGHT} from './osmWords';
 
 /** In OpenStreetMap's opening_hours syntax. */
 export function writeHours(hours: Hours): string {
@@ -27,29 +31,44 @@ export function writeHours(hours: Hours): string {
   ].join('; ');
 }
 
+const byDay = (shifts: Shifts): Shifts =>
+  shifts.filter(shift => !opensAtNight(shift));
+const byNight = (shifts: Shifts): Shifts =>
+  movedBy(-1, shifts.filter(opensAtNight));
+
 function weekRules(week: Week): string {
+  const days = dayRules(weekOf(day => byDay(week[day])));
+  const nights = dayRules(
+    weekOf(day => byNight(week[((day + 6) % 7) as Weekday])),
+  );
+  // After ";" a rule would cut off the night that runs into its days; after "," it adds to it.
+  const overnight = MONDAY_FIRST.some(day => passesMidnight(week[day]));
+  const rules = [...days, ...nights.map(rule => rule + OSM_NIGHT)];
+  return rules.join(overnight ? ', ' : '; ') || 'off';
+}
+
+function dayRules(week: Week): string[] {
   const daysByTimes = new Map<string, string[]>();
   for (const {first, last, days, shifts} of dayRuns(week, SATURDAY_FIRST)) {
     if (shifts.length === 0) continue;
-    if (days.length === 7) return `Mo-Su ${times(shifts)}`;
+    if (days.length === 7) return [`Mo-Su ${times(shifts)}`];
     const span = [...new Set([first, last])].map(day => OSM_DAYS[day]);
     const known = daysByTimes.get(times(shifts)) ?? [];
     daysByTimes.set(times(shifts), [...known, span.join('-')]);
   }
-  // After ";" a rule would cut off the night that runs into its days; after "," it adds to it.
-  const overnight = MONDAY_FIRST.some(day => passesMidnight(week[day]));
-  const rules = [...daysByTimes].map(
-    ([open, days]) => `${days.join(',')} ${open}`,
-  );
-  return rules.join(overnight ? ', ' : '; ') || 'off';
+  return [...daysByTimes].map(([open, days]) => `${days.join(',')} ${open}`);
 }
 
 function specialRule({from, to, shifts, occasion}: SpecialHours): string {
-  const dates = from === to ? date(from) : `${date(from)}-${date(to)}`;
-  const rule = `${dates} ${times(shifts)}`;
-  if (!occasion) return rule;
   // With a comment and no "open", the syntax takes the state to be unknown.
-  return `${rule}${shifts.length ? ' open' : ''} "${OSM_COMMENTS[occasion]}"`;
+  const comment = occasion
+    ? `${shifts.length ? ' open' : ''} "${OSM_COMMENTS[occasion]}"`
+    : '';
+  const rule = `${dates(from, to)} ${times(byDay(shifts))}${comment}`;
+  const night = byNight(shifts);
+  return night.length === 0
+    ? rule
+    : `${rule}, ${dates(addDays(from, 1), addDays(to, 1))} ${times(night)}${OSM_NIGHT}`;
 }
 
 /**
@@ -90,6 +109,10 @@ function clock(minutes: number): string {
   return [Math.floor(minutes / 60), minutes % 60]
     .map(part => String(part).padStart(2, '0'))
     .join(':');
+}
+
+function dates(from: Day, to: Day): string {
+  return from === to ? date(from) : `${date(from)}-${date(to)}`;
 }
 
 function date(day: Day): string {

@@ -1,4 +1,8 @@
 import type {Store} from '../api/stores';
+import {scriptOf} from '../text/script';
+
+export * from '../edits/edit';
+export * from './merge';
 
 /** What an owner edits, by the parts that two saves can disagree on. */
 const PARTS = {
@@ -11,8 +15,8 @@ const PARTS = {
   address: ['addressText'],
   timeZone: ['timeZone'],
   hours: ['hours'],
-  currency: ['currency'],
-  limit: ['defaultCreditLimit'],
+  // An amount means nothing without its currency.
+  limit: ['currency', 'defaultCreditLimit'],
   dueDay: ['defaultDueDay'],
   listed: ['listed'],
 } as const satisfies Record<string, readonly (keyof Store)[]>;
@@ -20,10 +24,7 @@ const PARTS = {
 export type StorePart = keyof typeof PARTS;
 export type StoreDetails = Pick<Store, (typeof PARTS)[StorePart][number]>;
 
-const ALL_PARTS = Object.keys(PARTS) as StorePart[];
-
-/** Between two pins these are asked too, or one side's zone could end up with the other's pin. */
-const FOLLOW_THE_PIN: StorePart[] = ['address', 'timeZone', 'currency'];
+export const ALL_PARTS = Object.keys(PARTS) as StorePart[];
 
 export function partsOf(
   store: StoreDetails,
@@ -38,40 +39,12 @@ export function detailsOf(store: StoreDetails): StoreDetails {
   return partsOf(store, ALL_PARTS) as StoreDetails;
 }
 
-function changedParts(before: StoreDetails, after: StoreDetails): StorePart[] {
-  const text = (store: StoreDetails, part: StorePart): string =>
-    JSON.stringify(partsOf(store, [part]));
-  return ALL_PARTS.filter(part => text(before, part) !== text(after, part));
-}
-
-export interface Merge {
-  /** Both sides' changes, with mine where they clash. */
-  merged: StoreDetails;
-  /** What both changed, and differently. */
-  clashes: StorePart[];
-}
-
-/** Joins my edit of `base` with what was saved elsewhere in the meantime. */
-export function mergeSaves(
-  base: StoreDetails,
-  mine: StoreDetails,
-  theirs: StoreDetails,
-): Merge {
-  const byMe = changedParts(base, mine);
-  const byThem = changedParts(base, theirs);
-  const differing = changedParts(mine, theirs);
-  const byBoth = differing.filter(
-    part => byMe.includes(part) && byThem.includes(part),
-  );
-  const clashes = differing.filter(
-    part =>
-      byBoth.includes(part) ||
-      (byBoth.includes('pin') && FOLLOW_THE_PIN.includes(part)),
-  );
-  return {
-    merged: {...detailsOf(theirs), ...partsOf(mine, [...byMe, ...clashes])},
-    clashes,
-  };
+/** A second name in the first one's script serves no reader. */
+export function hasBothNames({
+  name,
+  altName,
+}: Pick<StoreDetails, 'name' | 'altName'>): boolean {
+  return altName !== null && scriptOf(altName) !== scriptOf(name);
 }
 
 const WANTED = ['hours', 'address', 'logo', 'altName'] as const;
@@ -79,5 +52,7 @@ export type MissingPart = (typeof WANTED)[number];
 
 /** What customers would look for on the card and not find, the most useful first. */
 export function missingParts(store: StoreDetails): MissingPart[] {
-  return WANTED.filter(part => !store[PARTS[part][0]]);
+  return WANTED.filter(part =>
+    part === 'altName' ? !hasBothNames(store) : !store[PARTS[part][0]],
+  );
 }

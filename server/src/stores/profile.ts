@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {
   currencyAt,
   HOMELANDS,
+  limitIn,
   phoneField,
   STORE_DEFAULTS,
   toFils,
@@ -18,6 +19,7 @@ import {Refusal} from '../errors';
 import {readField} from '../http/validation';
 import {requireUpload, sweepLater, uploadersOf} from '../media/media';
 import {grantRole, lockUser} from '../users/users';
+import {convertLimits} from './limits';
 import {announceStore, hasEntries, ownStoreView} from './stores';
 
 const lockOwnStore = query((db, p: {userId: string}) =>
@@ -107,6 +109,12 @@ function revised(
   );
   if (area !== undefined) store.area = area && JSON.stringify(area);
   if (defaultCreditLimit) store.defaultCreditLimit = toFils(defaultCreditLimit);
+  else if (before.version > 0)
+    store.defaultCreditLimit = limitIn(
+      store.currency,
+      before.defaultCreditLimit,
+      before.currency,
+    );
   if (listed !== undefined) store.listed = flag(listed);
   if (store.timeZone !== before.timeZone) {
     store.formerZones = JSON.stringify([
@@ -150,6 +158,8 @@ export function saveStore(
 
     if (saved) {
       await tx.updateAll('stores', PROFILE_COLUMNS, [store]);
+      if (store.currency !== saved.currency)
+        await convertLimits(book, tx, store, saved.currency);
     } else {
       await tx.insertAll('stores', [store]);
       await grantRole(tx, owner, 'owner');

@@ -92,6 +92,19 @@ describe('the profile', () => {
     });
   });
 
+  test('a change of currency keeps each limit at about its worth', async () => {
+    const owner = await (await testServer()).person();
+    await owner.saveStore({defaultCreditLimit: '50'});
+    const {id} = await owner.addAccount({creditLimit: '20'});
+    expect(await owner.saveStore({currency: 'IQD'})).toMatchObject({
+      defaultCreditLimit: '200000.000',
+    });
+    expect(await owner.account({id})).toMatchObject({
+      creditLimit: '80000.000',
+      available: '80000.000',
+    });
+  });
+
   test('bad input names its field and saves nothing', async () => {
     const owner = await (await testServer()).person();
     const fieldsFor = async (change: object) =>

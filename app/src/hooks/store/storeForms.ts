@@ -1,6 +1,7 @@
 import {
   addressField,
   CURRENCIES,
+  hasBothNames,
   hoursAreSound,
   phoneField,
   storeRequest,
@@ -37,12 +38,24 @@ export interface TermsTyped {
   listed: boolean;
 }
 
+export const SAME_SCRIPT = 'same_script';
+
 export const shopForm = storeRequest.pick({name: true, category: true});
 
+/** Two names that are stored already pass as they are, so that they hold up no other change. */
 export const aboutForm = (
   country: CountryCode,
+  stored: About,
 ): z.ZodType<About, About & {altName: string}> =>
-  shopForm.extend({altName: orBlank(nameField), phone: phoneField(country)});
+  shopForm
+    .extend({altName: orBlank(nameField), phone: phoneField(country)})
+    .refine(
+      about =>
+        about.altName === null ||
+        hasBothNames(about) ||
+        (about.name === stored.name && about.altName === stored.altName),
+      {path: ['altName'], message: SAME_SCRIPT},
+    );
 
 /** The phone is read last, for the country that the pin turned out to be in. */
 export const placeForm = z
@@ -64,12 +77,21 @@ export const placeForm = z
     return z.NEVER;
   });
 
-export const locationForm = z.object({
-  pin: z.custom<Pin>(),
-  addressText: addressField,
-  timeZone: z.string(),
-  currency: z.enum(CURRENCIES),
-});
+type Location = Pick<
+  StoreDetails,
+  'addressText' | 'timeZone' | 'currency' | 'defaultCreditLimit'
+> & {pin: Pin};
+
+export const locationForm = (
+  decimalMark: DecimalMark,
+): z.ZodType<Location, Location> =>
+  z.object({
+    pin: z.custom<Pin>(),
+    addressText: addressField,
+    timeZone: z.string(),
+    currency: z.enum(CURRENCIES),
+    defaultCreditLimit: typedAmount(decimalMark),
+  });
 
 export const termsForm = (
   decimalMark: DecimalMark,

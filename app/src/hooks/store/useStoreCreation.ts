@@ -1,33 +1,104 @@
-import type {StoreRequest} from '@credit-book/core';
+import {isStored, type Store, type StoreDetails} from '@credit-book/core';
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../context/Prompts';
 import {useRepository} from '../../context/Session';
 import {failedWith} from '../../services/http/ApiError';
-import {useDraftWriter} from './useStoreDrafts';
-import {useShowStore} from './useStoreSave';
+import {SETUP_STEPS, type Drafts} from '../../services/storeDrafts';
+import {keys} from '../queryKeys';
+import {useFormSave, type FormSave} from '../useFormSave';
+import {
+  useDraftWriter,
+  useStoreDrafts,
+  type DraftedForm,
+} from './useStoreDrafts';
+import {useShowStore, useStoreSave, type OpenClash} from './useStoreSave';
 
-/** Saves a first store. One that exists already, after a lost reply or from another device, is opened and never overwritten. */
-export function useStoreCreation(): (store: StoreRequest) => Promise<void> {
+/** The save that made this store, if one of these did. */
+function makerOf(
+  store: Store,
+  tries: StoreDetails[],
+): StoreDetails | undefined {
+  return tries.find(
+    ({name, lat, lng}) =>
+      name === store.name && lat === store.lat && lng === store.lng,
+  );
+}
+
+function answersIn(drafts: Drafts | undefined, terms: unknown): unknown[] {
+  return [drafts?.setupShop?.values, drafts?.setupPlace?.values, terms];
+}
+
+function useSetupEnd(): (ours: boolean) => Promise<void> {
   const {t} = useTranslation();
-  const {saveStore, ownStore} = useRepository();
   const toast = useToast();
   const write = useDraftWriter();
-  const show = useShowStore();
+  return async ours => {
+    toast(t(ours ? 'store.setup.ready' : 'store.setup.exists'));
+    await Promise.all(SETUP_STEPS.map(name => write(name, null)));
+  };
+}
 
-  return async request => {
-    let message = t('store.setup.ready');
-    const store = await saveStore({...request, version: 0}).catch(
-      async error => {
+/** Saves a first store. One made by an earlier try is brought in line with the form; one from another device is opened as it is. */
+export function useStoreCreation<Typed extends FieldValues, Checked>(
+  draft: DraftedForm<unknown, Typed, Checked>,
+  storeFrom: (values: Checked) => StoreDetails,
+): FormSave & {clash: OpenClash | undefined} {
+  const {saveStore, ownStore} = useRepository();
+  const queries = useQueryClient();
+  const show = useShowStore();
+  const end = useSetupEnd();
+  const {save, clash} = useStoreSave();
+  const ours = useRef(true);
+
+  const saving = useFormSave(draft.form, {
+    subject: 'store/setup',
+    base: null,
+    draft,
+    shown: () =>
+      answersIn(queries.getQueryData(keys.storeDrafts), draft.form.getValues()),
+    changeFrom: storeFrom,
+    async send(mine, tries) {
+      try {
+        await show(await saveStore({...mine, version: 0}));
+      } catch (error) {
         const existing =
           failedWith(error, 'stale_version') && (await ownStore());
         if (!existing) throw error;
-        message = t('store.setup.exists');
-        return existing;
-      },
-    );
-    for (const name of ['setupShop', 'setupPlace', 'setupTerms'] as const)
-      await write(name, null);
-    await show(store);
-    toast(message);
-  };
+        const base = makerOf(existing, tries);
+        if (base) return save({base, tries, mine}, existing);
+        ours.current = false;
+        await show(existing);
+      }
+      return true;
+    },
+    onSaved: () => end(ours.current),
+  });
+  return {...saving, clash};
+}
+
+/** Set-up lasts until there is a store, and beyond that while its answers differ from what an earlier try stored. */
+export function useSettingUp(store: Store | null | undefined): boolean {
+  const drafts = useStoreDrafts().data;
+  const end = useSetupEnd();
+  const {values, tries: sent = []} = drafts?.setupTerms ?? {};
+  const tries = sent.map(({change}) => change);
+  const last = sent[sent.length - 1];
+  const base = store && makerOf(store, tries);
+  const unfinished =
+    store &&
+    last &&
+    base &&
+    (last.shown !== JSON.stringify(answersIn(drafts, values)) ||
+      !isStored({base, tries, mine: last.change}, store));
+
+  const settled = Boolean(store && last && !unfinished);
+  const onSettled = useEffectEvent(() => void end(Boolean(base)));
+  useEffect(() => {
+    if (settled) onSettled();
+  }, [settled]);
+
+  return !store || Boolean(unfinished);
 }

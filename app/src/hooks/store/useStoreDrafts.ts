@@ -1,9 +1,10 @@
+import {sameValue, type StoreDetails} from '@credit-book/core';
 import {
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import type * as z from 'zod';
 import {useSession} from '../../context/Session';
@@ -17,6 +18,7 @@ import {
 } from '../../services/storeDrafts';
 import {keys} from '../queryKeys';
 import {useCheckedForm, type CheckedForm} from '../useCheckedForm';
+import type {Try} from '../useFormSave';
 
 export function useStoreDrafts(): UseQueryResult<Drafts> {
   const {scope} = useSession();
@@ -60,6 +62,8 @@ export interface DraftedForm<Base, Typed extends FieldValues, Checked> {
   /** It opened on a draft from earlier. */
   resumed: boolean;
   changed: boolean;
+  tries: Try<StoreDetails>[];
+  keepTries(tries: Try<StoreDetails>[]): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -80,13 +84,25 @@ export function useDraftedForm<Base, Typed extends FieldValues, Checked>({
   const form = useCheckedForm(schema, {...clean, ...earlier});
   const [changed, setChanged] = useState(Boolean(earlier));
 
-  const onChange = useEffectEvent((values: Typed) => {
+  const tries = draft?.tries ?? [];
+  // A key can be pressed before the render that follows a save.
+  const latestTries = useRef(tries);
+
+  function keep(values: Typed): Promise<void> {
     const differs = Object.keys(clean).some(
-      field => JSON.stringify(values[field]) !== JSON.stringify(clean[field]),
+      field => !sameValue(values[field], clean[field]),
     );
+    const sent = latestTries.current;
     setChanged(differs);
-    void write(name, differs ? {base, values: {...values}} : null);
-  });
+    return write(
+      name,
+      differs || sent.length > 0
+        ? {base, values: {...values}, tries: sent}
+        : null,
+    );
+  }
+
+  const onChange = useEffectEvent((values: Typed) => void keep(values));
   const {subscribe} = form;
   useEffect(
     () =>
@@ -102,6 +118,11 @@ export function useDraftedForm<Base, Typed extends FieldValues, Checked>({
     base,
     resumed: Boolean(earlier),
     changed,
+    tries,
+    keepTries(next) {
+      latestTries.current = next;
+      return keep(form.getValues());
+    },
     drop: () => write(name, null),
   };
 }

@@ -1,4 +1,4 @@
-import type {Store, StoreDetails, StorePart} from '@credit-book/core';
+import type {Edit, Store, StoreDetails} from '@credit-book/core';
 import {
   useMutation,
   useQueryClient,
@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import {useState} from 'react';
 import {useRepository} from '../../context/Session';
-import {saveStoreEdit, type Clash} from '../../services/saveStoreEdit';
+import {saveStoreEdit, type Disagreement} from '../../services/saveStoreEdit';
 import {keys} from '../queryKeys';
 import {useOwnStore} from '../useOwnStore';
 
@@ -19,28 +19,26 @@ export function useShowStore(): (store: Store) => Promise<void> {
   };
 }
 
-export interface OpenClash extends Clash {
-  answer(yielded: StorePart[] | null): void;
+export interface OpenClash extends Disagreement {
+  answer(yielded: string[] | null): void;
 }
 
 interface StoreSave {
   /** False if the owner backed out of a clash. */
-  save(base: StoreDetails, change: Partial<StoreDetails>): Promise<boolean>;
+  save(edit: Edit<StoreDetails>, known: Store): Promise<boolean>;
   /** Set while a save waits for the owner to choose between two versions. */
   clash: OpenClash | undefined;
 }
 
 export function useStoreSave(): StoreSave {
   const repository = useRepository();
-  const theirs = useOwnStore();
   const show = useShowStore();
   const [clash, setClash] = useState<OpenClash>();
   return {
     clash,
-    async save(base, change) {
-      const edit = {base, mine: {...base, ...change}, theirs};
-      const saved = await saveStoreEdit(repository, edit, found =>
-        new Promise<StorePart[] | null>(answer =>
+    async save(edit, known) {
+      const saved = await saveStoreEdit(repository, edit, known, found =>
+        new Promise<string[] | null>(answer =>
           setClash({...found, answer}),
         ).finally(() => setClash(undefined)),
       );
@@ -54,5 +52,11 @@ export function useStoreSave(): StoreSave {
 export function useListing(): UseMutationResult<boolean, Error, boolean> {
   const store = useOwnStore();
   const {save} = useStoreSave();
-  return useMutation({mutationFn: (listed: boolean) => save(store, {listed})});
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: (listed: boolean) =>
+      save({base: store, tries: [], mine: {...store, listed}}, store),
+    // It may have been stored all the same.
+    onError: () => void queries.invalidateQueries({queryKey: keys.store}),
+  });
 }

@@ -1,12 +1,11 @@
-import {detailsOf, type StoreDetails} from '@credit-book/core';
-import {useNavigation} from '@react-navigation/native';
+import {detailsOf, isEdited, type StoreDetails} from '@credit-book/core';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
 import {useToast} from '../../context/Prompts';
 import type {StoreSection} from '../../services/storeDrafts';
 import type {CheckedForm} from '../useCheckedForm';
-import {useLeaveGuard} from '../useLeaveGuard';
+import {useEditor, type Editor} from '../useEditor';
 import {useOwnStore} from '../useOwnStore';
 import {useDraftedForm} from './useStoreDrafts';
 import {useStoreSave, type OpenClash} from './useStoreSave';
@@ -20,14 +19,11 @@ interface Plan<Typed, Checked> {
   changeFrom(values: NoInfer<Checked>): Change | Promise<Change>;
 }
 
-export interface SectionState {
+export interface SectionState extends Editor {
+  /** The store when the edit began. */
+  base: StoreDetails;
   resumed: boolean;
-  busy: boolean;
-  failure: unknown;
   clash: OpenClash | undefined;
-  save(): Promise<void>;
-  /** Leaves without asking, and keeps the draft. */
-  finishLater(): void;
 }
 
 export type Section<Typed extends FieldValues, Checked> = SectionState & {
@@ -40,36 +36,28 @@ export function useStoreSection<Typed extends FieldValues, Checked>({
   ...plan
 }: Plan<Typed, Checked>): Section<Typed, Checked> {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const toast = useToast();
+  const store = useOwnStore();
   const {save, clash} = useStoreSave();
-  const {form, base, resumed, changed, drop} = useDraftedForm({
-    ...plan,
-    base: detailsOf(useOwnStore()),
+  const draft = useDraftedForm({...plan, base: detailsOf(store)});
+  const {form, base, resumed, changed, drop} = draft;
+  const editor = useEditor(form, {
+    subject: `store/${plan.name}`,
+    base,
+    draft,
+    changed,
+    changeFrom: async values =>
+      changed ? {...base, ...(await changeFrom(values))} : base,
+    async send(mine, tries) {
+      const edit = {base, tries, mine};
+      return !isEdited(edit) || save(edit, store);
+    },
+    async onSaved() {
+      // Or an app closed just now would offer the saved changes as unsaved.
+      await drop();
+      if (changed || draft.tries.length > 0) toast(t('store.edit.saved'));
+    },
+    onDiscard: drop,
   });
-  const allowLeaving = useLeaveGuard(changed, drop);
-
-  function leave(): void {
-    allowLeaving();
-    // A slow save can end after the owner has gone elsewhere.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
-  return {
-    form,
-    resumed,
-    clash,
-    busy: form.busy,
-    failure: form.failure,
-    finishLater: leave,
-    save: form.submit(async values => {
-      if (changed) {
-        if (!(await save(base, await changeFrom(values)))) return;
-        // Or an app closed just now would offer the saved changes as unsaved.
-        await drop();
-        toast(t('store.edit.saved'));
-      }
-      leave();
-    }),
-  };
+  return {...editor, form, base, resumed, clash};
 }

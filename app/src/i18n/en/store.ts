@@ -77,6 +77,7 @@ export const store = {
     opens: 'Opens',
     closes: 'Closes',
     nextDay: 'Closes the next day.',
+    thatNight: 'That night, after midnight.',
     addShift: 'Add a shift',
     removeShift: 'Remove this shift',
     overlap: 'These shifts overlap. End one before the next begins.',
@@ -153,11 +154,11 @@ export const store = {
     none: 'None',
     choose: 'Choose',
     remove: 'Remove',
-    offline: 'No connection. What you entered is kept on this device.',
     later: 'Finish later',
     unsaved: 'You have unsaved changes in “{{section}}”.',
+    unsure: 'Your changes in “{{section}}” may not all be saved.',
     resume: 'Continue editing',
-    resumed: 'Your unsaved changes are back.',
+    resumed: 'What you entered earlier is back.',
   },
   clash: {
     title: 'Also changed on another device',
@@ -165,6 +166,7 @@ export const store = {
     mine: 'This device',
     theirs: 'The other device',
     apart: 'The two pins are {{distance}} apart.',
+    usualWeek: 'The usual week',
     keep: 'Keep chosen',
   },
   missing: {
@@ -183,7 +185,14 @@ export const store = {
   },
   about: {
     nameExample: 'As on your sign',
-    altNameHelp: 'Each customer sees the name in their own language.',
+    besides: {
+      en: 'In Arabic, for customers who read Arabic.',
+      ar: 'In English, for customers who read English.',
+    },
+    sameScript: {
+      en: 'The shop name is in English already. Write this one in Arabic letters, or leave it empty.',
+      ar: 'The shop name is in Arabic already. Write this one in English letters, or leave it empty.',
+    },
     phoneHelp: 'Customers can see and call this number.',
   },
   logo: {
@@ -200,6 +209,9 @@ export const store = {
     move: 'Move the pin',
     addressExample: 'Block, street, building',
     addArea: 'Add {{area, isolate}}',
+    oldArea: 'The address still says {{area, isolate}}.',
+    useArea: 'Change it to {{area, isolate}}',
+    movedFar: 'The pin moved {{distance}}. Check the address.',
     comma: ', ',
     zoneHelp: 'Opening hours and due dates go by it.',
     zoneChanges:
@@ -210,6 +222,8 @@ export const store = {
     currencyHelp: 'It cannot change after your first entry.',
     currencyNeeded: 'Choose the currency of your book.',
     locked: 'Fixed, because your book has entries in it.',
+    converted:
+      'Check it: this and your customers’ limits change to about the same worth in the new currency.',
     newCustomers: 'For new customers',
     newCustomersHelp: 'You can change these for each customer.',
     inCurrency: '{{label}} ({{currency}})',

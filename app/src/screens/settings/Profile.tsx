@@ -1,31 +1,36 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {FailureNotice} from '../../components/Notice';
 import {ProfileFields} from '../../components/ProfileFields';
+import {SaveNotice} from '../../components/SaveNotice';
 import {Screen} from '../../components/Screen';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useFieldEditor} from '../../hooks/useEditor';
 import {useProfileForm} from '../../hooks/useProfileForm';
-import {useUserChange} from '../../hooks/useUser';
-import type {BookScreenProps} from '../../navigation/routes';
+import {useUser, useUserChange} from '../../hooks/useUser';
 
-export function Profile({navigation}: BookScreenProps<'Profile'>): ReactNode {
+export function Profile(): ReactNode {
   const {t} = useTranslation();
   const form = useProfileForm();
   const change = useUserChange();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const save = form.submit(async profile => {
-    await change.mutateAsync(profile);
-    allowLeaving();
-    navigation.goBack();
+  const {displayName, phone} = useUser();
+  const editor = useFieldEditor(form, {
+    subject: 'user',
+    stored: {displayName, phone},
+    send: change.mutateAsync,
   });
   return (
     <Screen
       footer={
-        <Button title={t('common.save')} busy={form.busy} onPress={save} />
+        <>
+          <SaveNotice of={editor} />
+          <Button
+            title={t('common.save')}
+            busy={editor.busy}
+            onPress={editor.save}
+          />
+        </>
       }>
       <ProfileFields form={form} />
-      <FailureNotice error={form.failure} />
     </Screen>
   );
 }

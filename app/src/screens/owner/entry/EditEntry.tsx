@@ -1,11 +1,14 @@
 import type {Account, Entry} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
+import {SaveNotice} from '../../../components/SaveNotice';
+import {useFieldEditor} from '../../../hooks/useEditor';
 import {useEntry, useEntryChange} from '../../../hooks/useEntry';
+import {useEntryForm, type EntryValues} from '../../../hooks/useEntryForm';
 import {usePicture} from '../../../hooks/usePicture';
 import type {BookScreenProps} from '../../../navigation/routes';
 import {failedWith} from '../../../services/http/ApiError';
 import {WithCustomer} from '../WithCustomer';
-import {EntryForm, type EntryValues} from './EntryForm';
+import {EntryScreen} from './EntryForm';
 import {useOverLimitQuestion} from './useOverLimitQuestion';
 
 function Correction({
@@ -16,33 +19,37 @@ function Correction({
   listed: Entry;
 }): ReactNode {
   // A browser's Forward button brings back the entry as it was before an edit.
-  const [entry] = useState<Entry>(useEntry(listed).data ?? listed);
+  const latest = useEntry(listed).data ?? listed;
+  const [entry] = useState<Entry>(latest);
   const change = useEntryChange(entry);
-  const limit = useOverLimitQuestion(account, entry.amount);
+  const limit = useOverLimitQuestion(account, latest.amount);
   const photoUri = usePicture(entry.photoKey, 'full').data;
+  const stored = {amount: entry.amount, note: entry.note};
+  const form = useEntryForm(stored);
+  const editor = useFieldEditor(form, {
+    subject: `entry/${entry.id}`,
+    stored,
+    send,
+  });
 
-  async function save({amount, note, photo}: EntryValues): Promise<boolean> {
-    // Only what was edited, so that a change made on another device meanwhile stays.
-    const values = {
-      ...(amount !== entry.amount && {amount}),
-      ...(note !== entry.note && {note}),
-      photo,
-    };
+  async function send(values: Partial<EntryValues>): Promise<boolean> {
     try {
       await change(values);
     } catch (error) {
       if (!failedWith(error, 'over_limit')) throw error;
-      if (!(await limit.ask(amount))) return false;
+      if (!(await limit.ask(values.amount ?? entry.amount))) return false;
       await change({...values, overLimitConfirmed: true});
     }
     return true;
   }
 
   return (
-    <EntryForm
+    <EntryScreen
       account={account}
       from={{...entry, hasPhoto: entry.photoKey !== null, photoUri}}
-      onSave={save}
+      form={form}
+      notice={<SaveNotice of={editor} />}
+      save={editor.save}
     />
   );
 }

@@ -1,16 +1,9 @@
-import {
-  aboveZero,
-  noteField,
-  toFils,
-  typedAmount,
-  type Account,
-  type Amount,
-} from '@credit-book/core';
+import {toFils, type Account, type Amount} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import * as z from 'zod';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {CurrencyUnit} from '../../../components/CurrencyUnit';
@@ -20,19 +13,18 @@ import {PhotoChooser} from '../../../components/PhotoChooser';
 import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
 import {usePalette} from '../../../context/Look';
-import {useReader} from '../../../context/Reader';
-import {useCheckedForm} from '../../../hooks/useCheckedForm';
+import {useFormat} from '../../../context/Reader';
+import {
+  useEntryForm,
+  type EntryFields,
+  type EntryValues,
+} from '../../../hooks/useEntryForm';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import type {LocalPhoto} from '../../../services/device/types';
 import {ApiError} from '../../../services/http/ApiError';
 import {RADIUS} from '../../../theme/metrics';
 
-export interface EntryValues {
-  amount: Amount;
-  note: string;
-  /** Undefined if untouched, null if removed. */
-  photo: LocalPhoto | null | undefined;
-}
+export type {EntryValues};
 
 interface Props {
   account: Account;
@@ -42,31 +34,52 @@ interface Props {
   onSave(values: EntryValues): Promise<boolean>;
 }
 
-/** Goes back once saved. After a failure it keeps what was entered. */
+/** For an entry that goes to the outbox. Goes back once saved. After a failure it keeps what was entered. */
 export function EntryForm({account, from, onSave}: Props): ReactNode {
   const {t} = useTranslation();
-  const {format, decimalMark} = useReader();
-  const palette = usePalette();
   const navigation = useNavigation();
-  const form = useCheckedForm(
-    z.object({amount: aboveZero(typedAmount(decimalMark)), note: noteField}),
-    {amount: from ? format.amount(from.amount) : '', note: from?.note ?? ''},
-  );
-  const [photo, setPhoto] = useState<LocalPhoto | null>();
-  const [choosing, setChoosing] = useState(false);
-  const allowLeaving = useLeaveGuard(
-    form.formState.isDirty || photo !== undefined,
-  );
+  const form = useEntryForm(from);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
   // The button can still be tapped while the screen slides away.
   const saved = useRef(false);
 
   const save = form.submit(async values => {
-    if (saved.current || !(await onSave({...values, photo}))) return;
+    if (saved.current || !(await onSave(values))) return;
     saved.current = true;
     allowLeaving();
     navigation.goBack();
   });
 
+  const notice =
+    form.failure && !(form.failure instanceof ApiError) ? (
+      <Notice tone="danger" text={t('owner.entry.notStored')} />
+    ) : (
+      <FailureNotice error={form.failure} />
+    );
+  return <EntryScreen {...{account, from, form, notice, save}} />;
+}
+
+interface ScreenProps extends Omit<Props, 'onSave'> {
+  form: EntryFields;
+  /** Stands above Save. */
+  notice: ReactNode;
+  save(): void;
+}
+
+export function EntryScreen({
+  account,
+  from,
+  form,
+  notice,
+  save,
+}: ScreenProps): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const [choosing, setChoosing] = useState(false);
+  const photo = useWatch({control: form.control, name: 'photo'});
+  const setPhoto = (next: LocalPhoto | null): void =>
+    form.setValue('photo', next, {shouldDirty: true});
   const hasPhoto = photo === undefined ? from?.hasPhoto : photo !== null;
   const uri = photo === undefined ? from?.photoUri : photo?.uri;
   const money = (amount: Amount): string =>
@@ -76,11 +89,7 @@ export function EntryForm({account, from, onSave}: Props): ReactNode {
     <Screen
       footer={
         <>
-          {form.failure && !(form.failure instanceof ApiError) ? (
-            <Notice tone="danger" text={t('owner.entry.notStored')} />
-          ) : (
-            <FailureNotice error={form.failure} />
-          )}
+          {notice}
           <Button title={t('common.save')} busy={form.busy} onPress={save} />
         </>
       }>

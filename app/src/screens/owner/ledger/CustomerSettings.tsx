@@ -5,13 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {FailureNotice} from '../../../components/Notice';
+import {SaveNotice} from '../../../components/SaveNotice';
 import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
 import {useConfirm} from '../../../context/Prompts';
 import {useFormat} from '../../../context/Reader';
-import {editedTerms, useCustomerForm} from '../../../hooks/useCustomerForm';
+import {useCustomerForm} from '../../../hooks/useCustomerForm';
 import {useAccountChange, useUnlink} from '../../../hooks/useCustomers';
-import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
+import {useFieldEditor} from '../../../hooks/useEditor';
 import type {BookScreenProps} from '../../../navigation/routes';
 import {CustomerFields} from '../customers/CustomerFields';
 import {WithCustomer} from '../WithCustomer';
@@ -69,15 +70,15 @@ function Terms({account}: {account: Account}): ReactNode {
   const form = useCustomerForm(account);
   const change = useAccountChange();
   const shelving = useAccountChange();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const {id} = account;
+  const {id, name, phone, creditLimit, dueDay} = account;
   const archived = account.status === 'archived';
 
-  const save = form.submit(async terms => {
-    await change.mutateAsync({id, ...editedTerms(form, terms)});
-    allowLeaving();
-    navigation.goBack();
+  const editor = useFieldEditor(form, {
+    subject: `account/${id}`,
+    stored: {name, phone, creditLimit, dueDay},
+    send: terms => change.mutateAsync({id, ...terms}),
   });
+  const {save} = editor;
 
   async function shelve(): Promise<void> {
     const sure =
@@ -101,7 +102,8 @@ function Terms({account}: {account: Account}): ReactNode {
     <Screen
       footer={
         <>
-          <FailureNotice error={form.failure ?? shelving.error} />
+          <SaveNotice of={editor} />
+          <FailureNotice error={shelving.error} />
           <Button title={t('common.save')} busy={form.busy} onPress={save} />
         </>
       }>

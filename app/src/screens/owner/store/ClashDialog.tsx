@@ -1,7 +1,10 @@
 import {
   distanceMetres,
+  readHours,
+  shareDates,
+  weekOrder,
+  type Clash,
   type StoreDetails,
-  type StorePart,
 } from '@credit-book/core';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +13,7 @@ import {Dialog} from '../../../components/Dialog';
 import {DialogButtons} from '../../../components/DialogButtons';
 import {Icon} from '../../../components/Icon';
 import {PinPreview} from '../../../components/map';
-import {HoursTable, ShopLogo} from '../../../components/shop';
+import {HoursTable, ShopLogo, useHoursWords} from '../../../components/shop';
 import {Touch} from '../../../components/Touch';
 import {Txt} from '../../../components/Txt';
 import {usePalette} from '../../../context/Look';
@@ -23,22 +26,35 @@ import {usePartText} from './partText';
 export function ClashDialog({clash}: {clash: OpenClash}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {mine, theirs, parts, answer} = clash;
-  const [yielded, setYielded] = useState<StorePart[]>([]);
-  const without = (part: StorePart): StorePart[] =>
-    yielded.filter(other => other !== part);
+  const words = useHoursWords();
+  const {mine, theirs, clashes, answer} = clash;
+  const [yielded, setYielded] = useState<string[]>([]);
+  const without = (id: string): string[] =>
+    yielded.filter(other => other !== id);
+
+  function titleOf({part, days, dates}: Clash): string {
+    if (dates) return words.dates(dates);
+    if (days?.length === 7) return t('store.hours.everyDay');
+    if (days)
+      return weekOrder(mine.currency)
+        .filter(day => days.includes(day))
+        .map(day => words.days(day))
+        .join(t('store.location.comma'));
+    const currencies = part === 'limit' && mine.currency !== theirs.currency;
+    return t(`store.part.${currencies ? 'currency' : part}`);
+  }
 
   return (
     <Dialog title={t('store.clash.title')} onClose={() => answer(null)}>
       <Txt kind="detail">{t('store.clash.help')}</Txt>
-      {parts.map(part => (
+      {clashes.map(one => (
         <View
-          key={part}
+          key={one.id}
           role="radiogroup"
-          aria-label={t(`store.part.${part}`)}
+          aria-label={titleOf(one)}
           style={styles.part}>
-          <Txt kind="title">{t(`store.part.${part}`)}</Txt>
-          {part === 'pin' && (
+          <Txt kind="title">{titleOf(one)}</Txt>
+          {one.part === 'pin' && (
             <Txt kind="detail">
               {t('store.clash.apart', {
                 distance: format.distance(distanceMetres(mine, theirs)),
@@ -47,15 +63,15 @@ export function ClashDialog({clash}: {clash: OpenClash}): ReactNode {
           )}
           <Version
             label={t('store.clash.mine')}
-            chosen={!yielded.includes(part)}
-            onPress={() => setYielded(without(part))}>
-            <PartValue part={part} store={mine} />
+            chosen={!yielded.includes(one.id)}
+            onPress={() => setYielded(without(one.id))}>
+            <PartValue clash={one} store={mine} />
           </Version>
           <Version
             label={t('store.clash.theirs')}
-            chosen={yielded.includes(part)}
-            onPress={() => setYielded([...without(part), part])}>
-            <PartValue part={part} store={theirs} />
+            chosen={yielded.includes(one.id)}
+            onPress={() => setYielded([...without(one.id), one.id])}>
+            <PartValue clash={one} store={theirs} />
           </Version>
         </View>
       ))}
@@ -105,13 +121,32 @@ function Version({
 }
 
 function PartValue({
-  part,
+  clash: {part, days: [day] = [], dates},
   store,
 }: {
-  part: StorePart;
+  clash: Clash;
   store: StoreDetails;
 }): ReactNode {
+  const {t} = useTranslation();
+  const words = useHoursWords();
   const text = usePartText(store)[part];
+  const hours = readHours(store.hours);
+  if (hours && day !== undefined)
+    return <Txt>{words.shifts(hours.week[day])}</Txt>;
+  if (hours && dates) {
+    const special = hours.special.filter(one => shareDates(one, dates));
+    if (special.length === 0) return <Txt>{t('store.clash.usualWeek')}</Txt>;
+    return special.map(one => (
+      <View key={one.from}>
+        <Txt kind="detail">
+          {t(`store.occasion.${one.occasion ?? 'other'}`) +
+            t('store.card.and') +
+            words.dates(one)}
+        </Txt>
+        <Txt>{words.shifts(one.shifts)}</Txt>
+      </View>
+    ));
+  }
   if (part === 'logo' && store.logoKey)
     return <ShopLogo store={store} size={64} />;
   if (part === 'hours' && store.hours) return <HoursTable store={store} />;

@@ -1,10 +1,10 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '../../../components/Button';
-import {FailureNotice, Notice} from '../../../components/Notice';
+import {Notice} from '../../../components/Notice';
+import {SaveNotice} from '../../../components/SaveNotice';
 import {Screen} from '../../../components/Screen';
 import type {SectionState} from '../../../hooks/store/useStoreSection';
-import {failedWith} from '../../../services/http/ApiError';
 import {ClashDialog} from './ClashDialog';
 
 interface Props extends PropsWithChildren {
@@ -24,7 +24,7 @@ export function SectionScreen({section, refusal, children}: Props): ReactNode {
           {refusal ? (
             <Notice tone="danger" text={refusal} />
           ) : (
-            <SaveFailure error={failure} />
+            <SaveNotice drafted of={section} />
           )}
           <ButtonRow>
             {failure ? (
@@ -32,7 +32,7 @@ export function SectionScreen({section, refusal, children}: Props): ReactNode {
                 grow
                 look="tinted"
                 title={t('store.edit.later')}
-                onPress={section.finishLater}
+                onPress={section.leave}
               />
             ) : null}
             <Button
@@ -50,15 +50,5 @@ export function SectionScreen({section, refusal, children}: Props): ReactNode {
       {children}
       {clash && <ClashDialog clash={clash} />}
     </Screen>
-  );
-}
-
-/** For a form with a draft. */
-export function SaveFailure({error}: {error: unknown}): ReactNode {
-  const {t} = useTranslation();
-  return failedWith(error, 'network') ? (
-    <Notice tone="danger" icon="cloud-off" text={t('store.edit.offline')} />
-  ) : (
-    <FailureNotice error={error} />
   );
 }

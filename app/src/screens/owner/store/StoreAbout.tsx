@@ -1,11 +1,19 @@
-import {formatPhone, plainTyping, storeCountry} from '@credit-book/core';
+import {
+  formatPhone,
+  HOMELANDS,
+  plainTyping,
+  scriptOf,
+  type CountryCode,
+} from '@credit-book/core';
 import type {ReactNode} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
-import {FormField} from '../../../components/Field';
-import {aboutForm} from '../../../hooks/store/storeForms';
+import {FormField, TextField} from '../../../components/Field';
+import {aboutForm, SAME_SCRIPT} from '../../../hooks/store/storeForms';
+import {usePinCountry} from '../../../hooks/store/usePinCountry';
 import {useStoreSection} from '../../../hooks/store/useStoreSection';
+import {useErrorText} from '../../../hooks/useErrorText';
 import {useOwnStore} from '../../../hooks/useOwnStore';
 import {ListField} from './fields/ListField';
 import {categoryOptions} from './fields/options';
@@ -13,9 +21,12 @@ import {SectionScreen} from './SectionScreen';
 
 export function StoreAbout(): ReactNode {
   const {t} = useTranslation();
+  const errorText = useErrorText();
+  const store = useOwnStore();
+  const country = usePinCountry(store) ?? HOMELANDS[store.currency].country;
   const section = useStoreSection({
     name: 'about',
-    schema: aboutForm(storeCountry(useOwnStore())),
+    schema: aboutForm(country as CountryCode, store),
     typedFrom: ({name, altName, category, phone}) => ({
       name,
       altName: altName ?? '',
@@ -26,6 +37,9 @@ export function StoreAbout(): ReactNode {
   });
   const {control} = section.form;
   const category = useController({control, name: 'category'}).field;
+  const other = useController({control, name: 'altName'});
+  const refusal = other.fieldState.error?.message;
+  const script = scriptOf(useWatch({control, name: 'name'}));
   return (
     <SectionScreen section={section}>
       <Card>
@@ -36,13 +50,20 @@ export function StoreAbout(): ReactNode {
           autoCapitalize="words"
           label={t('store.part.name')}
         />
-        <FormField
-          control={control}
-          name="altName"
+        <TextField
+          ref={other.field.ref}
+          value={other.field.value}
+          onChangeText={other.field.onChange}
+          onBlur={other.field.onBlur}
           icon="translate"
           autoCapitalize="words"
           label={t('common.optional', {label: t('store.part.altName')})}
-          help={t('store.about.altNameHelp')}
+          help={t(`store.about.besides.${script}`)}
+          error={
+            refusal === SAME_SCRIPT
+              ? t(`store.about.sameScript.${script}`)
+              : refusal && errorText.field(refusal)
+          }
         />
         <ListField
           label={t('store.part.category')}

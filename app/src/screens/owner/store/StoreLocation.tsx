@@ -1,4 +1,8 @@
-import {regionAfterMove, type PickedSpot} from '@credit-book/core';
+import {
+  regionAfterMove,
+  type Currency,
+  type PickedSpot,
+} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -6,9 +10,12 @@ import {Card} from '../../../components/Card';
 import {PinPicker} from '../../../components/map';
 import {useReader} from '../../../context/Reader';
 import {locationForm} from '../../../hooks/store/storeForms';
+import {useLimitFollower} from '../../../hooks/store/useLimitFollower';
+import {usePinCountry} from '../../../hooks/store/usePinCountry';
 import {useStoreSection} from '../../../hooks/store/useStoreSection';
 import {useOwnStore} from '../../../hooks/useOwnStore';
 import {AddressField} from './fields/AddressField';
+import {LimitField} from './fields/LimitField';
 import {ListField} from './fields/ListField';
 import {currencyOptions, zoneOptions} from './fields/options';
 import {PinSummary} from './fields/PinSummary';
@@ -21,28 +28,46 @@ export function StoreLocation(): ReactNode {
   const [picking, setPicking] = useState(false);
   const section = useStoreSection({
     name: 'location',
-    schema: locationForm,
-    typedFrom: ({lat, lng, area, addressText, timeZone, currency}) => ({
+    schema: locationForm(device.decimalMark),
+    typedFrom: ({
+      lat,
+      lng,
+      area,
+      addressText,
+      timeZone,
+      currency,
+      defaultCreditLimit,
+    }) => ({
       pin: {lat, lng, area},
       addressText,
       timeZone,
       currency,
+      defaultCreditLimit: device.format.amount(defaultCreditLimit),
     }),
     changeFrom: ({pin, ...rest}) => ({...pin, ...rest}),
   });
-  const {control, setValue} = section.form;
+  const {control, getValues, setValue} = section.form;
   const [pin, timeZone, currency] = useWatch({
     control,
     name: ['pin', 'timeZone', 'currency'],
   });
   const rezoned = timeZone !== store.timeZone;
+  const newCurrency = currency !== section.base.currency;
+  const shown = {...pin, timeZone, currency, country: usePinCountry(pin)};
+  const saved = {...store, country: usePinCountry(store)};
+  const limitFor = useLimitFollower();
+
+  function setCurrency(next: Currency): void {
+    setValue('defaultCreditLimit', limitFor(getValues(), next));
+    setValue('currency', next);
+  }
 
   function move(spot: PickedSpot): void {
-    const region = regionAfterMove(store, spot);
+    const region = regionAfterMove(shown, saved, spot);
     setPicking(false);
     setValue('pin', {lat: spot.lat, lng: spot.lng, area: spot.area});
     setValue('timeZone', region.timeZone);
-    setValue('currency', region.currency);
+    setCurrency(region.currency);
   }
 
   return (
@@ -55,7 +80,7 @@ export function StoreLocation(): ReactNode {
             label={t('store.part.currency')}
             options={currencyOptions(t)}
             value={currency}
-            onChange={chosen => setValue('currency', chosen)}
+            onChange={setCurrency}
             locked={store.currencyLocked && currency === store.currency}
             help={t(
               store.currencyLocked
@@ -64,7 +89,10 @@ export function StoreLocation(): ReactNode {
             )}
           />
         )}
-        <AddressField control={control} area={pin.area} />
+        {(newCurrency || section.form.formState.errors.defaultCreditLimit) && (
+          <LimitField control={control} currency={currency} converted />
+        )}
+        <AddressField control={control} pin={pin} before={section.base} />
         <ListField
           icon="public"
           label={t('store.part.timeZone')}

@@ -5,17 +5,17 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {PinPreview} from '../../../components/map';
-import {FailureNotice, Notice, StaleNotice} from '../../../components/Notice';
+import {Notice, StaleNotice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
+import {SaveNotice} from '../../../components/SaveNotice';
 import {Screen} from '../../../components/Screen';
 import {HoursTable, ShopHeading, useHoursWords} from '../../../components/shop';
 import {Tag, TagRow} from '../../../components/Tag';
 import {Txt} from '../../../components/Txt';
-import {useStoreDrafts} from '../../../hooks/store/useStoreDrafts';
+import {useOpenDrafts} from '../../../hooks/store/useOpenDrafts';
 import {useListing} from '../../../hooks/store/useStoreSave';
 import {useNow} from '../../../hooks/useNow';
 import {useOwnStore, useOwnStoreQuery} from '../../../hooks/useOwnStore';
-import {STORE_SECTIONS} from '../../../services/storeDrafts';
 import {KeyFaultNotice} from './KeyFaultNotice';
 import {LogoButton} from './LogoButton';
 import {MissingCard} from './MissingCard';
@@ -71,7 +71,7 @@ export function StoreProfile(): ReactNode {
       <SectionCard name="terms">
         <Row
           icon="payments"
-          title={text.currency}
+          title={t(`common.currencyName.${store.currency}`)}
           detail={t('store.part.currency')}
         />
         <Row
@@ -98,7 +98,12 @@ export function StoreProfile(): ReactNode {
           disabled={listing.isPending}
           onChange={listing.mutate}
         />
-        <FailureNotice error={listing.error} />
+        <SaveNotice
+          of={{
+            failure: listing.variables !== store.listed && listing.error,
+            standing: 'unsure',
+          }}
+        />
       </Card>
     </Screen>
   );
@@ -107,13 +112,14 @@ export function StoreProfile(): ReactNode {
 function DraftNotices(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const drafts = useStoreDrafts().data;
-  return STORE_SECTIONS.filter(name => drafts?.[name]).map(name => (
+  return useOpenDrafts().map(({name, unsure}) => (
     <Notice
       key={name}
       tone="warning"
       icon="edit-note"
-      text={t('store.edit.unsaved', {section: t(`store.section.${name}`)})}>
+      text={t(unsure ? 'store.edit.unsure' : 'store.edit.unsaved', {
+        section: t(`store.section.${name}`),
+      })}>
       <Button
         look="plain"
         title={t('store.edit.resume')}

@@ -22,10 +22,7 @@ export function StoreTerms(): ReactNode {
   });
   return (
     <SectionScreen section={section}>
-      <TermsFields
-        control={section.form.control}
-        lockedTo={store.currencyLocked ? store.currency : undefined}
-      />
+      <TermsFields form={section.form} saved={store} />
     </SectionScreen>
   );
 }

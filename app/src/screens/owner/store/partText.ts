@@ -38,7 +38,6 @@ export function usePartText(store: StoreDetails): Record<StorePart, string> {
     address: store.addressText || none,
     timeZone: zoneName(t, store.timeZone),
     hours: store.hours || none,
-    currency: t(`common.currencyName.${store.currency}`),
     limit: format.money(store.defaultCreditLimit, store.currency),
     dueDay: t('store.terms.dayOfMonth', {day: store.defaultDueDay}),
     listed: t(store.listed ? 'store.nearby.on' : 'store.nearby.off'),

@@ -1,27 +1,53 @@
-import {namesArea, type StoreDetails} from '@credit-book/core';
+import {
+  distanceMetres,
+  LONG_MOVE_METRES,
+  namesArea,
+  withAreaReplaced,
+} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useController, type Control, type Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Button} from '../../../../components/Button';
 import {Chip} from '../../../../components/Chips';
 import {FormField} from '../../../../components/Field';
+import {Notice} from '../../../../components/Notice';
 import {useReader} from '../../../../context/Reader';
+import type {Pin} from '../../../../hooks/store/storeForms';
 
 interface Props<Typed extends {addressText: string}, Checked> {
   control: Control<Typed, unknown, Checked>;
-  area: StoreDetails['area'];
+  pin: Pin;
+  /** The pin that the address was written for, and the address then. */
+  before?: Pin & {addressText: string};
 }
 
-/** The address, with the pin's area offered until the text names it. */
+/** The address, with the pin's area offered until the text names it, and a warning while it may describe an earlier pin. */
 export function AddressField<Typed extends {addressText: string}, Checked>({
   control,
-  area,
+  pin,
+  before,
 }: Props<Typed, Checked>): ReactNode {
   const {t} = useTranslation();
-  const {language} = useReader();
+  const {language, format} = useReader();
   const name = 'addressText' as Path<Typed>;
   const {field} = useController({control, name});
   const address = String(field.value).trim();
+  const {area} = pin;
+  const metres = before ? distanceMetres(before, pin) : 0;
+  const leftBehind =
+    before?.area &&
+    before.area.en !== area?.en &&
+    namesArea(address, before.area) &&
+    !(area && namesArea(address, area))
+      ? before.area
+      : null;
+  const mended =
+    leftBehind && area ? withAreaReplaced(address, leftBehind, area) : address;
+  const unrevised =
+    metres > LONG_MOVE_METRES &&
+    address !== '' &&
+    address === before?.addressText.trim();
   return (
     <>
       <FormField
@@ -32,7 +58,26 @@ export function AddressField<Typed extends {addressText: string}, Checked>({
         label={t('common.optional', {label: t('store.part.address')})}
         placeholder={t('store.location.addressExample')}
       />
-      {area && !namesArea(address, area) && (
+      {(leftBehind || unrevised) && (
+        <Notice
+          tone="warning"
+          text={
+            leftBehind
+              ? t('store.location.oldArea', {area: leftBehind[language]})
+              : t('store.location.movedFar', {
+                  distance: format.distance(metres),
+                })
+          }>
+          {area && mended !== address && (
+            <Button
+              look="plain"
+              title={t('store.location.useArea', {area: area[language]})}
+              onPress={() => field.onChange(mended)}
+            />
+          )}
+        </Notice>
+      )}
+      {area && !leftBehind && !namesArea(address, area) && (
         <Chip
           icon="add"
           label={t('store.location.addArea', {area: area[language]})}

@@ -1,30 +1,32 @@
 import type {Currency} from '@credit-book/core';
 import type {ReactNode} from 'react';
-import {useController, type Control} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../../components/Card';
 import {FormField} from '../../../../components/Field';
 import {Txt} from '../../../../components/Txt';
 import type {TermsTyped} from '../../../../hooks/store/storeForms';
+import {useLimitFollower} from '../../../../hooks/store/useLimitFollower';
+import type {CheckedForm} from '../../../../hooks/useCheckedForm';
+import {LimitField} from './LimitField';
 import {ListField} from './ListField';
 import {currencyOptions} from './options';
 
 interface Props<Checked> {
-  control: Control<TermsTyped, unknown, Checked>;
-  /** The currency that the store's entries are in, once it has any. */
-  lockedTo?: Currency;
-  onCurrency?(currency: Currency): void;
+  form: CheckedForm<TermsTyped, Checked>;
+  /** The store, once there is one. */
+  saved?: {currency: Currency; currencyLocked: boolean};
 }
 
 export function TermsFields<Checked>({
-  control,
-  lockedTo,
-  onCurrency,
+  form: {control, getValues, setValue},
+  saved,
 }: Props<Checked>): ReactNode {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name: 'currency'});
+  const limitFor = useLimitFollower();
+  const lockedTo = saved?.currencyLocked ? saved.currency : undefined;
   const locked = field.value === lockedTo;
-  const limit = t('store.part.limit');
   return (
     <>
       <Card>
@@ -34,7 +36,9 @@ export function TermsFields<Checked>({
           options={currencyOptions(t)}
           value={field.value}
           onChange={currency => {
-            onCurrency?.(currency);
+            setValue('defaultCreditLimit', limitFor(getValues(), currency), {
+              shouldValidate: true,
+            });
             field.onChange(currency);
           }}
           locked={locked}
@@ -48,20 +52,10 @@ export function TermsFields<Checked>({
       </Card>
       <Card title={t('store.terms.newCustomers')}>
         <Txt kind="detail">{t('store.terms.newCustomersHelp')}</Txt>
-        <FormField
+        <LimitField
           control={control}
-          name="defaultCreditLimit"
-          kind="amount"
-          icon="account-balance-wallet"
-          selectTextOnFocus
-          label={
-            field.value
-              ? t('store.terms.inCurrency', {
-                  label: limit,
-                  currency: t(`common.currency.${field.value}`),
-                })
-              : limit
-          }
+          currency={field.value}
+          converted={saved && field.value !== saved.currency}
         />
         <FormField
           control={control}

@@ -3,10 +3,11 @@ import {
   DAY_MINUTES,
   isAllDay,
   MOST_SHIFTS,
-  shiftBetween,
+  opensAtNight,
   shiftsOverlap,
   USUAL_DAY,
   withAnotherShift,
+  withNightsPlaced,
   type Shift,
   type Shifts,
 } from '@credit-book/core';
@@ -46,6 +47,7 @@ export function ShiftsEditor({
   const [earlier, setEarlier] = useState(USUAL_DAY);
   const kind: Kind =
     shifts.length === 0 ? 'closed' : isAllDay(shifts) ? 'allDay' : 'timed';
+  const setLines = (lines: Shifts): void => onChange(withNightsPlaced(lines));
 
   return (
     <View style={styles.editor}>
@@ -69,11 +71,11 @@ export function ShiftsEditor({
             key={index}
             shift={shift}
             onChange={next =>
-              onChange(shifts.map((one, at) => (at === index ? next : one)))
+              setLines(shifts.map((one, at) => (at === index ? next : one)))
             }
             onRemove={
               shifts.length > 1
-                ? () => onChange(shifts.filter((_, at) => at !== index))
+                ? () => setLines(shifts.filter((_, at) => at !== index))
                 : undefined
             }
           />
@@ -88,7 +90,7 @@ export function ShiftsEditor({
           <Chip
             icon="add"
             label={t('store.hours.addShift')}
-            onPress={() => onChange(withAnotherShift(shifts))}
+            onPress={() => setLines(withAnotherShift(shifts))}
           />
         )}
         {children}
@@ -111,9 +113,8 @@ function ShiftLine({
   const [picking, setPicking] = useState<keyof Shift>();
 
   function pick(end: keyof Shift, minutes: number): void {
-    const next = {...shift, [end]: minutes};
     setPicking(undefined);
-    onChange(shiftBetween(next.opens, next.closes));
+    onChange({...shift, [end]: minutes});
   }
 
   return (
@@ -139,7 +140,13 @@ function ShiftLine({
         )}
       </View>
       {shift.closes > DAY_MINUTES && (
-        <Txt kind="detail">{t('store.hours.nextDay')}</Txt>
+        <Txt kind="detail">
+          {t(
+            opensAtNight(shift)
+              ? 'store.hours.thatNight'
+              : 'store.hours.nextDay',
+          )}
+        </Txt>
       )}
       {picking && (
         <TimeDialog

@@ -6,7 +6,7 @@ import {Card} from '../../../../components/Card';
 import {FormField} from '../../../../components/Field';
 import {PinPicker} from '../../../../components/map';
 import {Placard} from '../../../../components/States';
-import {placeForm} from '../../../../hooks/store/storeForms';
+import {placeForm, type Pin} from '../../../../hooks/store/storeForms';
 import {useDraftedForm} from '../../../../hooks/store/useStoreDrafts';
 import {useUser} from '../../../../hooks/useUser';
 import {AddressField} from '../fields/AddressField';
@@ -23,6 +23,7 @@ export function PlaceStep({
   const {t} = useTranslation();
   const user = useUser();
   const [picking, setPicking] = useState(false);
+  const [before, setBefore] = useState<Pin & {addressText: string}>();
   const {form} = useDraftedForm({
     name: 'setupPlace',
     schema: placeForm,
@@ -57,7 +58,7 @@ export function PlaceStep({
             label={t('store.part.phone')}
             help={t('store.about.phoneHelp')}
           />
-          <AddressField control={control} area={spot.area} />
+          <AddressField control={control} pin={spot} before={before} />
         </Card>
       ) : (
         <Placard
@@ -73,6 +74,9 @@ export function PlaceStep({
         onCancel={() => setPicking(false)}
         onConfirm={picked => {
           setPicking(false);
+          const addressText = form.getValues('addressText');
+          if (spot && addressText !== before?.addressText)
+            setBefore({...spot, addressText});
           onChange(picked);
         }}
       />

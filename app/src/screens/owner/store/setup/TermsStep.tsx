@@ -2,20 +2,20 @@ import {
   currencyAtPin,
   PROPOSED_LIMITS,
   STORE_DEFAULTS,
-  type Currency,
 } from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/Button';
 import {Card} from '../../../../components/Card';
+import {SaveNotice} from '../../../../components/SaveNotice';
 import {useReader} from '../../../../context/Reader';
 import {termsForm} from '../../../../hooks/store/storeForms';
 import {useStoreCreation} from '../../../../hooks/store/useStoreCreation';
 import {useDraftedForm} from '../../../../hooks/store/useStoreDrafts';
+import {ClashDialog} from '../ClashDialog';
 import {TermsFields} from '../fields/TermsFields';
 import {NearbySwitch} from '../NearbySwitch';
-import {SaveFailure} from '../SectionScreen';
 import type {PlaceAnswer, ShopAnswer} from './answers';
 import {StepScreen} from './StepScreen';
 
@@ -28,55 +28,57 @@ interface Props {
 export function TermsStep({shop, place: {spot, ...contact}}: Props): ReactNode {
   const {t} = useTranslation();
   const {format, decimalMark} = useReader();
-  const create = useStoreCreation();
   const proposed = currencyAtPin(spot) ?? null;
-  const limitIn = (currency: Currency | null): string =>
-    currency ? format.amount(PROPOSED_LIMITS[currency]) : '';
 
-  const {form} = useDraftedForm({
+  const draft = useDraftedForm({
     name: 'setupTerms',
     schema: termsForm(decimalMark),
     base: proposed,
     resumes: earlier => earlier === proposed,
     typedFrom: currency => ({
       currency,
-      defaultCreditLimit: limitIn(currency),
+      defaultCreditLimit: currency
+        ? format.amount(PROPOSED_LIMITS[currency])
+        : '',
       defaultDueDay: format.number(STORE_DEFAULTS.dueDay),
       listed: true,
     }),
   });
+  const {form} = draft;
   const listed = useController({control: form.control, name: 'listed'}).field;
 
-  function proposeLimit(next: Currency): void {
-    const {currency, defaultCreditLimit} = form.getValues();
-    if (defaultCreditLimit === limitIn(currency))
-      form.setValue('defaultCreditLimit', limitIn(next), {
-        shouldValidate: true,
-      });
-  }
-
-  const finish = form.submit(terms => {
-    const {lat, lng, area, timeZone} = spot;
-    return create({...shop, ...contact, lat, lng, area, timeZone, ...terms});
-  });
+  const {lat, lng, area, timeZone} = spot;
+  const creation = useStoreCreation(draft, terms => ({
+    ...shop,
+    ...contact,
+    ...terms,
+    lat,
+    lng,
+    area,
+    timeZone,
+    altName: null,
+    logoKey: null,
+    hours: '',
+  }));
 
   return (
     <StepScreen
       step="terms"
       footer={
         <>
-          <SaveFailure error={form.failure} />
+          <SaveNotice drafted of={creation} />
           <Button
             title={t('store.setup.finish')}
             busy={form.busy}
-            onPress={finish}
+            onPress={creation.save}
           />
         </>
       }>
-      <TermsFields control={form.control} onCurrency={proposeLimit} />
+      <TermsFields form={form} />
       <Card>
         <NearbySwitch listed={listed.value} onChange={listed.onChange} />
       </Card>
+      {creation.clash && <ClashDialog clash={creation.clash} />}
     </StepScreen>
   );
 }
