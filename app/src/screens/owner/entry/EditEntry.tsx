@@ -19,10 +19,9 @@ function Correction({
   listed: Entry;
 }): ReactNode {
   // A browser's Forward button brings back the entry as it was before an edit.
-  const latest = useEntry(listed).data ?? listed;
-  const [entry] = useState<Entry>(latest);
+  const [entry] = useState<Entry>(useEntry(listed).data ?? listed);
   const change = useEntryChange(entry);
-  const limit = useOverLimitQuestion(account, latest.amount);
+  const limit = useOverLimitQuestion(account);
   const photoUri = usePicture(entry.photoKey, 'full').data;
   const stored = {amount: entry.amount, note: entry.note};
   const form = useEntryForm(stored);
@@ -37,7 +36,13 @@ function Correction({
       await change(values);
     } catch (error) {
       if (!failedWith(error, 'over_limit')) throw error;
-      if (!(await limit.ask(values.amount ?? entry.amount))) return false;
+      if (
+        !(await limit.ask(
+          values.amount ?? entry.amount,
+          error.details.available,
+        ))
+      )
+        return false;
       await change({...values, overLimitConfirmed: true});
     }
     return true;
