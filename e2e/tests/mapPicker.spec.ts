@@ -214,3 +214,72 @@ test('a pin can be set even when the map cannot be loaded', async ({
     timeZone: 'Asia/Kuwait',
   });
 });
+
+test('at a border the owner chooses the area, and the picker reopens on it', async ({
+  world,
+  open,
+}) => {
+  const border = {lat: 29.3195, lng: 48.057};
+  const rumaithiya = {ar: 'الرميثية', en: 'Rumaithiya'};
+  const owner = await world.owner({...border, area: rumaithiya});
+  const page = await open(owner);
+  const picker = pickerOn(page);
+  const area = name => picker.dialog.getByRole('radio', {name, exact: true});
+  await picker.open();
+  await expect(area('Rumaithiya')).toBeChecked();
+  await area('Salmiya').click();
+  await save(page, picker);
+  const inSalmiya = {area: {ar: 'السالمية', en: 'Salmiya'}};
+  expect(await owner.call('GET', '/stores/me')).toMatchObject({
+    ...border,
+    ...inSalmiya,
+  });
+
+  await page.reload();
+  await picker.open();
+  await expect(area('Salmiya')).toBeChecked();
+  await picker.enter('29.082, 48.13');
+  await expect(area('Fahaheel')).toBeChecked();
+  await picker.button('map.picker.undo').click();
+  await picker.enter('29.3193, 48.0571');
+  await save(page, picker);
+  expect(await owner.call('GET', '/stores/me')).toMatchObject({
+    lat: 29.3193,
+    ...inSalmiya,
+  });
+});
+
+test('the search takes addresses and messages, and a wide view places no pin', async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.owner());
+  const picker = pickerOn(page);
+  await picker.open();
+  for (const address of [
+    'Salmiya, Kuwait',
+    'Salmiya block 10',
+    'السالمية قطعة 10',
+    'Salem Al Mubarak St, Salmiya',
+    'الكويت، محافظة حولي، السالمية، ق١٠، شارع عمان',
+  ]) {
+    await picker.box.fill(address);
+    await expect(
+      picker.dialog.getByRole('button', {name: /Kuwait –/}).first(),
+    ).toContainText(/Salmiya/);
+  }
+  await picker.enter('Salmiya block 10');
+  await picker.enter('My shop 29.3195, 48.0570');
+  await expect(picker.dialog.getByText(/Near .Salmiya/)).toBeVisible();
+
+  await picker.enter(
+    'https://www.google.com/maps/search/grocery/@26.225,50.578,12z',
+  );
+  await expect(picker.dialog.getByText(t('map.picker.wideView'))).toBeVisible();
+  await expect(picker.button('map.picker.confirm')).toBeDisabled();
+  const {x, y} = await picker.spot(0, 0);
+  await page.mouse.click(x, y);
+  await expect(picker.dialog.getByText(/Near .Manama/)).toBeVisible();
+  await picker.button('map.picker.undo').click();
+  expect(await picker.point()).toEqual({lat: 29.3195, lng: 48.057});
+});

@@ -36,7 +36,12 @@ test('acceptance 10: with location denied, a city search lists shops by distance
   await search.fill('Salmiya');
   await page.getByRole('button', {name: /Salmiya/}).click();
   await expect(rows).toHaveText(byDistance);
-  for (const spelling of ['Salmiyah', 'السالميه']) {
+  for (const spelling of [
+    'Salmiyah',
+    'السالميه',
+    'Salmiya, Kuwait',
+    'السالمية قطعة 10',
+  ]) {
     await search.fill(spelling);
     await expect(rows).toHaveCount(0);
     await search.press('Enter');
@@ -79,7 +84,7 @@ test('Nearby measures from the exact position, sends a coarse one, and a pin lea
 
   // The link is caught here, so that nothing leaves for the map's own site.
   await page.evaluate(() => (window.open = url => void (window.opened = url)));
-  await card.getByRole('button', {name: t('store.card.directions')}).click();
+  await page.getByRole('button', {name: t('store.card.directions')}).click();
   const {lat, lng} = south(9900);
   expect(await page.evaluate(() => window.opened)).toContain(
     `${lat.toFixed(6)},${lng.toFixed(6)}`,
@@ -102,3 +107,99 @@ test('offline, Nearby says that it needs a connection', async ({
   await page.context().setOffline(false);
   await expect(page.getByTestId('nearby-shop')).toHaveCount(1);
 });
+
+/** As after a drive, when the browser's last fix is too old to reuse. */
+async function moveTo(page, {lat, lng}) {
+  await page
+    .context()
+    .setGeolocation({latitude: lat, longitude: lng, accuracy: 20});
+  await page.evaluate(() => {
+    const {geolocation} = navigator;
+    const ask = geolocation.getCurrentPosition.bind(geolocation);
+    geolocation.getCurrentPosition = (found, failed, options) =>
+      ask(found, failed, {...options, maximumAge: 0});
+  });
+}
+
+test('back in the foreground, Nearby measures from where the customer is now', async ({
+  world,
+  open,
+}) => {
+  await world.owner({name: 'Corner Shop', ...south(300)});
+  const page = await open(await world.customer(), located);
+  await openNearby(page);
+  const row = page.getByTestId('nearby-shop');
+  await expect(row).toContainText(/300\sm/);
+
+  await moveTo(page, south(7600));
+  await page.evaluate(() => {
+    const {geolocation} = navigator;
+    const ask = geolocation.getCurrentPosition.bind(geolocation);
+    geolocation.getCurrentPosition = (...how) =>
+      void (window.answer = () => ask(...how));
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(page.getByText(t('map.nearby.locating'))).toBeVisible();
+  await expect(row).not.toContainText(/300\sm/);
+  await page.evaluate(() => window.answer());
+  await expect(row).toContainText(/7\.3\skm/);
+});
+
+test('with location allowed, an area can be searched, and the locate button comes back', async ({
+  world,
+  open,
+}) => {
+  await world.owner({name: 'Corner Shop', ...south(300)});
+  await world.owner({name: 'Fahaheel Shop', lat: 29.082, lng: 48.13});
+  const page = await open(await world.customer(), located);
+  await openNearby(page);
+  const rows = page.getByTestId('nearby-shop');
+  const search = page.getByLabel(t('map.nearby.search'));
+  const locate = page.getByRole('button', {name: t('map.nearby.locate')});
+  await expect(rows).toHaveText([/Corner Shop/]);
+
+  await search.fill('Fahaheel block 7');
+  await search.press('Enter');
+  await expect(rows).toHaveText([/Fahaheel Shop/]);
+  await locate.click();
+  await expect(rows).toHaveText([/Corner Shop.*300\sm/]);
+  await expect(search).toHaveValue('');
+
+  await moveTo(page, south(1500));
+  await locate.click();
+  await expect(rows).toHaveText([/Corner Shop.*1\.2\skm/]);
+});
+
+for (const textScale of [1, 2]) {
+  test(`on a small phone Directions is in view, and the list keeps its place (text × ${textScale})`, async ({
+    world,
+    open,
+  }) => {
+    for (let shop = 1; shop <= 12; shop++)
+      await world.owner({
+        name: `Shop ${shop} of the long street`,
+        hours: 'Mo-Su 08:00-23:00',
+        ...south(shop * 200),
+      });
+    const page = await open(await world.customer(), {
+      ...located,
+      textScale,
+      viewport: {width: 360, height: 640},
+    });
+    await openNearby(page);
+    const row = page.getByTestId('nearby-shop').filter({hasText: 'Shop 8 '});
+    await row.scrollIntoViewIfNeeded();
+    const place = await row.boundingBox();
+
+    await row.click();
+    await expect(
+      page.getByRole('button', {name: t('store.card.directions')}),
+    ).toBeInViewport({ratio: 1});
+    await page.getByRole('button', {name: t('map.nearby.allShops')}).click();
+    expect(await row.boundingBox()).toEqual(place);
+
+    await page.getByRole('tab', {name: t('common.tabs.myQr')}).click();
+    await openNearby(page);
+    await expect.poll(() => row.boundingBox()).toEqual(place);
+  });
+}

@@ -20,10 +20,17 @@ interface Props {
   distanceMetres?: number;
   /** Loads the map, so only for a card that someone has asked to see. */
   withMap?: boolean;
+  /** For a screen that keeps Call and Directions in view by itself. */
+  withoutActions?: boolean;
 }
 
 /** A shop as customers see it, wherever they meet it, and as its owner previews it. */
-export function ShopCard({store, distanceMetres, withMap}: Props): ReactNode {
+export function ShopCard({
+  store,
+  distanceMetres,
+  withMap,
+  withoutActions,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   return (
@@ -53,7 +60,7 @@ export function ShopCard({store, distanceMetres, withMap}: Props): ReactNode {
           <Txt selectable>{format.phone(store.phone)}</Txt>
         </Fact>
       ) : null}
-      <ShopActions store={store} />
+      {!withoutActions && <ShopActions store={store} />}
     </Card>
   );
 }

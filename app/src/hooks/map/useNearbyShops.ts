@@ -4,9 +4,15 @@ import {
   type Point,
   type PublicStore,
 } from '@credit-book/core';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useFocusEffect} from '@react-navigation/native';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useRepository} from '../../context/Session';
+import {onWake} from '../../services/connectivity';
 import {currentPosition} from '../../services/device/position';
 import type {PositionResult} from '../../services/device/types';
 import {keys} from '../queryKeys';
@@ -19,9 +25,13 @@ export interface NearbyShop {
 /** Where someone has been is never written to the device. */
 const UNSAVED = {saved: false};
 
-/** Asks once, which on first use is when the permission is requested, and then only on `refetch`. */
+/**
+ * Where the device is. People move, so it asks again whenever the screen or the
+ * app comes back. After a refusal or a failure, only `refetch` asks.
+ */
 export function usePosition(): UseQueryResult<PositionResult> {
-  return useQuery({
+  const cache = useQueryClient();
+  const query = useQuery({
     queryKey: keys.position,
     queryFn: currentPosition,
     // Everything else is fetched again when the app wakes, which it does after each permission request.
@@ -29,6 +39,18 @@ export function usePosition(): UseQueryResult<PositionResult> {
     gcTime: 0,
     meta: UNSAVED,
   });
+  const {refetch} = query;
+  useFocusEffect(
+    useCallback(() => {
+      function renew(): void {
+        const last = cache.getQueryData<PositionResult>(keys.position);
+        if (last?.status === 'found') void refetch({cancelRefetch: false});
+      }
+      renew();
+      return onWake(renew);
+    }, [cache, refetch]),
+  );
+  return query;
 }
 
 /** The server learns only the coarse position; distances come from the exact one, here. */

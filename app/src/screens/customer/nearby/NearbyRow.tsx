@@ -12,11 +12,14 @@ import {isLargeText} from '../../../theme/textStyles';
 
 interface Props {
   shop: NearbyShop;
+  /** The distance is from where the device was, so it is not shown. */
+  locating: boolean;
   onSelect(storeId: string): void;
 }
 
 export const NearbyRow = memo(function Row({
   shop: {item: store, metres},
+  locating,
   onSelect,
 }: Props): ReactNode {
   const {t} = useTranslation();
@@ -35,7 +38,7 @@ export const NearbyRow = memo(function Row({
             </Txt>
           </View>
           <Txt kind="label" tone="accent">
-            {format.distance(metres)}
+            {locating ? '…' : format.distance(metres)}
           </Txt>
         </View>
       </Card>

@@ -1,44 +1,75 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, type ReactNode} from 'react';
+import {homeCentre, type Place} from '@credit-book/core';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Button} from '../../../components/Button';
+import {PositionNotice} from '../../../components/map/PositionNotice';
 import {Screen} from '../../../components/Screen';
 import {Placard} from '../../../components/States';
+import {Txt} from '../../../components/Txt';
+import {useReader} from '../../../context/Reader';
 import {usePosition} from '../../../hooks/map/useNearbyShops';
-import {CitySearch} from './CitySearch';
+import {space} from '../../../theme/metrics';
+import {AreaSearch} from './AreaSearch';
 import {ShopsAround} from './ShopsAround';
 
+/** The shops around the device, or around an area that the customer names. */
 export function NearbyShops(): ReactNode {
   const {t} = useTranslation();
-  const {data: position, refetch, isFetching} = usePosition();
+  const reader = useReader();
+  const {data: position, refetch, isFetching: locating} = usePosition();
+  const here = position?.status === 'found' ? position : undefined;
+  const [query, setQuery] = useState('');
+  const [place, setPlace] = useState<Place>();
+  const origin = place ?? here;
 
-  // People move between visits. After a refusal, only their own tap asks again.
-  const navigation = useNavigation();
-  const found = position?.status === 'found';
-  useEffect(
-    () =>
-      found ? navigation.addListener('focus', () => refetch()) : undefined,
-    [navigation, found, refetch],
-  );
+  function search(text: string, picked?: Place): void {
+    setQuery(text);
+    setPlace(picked);
+  }
+
+  function locate(): void {
+    search('');
+    void refetch({cancelRefetch: false});
+  }
 
   return (
     <Screen scroll={false}>
-      {!position && (
-        <Placard icon="my-location" text={t('map.nearby.locating')} />
-      )}
-      {position?.status === 'found' && (
-        <ShopsAround
-          origin={position}
-          here={position}
-          title={t('map.nearby.aroundYou')}
-        />
-      )}
-      {position && position.status !== 'found' && (
-        <CitySearch
-          failure={position.status}
-          locating={isFetching}
-          onLocate={() => refetch()}
-        />
-      )}
+      <AreaSearch
+        query={query}
+        settled={place !== undefined}
+        near={here ?? homeCentre(reader)}
+        onType={search}
+        onPick={picked => search(picked[reader.language], picked)}>
+        {origin ? (
+          <ShopsAround
+            key={place ? `${place.lat} ${place.lng}` : 'here'}
+            origin={origin}
+            here={here}
+            area={place?.[reader.language]}
+            locating={locating && !place}
+            onLocate={locate}
+          />
+        ) : position && position.status !== 'found' ? (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled">
+            <Txt>{t('map.nearby.searchHelp')}</Txt>
+            <PositionNotice failure={position.status} />
+            <Button
+              look="tinted"
+              icon="my-location"
+              title={t('map.nearby.locate')}
+              busy={locating}
+              onPress={locate}
+            />
+          </ScrollView>
+        ) : (
+          <Placard icon="my-location" text={t('map.nearby.locating')} />
+        )}
+      </AreaSearch>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({content: {gap: space.md, padding: space.md}});

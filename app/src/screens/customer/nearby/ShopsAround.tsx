@@ -1,26 +1,35 @@
 import {NEARBY_KM, type Point} from '@credit-book/core';
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {useCallback, useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {LONG_LIST} from '../../../components/ledger/longList';
 import {PinMap, type MapFrame} from '../../../components/map';
+import {MapButton} from '../../../components/map/MapButton';
 import type {Here} from '../../../components/map/types';
-import {ShopCard} from '../../../components/shop/ShopCard';
+import {StaleNotice} from '../../../components/Notice';
 import {Unloaded} from '../../../components/States';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/Reader';
-import {useNearbyShops} from '../../../hooks/map/useNearbyShops';
+import {
+  useNearbyShops,
+  type NearbyShop,
+} from '../../../hooks/map/useNearbyShops';
 import {failedWith} from '../../../services/http/ApiError';
 import {space} from '../../../theme/metrics';
+import {ChosenShop} from './ChosenShop';
+import {Covered} from './Covered';
 import {NearbyRow} from './NearbyRow';
 import {NeedsConnection} from './NeedsConnection';
 
 interface Props {
   origin: Point;
   here?: Here;
-  title: string;
+  /** The origin's name, unless it is the device. */
+  area: string | undefined;
+  /** The device may have moved since `origin`. */
+  locating: boolean;
+  onLocate(): void;
 }
 
 /** More than this would bury the map; the list still has them all. */
@@ -30,12 +39,20 @@ const FRAMED_SHOPS = 8;
 const CLOSE_METRES = 500;
 
 /** The map, over the list by distance or the card of the chosen shop. */
-export function ShopsAround({origin, here, title}: Props): ReactNode {
+export function ShopsAround({
+  origin,
+  here,
+  area,
+  locating,
+  onLocate,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const query = useNearbyShops(origin);
   const {data: shops, refetch} = query;
   const [selectedId, setSelectedId] = useState<string>();
+  const [recentred, setRecentred] = useState(0);
+  const list = useRef<FlatList<NearbyShop>>(null);
   const selected = shops?.find(({item}) => item.id === selectedId);
   useFocusEffect(
     useCallback(() => void refetch({cancelRefetch: false}), [refetch]),
@@ -48,13 +65,26 @@ export function ShopsAround({origin, here, title}: Props): ReactNode {
     : Math.max(CLOSE_METRES, reach * 1.3);
   const frame = useMemo(
     (): MapFrame => ({centre: {lat, lng}, radiusMetres}),
-    [lat, lng, radiusMetres],
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- a new frame brings back a map that was panned away
+    [lat, lng, radiusMetres, recentred],
   );
 
-  if (failedWith(query.error, 'network'))
+  function locate(): void {
+    setSelectedId(undefined);
+    setRecentred(recentred + 1);
+    list.current?.scrollToOffset({offset: 0});
+    onLocate();
+  }
+
+  if (!shops && failedWith(query.error, 'network'))
     return <NeedsConnection onRetry={() => refetch()} />;
   if (!shops) return <Unloaded query={query} />;
 
+  let title = area
+    ? t('map.nearby.aroundPlace', {area})
+    : t('map.nearby.aroundYou');
+  if (shops.length === 0) title = t('map.nearby.none', {km: NEARBY_KM});
+  if (locating) title = t('map.nearby.locating');
   const pins = shops
     .filter((shop, rank) => rank < MOST_PINS || shop === selected)
     .map(({item}) => ({
@@ -71,41 +101,51 @@ export function ShopsAround({origin, here, title}: Props): ReactNode {
         pins={pins}
         here={here}
         selectedId={selectedId}
-        onSelectPin={setSelectedId}
-      />
+        onSelectPin={setSelectedId}>
+        <MapButton
+          icon="my-location"
+          label={t('map.nearby.locate')}
+          busy={locating}
+          onPress={locate}
+        />
+      </PinMap>
       <View style={styles.below}>
-        {selected ? (
-          <ScrollView contentContainerStyle={styles.chosen}>
-            <Button
-              look="plain"
-              icon="arrow-back"
-              title={t('map.nearby.allShops')}
-              style={styles.back}
-              onPress={() => setSelectedId(undefined)}
-            />
-            <ShopCard store={selected.item} distanceMetres={selected.metres} />
-          </ScrollView>
-        ) : (
+        <Covered
+          by={
+            selected && (
+              <ChosenShop
+                store={selected.item}
+                metres={locating ? undefined : selected.metres}
+                onClose={() => setSelectedId(undefined)}
+              />
+            )
+          }>
           <FlatList
             {...LONG_LIST}
+            ref={list}
             data={shops}
             keyExtractor={({item}) => item.id}
             contentContainerStyle={styles.list}
             ListHeaderComponent={
-              <Txt kind="title" role="heading">
-                {shops.length > 0
-                  ? title
-                  : t('map.nearby.none', {km: NEARBY_KM})}
-              </Txt>
+              <View style={styles.heading}>
+                <StaleNotice query={query} />
+                <Txt kind="title" role="heading">
+                  {title}
+                </Txt>
+              </View>
             }
             ListEmptyComponent={
               <Txt kind="detail">{t('map.nearby.noneHelp')}</Txt>
             }
             renderItem={({item: shop}) => (
-              <NearbyRow shop={shop} onSelect={setSelectedId} />
+              <NearbyRow
+                shop={shop}
+                locating={locating}
+                onSelect={setSelectedId}
+              />
             )}
           />
-        )}
+        </Covered>
       </View>
     </>
   );
@@ -115,6 +155,5 @@ const styles = StyleSheet.create({
   map: {flex: 4},
   below: {flex: 5},
   list: {gap: space.sm, padding: space.md},
-  chosen: {paddingHorizontal: space.md, paddingBottom: space.md},
-  back: {alignSelf: 'flex-start', paddingHorizontal: 0},
+  heading: {gap: space.sm},
 });
