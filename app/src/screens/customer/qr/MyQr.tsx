@@ -15,9 +15,10 @@ import {useConfirm, useToast} from '../../../context/Prompts';
 import {useQrReset, useUser} from '../../../hooks/useUser';
 import {savePng, sharePng} from '../../../services/device/pictureExport';
 import {RADIUS} from '../../../theme/metrics';
-import type {QrHandle} from './QrPicture';
+import type {CardHandle} from './cardLayout';
 
 const QrPicture = lazy(() => import('./QrPicture'));
+const QrCard = lazy(() => import('./QrCard'));
 const SIZE = 264;
 const FILE_NAME = 'credit-book-qr.png';
 
@@ -27,14 +28,14 @@ export function MyQr(): ReactNode {
   const toast = useToast();
   const {displayName, qrToken} = useUser();
   const reset = useQrReset();
-  const picture = useRef<QrHandle>(null);
+  const card = useRef<CardHandle>(null);
   const [outcome, setOutcome] = useState<string>();
 
   async function sendTo(
     destination: typeof savePng | typeof sharePng,
   ): Promise<void> {
-    if (!picture.current) return;
-    const result = await destination(await picture.current.png(), FILE_NAME);
+    const png = await card.current?.png();
+    const result = png ? await destination(png, FILE_NAME) : 'failed';
     setOutcome(result);
     if (result === 'saved') toast(t('qr.saved'));
   }
@@ -61,7 +62,16 @@ export function MyQr(): ReactNode {
           aria-label={t('qr.label')}
           style={styles.picture}>
           <Suspense fallback={<Waiting />}>
-            <QrPicture ref={picture} token={qrToken} size={SIZE} />
+            <View aria-hidden style={styles.beneath}>
+              <QrCard
+                ref={card}
+                token={qrToken}
+                appName={t('common.appName')}
+                name={displayName}
+                hint={t('qr.onCard')}
+              />
+            </View>
+            <QrPicture token={qrToken} size={SIZE} />
           </Suspense>
         </View>
         <Txt kind="detail" align="center">
@@ -97,6 +107,15 @@ export function MyQr(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Covered by the code and not hidden, since Android exports only what it has drawn.
+  beneath: {
+    position: 'absolute',
+    top: SIZE / 2,
+    start: SIZE / 2,
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+  },
   picture: {
     alignSelf: 'center',
     width: SIZE,
