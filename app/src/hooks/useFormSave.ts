@@ -17,9 +17,10 @@ export interface SavePlan<Checked, Change> {
   subject: string;
   /** What the form opened on. */
   base: unknown;
+  /** Remembered until a save succeeds, so it must hold no secret. */
   changeFrom(values: Checked): Change | Promise<Change>;
   /** Resolves to false if the user thought better of it, and nothing was stored. */
-  send(change: Change, earlier: Change[]): Promise<boolean>;
+  send(change: Change, earlier: Change[], values: Checked): Promise<boolean>;
   /** What the form shows is now stored. */
   onSaved(): void | Promise<void>;
   /** For a form whose draft outlives the app. */
@@ -42,7 +43,7 @@ export interface FormSave {
 /** A form that is left and opened again on the same copy has learnt nothing about its earlier saves. */
 const leftOpen = new WeakMap<
   object,
-  Map<string, {base: unknown; tries: Try<unknown>[]}>
+  Map<string, {base: unknown; changes: unknown[]}>
 >();
 
 /** Saves a form so that what it shows ends up stored, whatever became of its earlier saves. */
@@ -65,13 +66,16 @@ export function useFormSave<Typed extends FieldValues, Checked, Change>(
     if (draft?.tries.length) return draft.tries;
     const left = leftOpen.get(cache)?.get(subject);
     return left && sameValue(left.base, base)
-      ? (left.tries as Try<Change>[])
+      ? left.changes.map(change => ({change: change as Change, shown: ''}))
       : [];
   }
 
   function remember(tries: Try<Change>[]): void {
     const subjects = leftOpen.get(cache) ?? new Map();
-    leftOpen.set(cache, subjects.set(subject, {base, tries}));
+    leftOpen.set(
+      cache,
+      subjects.set(subject, {base, changes: tries.map(({change}) => change)}),
+    );
   }
 
   async function keep(
@@ -95,6 +99,7 @@ export function useFormSave<Typed extends FieldValues, Checked, Change>(
       .send(
         sent.change,
         earlier.map(({change}) => change),
+        values,
       )
       .catch(async error => {
         if (error instanceof ApiError && !error.outcomeUnknown)
