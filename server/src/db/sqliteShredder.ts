@@ -10,7 +10,7 @@ interface Shredder {
   /** The log is to be emptied after the next commit. */
   request(): void;
   afterCommit(): void;
-  /** Cleans the whole file, a little at a time. False if it was stopped, or a backup was in the way. */
+  /** Cleans the whole file in slices, for one caller at a time. False if it was stopped, or a backup was in the way. */
   scrub(stopping: AbortSignal): Promise<boolean>;
   /** Only after the connections: closing any descriptor of a file drops the process's locks on it. */
   close(): void;
@@ -40,7 +40,6 @@ export function shredderFor(handle: Sqlite.Database): Shredder {
   // A crash may have come between a deletion and the emptying of the log.
   let logHoldsCopies = true;
   let scrubbing = false;
-  let lastScrub: Promise<unknown> = Promise.resolve();
 
   /** Wipes some pages from `first` on. False if the log could not be emptied. */
   function wipeSlice(first: number, page: Buffer): boolean {
@@ -103,11 +102,7 @@ export function shredderFor(handle: Sqlite.Database): Shredder {
         // The commit stands whatever fails here, and the next one tries again.
       }
     },
-    scrub(stopping) {
-      const turn = lastScrub.then(() => scrub(stopping));
-      lastScrub = turn.catch(() => {});
-      return turn;
-    },
+    scrub,
     close() {
       if (file !== undefined) closeSync(file);
       file = undefined;

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {batched} from '../batched';
 import type {Book} from '../book';
 import type {Transaction} from '../db/database';
-import {query} from '../db/query';
+import {memoized, query} from '../db/query';
 
 const awaitingScrub = query(db =>
   db
@@ -23,13 +24,21 @@ export async function scrubLater(tx: Transaction): Promise<void> {
   ]);
 }
 
-/** One pass over the database's files serves every deletion whose rows are gone. */
-export async function scrubFiles(
-  book: Book,
-  stopping: AbortSignal,
-): Promise<void> {
+async function scrubOnce(book: Book, stopping: AbortSignal): Promise<void> {
   const ids = (await book.db.all(awaitingScrub, undefined)).map(({id}) => id);
   if (ids.length > 0 && (await book.db.scrub(stopping))) {
     await book.db.transaction(tx => tx.run(markScrubbed, {ids}));
   }
+}
+
+const scrubberOf = memoized((book: Book) =>
+  batched(async (askers: AbortSignal[]) => {
+    await scrubOnce(book, AbortSignal.any(askers));
+    return askers.map(() => undefined);
+  }),
+);
+
+/** One pass at a time, which serves every deletion whose rows are gone by its start. */
+export function scrubFiles(book: Book, stopping: AbortSignal): Promise<void> {
+  return scrubberOf(book)(stopping);
 }
