@@ -6,9 +6,12 @@ import {
 } from '@credit-book/core';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
+import {useToast} from '../../context/Prompts';
 import {useRepository} from '../../context/Session';
 import {useCheckedForm, type CheckedForm} from '../useCheckedForm';
+import {useEditor, type Editor} from '../useEditor';
 import {useOwnStore} from '../useOwnStore';
 import {useShowStore} from './useStoreSave';
 
@@ -31,13 +34,14 @@ interface PaymentKeys {
   /** Whether the server holds a key for each mode. */
   held: Record<KeyMode, boolean>;
   allows(mode: PayMode): boolean;
-  changed: boolean;
-  save(onSaved: () => void): () => Promise<void>;
+  editor: Editor;
   removal: UseMutationResult<void, Error, KeyMode>;
 }
 
 /** A typed key lives in this form alone. It skips `useMutation`, whose cache would hold it. */
 export function usePaymentKeys(): PaymentKeys {
+  const {t} = useTranslation();
+  const toast = useToast();
   const {changePaymentSettings} = useRepository();
   const store = useOwnStore();
   const show = useShowStore();
@@ -57,24 +61,31 @@ export function usePaymentKeys(): PaymentKeys {
     live: (held.live || live.trim() !== '') && store.liveAvailable,
   };
   const mode = picked && allowed[picked] ? picked : store.payMode;
+  const editor = useEditor(form, {
+    subject: 'store/payments',
+    base: store.payMode,
+    changed: test !== '' || live !== '' || mode !== store.payMode,
+    changeFrom: () => ({modePicked: picked === mode}),
+    async send(change, earlier, keys) {
+      const modePicked = [change, ...earlier].some(one => one.modePicked);
+      await show(
+        await changePaymentSettings({
+          testSecretKey: keys.testSecretKey ?? undefined,
+          liveSecretKey: keys.liveSecretKey ?? undefined,
+          payMode: modePicked ? mode : undefined,
+        }),
+      );
+      return true;
+    },
+    onSaved: async () => toast(t('store.edit.saved')),
+  });
 
   return {
     form,
     mode,
     held,
     allows: option => allowed[option],
-    changed: test !== '' || live !== '' || mode !== store.payMode,
-    save: onSaved =>
-      form.submit(async keys => {
-        await show(
-          await changePaymentSettings({
-            testSecretKey: keys.testSecretKey ?? undefined,
-            liveSecretKey: keys.liveSecretKey ?? undefined,
-            payMode: mode === store.payMode ? undefined : mode,
-          }),
-        );
-        onSaved();
-      }),
+    editor,
     removal: useMutation({
       mutationFn: async (of: KeyMode) =>
         show(await changePaymentSettings({[`${of}SecretKey`]: null})),

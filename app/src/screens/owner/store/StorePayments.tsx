@@ -1,5 +1,4 @@
 import {PAY_MODES} from '@credit-book/core';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
@@ -7,14 +6,14 @@ import {Card} from '../../../components/Card';
 import {FormField} from '../../../components/Field';
 import {IconButton} from '../../../components/IconButton';
 import {FailureNotice, Notice} from '../../../components/Notice';
+import {SaveNotice} from '../../../components/SaveNotice';
 import {Screen} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
-import {useConfirm, useToast} from '../../../context/Prompts';
+import {useConfirm} from '../../../context/Prompts';
 import {
   usePaymentKeys,
   type KeyMode,
 } from '../../../hooks/store/usePaymentKeys';
-import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {useOwnStore} from '../../../hooks/useOwnStore';
 import {Tiles} from './fields/Tiles';
 import {PAY_MODE_LOOKS} from './payModeLooks';
@@ -23,18 +22,9 @@ const KEY_MODES = ['test', 'live'] as const;
 
 export function StorePayments(): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const toast = useToast();
   const store = useOwnStore();
-  const {form, mode, held, allows, changed, save, removal} = usePaymentKeys();
-  const allowLeaving = useLeaveGuard(changed);
-
-  const submit = save(() => {
-    toast(t('store.edit.saved'));
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const {form, mode, held, allows, editor, removal} = usePaymentKeys();
 
   async function remove(of: KeyMode): Promise<void> {
     const sure = await confirm({
@@ -52,8 +42,13 @@ export function StorePayments(): ReactNode {
     <Screen
       footer={
         <>
-          <FailureNotice error={form.failure ?? removal.error} />
-          <Button title={t('common.save')} busy={form.busy} onPress={submit} />
+          <SaveNotice of={editor} />
+          <FailureNotice error={removal.error} />
+          <Button
+            title={t('common.save')}
+            busy={form.busy}
+            onPress={editor.save}
+          />
         </>
       }>
       <Card title={t('store.pay.keys')}>
