@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSettingUp} from '../hooks/store/useStoreCreation';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useOwnStoreQuery} from '../hooks/useOwnStore';
 import {useRole} from '../hooks/useRole';
@@ -85,6 +86,7 @@ export function SignedIn(): ReactNode {
   const {settled} = useUserState();
   const role = useRole();
   const store = useOwnStoreQuery(role === 'owner');
+  const settingUp = useSettingUp(store.data);
   useLiveUpdates();
 
   if (
@@ -104,7 +106,7 @@ export function SignedIn(): ReactNode {
       </Frame>
     );
   }
-  if (role === 'owner' && !store.data) {
+  if (role === 'owner' && settingUp) {
     return (
       <Frame key="setup">
         <Stack.Screen
