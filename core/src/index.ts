@@ -1,6 +1,7 @@
 export * from './api';
 export * from './geo/addresses';
 export * from './geo/areas';
+export * from './edits/edit';
 export * from './geo/atlas';
 export * from './geo/finding';
 export * from './geo/homeCentre';
@@ -36,6 +37,7 @@ export * from './standing/score';
 export * from './standing/standing';
 export * from './store/details';
 export * from './store/initials';
+export * from './store/merge';
 export * from './store/region';
 export * from './text/digits';
 export * from './text/numberStyle';
