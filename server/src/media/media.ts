@@ -1,10 +1,11 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
-import {DAY_MS, type MediaSize} from '@credit-book/core';
+import {DAY_MS, type Crop, type MediaSize} from '@credit-book/core';
 import {maySeeImage, type Caller} from '../access';
 import type {Book} from '../book';
 import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
 import {Refusal} from '../errors';
+import {cutSquare} from '../logos/square';
 import {randomToken} from '../vault';
 import {cleanImage} from './image';
 
@@ -91,8 +92,12 @@ export async function saveUpload(
   book: Book,
   caller: Caller,
   upload: Buffer,
+  crop?: Crop,
 ): Promise<string> {
-  const images = await cleanImage(upload, caller.userId);
+  const whole = await cleanImage(upload, caller.userId);
+  const images = crop
+    ? await cleanImage(await cutSquare(whole.full, crop), caller.userId)
+    : whole;
   const key = `${randomToken()}.jpg`;
   await book.db.transaction(tx =>
     tx.insertAll('media', [

@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
 import {
+  cropQuery,
   DAY_MS,
   MEDIA_LIMITS,
   mediaKeyField,
@@ -55,15 +56,19 @@ export function mediaRoutes(api: Api, book: Book): void {
         config: {rateLimit: {max}},
         schema: {
           summary: 'Upload an image as the multipart field "file"',
+          querystring: cropQuery,
           response: {201: mediaReply},
         },
       },
       async (request, reply) => {
         const {caller, headers} = request;
+        const {x, y, zoom} = request.query;
+        const crop = zoom === undefined ? undefined : {x, y, zoom};
         const key = await room.hold(
           caller.userId,
           Number(headers['content-length']) || undefined,
-          async () => saveUpload(book, caller, await uploadedFile(request)),
+          async () =>
+            saveUpload(book, caller, await uploadedFile(request), crop),
         );
         reply.code(201);
         return {key};
