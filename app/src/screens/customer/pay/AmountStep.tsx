@@ -27,12 +27,19 @@ const DOUBLE_TAP_MS = 700;
 
 interface Props {
   shop: ShopAccount;
+  /** How old the figures are, if they may be out of date. */
+  age: ReactNode;
   /** Of the payment that is being tried again. */
   lastAmount?: Amount;
   onAttempt(attempt: PayAttempt | undefined): void;
 }
 
-export function AmountStep({shop, lastAmount, onAttempt}: Props): ReactNode {
+export function AmountStep({
+  shop,
+  age,
+  lastAmount,
+  onAttempt,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const {ready, choice, choose, form, start} = usePayForm(
@@ -64,6 +71,7 @@ export function AmountStep({shop, lastAmount, onAttempt}: Props): ReactNode {
           />
         </>
       }>
+      {age}
       {shop.store.payMode === 'test' && (
         <Notice tone="warning" icon="science" text={t('pay.testMode')} />
       )}

@@ -10,6 +10,7 @@ import {
 } from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StaleNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Placard, Unloaded} from '../../../components/States';
 import {useFormat} from '../../../context/Reader';
@@ -73,18 +74,26 @@ export function Pay({route, navigation}: BookScreenProps<'Pay'>): ReactNode {
       />
     );
   }
+  const age = <StaleNotice query={shops} of="figures" />;
   return showsPay(shop) && readyAmounts(shop).length > 0 ? (
     <AmountStep
       shop={shop}
+      age={age}
       lastAmount={lastAmount ?? paymentsOf(shop).find(tookNoMoney)?.amount}
       onAttempt={setAttempt}
     />
   ) : (
-    <NotByCard shop={shop} />
+    <NotByCard shop={shop} age={age} />
   );
 }
 
-function NotByCard({shop}: {shop: ShopAccount}): ReactNode {
+function NotByCard({
+  shop,
+  age,
+}: {
+  shop: ShopAccount;
+  age: ReactNode;
+}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
 
@@ -100,6 +109,7 @@ function NotByCard({shop}: {shop: ShopAccount}): ReactNode {
 
   return (
     <Ending accountId={shop.id}>
+      {age}
       <ShopPayments shop={shop} atPay />
       <Placard
         icon="storefront"
