@@ -1,4 +1,5 @@
 import {expect, SALMIYA} from '../harness';
+import {wideSign} from '../harness/mapSign';
 import {mapsDrawn, pickerOn} from '../harness/mapSteps';
 import {scenes} from '../harness/scenes';
 import {storeScreens} from '../harness/storeScreens';
@@ -75,7 +76,10 @@ scenes('nearby', async ({world, open, snap, t, language}) => {
   const customer = await world.customer();
   const tab = page => page.getByRole('tab', {name: t('common.tabs.nearby')});
 
-  const page = await open(customer, at(SALMIYA, 40));
+  const page = await open(customer, {
+    ...at(SALMIYA, 40),
+    viewport: {width: 360, height: 640},
+  });
   await tab(page).click();
   await mapsDrawn(page);
   await snap(page, 'nearby');
@@ -95,4 +99,15 @@ scenes('nearby', async ({world, open, snap, t, language}) => {
     .click();
   await mapsDrawn(denied);
   await snap(denied, 'nearby-none');
+});
+
+scenes('logo crop', async ({world, open, snap, t}) => {
+  const page = await open(await world.owner());
+  const ui = storeScreens(page, t);
+  await ui.openTab();
+  await ui.edit('logo');
+  await ui.button(t('store.logo.add')).click();
+  await ui.pickLogo(await wideSign());
+  await ui.radio(t('map.crop.whole')).click();
+  await snap(page, 'logo-crop');
 });

@@ -4,22 +4,25 @@ import {Image, StyleSheet, Text, View} from 'react-native';
 import {usePalette} from '../../context/Look';
 import {useFormat} from '../../context/Reader';
 import {usePicture} from '../../hooks/usePicture';
+import {lightPalette} from '../../theme/palette';
 import {textStyles} from '../../theme/textStyles';
 import {Icon} from '../Icon';
 
 interface Props {
   store: Pick<PublicStore, 'name' | 'altName' | 'logoKey'> & {closed?: boolean};
   size?: number;
-  /** A picture on this device, shown in place of the stored one. */
-  localUri?: string;
 }
 
+/** A thumbnail's 256 pixels are sharp up to this many points. */
+const LARGEST_THUMB = 85;
+
 /** Decoration beside a shop's name: its logo, or its initials until there is one to show. */
-export function ShopLogo({store, size = 48, localUri}: Props): ReactNode {
+export function ShopLogo({store, size = 48}: Props): ReactNode {
   const palette = usePalette();
   const format = useFormat();
-  const stored = usePicture(store.logoKey, 'thumb').data;
-  const uri = localUri ?? stored;
+  const thumb = usePicture(store.logoKey, 'thumb').data;
+  const full = usePicture(size > LARGEST_THUMB ? store.logoKey : null, 'full');
+  const uri = full.data ?? thumb;
   const tone = store.closed ? 'neutral' : 'accent';
   const initials = store.closed ? '' : storeInitials(format.storeName(store));
   const letters = {
@@ -38,7 +41,11 @@ export function ShopLogo({store, size = 48, localUri}: Props): ReactNode {
         {borderRadius: size / 5, backgroundColor: palette.wash[tone]},
       ]}>
       {uri ? (
-        <Image source={{uri}} resizeMode="cover" style={square} />
+        <Image
+          source={{uri}}
+          resizeMode="contain"
+          style={[square, styles.paper]}
+        />
       ) : initials ? (
         <Text allowFontScaling={false} style={[textStyles.title, letters]}>
           {initials}
@@ -52,4 +59,6 @@ export function ShopLogo({store, size = 48, localUri}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  // A logo that is not square is shown whole, between the margins that a fitted one has.
+  paper: {backgroundColor: lightPalette.card},
 });

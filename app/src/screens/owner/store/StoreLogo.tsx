@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {lazy, Suspense, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow} from '../../../components/Button';
@@ -6,11 +6,14 @@ import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
 import {PhotoChooser} from '../../../components/PhotoChooser';
 import {ShopLogo} from '../../../components/shop';
+import {Waiting} from '../../../components/States';
 import {Txt} from '../../../components/Txt';
 import {useLogoSection} from '../../../hooks/store/useLogoSection';
 import {useOwnStore} from '../../../hooks/useOwnStore';
 import {space} from '../../../theme/metrics';
 import {SectionScreen} from './SectionScreen';
+
+const LogoCropper = lazy(() => import('../../../components/logo/LogoCropper'));
 
 export function StoreLogo(): ReactNode {
   const {t} = useTranslation();
@@ -20,16 +23,28 @@ export function StoreLogo(): ReactNode {
   return (
     <SectionScreen section={logo}>
       <Card>
-        <View style={styles.stage}>
-          <ShopLogo
-            store={{...store, logoKey: logo.logoKey}}
-            localUri={logo.localUri}
-            size={160}
-          />
-        </View>
-        <Txt kind="detail" align="center">
-          {t(logo.hasLogo ? 'store.logo.square' : 'store.logo.initials')}
-        </Txt>
+        {logo.localUri ? (
+          <Suspense fallback={<Waiting />}>
+            <LogoCropper
+              key={logo.localUri}
+              uri={logo.localUri}
+              crop={logo.crop}
+              onCrop={logo.setCrop}
+            />
+            <Txt kind="detail" align="center">
+              {t('map.crop.help')}
+            </Txt>
+          </Suspense>
+        ) : (
+          <View style={styles.stage}>
+            <ShopLogo store={{...store, logoKey: logo.logoKey}} size={160} />
+          </View>
+        )}
+        {!logo.hasLogo && (
+          <Txt kind="detail" align="center">
+            {t('store.logo.initials')}
+          </Txt>
+        )}
         {logo.unkept && (
           <Notice tone="danger" text={t('common.photo.failed')} />
         )}
