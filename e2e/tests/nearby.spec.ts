@@ -192,6 +192,7 @@ for (const textScale of [1, 2]) {
     const place = await row.boundingBox();
 
     await row.click();
+    await expect(page.getByRole('heading', {name: /Shop 8 /})).toBeInViewport();
     await expect(
       page.getByRole('button', {name: t('store.card.directions')}),
     ).toBeInViewport({ratio: 1});

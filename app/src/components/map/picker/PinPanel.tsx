@@ -68,7 +68,7 @@ export function PinPanel({
   return (
     <>
       {failure && <PositionNotice failure={failure} />}
-      <View style={styles.steady}>
+      <View style={[styles.steady, isLargeText() && styles.areasFirst]}>
         <View style={styles.line} aria-live="polite">
           {!isLargeText() && (
             <Icon name={showsPin ? 'place' : 'touch-app'} size={28} />
@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
+  // Under large text the panel scrolls, and the choice must not be what is out of sight.
+  areasFirst: {flexDirection: 'column-reverse'},
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,6 +17,7 @@ import {
 } from '../../../hooks/map/useNearbyShops';
 import {failedWith} from '../../../services/http/ApiError';
 import {space} from '../../../theme/metrics';
+import {isLargeText} from '../../../theme/textStyles';
 import {ChosenShop} from './ChosenShop';
 import {Covered} from './Covered';
 import {NearbyRow} from './NearbyRow';
@@ -92,8 +93,16 @@ export function ShopsAround({
       point: item,
       label: format.storeName(item),
     }));
+  const chosen = selected && (
+    <ChosenShop
+      store={selected.item}
+      metres={locating ? undefined : selected.metres}
+      onClose={() => setSelectedId(undefined)}
+    />
+  );
+  // Under large text the card needs the map's room too.
   return (
-    <>
+    <Covered by={isLargeText() && chosen}>
       <PinMap
         label={t('map.nearby.map')}
         style={styles.map}
@@ -110,16 +119,7 @@ export function ShopsAround({
         />
       </PinMap>
       <View style={styles.below}>
-        <Covered
-          by={
-            selected && (
-              <ChosenShop
-                store={selected.item}
-                metres={locating ? undefined : selected.metres}
-                onClose={() => setSelectedId(undefined)}
-              />
-            )
-          }>
+        <Covered by={!isLargeText() && chosen}>
           <FlatList
             {...LONG_LIST}
             ref={list}
@@ -147,7 +147,7 @@ export function ShopsAround({
           />
         </Covered>
       </View>
-    </>
+    </Covered>
   );
 }
 
