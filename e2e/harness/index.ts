@@ -42,7 +42,14 @@ interface Fixtures {
   showToCamera(qrText: string): Promise<void>;
 }
 
-export const test = base.extend<Fixtures, {videoFile: string}>({
+interface BrowserFixtures {
+  videoFile: string;
+  /** How the browser answers a page that asks for the camera. */
+  cameraAnswer: 'allow' | 'deny';
+}
+
+export const test = base.extend<Fixtures, BrowserFixtures>({
+  cameraAnswer: ['allow', {option: true, scope: 'worker'}],
   serverEnv: [{}, {option: true}],
 
   videoFile: [
@@ -56,12 +63,15 @@ export const test = base.extend<Fixtures, {videoFile: string}>({
   ],
 
   launchOptions: [
-    ({videoFile}, use) =>
+    ({videoFile, cameraAnswer}, use) =>
       use({
-        executablePath: findChromium(),
+        executablePath: findChromium('chromium-headless-shell'),
         args: [
+          // Only the map needs WebGL, and drawing whole pages through it is slow.
+          '--disable-gpu-compositing',
           '--use-angle=swiftshader',
           '--enable-unsafe-swiftshader',
+          `--use-fake-ui-for-media-stream=${cameraAnswer}`,
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${videoFile}`,
         ],
