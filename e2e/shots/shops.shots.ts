@@ -86,7 +86,7 @@ scenes('sixty shops', async ({world, open, snap, t}) => {
     .getByRole('button', {name: t('shops.find.open'), exact: true})
     .click();
   await page.getByLabel(t('shops.find.search')).fill('4');
-  await page.getByTestId('summary').waitFor({state: 'hidden'});
+  await rowOf(page).getByTestId('shop-name').filter({hasText: '4'}).waitFor();
   await snap(page, 'shops-60-search');
 });
 

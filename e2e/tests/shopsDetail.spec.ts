@@ -91,7 +91,7 @@ for (const language of ['en', 'ar'])
     await page.getByTestId('shop-name').first().click();
     for (const shown of [
       page.getByTestId('news'),
-      page.getByRole('button', {name: t('store.card.call')}),
+      page.getByRole('button', {name: t('store.card.call'), exact: true}),
       page.getByRole('button', {name: t('store.card.directions')}),
       page.getByTestId('entry').first(),
     ])

@@ -69,7 +69,9 @@ function Payment({shop, due, onPress}: ShopDue & {onPress(): void}): ReactNode {
   const format = useFormat();
   const {store, currency} = shop.account;
   return (
-    <Touch style={!isLargeText() && styles.payment} onPress={onPress}>
+    <Touch
+      style={isLargeText() ? styles.stacked : styles.payment}
+      onPress={onPress}>
       {!isLargeText() && <ShopLogo store={store} size={28} />}
       <Txt style={!isLargeText() && styles.fill}>{format.storeName(store)}</Txt>
       <Txt kind="label">{format.money(due.amount, currency)}</Txt>
@@ -83,8 +85,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginTop: space.sm,
     marginBottom: -space.md,
+    paddingVertical: space.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   payment: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  stacked: {paddingVertical: space.sm},
   fill: {flex: 1},
 });

@@ -30,6 +30,7 @@ export function ShopMenu({title, leaving, onClose}: Props): ReactNode {
         icon="link-off"
         title={leaving.title}
         aria-label={leaving.title}
+        end={null}
         disabled={leaving.isPending}
         onPress={leave}
       />
