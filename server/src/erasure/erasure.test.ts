@@ -441,16 +441,21 @@ describe('an owner who deletes their data', () => {
       );
       await tx.insertAll(
         'accounts',
-        Array.from({length: 200}, () => ({...row!, id: randomUUID()})),
+        Array.from({length: 200}, () => ({
+          ...row!,
+          id: randomUUID(),
+          status: 'archived' as const,
+        })),
       );
     });
     const before = await figuresOf(customer, account);
 
     const userId = owner.user.id;
     await beginErasure(book, {userId, storeId: store.id, sessionId: ''});
-    const [first, ...later] = await accountBatches(book.db, store.id);
-    await book.db.transaction(tx => clearAccounts(book, tx, first!, userId));
-    expect(later.length).toBeGreaterThan(1);
+    const batches = accountBatches(book.db, store.id);
+    const {value: first} = await batches.next();
+    await book.db.transaction(tx => clearAccounts(book, tx, first, userId));
+    expect((await batches.next()).done).toBe(false);
     expect(await owner.outcome('GET', '/me')).toBe('401 unauthorized');
     expect(await customer.list('/me/accounts')).toMatchObject([
       {store: {closed: true, name: CLOSED_SHOP}},

@@ -17,9 +17,7 @@ import {
 } from './owner';
 import {scrubFiles} from './scrub';
 
-const UPLOADS_AT_ONCE = 4;
-/** Between steps. A request needs several turns of the event loop, and should not wait a step for each. */
-const PAUSE_MS = 10;
+const UPLOADS_AT_ONCE = 1;
 
 const receiptOf = (userId: string): string =>
   createHash('sha256').update(userId).digest('base64url');
@@ -119,12 +117,15 @@ async function removeRows(
   async function step<Result>(
     work: (tx: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    await pause(PAUSE_MS);
-    return book.db.transaction(work);
+    const start = performance.now();
+    const result = await book.db.transaction(work);
+    // A request needs several turns of the event loop, and should not wait a step for each.
+    await pause(performance.now() - start);
+    return result;
   }
 
   if (storeId) {
-    for (const ids of await accountBatches(book.db, storeId)) {
+    for await (const ids of accountBatches(book.db, storeId)) {
       if (stopping.aborted) return;
       await step(tx => clearAccounts(book, tx, ids, userId));
     }

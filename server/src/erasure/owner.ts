@@ -1,14 +1,15 @@
 import {CLOSED_SHOP} from '@credit-book/core';
+import {sql} from 'kysely';
 import {lockLedgers, revise, saveLedgers} from '../accounts/ledger';
 import type {Book} from '../book';
 import type {Reader, Transaction} from '../db/database';
 import {query} from '../db/query';
-import type {StoreRow} from '../db/schema';
+import type {AccountRow, StoreRow} from '../db/schema';
 import {closeStorePayments} from '../payments/reconcile';
 import {PERSON_COLUMNS} from './customer';
 import {blankLedgers, deleteLedgers} from './ledgers';
 
-const ROWS_AT_ONCE = 300;
+const ROWS_AT_ONCE = 200;
 
 /** What is left keeps its currency and zone, by which its ledgers are read. */
 const BLANK_STORE = {
@@ -35,11 +36,20 @@ const lockOwnStore = query((db, p: {userId: string}) =>
     .forNoKeyUpdate(),
 );
 
-const accountsOf = query((db, p: {id: string}) =>
+type Place = Pick<AccountRow, 'status' | 'createdAt' | 'id'>;
+
+const accountsAfter = query((db, p: Place & {storeId: string}) =>
   db
     .selectFrom('accounts')
-    .select(['id', 'revision'])
-    .where('storeId', '=', p.id),
+    .select(['status', 'createdAt', 'id', 'revision'])
+    .where('storeId', '=', p.storeId)
+    .where(
+      sql<boolean>`(status, "createdAt", id) > (${p.status}, ${p.createdAt}, ${p.id})`,
+    )
+    .orderBy('status')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(ROWS_AT_ONCE / 2),
 );
 
 const forgetRecorder = query(
@@ -96,21 +106,23 @@ export async function closeStore(
 }
 
 /** A store's accounts, in groups of about equal work. An account has no more entries than revisions. */
-export async function accountBatches(
+export async function* accountBatches(
   db: Reader,
   storeId: string,
-): Promise<string[][]> {
-  const batches: string[][] = [];
-  let rows = Infinity;
-  for (const {id, revision} of await db.all(accountsOf, {id: storeId})) {
-    rows += revision + 1;
-    if (rows > ROWS_AT_ONCE) {
-      batches.push([]);
-      rows = revision + 1;
+): AsyncGenerator<string[]> {
+  let last: Place = {status: 'active', createdAt: 0, id: ''};
+  for (;;) {
+    const ids: string[] = [];
+    let rows = 0;
+    for (const account of await db.all(accountsAfter, {...last, storeId})) {
+      rows += account.revision + 1;
+      if (rows > ROWS_AT_ONCE && ids.length > 0) break;
+      ids.push(account.id);
+      last = account;
     }
-    batches.at(-1)?.push(id);
+    if (ids.length === 0) return;
+    yield ids;
   }
-  return batches;
 }
 
 /** Of a closed store. Its linked customers keep a ledger of amounts, and the other accounts go. */

@@ -40,7 +40,7 @@ export function LostLedgers({store, customers}: Props): ReactNode {
         />
         {held > 0 && (
           <Row
-            icon="savings"
+            icon="account-balance-wallet"
             title={t('settings.erase.heldByYou', {
               amount: format.money(held, store.currency),
             })}
