@@ -361,3 +361,25 @@ test('when both move the pin, an address that only the other device edited stays
     .poll(saved)
     .toMatchObject({lat: 29.3381, addressText: 'From there'});
 });
+
+test('card payments turned off again after a lost reply are off', async ({
+  world,
+  open,
+}) => {
+  const owner = await world.owner();
+  await owner.call('PUT', '/stores/me/payment', {
+    testSecretKey: 'sk_test_made_up',
+  });
+  const {page, ui, saved, saveUnanswered} = await phoneOf(owner, open, {
+    events: false,
+  });
+  await ui.openTab();
+  await ui.edit('payments');
+  await ui.radio('Test').click();
+  await faultsOn(page, '**/stores/me/payment').loseReply();
+  await saveUnanswered();
+  expect((await saved()).payMode).toBe('test');
+  await ui.radio('Off').click();
+  await ui.save();
+  expect((await saved()).payMode).toBe('none');
+});
