@@ -1,9 +1,6 @@
 import type {Store} from '../api/stores';
 import {scriptOf} from '../text/script';
 
-export * from '../edits/edit';
-export * from './merge';
-
 /** What an owner edits, by the parts that two saves can disagree on. */
 const PARTS = {
   name: ['name'],

@@ -198,7 +198,6 @@ export const store = {
   logo: {
     add: 'Add a logo',
     replace: 'Replace',
-    square: 'Customers see this square from the middle of your picture.',
     initials:
       'Customers see your initials until you add a logo. A photo of your sign works well.',
   },

@@ -62,7 +62,7 @@ test('each section of the store opens, and new hours are saved', async () => {
   const {book} = await openBook();
   await press('Store');
   for (const [button, text] of [
-    ['Edit Shop details', /in their own language/],
+    ['Edit Shop details', /who read Arabic/],
     ['Edit Logo', /see your initials/],
     ['Edit Location', 'Move the pin'],
     ['Edit Currency and credit', 'For new customers'],

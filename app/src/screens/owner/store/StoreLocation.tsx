@@ -51,7 +51,7 @@ export function StoreLocation(): ReactNode {
     control,
     name: ['pin', 'timeZone', 'currency'],
   });
-  const rezoned = timeZone !== store.timeZone;
+  const rezoned = timeZone !== section.base.timeZone;
   const newCurrency = currency !== section.base.currency;
   const shown = {...pin, timeZone, currency, country: usePinCountry(pin)};
   const saved = {...store, country: usePinCountry(store)};
@@ -74,7 +74,7 @@ export function StoreLocation(): ReactNode {
     <SectionScreen section={section}>
       <Card>
         <PinSummary pin={pin} onMove={() => setPicking(true)} />
-        {(rezoned || currency !== store.currency) && (
+        {(rezoned || newCurrency) && (
           <ListField
             icon="payments"
             label={t('store.part.currency')}
