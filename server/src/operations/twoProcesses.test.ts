@@ -162,8 +162,10 @@ describe.runIf(ON_POSTGRES)('two processes on one PostgreSQL', () => {
     onTestFinished(() => stopPair(after));
     const read = (text: string) => runSql(before.env.DATABASE_URL!, text);
     await expect
-      .poll(() => read('select "rolledTo" from stores'), {timeout: 30_000})
-      .toEqual([{rolledTo: '2027-03-14'}]);
+      .poll(() => read('select distinct "asOf" from accounts'), {
+        timeout: 30_000,
+      })
+      .toEqual([{asOf: '2027-03-14'}]);
     await stopPair(after);
 
     expect(
