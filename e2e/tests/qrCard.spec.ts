@@ -22,7 +22,6 @@ for (const [language, displayName, action] of [
     await page
       .getByRole('img', {name: t('qr.label')})
       .locator('svg')
-      .last()
       .waitFor();
     await page.evaluate(() => {
       const pen = CanvasRenderingContext2D.prototype;

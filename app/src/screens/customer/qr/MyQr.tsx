@@ -56,11 +56,7 @@ export function MyQr(): ReactNode {
         <Txt kind="heading" align="center">
           {displayName}
         </Txt>
-        <View
-          accessible
-          role="img"
-          aria-label={t('qr.label')}
-          style={styles.picture}>
+        <View style={styles.picture}>
           <Suspense fallback={<Waiting />}>
             <View aria-hidden style={styles.beneath}>
               <QrCard
@@ -71,7 +67,9 @@ export function MyQr(): ReactNode {
                 hint={t('qr.onCard')}
               />
             </View>
-            <QrPicture token={qrToken} size={SIZE} />
+            <View accessible role="img" aria-label={t('qr.label')}>
+              <QrPicture token={qrToken} size={SIZE} />
+            </View>
           </Suspense>
         </View>
         <Txt kind="detail" align="center">
