@@ -87,7 +87,7 @@ test('a question goes with its screen, and with its session', async ({
   await owner.call('DELETE', '/me');
   await page.getByLabel('E-mail address').waitFor();
   await expect(page.getByText('Khaled Demo')).toHaveCount(0);
-  await expect(page.getByText(/You have been signed out/)).toBeVisible();
+  await expect(page.getByText(/Your data has been deleted/)).toBeVisible();
 });
 
 test('editing a note never brings back an earlier amount', async ({
