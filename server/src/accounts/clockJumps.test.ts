@@ -105,6 +105,27 @@ describe('a clock that was 92 days fast', () => {
     expect(await days()).toEqual(['2027-08-15', '2027-07-01', '2027-06-20']);
   });
 
+  test.each(['2027-10-05', '2027-12-01'])(
+    'moves nothing when the server is then off until %s',
+    async day => {
+      const {owner, account, runOn, days} = await oldShop();
+      await runOn('2027-10-01');
+      await owner.record(account, 'charge', '5');
+      const openedFast = await owner.addAccount();
+      await runOn('2027-07-01');
+      const openedLater = await owner.addAccount();
+      await runOn('2027-07-05');
+      const all = [account, openedFast, openedLater];
+      for (const each of all) await owner.record(each, 'charge', '5');
+      await runOn(day);
+      expect(await Promise.all(all.map(days))).toEqual([
+        ['2027-07-05', '2027-07-01', '2027-06-20'],
+        ['2027-07-05'],
+        ['2027-07-05'],
+      ]);
+    },
+  );
+
   test('costs no true date when the same fault comes again', async () => {
     const {owner, account, setClock, runOn, days, faults} = await oldShop();
     setClock('2027-10-01');
@@ -178,6 +199,14 @@ test('a start in 1970 changes nothing for good, after a fast clock too', async (
   for (const day of ['2027-10-01', '2027-07-08', '1970-01-02', '2027-07-08'])
     await runOn(day);
   expect(await read()).toEqual(before);
+});
+
+test('weeks with the server off, and a slow clock after them, cost no true date', async () => {
+  const {owner, account, runOn, days} = await oldShop();
+  await runOn('2027-09-01');
+  await owner.record(account, 'charge', '5');
+  for (const day of ['2027-08-01', '2027-09-08']) await runOn(day);
+  expect(await days()).toEqual(['2027-09-01', '2027-06-20']);
 });
 
 test('a clock a moment behind at midnight moves no entry', async () => {

@@ -5,12 +5,16 @@ import type {AccountRow, ClockJumpRow, EntryRow, Instant} from '../db/schema';
 import {dayAt, replayTo, type Calendar} from './standing';
 
 // When the server's clock goes back, it was fast and has been put right, or it is slow now.
-// Nothing tells which. So whatever lies ahead is brought to the present, and its former times
-// are kept. If the clock later jumps the same distance the other way, they are put back, and
-// what was recorded between the two jumps moves with the clock.
+// Either way, whatever lies ahead is brought to the present. If it has gone back into days that
+// it had leapt over, and by as many, it was fast, and that ends the matter. Otherwise the former
+// times are kept. If the clock later jumps as far the other way, they are put back, and what was
+// recorded between the two jumps moves with the clock.
 
 /** One day is what midnight does, also between two processes whose clocks differ a little. */
 const JUMP_DAYS = 2;
+
+/** The position of a leap forward that re-dated nothing: a fast clock, or the server was off. */
+const LEAP = -1;
 
 export const DATED_COLUMNS = ['createdAt', 'archivedAt', 'dueTerms'] as const;
 
@@ -27,7 +31,36 @@ const jumpsOf = query((db, p: {id: string}) =>
     .selectFrom('clockJumps')
     .selectAll()
     .where('accountId', '=', p.id)
+    .where('position', '>', LEAP)
     .orderBy('position', 'desc'),
+);
+
+const saveLeap = query((db, p: Span & {accountId: string}) =>
+  db
+    .insertInto('clockJumps')
+    .values({
+      accountId: p.accountId,
+      position: LEAP,
+      fromDay: p.fromDay,
+      toDay: p.toDay,
+      formerTimes: 'null',
+    })
+    .onConflict(conflict =>
+      conflict
+        .columns(['accountId', 'position'])
+        .doUpdateSet({fromDay: p.fromDay, toDay: p.toDay}),
+    ),
+);
+
+const leapOver = query((db, p: {today: Day}) =>
+  db
+    .selectFrom('clockJumps')
+    .select(['fromDay', 'toDay'])
+    .where('position', '=', LEAP)
+    .where('fromDay', '<=', p.today)
+    .where('toDay', '>', p.today)
+    .orderBy('fromDay', 'desc')
+    .limit(1),
 );
 
 const forgetJumpsSince = query((db, p: {accountId: string; position: number}) =>
@@ -68,6 +101,20 @@ function undoes(jump: Span, earlier: Span): boolean {
     : excess > -JUMP_DAYS &&
         lengthOf(jump) > 0 &&
         jump.fromDay < earlier.fromDay;
+}
+
+/** One ledger's note of a leap serves the whole book. */
+export async function noteLeap(
+  tx: Transaction,
+  {id, asOf}: AccountRow,
+  today: Day,
+): Promise<void> {
+  await tx.run(saveLeap, {accountId: id, fromDay: asOf, toDay: today});
+}
+
+async function endsFastClock(db: Reader, jump: Span): Promise<boolean> {
+  const leap = await db.first(leapOver, {today: jump.toDay});
+  return leap !== undefined && undoes(jump, leap);
 }
 
 /** The earlier jump that the clock has taken back, if it now reads `today`. */
@@ -166,14 +213,17 @@ export async function followClock(
   await tx.updateAll('entries', ['day', 'occurredAt', 'createdAt'], after);
 
   if (undone) await tx.run(forgetJumpsSince, undone);
-  await tx.insertAll('clockJumps', [
-    {
-      accountId: ledger.id,
-      position: ++ledger.revision,
-      ...jump,
-      formerTimes: formerTimes(ledger, before),
-    },
-  ]);
+  ledger.revision++;
+  if (undone || !(await endsFastClock(tx, jump))) {
+    await tx.insertAll('clockJumps', [
+      {
+        accountId: ledger.id,
+        position: ledger.revision,
+        ...jump,
+        formerTimes: formerTimes(ledger, before),
+      },
+    ]);
+  }
   if (former) putBack(ledger, former, now, today);
   bringToPresent(ledger, now, today);
   await replayTo(tx, ledger, today);

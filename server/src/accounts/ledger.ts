@@ -7,7 +7,7 @@ import type {Reader, Transaction} from '../db/database';
 import {memoized, query} from '../db/query';
 import type {AccountRow, Instant, StoreRow, Tables} from '../db/schema';
 import {isoOf} from '../iso';
-import {DATED_COLUMNS, followClock, isJump} from './clockJumps';
+import {DATED_COLUMNS, followClock, isJump, noteLeap} from './clockJumps';
 import {addNews, type News} from './news';
 import {
   dayAt,
@@ -78,12 +78,19 @@ export async function lockLedgers(
 ): Promise<Ledger[]> {
   const locked = await tx.all(lockByIds, {ids: [...new Set(ids)]});
   const now = book.now();
+  let leapNoted = false;
   for (const ledger of locked) {
     const today = dayAt(ledger, now);
-    if (isJump(ledger.asOf, today) && (await followClock(tx, ledger, now))) {
-      // At once, since its entries have moved and the caller may save nothing.
-      await saveLedgers(book, tx, [ledger], DATED_COLUMNS);
-    } else if (ledger.asOf > today) await replayTo(tx, ledger, today);
+    if (isJump(ledger.asOf, today)) {
+      if (await followClock(tx, ledger, now)) {
+        // At once, since its entries have moved and the caller may save nothing.
+        await saveLedgers(book, tx, [ledger], DATED_COLUMNS);
+        continue;
+      }
+      if (!leapNoted) await noteLeap(tx, ledger, today);
+      leapNoted = true;
+    }
+    if (ledger.asOf > today) await replayTo(tx, ledger, today);
     else rollTo(ledger, today);
   }
   return locked;

@@ -40,7 +40,7 @@ export interface EntryRevisionRow {
 /** A jump of the server's clock that re-dated a ledger, with what it takes to undo that. */
 export interface ClockJumpRow {
   accountId: string;
-  /** The account's revision after the jump. Later entries have higher positions. */
+  /** The account's revision after the jump. Later entries have higher positions. -1 if nothing was re-dated. */
   position: number;
   fromDay: Day;
   toDay: Day;
