@@ -1,4 +1,5 @@
 import {MEDIA_LIMITS, type MediaSize} from '@credit-book/core';
+import type {Metadata} from 'sharp';
 import {Refusal} from '../errors';
 import {Turns} from './turns';
 
@@ -17,6 +18,17 @@ const SMALL_PIXELS = 4_000_000;
 /** One image of each size is decoded at a time, which bounds the memory that decoding takes. */
 const turns = {small: new Turns(), large: new Turns()};
 
+/** Four bytes for each pixel allowed, which keeps the server under 600 MB. */
+const MOST_HELD_BYTES = 4 * MEDIA_LIMITS.pixels;
+
+/** A progressive JPEG or interlaced PNG is held whole while it is decoded. */
+function heldBytes(image: Metadata): number {
+  if (!image.isProgressive) return 0;
+  const samples = image.chromaSubsampling === '4:2:0' ? 1.5 : image.channels;
+  const bytes = image.format === 'jpeg' || image.depth === 'ushort' ? 2 : 1;
+  return image.width * image.height * samples * bytes;
+}
+
 /** Upright JPEGs without metadata, from an upload that is judged by its content. */
 export async function cleanImage(
   upload: Buffer,
@@ -25,10 +37,13 @@ export async function cleanImage(
   if (!SIGNATURE.test(upload.toString('latin1', 0, 12))) notAnImage();
   const {default: sharp} = await import('sharp');
   sharp.cache(false);
-  const {width, height} = await sharp(upload, {limitInputPixels: false})
+  const image = await sharp(upload, {limitInputPixels: false})
     .metadata()
     .catch(notAnImage);
-  if (width * height > MEDIA_LIMITS.pixels) throw new Refusal('too_large');
+  const pixels = image.width * image.height;
+  if (pixels > MEDIA_LIMITS.pixels || heldBytes(image) > MOST_HELD_BYTES) {
+    throw new Refusal('too_large');
+  }
 
   const shrink = (source: Buffer, size: MediaSize): Promise<Buffer> =>
     // Many phones write JPEGs that draw a harmless warning.
@@ -40,7 +55,7 @@ export async function cleanImage(
       .flatten({background: '#ffffff'})
       .jpeg({quality: 82})
       .toBuffer();
-  const lane = width * height > SMALL_PIXELS ? turns.large : turns.small;
+  const lane = pixels > SMALL_PIXELS ? turns.large : turns.small;
   return lane.take(userId, async () => {
     const full = await shrink(upload, 'full').catch(notAnImage);
     return {full, thumb: await shrink(full, 'thumb')};

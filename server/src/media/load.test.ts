@@ -1,4 +1,5 @@
 import {request} from 'node:http';
+import sharp from 'sharp';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {formWith, type Person} from '../testing/client';
 import {picture} from '../testing/images';
@@ -85,4 +86,17 @@ test('users take turns, one task at a time, whatever fails', async () => {
     ['a1', 'b1', 'c1', 'a2', 'b2', 'a3'].flatMap(name => [name, 'end']),
   );
   expect(await turns.take('a', async () => 'again')).toBe('again');
+});
+
+test('a picture that would be held whole in over 240 MB is refused', async () => {
+  const person = await (await testServer()).person();
+  const deep = await sharp({
+    create: {width: 5600, height: 5600, channels: 4, background: '#88aa3380'},
+  })
+    .toColourspace('rgb16')
+    .png({progressive: true, compressionLevel: 1})
+    .toBuffer();
+  expect(await person.outcome('POST', '/media', formWith(deep))).toBe(
+    '413 too_large',
+  );
 });
