@@ -238,8 +238,9 @@ test('a row leads to Pay, and shows a payment in progress', async ({
     'Card payment of KD 5.000 in progress',
   );
   await page.getByRole('button', {name: /^Pay: /}).click();
+  // Less the payment that may still go through.
   await expect(page.getByRole('radio', {name: /Overdue amount/})).toContainText(
-    '12.500',
+    '7.500',
   );
 });
 

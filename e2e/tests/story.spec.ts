@@ -29,7 +29,7 @@ const TELLINGS = {
 
 async function qrOnScreen(page, t) {
   const picture = page.getByRole('img', {name: t('qr.label')});
-  await picture.locator('svg path').waitFor();
+  await picture.locator('svg path').last().waitFor();
   const {data, info} = await sharp(await picture.screenshot())
     .ensureAlpha()
     .raw()

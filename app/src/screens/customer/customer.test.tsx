@@ -61,7 +61,7 @@ test('in Arabic, a shop, its entry and the QR code open, and an English note kee
   await press(t('common.back'));
   await openTab(t('common.tabs.myQr'));
   await screen.findByRole('img', {name: t('qr.label')});
-  await waitFor(() => screen.UNSAFE_getByType(QRCode));
+  await waitFor(() => screen.UNSAFE_getAllByType(QRCode));
 });
 
 test('Nearby asks for the location once, although each request wakes the app', async () => {
