@@ -18,15 +18,17 @@ const SMALL_PIXELS = 4_000_000;
 /** One image of each size is decoded at a time, which bounds the memory that decoding takes. */
 const turns = {small: new Turns(), large: new Turns()};
 
-/** Four bytes for each pixel allowed, which keeps the server under 600 MB. */
-const MOST_HELD_BYTES = 4 * MEDIA_LIMITS.pixels;
+/** With a full upload room, this keeps the server under 600 MB. */
+const MOST_HELD_BYTES = 120_000_000;
 
-/** A progressive JPEG or interlaced PNG is held whole while it is decoded. */
+/** A GIF, WebP, progressive JPEG or interlaced PNG may be held whole while it is decoded. */
 function heldBytes(image: Metadata): number {
+  const pixels = image.width * image.height;
+  if (image.format === 'gif' || image.format === 'webp') return pixels * 4;
   if (!image.isProgressive) return 0;
   const samples = image.chromaSubsampling === '4:2:0' ? 1.5 : image.channels;
   const bytes = image.format === 'jpeg' || image.depth === 'ushort' ? 2 : 1;
-  return image.width * image.height * samples * bytes;
+  return pixels * samples * bytes;
 }
 
 /** Upright JPEGs without metadata, from an upload that is judged by its content. */

@@ -88,10 +88,10 @@ test('users take turns, one task at a time, whatever fails', async () => {
   expect(await turns.take('a', async () => 'again')).toBe('again');
 });
 
-test('a picture that would be held whole in over 240 MB is refused', async () => {
+test('a picture that would be held whole in over 120 MB is refused', async () => {
   const person = await (await testServer()).person();
   const deep = await sharp({
-    create: {width: 5600, height: 5600, channels: 4, background: '#88aa3380'},
+    create: {width: 4000, height: 4000, channels: 4, background: '#88aa3380'},
   })
     .toColourspace('rgb16')
     .png({progressive: true, compressionLevel: 1})
