@@ -11,7 +11,6 @@ import {
 } from '@credit-book/core';
 import zoneAt from '@photostructure/tz-lookup';
 import type {Caller} from '../access';
-import {dayAt} from '../accounts/standing';
 import type {Book} from '../book';
 import {query} from '../db/query';
 import {flag, type Instant, type StoreRow} from '../db/schema';
@@ -82,7 +81,6 @@ function unsavedStore(
     defaultDueDay: STORE_DEFAULTS.dueDay,
     listed: 1,
     payMode: 'none',
-    rolledTo: dayAt(calendar, now),
     version: 0,
     updatedAt: now,
     ...calendar,

@@ -64,4 +64,5 @@ export async function upgradeLedgers(tx: Transaction): Promise<void> {
       .on('accounts')
       .columns(['storeId', 'asOf']),
   );
+  await tx.once(db => db.schema.alterTable('stores').dropColumn('rolledTo'));
 }

@@ -1,7 +1,6 @@
 import type {
   Category,
   Currency,
-  Day,
   Fils,
   KeyFault,
   PayMode,
@@ -29,8 +28,6 @@ export interface StoreRow {
   defaultDueDay: number;
   listed: Flag;
   payMode: PayMode;
-  /** The last store day that the daily job finished. */
-  rolledTo: Day;
   version: number;
   updatedAt: Instant;
   /** When its owner deleted their data. Its ledgers stay at that day. */
