@@ -1,6 +1,6 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {callerFinder} from './auth/sessions';
-import type {Book} from './book';
+import type {Runtime} from './runtime';
 import {Refusal} from './errors';
 
 // Who may do what. Whatever a caller may not see is "not found".
@@ -30,9 +30,9 @@ export function bearerOf({headers}: FastifyRequest): string {
 
 /** Finds whose access token a request carries, or refuses it. */
 export function callerReader(
-  book: Book,
+  runtime: Runtime,
 ): (request: FastifyRequest) => Promise<Caller> {
-  const findCaller = callerFinder(book);
+  const findCaller = callerFinder(runtime);
   return async request => {
     const caller = await findCaller(bearerOf(request));
     if (!caller) throw new Refusal('unauthorized');
@@ -41,8 +41,8 @@ export function callerReader(
 }
 
 /** Every route needs a live session unless it says that it is public. */
-export function requireSignIn(app: FastifyInstance, book: Book): void {
-  const readCaller = callerReader(book);
+export function requireSignIn(app: FastifyInstance, runtime: Runtime): void {
+  const readCaller = callerReader(runtime);
   app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
     if (request.is404 || request.routeOptions.config.public) return;
@@ -63,11 +63,11 @@ export interface Parties {
 
 export type Side = 'owner' | 'customer' | 'either';
 
-function isParty(side: Side, userId: string | null, ledger: Parties): boolean {
+function isParty(side: Side, userId: string | null, account: Parties): boolean {
   return (
     userId !== null &&
-    ((side !== 'customer' && ledger.ownerId === userId) ||
-      (side !== 'owner' && ledger.customerUserId === userId))
+    ((side !== 'customer' && account.ownerId === userId) ||
+      (side !== 'owner' && account.customerUserId === userId))
   );
 }
 
@@ -89,6 +89,6 @@ export function maySeeImage(
   return (
     image.isLogo ||
     image.uploaderId === userId ||
-    image.shownIn.some(ledger => isParty('either', userId, ledger))
+    image.shownIn.some(account => isParty('either', userId, account))
   );
 }

@@ -1,7 +1,7 @@
 import {rollAccounts} from './accounts/rollover';
 import {forgetOldCodes} from './auth/codes';
 import {forgetIdleSessions} from './auth/sessions';
-import type {Book} from './book';
+import type {Runtime} from './runtime';
 import {finishErasures} from './erasure/erasure';
 import type {Job} from './jobs';
 import {sweepUploads} from './media/media';
@@ -10,12 +10,12 @@ import {sweepUploads} from './media/media';
 export const DAILY_JOB_PATTERN = '5,20,35,50 * * * *';
 
 /** Does whatever has fallen due, so it can run at any time and from any process. */
-export function dailyJob(book: Book): Job {
+export function dailyJob(runtime: Runtime): Job {
   return async stopping => {
-    await rollAccounts(book, stopping);
-    await sweepUploads(book, stopping);
-    await forgetOldCodes(book);
-    await forgetIdleSessions(book);
-    await finishErasures(book, stopping);
+    await rollAccounts(runtime, stopping);
+    await sweepUploads(runtime, stopping);
+    await forgetOldCodes(runtime);
+    await forgetIdleSessions(runtime);
+    await finishErasures(runtime, stopping);
   };
 }

@@ -1,4 +1,4 @@
-export type {Book} from './book';
+export type {Runtime} from './runtime';
 export {postEntries, postEntry, type Draft, type Posted} from './entries/post';
 export {Refusal, StartupError} from './errors';
 export {serve} from './serve';

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {accountRoutes} from './accounts/routes';
 import type {CodePost} from './auth/codes';
 import {authRoutes} from './auth/routes';
-import type {Book} from './book';
+import type {Runtime} from './runtime';
 import {healthCheck} from './db/health';
 import {entryRoutes} from './entries/routes';
 import {erasureRoutes} from './erasure/routes';
@@ -16,11 +16,11 @@ import {userRoutes} from './users/routes';
 
 export async function apiRoutes(
   api: Api,
-  book: Book,
+  runtime: Runtime,
   post: CodePost,
 ): Promise<void> {
   openApiRoute(api);
-  const requireHealth = healthCheck(book.db);
+  const requireHealth = healthCheck(runtime.db);
   api.get(
     '/health',
     {
@@ -35,13 +35,13 @@ export async function apiRoutes(
       return {status: 'ok' as const};
     },
   );
-  authRoutes(api, book, post);
-  userRoutes(api, book);
-  erasureRoutes(api, book);
-  storeRoutes(api, book);
-  accountRoutes(api, book);
-  entryRoutes(api, book);
-  paymentRoutes(api, book);
-  mediaRoutes(api, book);
-  eventRoutes(api, book);
+  authRoutes(api, runtime, post);
+  userRoutes(api, runtime);
+  erasureRoutes(api, runtime);
+  storeRoutes(api, runtime);
+  accountRoutes(api, runtime);
+  entryRoutes(api, runtime);
+  paymentRoutes(api, runtime);
+  mediaRoutes(api, runtime);
+  eventRoutes(api, runtime);
 }

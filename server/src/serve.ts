@@ -13,7 +13,7 @@ export async function serve(): Promise<void> {
     for (const signal of ['SIGINT', 'SIGTERM']) {
       process.on(signal, () => void server.close());
     }
-    console.log(`Credit Book is running at ${server.book.publicUrl()}/app/`);
+    console.log(`Credit Book is running at ${server.runtime.publicUrl()}/app/`);
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
     console.error(`Credit Book cannot start.\n${error.message}`);

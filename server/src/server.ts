@@ -4,7 +4,7 @@ import {requireSignIn} from './access';
 import {randomCode, type CodePost} from './auth/codes';
 import {codeDelivery} from './auth/mail';
 import {openSession} from './auth/sessions';
-import type {Book} from './book';
+import type {Runtime} from './runtime';
 import {DAILY_JOB_PATTERN, dailyJob} from './dailyJob';
 import {openDatabase} from './db/open';
 import {EventHub} from './events/hub';
@@ -32,7 +32,7 @@ export interface Overrides extends Partial<CodePost> {
 export interface RunningServer {
   /** Where it listens, without a trailing slash. */
   url: string;
-  book: Book;
+  runtime: Runtime;
   /** Every route but HEAD, such as `GET /accounts/:id`. */
   routes: readonly string[];
   runDailyJob(): Promise<void>;
@@ -68,7 +68,7 @@ export async function startServer(
   const provider = await openProvider(settings);
   const {db, vault} = await openDatabase(settings, app.log);
   let url = '';
-  const book: Book = {
+  const runtime: Runtime = {
     settings: {...settings, appDir},
     db,
     vault,
@@ -80,46 +80,46 @@ export async function startServer(
     publicUrl: () => settings.publicUrl ?? url,
   };
 
-  const drain = drainer(app, settings, () => book.events.endAll());
+  const drain = drainer(app, settings, () => runtime.events.endAll());
   let closing: Promise<void> | undefined;
   async function close(): Promise<void> {
-    await Promise.all([book.jobs.stop(), drain()]);
-    await book.events.close();
+    await Promise.all([runtime.jobs.stop(), drain()]);
+    await runtime.events.close();
     await db.close();
   }
 
   const routes = listRoutes(app);
   try {
-    await keepSandboxFromRealBook(book);
-    await book.events.connect(db, app.log);
-    setHeaders(app, book);
-    requireSignIn(app, book);
-    webAppRoutes(app, book.settings);
+    await keepSandboxFromRealBook(runtime);
+    await runtime.events.connect(db, app.log);
+    setHeaders(app, runtime);
+    requireSignIn(app, runtime);
+    webAppRoutes(app, runtime.settings);
     await app.register(async (api: Api) => {
-      await limitRate(api, book);
-      await apiRoutes(api, book, {makeCode, deliverCode});
+      await limitRate(api, runtime);
+      await apiRoutes(api, runtime, {makeCode, deliverCode});
     });
     url = await listen(app, settings);
   } catch (error) {
     await close();
     throw error;
   }
-  book.jobs.repeat('The daily job', DAILY_JOB_PATTERN, dailyJob(book));
+  runtime.jobs.repeat('The daily job', DAILY_JOB_PATTERN, dailyJob(runtime));
   if (reconcile) {
-    book.jobs.repeat(
+    runtime.jobs.repeat(
       'Reconciliation',
       RECONCILE_PATTERN,
-      reconcilePayments(book),
+      reconcilePayments(runtime),
     );
   }
 
   return {
     url,
-    book,
+    runtime,
     routes,
-    runDailyJob: () => book.jobs.run(dailyJob(book)),
-    runReconciliation: () => book.jobs.run(reconcilePayments(book)),
-    signIn: email => db.transaction(tx => openSession(book, tx, email)),
+    runDailyJob: () => runtime.jobs.run(dailyJob(runtime)),
+    runReconciliation: () => runtime.jobs.run(reconcilePayments(runtime)),
+    signIn: email => db.transaction(tx => openSession(runtime, tx, email)),
     close: () => (closing ??= close()),
   };
 }

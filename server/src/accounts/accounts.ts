@@ -15,7 +15,7 @@ import {
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {ownStoreId, permit, type Caller} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, StoreRow} from '../db/schema';
@@ -26,12 +26,12 @@ import {holdStore, readStore} from '../stores/stores';
 import {shareSetback} from './clockJumps';
 import {
   accountView,
-  ledgerView,
-  lockLedger,
-  readLedger,
+  currentView,
+  lockAccount,
+  readStoreAccount,
   revise,
-  saveLedgers,
-} from './ledger';
+  saveAccounts,
+} from './storeAccount';
 import {termsNews} from './news';
 import {changeDueDay, dayAt, openingFigures} from './standing';
 
@@ -73,20 +73,20 @@ function customerPhone(
 }
 
 export async function listAccounts(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   {status, cursor, limit}: z.output<typeof accountsQuery>,
 ): Promise<Page<Account>> {
-  const store = await readStore(book.db, ownStoreId(caller));
+  const store = await readStore(runtime.db, ownStoreId(caller));
   const [createdAt, id] = readCursor(cursorKey, cursor) ?? [0, ''];
-  const rows = await book.db.all(accountsAfter, {
+  const rows = await runtime.db.all(accountsAfter, {
     storeId: store.id,
     status,
     createdAt,
     id,
     limit: limit + 1,
   });
-  const now = book.now();
+  const now = runtime.now();
   return pageFrom(
     rows,
     limit,
@@ -97,12 +97,12 @@ export async function listAccounts(
 
 /** On the store's default terms, and for nobody in particular, unless `given` says otherwise. */
 export async function openAccount(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   store: StoreRow,
   given: Partial<AccountRow> & {name: string},
 ): Promise<Account> {
-  const now = book.now();
+  const now = runtime.now();
   const account: AccountRow = {
     id: randomUUID(),
     storeId: store.id,
@@ -122,23 +122,23 @@ export async function openAccount(
   };
   await tx.insertAll('accounts', [account]);
   await shareSetback(tx, account);
-  book.events.accountChanged(tx, {...account, ownerId: store.ownerId});
+  runtime.events.accountChanged(tx, {...account, ownerId: store.ownerId});
   return accountView(account, store, now);
 }
 
 export function addAccount(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   {id = randomUUID(), name, phone, creditLimit, dueDay}: AccountRequest,
 ): Promise<Outcome> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     const store = await holdStore(tx, ownStoreId(caller));
-    const known = await readLedger(tx, id);
+    const known = await readStoreAccount(tx, id);
     if (known?.storeId === store.id) {
-      return {account: ledgerView(book, known), created: false};
+      return {account: currentView(runtime, known), created: false};
     }
     if (known) throw new Refusal('id_reused');
-    const account = await openAccount(book, tx, store, {
+    const account = await openAccount(runtime, tx, store, {
       id,
       name,
       phone: customerPhone(phone, store.currency),
@@ -162,16 +162,16 @@ const SETTINGS_COLUMNS = [
 ] as const;
 
 export function changeAccount(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   id: string,
   change: AccountChange,
 ): Promise<Account> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     const before = permit(
       'owner',
       caller.userId,
-      await lockLedger(book, tx, id),
+      await lockAccount(runtime, tx, id),
     );
     const {
       name = before.name,
@@ -186,18 +186,18 @@ export function changeAccount(
       throw new Refusal('customer_deleted');
     }
 
-    const ledger = {...before, name, phone, status};
-    if (name !== before.name) ledger.nameFromUserId = null;
-    if (phone !== before.phone) ledger.phoneFromUserId = null;
-    if (change.creditLimit) ledger.creditLimit = toFils(change.creditLimit);
-    if (dueDay !== before.dueDay) changeDueDay(ledger, dueDay);
+    const account = {...before, name, phone, status};
+    if (name !== before.name) account.nameFromUserId = null;
+    if (phone !== before.phone) account.phoneFromUserId = null;
+    if (change.creditLimit) account.creditLimit = toFils(change.creditLimit);
+    if (dueDay !== before.dueDay) changeDueDay(account, dueDay);
     if (status !== before.status) {
-      ledger.archivedAt = status === 'archived' ? book.now() : null;
+      account.archivedAt = status === 'archived' ? runtime.now() : null;
     }
-    if (SETTINGS_COLUMNS.some(column => ledger[column] !== before[column])) {
-      revise(ledger, termsNews(ledger, before));
-      await saveLedgers(book, tx, [ledger], SETTINGS_COLUMNS);
+    if (SETTINGS_COLUMNS.some(column => account[column] !== before[column])) {
+      revise(account, termsNews(account, before));
+      await saveAccounts(runtime, tx, [account], SETTINGS_COLUMNS);
     }
-    return ledgerView(book, ledger);
+    return currentView(runtime, account);
   });
 }

@@ -223,7 +223,7 @@ test('check names an entry that a slow clock dated and nothing put right', async
   const occurredAt = '2027-04-02T09:00:00Z';
   const {entry} = await owner.record(account, 'charge', '5', {occurredAt});
   expect(await faults()).toEqual([]);
-  await server.book.db.transaction(tx =>
+  await server.runtime.db.transaction(tx =>
     tx.once(db =>
       db
         .updateTable('entries')

@@ -1,5 +1,5 @@
 import {DAY_MS, daysBetween, type Day, type DueTerm} from '@credit-book/core';
-import type {Reader, Transaction} from '../db/database';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, ClockJumpRow, EntryRow, Instant} from '../db/schema';
 import {dayAt, replayTo, type Calendar} from './standing';
@@ -112,14 +112,14 @@ export async function noteLeap(
   await tx.run(saveLeap, {accountId: id, fromDay: asOf, toDay: today});
 }
 
-async function endsFastClock(db: Reader, jump: Span): Promise<boolean> {
+async function endsFastClock(db: Queryable, jump: Span): Promise<boolean> {
   const leap = await db.first(leapOver, {today: jump.toDay});
   return leap !== undefined && undoes(jump, leap);
 }
 
 /** The earlier jump that the clock has taken back, if it now reads `today`. */
 export async function undoneJump(
-  db: Reader,
+  db: Queryable,
   account: AccountRow,
   today: Day,
 ): Promise<ClockJumpRow | undefined> {
@@ -174,12 +174,12 @@ function bringToPresent(account: AccountRow, now: Instant, today: Day): void {
  */
 export async function followClock(
   tx: Transaction,
-  ledger: AccountRow & Calendar,
+  account: AccountRow & Calendar,
   now: Instant,
 ): Promise<boolean> {
-  const today = dayAt(ledger, now);
-  const jump = {fromDay: ledger.asOf, toDay: today};
-  const undone = await undoneJump(tx, ledger, today);
+  const today = dayAt(account, now);
+  const jump = {fromDay: account.asOf, toDay: today};
+  const undone = await undoneJump(tx, account, today);
   if (!undone && lengthOf(jump) > -JUMP_DAYS) return false;
 
   const former: FormerTimes | undefined =
@@ -188,7 +188,7 @@ export async function followClock(
   const shift = lengthOf(jump) * DAY_MS;
   const before: EntryRow[] = [];
   const after: EntryRow[] = [];
-  for (const entry of await tx.all(entriesOf, ledger)) {
+  for (const entry of await tx.all(entriesOf, account)) {
     let [occurredAt, createdAt] = kept.get(entry.id) ?? [
       entry.occurredAt,
       entry.createdAt,
@@ -207,26 +207,26 @@ export async function followClock(
       ...entry,
       occurredAt,
       createdAt,
-      day: dayAt(ledger, occurredAt),
+      day: dayAt(account, occurredAt),
     });
   }
   await tx.updateAll('entries', ['day', 'occurredAt', 'createdAt'], after);
 
   if (undone) await tx.run(forgetJumpsSince, undone);
-  ledger.revision++;
+  account.revision++;
   if (undone || !(await endsFastClock(tx, jump))) {
     await tx.insertAll('clockJumps', [
       {
-        accountId: ledger.id,
-        position: ledger.revision,
+        accountId: account.id,
+        position: account.revision,
         ...jump,
-        formerTimes: formerTimes(ledger, before),
+        formerTimes: formerTimes(account, before),
       },
     ]);
   }
-  if (former) putBack(ledger, former, now, today);
-  bringToPresent(ledger, now, today);
-  await replayTo(tx, ledger, today);
+  if (former) putBack(account, former, now, today);
+  bringToPresent(account, now, today);
+  await replayTo(tx, account, today);
   return true;
 }
 

@@ -6,7 +6,7 @@ import {
   type LinkRequest,
 } from '@credit-book/core';
 import {ownStoreId, permit, type Caller} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {UserRow} from '../db/schema';
@@ -16,13 +16,13 @@ import {lockUser} from '../users/users';
 import {randomToken} from '../vault';
 import {openAccount, type Outcome} from './accounts';
 import {
-  ledgerView,
-  lockLedger,
-  readLedger,
+  currentView,
+  lockAccount,
+  readStoreAccount,
   revise,
-  saveLedgers,
-  type Ledger,
-} from './ledger';
+  saveAccounts,
+  type StoreAccount,
+} from './storeAccount';
 
 /** For someone who has given neither a name nor a phone. Their address is not the shop's to see. */
 export const NAMELESS = '—';
@@ -101,30 +101,30 @@ async function scannedUser(
 }
 
 async function setCustomer(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
-  ledger: Ledger,
+  account: StoreAccount,
   customerUserId: string | null,
 ): Promise<Account> {
-  book.events.accountChanged(tx, ledger);
-  if (ledger.customerUserId) {
+  runtime.events.accountChanged(tx, account);
+  if (account.customerUserId) {
     await tx.insertAll('formerLinks', [
-      {accountId: ledger.id, userId: ledger.customerUserId},
+      {accountId: account.id, userId: account.customerUserId},
     ]);
-  } else await tx.run(forgetFormerLink, ledger);
-  const changed = {...ledger, customerUserId, news: '[]'};
+  } else await tx.run(forgetFormerLink, account);
+  const changed = {...account, customerUserId, news: '[]'};
   revise(changed);
-  await saveLedgers(book, tx, [changed], ['customerUserId']);
-  return ledgerView(book, changed);
+  await saveAccounts(runtime, tx, [changed], ['customerUserId']);
+  return currentView(runtime, changed);
 }
 
 export function linkAccount(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   {qrToken, accountId, confirm}: LinkRequest,
 ): Promise<Outcome> {
   const storeId = ownStoreId(caller);
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     const user = await scannedUser(tx, caller, qrToken.trim());
     const store = await holdStore(tx, storeId);
     // Two phones that scan one person take turns, and the second finds the link.
@@ -133,19 +133,19 @@ export function linkAccount(
     const person = {storeId, userId: user.id, phone};
     const linked = await tx.first(linkedAccount, person);
     if (linked && (accountId ?? linked.id) === linked.id) {
-      const ledger = permit(
+      const storeAccount = permit(
         'owner',
         caller.userId,
-        await readLedger(tx, linked.id),
+        await readStoreAccount(tx, linked.id),
       );
-      return {account: ledgerView(book, ledger), created: false};
+      return {account: currentView(runtime, storeAccount), created: false};
     }
 
     const targetId =
       accountId ??
       (confirm === false ? undefined : await likelyAccountId(tx, person));
     if (!targetId) {
-      const account = await openAccount(book, tx, store, {
+      const account = await openAccount(runtime, tx, store, {
         customerUserId: user.id,
         name: user.displayName || (phone ?? NAMELESS),
         nameFromUserId: user.id,
@@ -158,7 +158,7 @@ export function linkAccount(
     const target = permit(
       'owner',
       caller.userId,
-      await lockLedger(book, tx, targetId),
+      await lockAccount(runtime, tx, targetId),
     );
     if (target.customerDeleted) throw new Refusal('customer_deleted');
     if (linked || target.customerUserId) throw new Refusal('already_linked');
@@ -173,7 +173,7 @@ export function linkAccount(
       });
     }
     return {
-      account: await setCustomer(book, tx, target, user.id),
+      account: await setCustomer(runtime, tx, target, user.id),
       created: false,
     };
   });
@@ -181,28 +181,28 @@ export function linkAccount(
 
 /** A customer who leaves gets a new code, since the shop may have kept the old one. */
 export function unlinkAccount(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   id: string,
 ): Promise<Account> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     // Before the ledger, as a scan and a deletion lock them.
     const user = await lockUser(tx, caller.userId);
-    const ledger = permit(
+    const account = permit(
       'either',
       caller.userId,
-      await lockLedger(book, tx, id),
+      await lockAccount(runtime, tx, id),
     );
-    if (ledger.customerUserId === user.id && ledger.closedAt === null) {
+    if (account.customerUserId === user.id && account.closedAt === null) {
       await tx.updateAll(
         'users',
         ['qrToken'],
         [{...user, qrToken: randomToken()}],
       );
-      book.events.qrChanged(tx, user.id);
+      runtime.events.qrChanged(tx, user.id);
     }
-    return ledger.customerUserId
-      ? setCustomer(book, tx, ledger, null)
-      : ledgerView(book, ledger);
+    return account.customerUserId
+      ? setCustomer(runtime, tx, account, null)
+      : currentView(runtime, account);
   });
 }

@@ -1,9 +1,9 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import type {Day} from '@credit-book/core';
 import {sql} from 'kysely';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
-import {lockLedgers} from './ledger';
+import {lockAccounts} from './storeAccount';
 import {dayAt, STANDING_COLUMNS} from './standing';
 
 const STORES_AT_ONCE = 500;
@@ -40,18 +40,18 @@ const accountsOfOtherDays = query((db, p: {storeId: string; today: Day}) =>
 );
 
 async function rollStore(
-  book: Book,
+  runtime: Runtime,
   storeId: string,
   today: Day,
 ): Promise<void> {
-  const stale = await book.db.all(accountsOfOtherDays, {storeId, today});
+  const stale = await runtime.db.all(accountsOfOtherDays, {storeId, today});
   while (stale.length > 0) {
     const ids = stale.splice(0, ACCOUNTS_AT_ONCE).map(({id}) => id);
-    await book.db.transaction(async tx =>
+    await runtime.db.transaction(async tx =>
       tx.updateAll(
         'accounts',
         STANDING_COLUMNS,
-        await lockLedgers(book, tx, ids),
+        await lockAccounts(runtime, tx, ids),
       ),
     );
     await letRequestsIn();
@@ -60,18 +60,18 @@ async function rollStore(
 
 /** Stores each account's figures for its store's today. A second run changes nothing. */
 export async function rollAccounts(
-  book: Book,
+  runtime: Runtime,
   stopping: AbortSignal,
 ): Promise<void> {
   let after: string | undefined = '';
   while (after !== undefined) {
     const cursor: {after: string} = {after};
-    const stores = await book.db.all(openStoresAfter, cursor);
+    const stores = await runtime.db.all(openStoresAfter, cursor);
     for (const store of stores) {
       if (stopping.aborted) return;
-      const today = dayAt(store, book.now());
+      const today = dayAt(store, runtime.now());
       if ([store.earliest, store.latest].some(day => day && day !== today)) {
-        await rollStore(book, store.id, today);
+        await rollStore(runtime, store.id, today);
       }
     }
     after = stores[STORES_AT_ONCE - 1]?.id;

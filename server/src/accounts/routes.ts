@@ -9,14 +9,14 @@ import {
   shopAccountReply,
 } from '@credit-book/core';
 import {permit} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {idParams as params, NO_CONTENT, type Api} from '../http/api';
 import {addAccount, changeAccount, listAccounts} from './accounts';
-import {ledgerView, readLedger} from './ledger';
+import {currentView, readStoreAccount} from './storeAccount';
 import {linkAccount, unlinkAccount} from './linking';
 import {listShops, markSeen} from './shopList';
 
-export function accountRoutes(api: Api, book: Book): void {
+export function accountRoutes(api: Api, runtime: Runtime): void {
   const response = {200: accountReply};
   const newOrKnown = {200: accountReply, 201: accountReply};
 
@@ -29,7 +29,7 @@ export function accountRoutes(api: Api, book: Book): void {
         response: {200: pageOf(accountReply)},
       },
     },
-    ({caller, query}) => listAccounts(book, caller, query),
+    ({caller, query}) => listAccounts(runtime, caller, query),
   );
 
   api.post(
@@ -42,7 +42,7 @@ export function accountRoutes(api: Api, book: Book): void {
       },
     },
     async ({caller, body}, reply) => {
-      const {account, created} = await addAccount(book, caller, body);
+      const {account, created} = await addAccount(runtime, caller, body);
       reply.code(created ? 201 : 200);
       return account;
     },
@@ -58,7 +58,7 @@ export function accountRoutes(api: Api, book: Book): void {
       },
     },
     async ({caller, body}, reply) => {
-      const {account, created} = await linkAccount(book, caller, body);
+      const {account, created} = await linkAccount(runtime, caller, body);
       reply.code(created ? 201 : 200);
       return account;
     },
@@ -68,9 +68,9 @@ export function accountRoutes(api: Api, book: Book): void {
     '/accounts/:id',
     {schema: {summary: 'One account', params, response}},
     async ({caller, params: {id}}) =>
-      ledgerView(
-        book,
-        permit('either', caller.userId, await readLedger(book.db, id)),
+      currentView(
+        runtime,
+        permit('either', caller.userId, await readStoreAccount(runtime.db, id)),
       ),
   );
 
@@ -84,7 +84,7 @@ export function accountRoutes(api: Api, book: Book): void {
         response,
       },
     },
-    ({caller, params: {id}, body}) => changeAccount(book, caller, id, body),
+    ({caller, params: {id}, body}) => changeAccount(runtime, caller, id, body),
   );
 
   api.delete(
@@ -96,7 +96,7 @@ export function accountRoutes(api: Api, book: Book): void {
         response,
       },
     },
-    ({caller, params: {id}}) => unlinkAccount(book, caller, id),
+    ({caller, params: {id}}) => unlinkAccount(runtime, caller, id),
   );
 
   api.post(
@@ -110,7 +110,7 @@ export function accountRoutes(api: Api, book: Book): void {
       },
     },
     async ({caller, params: {id}, body}, reply) => {
-      await markSeen(book, caller, id, body.revision);
+      await markSeen(runtime, caller, id, body.revision);
       return reply.code(204).send();
     },
   );
@@ -123,6 +123,6 @@ export function accountRoutes(api: Api, book: Book): void {
         response: {200: pageOf(shopAccountReply)},
       },
     },
-    ({caller}) => listShops(book, caller),
+    ({caller}) => listShops(runtime, caller),
   );
 }

@@ -76,7 +76,7 @@ test('`changes` says what each change was, from what was last seen', async () =>
 test('news that format 1 stored is kept, and added to', async () => {
   const server = await testServer();
   const {owner, customer, account} = await server.shop();
-  await server.book.db.transaction(tx =>
+  await server.runtime.db.transaction(tx =>
     tx.updateAll('accounts', ['news'], [{id: account.id, news: '["limit"]'}]),
   );
   await owner.record(account, 'charge', '8');
@@ -92,10 +92,10 @@ test('the list takes as many statements for 200 shops as for one', async () => {
   const server = await testServer();
   const {customer} = await server.shop();
   async function statementsFor(shops: number): Promise<number> {
-    await server.book.jobs.stop();
-    const before = server.book.db.statements;
+    await server.runtime.jobs.stop();
+    const before = server.runtime.db.statements;
     expect(await customer.list('/me/accounts')).toHaveLength(shops);
-    return server.book.db.statements - before;
+    return server.runtime.db.statements - before;
   }
   expect(await statementsFor(1)).toBe(5);
 

@@ -1,14 +1,14 @@
 import {newsKinds, type Page, type ShopAccount} from '@credit-book/core';
 import {sql} from 'kysely';
 import {permit, type Caller} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {entriesByIds} from '../entries/lists';
 import {entryView} from '../entries/view';
 import {paymentsInView} from '../payments/inView';
 import {activePayMode} from '../stores/paymentKeys';
 import {publicStoreView} from '../stores/stores';
-import {accountView, lockLedger} from './ledger';
+import {accountView, lockAccount} from './storeAccount';
 import {unseenChanges} from './news';
 
 const heldAccounts = query((db, p: {userId: string}) =>
@@ -51,17 +51,17 @@ const storesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
 
 /** The customer's whole list, in four statements however long it is. */
 export async function listShops(
-  book: Book,
+  runtime: Runtime,
   {userId}: Caller,
 ): Promise<Page<ShopAccount>> {
-  const accounts = await book.db.all(heldAccounts, {userId});
+  const accounts = await runtime.db.all(heldAccounts, {userId});
   const [stores, entries, paymentsOf] = await Promise.all([
-    book.db.all(storesByIds, {ids: accounts.map(row => row.storeId)}),
-    book.db.all(entriesByIds, {
+    runtime.db.all(storesByIds, {ids: accounts.map(row => row.storeId)}),
+    runtime.db.all(entriesByIds, {
       ids: accounts.flatMap(row => row.lastEntryId ?? []),
     }),
     paymentsInView(
-      book.db,
+      runtime.db,
       userId,
       accounts.map(row => row.id),
     ),
@@ -70,7 +70,7 @@ export async function listShops(
   const lastEntries = new Map(
     entries.map(row => [row.accountId, entryView(row)]),
   );
-  const now = book.now();
+  const now = runtime.now();
 
   const items = accounts.flatMap((account): ShopAccount[] => {
     const store = storeById.get(account.storeId);
@@ -81,7 +81,7 @@ export async function listShops(
         ...accountView(account, store, now),
         store: {
           ...publicStoreView(store),
-          payMode: activePayMode(book, store),
+          payMode: activePayMode(runtime, store),
           closed: store.closedAt !== null,
         },
         lastEntry: lastEntries.get(account.id) ?? null,
@@ -95,15 +95,22 @@ export async function listShops(
 }
 
 export function markSeen(
-  book: Book,
+  runtime: Runtime,
   {userId}: Caller,
   id: string,
   revision: number,
 ): Promise<void> {
-  return book.db.transaction(async tx => {
-    const ledger = permit('customer', userId, await lockLedger(book, tx, id));
-    if (ledger.revision > revision || ledger.news === '[]') return;
-    await tx.updateAll('accounts', ['news'], [{...ledger, news: '[]'}]);
-    book.events.tell(tx, [userId], {storeId: ledger.storeId, accountId: id});
+  return runtime.db.transaction(async tx => {
+    const account = permit(
+      'customer',
+      userId,
+      await lockAccount(runtime, tx, id),
+    );
+    if (account.revision > revision || account.news === '[]') return;
+    await tx.updateAll('accounts', ['news'], [{...account, news: '[]'}]);
+    runtime.events.tell(tx, [userId], {
+      storeId: account.storeId,
+      accountId: id,
+    });
   });
 }

@@ -9,7 +9,7 @@ import {
   type DueTerm,
   type Standing,
 } from '@credit-book/core';
-import type {Reader, Transaction} from '../db/database';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, Instant, StoreRow} from '../db/schema';
 import {addToTally, foldTally, openTally, type DayTotal} from './tally';
@@ -132,7 +132,7 @@ export async function takeIn(
 
 /** What the entries themselves give for the account's `asOf`, with no use of the cache. */
 export async function recountStanding(
-  db: Reader,
+  db: Queryable,
   account: AccountRow,
 ): Promise<Standing> {
   const {start, totals} = openTally(

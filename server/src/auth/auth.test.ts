@@ -79,7 +79,7 @@ describe('codes', () => {
     ]);
     expect(
       JSON.stringify(
-        await server.book.db.once(db =>
+        await server.runtime.db.once(db =>
           db.selectFrom('signInCodes').select(['codeHash', 'sealedCode']),
         ),
       ),
@@ -272,7 +272,7 @@ describe('sessions', () => {
     expect((await refresh(server, first)).status).toBe(401);
     expect(await me(server, third)).toBe('200');
     const stored = JSON.stringify(
-      await server.book.db.once(db => db.selectFrom('sessions').selectAll()),
+      await server.runtime.db.once(db => db.selectFrom('sessions').selectAll()),
     );
     for (const {refreshToken} of [second, third])
       expect(stored).not.toContain(refreshToken);
@@ -281,9 +281,9 @@ describe('sessions', () => {
   test('while the book cannot be written, a device refreshes and goes on reading', async () => {
     const server = await testServer();
     let tokens: Tokens = await server.signIn(email);
-    await server.book.jobs.stop();
+    await server.runtime.jobs.stop();
     const writes = vi
-      .spyOn(server.book.db, 'transaction')
+      .spyOn(server.runtime.db, 'transaction')
       .mockRejectedValue(new StorageError('outage', new Error('disk is full')));
     for (let hours = 0; hours < 3; hours++) {
       server.clock.advance({minutes: 61});

@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {DAY_MS, type SignInReply} from '@credit-book/core';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {SignInCodeRow} from '../db/schema';
@@ -112,17 +112,17 @@ function tooMany(inbox: Inbox, waitMs: number): Refusal {
 
 /** Records a letter that carries the address's live code, or else a new one. */
 async function writeLetter(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   post: CodePost,
   email: string,
   network: string,
 ): Promise<{letter: SignInCodeRow; code: string}> {
-  const {vault} = book;
+  const {vault} = runtime;
   const emailHash = vault.digest('email', email);
   const ipHash = vault.digest('ip', network);
   const earlier = await lockLetters(tx, emailHash);
-  const now = book.now();
+  const now = runtime.now();
   const inbox = readInbox(earlier, now);
   const until = inbox.fullUntil ?? (await networkFullUntil(tx, ipHash, now));
   if (until !== undefined) throw tooMany(inbox, until - now);
@@ -154,13 +154,13 @@ async function writeLetter(
 }
 
 export async function sendCode(
-  book: Book,
+  runtime: Runtime,
   post: CodePost,
   email: string,
   network: string,
 ): Promise<void> {
-  const {letter, code} = await book.db.transaction(tx =>
-    writeLetter(book, tx, post, email, network),
+  const {letter, code} = await runtime.db.transaction(tx =>
+    writeLetter(runtime, tx, post, email, network),
   );
   const msLeft = letter.madeAt + CODE_MS - letter.createdAt;
   const minutesLeft = Math.max(1, Math.round(msLeft / 60_000));
@@ -169,9 +169,9 @@ export async function sendCode(
   } catch (error) {
     // A mail server's message can quote the address, so only its codes are logged.
     const {code: reason, responseCode} = error as Record<string, unknown>;
-    book.log.error({reason, responseCode}, 'A sign-in code was not sent');
+    runtime.log.error({reason, responseCode}, 'A sign-in code was not sent');
     const refused = isAddressRefusal(error);
-    await book.db.transaction(async tx => {
+    await runtime.db.transaction(async tx => {
       await tx.lock(letter.emailHash);
       await tx.run(markUnsent, letter);
       // The mail server's own trouble counts against nobody.
@@ -182,20 +182,20 @@ export async function sendCode(
 }
 
 export async function verifyCode(
-  book: Book,
+  runtime: Runtime,
   email: string,
   code: string,
 ): Promise<SignInReply> {
-  const emailHash = book.vault.digest('email', email);
-  const codeHash = book.vault.digest('code', `${email}:${code}`);
+  const emailHash = runtime.vault.digest('email', email);
+  const codeHash = runtime.vault.digest('code', `${email}:${code}`);
   // A wrong try has to commit, so it is refused outside the transaction.
-  const outcome = await book.db.transaction(async tx => {
+  const outcome = await runtime.db.transaction(async tx => {
     const letters = await lockLetters(tx, emailHash);
-    const now = book.now();
+    const now = runtime.now();
     const {live} = readInbox(letters, now);
     if (live && sameDigest(codeHash, live.codeHash)) {
       await tx.run(saveTry, {...live, used: 1});
-      return openSession(book, tx, email);
+      return openSession(runtime, tx, email);
     }
     if (live && !live.isLong) {
       live.wrongTries++;
@@ -208,8 +208,8 @@ export async function verifyCode(
   return outcome;
 }
 
-export async function forgetOldCodes(book: Book): Promise<void> {
-  await book.db.transaction(tx =>
-    tx.run(deleteOld, {before: book.now() - DAY_MS}),
+export async function forgetOldCodes(runtime: Runtime): Promise<void> {
+  await runtime.db.transaction(tx =>
+    tx.run(deleteOld, {before: runtime.now() - DAY_MS}),
   );
 }

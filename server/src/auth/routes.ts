@@ -7,18 +7,18 @@ import {
   verifyRequest,
 } from '@credit-book/core';
 import {callerReader} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {Refusal} from '../errors';
 import {NO_CONTENT, type Api} from '../http/api';
 import {counter, networkOf} from '../http/limits';
 import {sendCode, verifyCode, type CodePost} from './codes';
 import {endSession, refreshSession, sessionOf} from './sessions';
 
-export function authRoutes(api: Api, book: Book, post: CodePost): void {
+export function authRoutes(api: Api, runtime: Runtime, post: CodePost): void {
   // These calls are counted by whom they concern, so that one client cannot use up its network's share.
   const config = {public: true, rateLimit: false} as const;
-  const count = counter(api, book);
-  const readCaller = callerReader(book);
+  const count = counter(api, runtime);
+  const readCaller = callerReader(runtime);
 
   api.post(
     '/auth/code',
@@ -33,7 +33,7 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
     async (request, reply) => {
       const [{email}, network] = [request.body, networkOf(request)];
       await count(request, `code ${network} ${email}`);
-      await sendCode(book, post, email, network);
+      await sendCode(runtime, post, email, network);
       return reply.code(204).send();
     },
   );
@@ -51,7 +51,7 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
     async request => {
       const [{email, code}, network] = [request.body, networkOf(request)];
       await count(request, `verify ${network} ${email}`);
-      return verifyCode(book, email, code).catch(async (error: unknown) => {
+      return verifyCode(runtime, email, code).catch(async (error: unknown) => {
         await count(request, `wrong codes ${network}`);
         throw error;
       });
@@ -70,10 +70,10 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
     },
     async request => {
       const {refreshToken} = request.body;
-      const session = await sessionOf(book, refreshToken);
+      const session = await sessionOf(runtime, refreshToken);
       if (!session) throw new Refusal('unauthorized');
       await count(request, `refresh ${session.id}`);
-      return refreshSession(book, session, refreshToken);
+      return refreshSession(runtime, session, refreshToken);
     },
   );
 
@@ -91,12 +91,12 @@ export function authRoutes(api: Api, book: Book, post: CodePost): void {
     async (request, reply) => {
       const {refreshToken} = request.body;
       if (refreshToken) {
-        const session = await sessionOf(book, refreshToken);
+        const session = await sessionOf(runtime, refreshToken);
         await (session
-          ? endSession(book, {sessionId: session.id, userId: session.userId})
+          ? endSession(runtime, {sessionId: session.id, userId: session.userId})
           : count(request, `unknown sign-outs ${networkOf(request)}`));
       } else {
-        await endSession(book, await readCaller(request));
+        await endSession(runtime, await readCaller(request));
       }
       return reply.code(204).send();
     },

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {DAY_MS, type SignInReply, type Tokens} from '@credit-book/core';
 import type {Caller} from '../access';
 import {batchedLookup} from '../batched';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {StorageError} from '../db/driver';
 import {query} from '../db/query';
@@ -56,41 +56,41 @@ const deleteIdle = query((db, p: {before: number}) =>
   db.deleteFrom('sessions').where('refreshedAt', '<', p.before),
 );
 
-function accessToken(book: Book, sessionId: string): string {
-  const claim = `${sessionId}.${book.now() + ACCESS_MS}`;
-  return `${claim}.${book.vault.digest('access', claim)}`;
+function accessToken(runtime: Runtime, sessionId: string): string {
+  const claim = `${sessionId}.${runtime.now() + ACCESS_MS}`;
+  return `${claim}.${runtime.vault.digest('access', claim)}`;
 }
 
 /** Asks the database every time, so that a sign-out anywhere holds at once. Callers share the query. */
 export function sessionFinder(
-  book: Book,
+  runtime: Runtime,
 ): (sessionId: string) => Promise<Caller | undefined> {
   return batchedLookup(
-    ids => book.db.all(callersOf, {ids}),
+    ids => runtime.db.all(callersOf, {ids}),
     caller => caller.sessionId,
   );
 }
 
 /** What an access token says, if this book signed it. */
 export function claimOf(
-  book: Book,
+  runtime: Runtime,
   token: string,
 ): {sessionId: string; expiresAt: number} | undefined {
   const cut = token.lastIndexOf('.');
   const claim = token.slice(0, cut);
   const [sessionId = '', expiry] = claim.split('.');
-  return sameDigest(token.slice(cut + 1), book.vault.digest('access', claim))
+  return sameDigest(token.slice(cut + 1), runtime.vault.digest('access', claim))
     ? {sessionId, expiresAt: Number(expiry)}
     : undefined;
 }
 
 export function callerFinder(
-  book: Book,
+  runtime: Runtime,
 ): (accessToken: string) => Promise<Caller | undefined> | undefined {
-  const findSession = sessionFinder(book);
+  const findSession = sessionFinder(runtime);
   return token => {
-    const claim = claimOf(book, token);
-    return claim && book.now() < claim.expiresAt
+    const claim = claimOf(runtime, token);
+    return claim && runtime.now() < claim.expiresAt
       ? findSession(claim.sessionId)
       : undefined;
   };
@@ -98,24 +98,24 @@ export function callerFinder(
 
 /** Signs a device in as the holder of an address, who becomes a user if new. */
 export async function openSession(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   email: string,
 ): Promise<SignInReply> {
-  const user = await findOrCreateUser(book, tx, email);
+  const user = await findOrCreateUser(runtime, tx, email);
   const id = randomUUID();
   const refreshToken = randomToken(32);
   await tx.insertAll('sessions', [
     {
       id,
       userId: user.id,
-      refreshHash: book.vault.digest('refresh', refreshToken),
+      refreshHash: runtime.vault.digest('refresh', refreshToken),
       formerRefreshHash: null,
-      refreshedAt: book.now(),
+      refreshedAt: runtime.now(),
     },
   ]);
   return {
-    accessToken: accessToken(book, id),
+    accessToken: accessToken(runtime, id),
     refreshToken,
     user: userView(user),
     side: await usualSide(tx, user),
@@ -124,12 +124,12 @@ export async function openSession(
 
 /** Only reads, so a bad token never waits for the writer or holds it up. */
 export async function sessionOf(
-  book: Book,
+  runtime: Runtime,
   refreshToken: string,
 ): Promise<SessionRow | undefined> {
-  const hash = book.vault.digest('refresh', refreshToken);
-  const session = await book.db.first(sessionHolding, {hash});
-  return session && book.now() - session.refreshedAt <= IDLE_MS
+  const hash = runtime.vault.digest('refresh', refreshToken);
+  const session = await runtime.db.first(sessionHolding, {hash});
+  return session && runtime.now() - session.refreshedAt <= IDLE_MS
     ? session
     : undefined;
 }
@@ -140,42 +140,42 @@ export async function sessionOf(
  * written, the device keeps the token that it has and goes on reading.
  */
 export async function refreshSession(
-  book: Book,
+  runtime: Runtime,
   {id}: SessionRow,
   token: string,
 ): Promise<Tokens> {
-  const successor = book.vault.digest('successor', token);
+  const successor = runtime.vault.digest('successor', token);
   try {
-    const changed = await book.db.transaction(tx =>
+    const changed = await runtime.db.transaction(tx =>
       tx.run(rotate, {
         id,
-        hash: book.vault.digest('refresh', token),
-        nextHash: book.vault.digest('refresh', successor),
-        now: book.now(),
+        hash: runtime.vault.digest('refresh', token),
+        nextHash: runtime.vault.digest('refresh', successor),
+        now: runtime.now(),
       }),
     );
     if (changed === 0) throw new Refusal('unauthorized');
-    return {accessToken: accessToken(book, id), refreshToken: successor};
+    return {accessToken: accessToken(runtime, id), refreshToken: successor};
   } catch (error) {
     if (error instanceof StorageError && error.trouble === 'outage') {
-      return {accessToken: accessToken(book, id), refreshToken: token};
+      return {accessToken: accessToken(runtime, id), refreshToken: token};
     }
     throw error;
   }
 }
 
 export function endSession(
-  book: Book,
+  runtime: Runtime,
   {sessionId, userId}: Pick<Caller, 'sessionId' | 'userId'>,
 ): Promise<void> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     await tx.run(deleteSession, {id: sessionId});
-    book.events.endStreams(tx, userId, sessionId);
+    runtime.events.endStreams(tx, userId, sessionId);
   });
 }
 
-export async function forgetIdleSessions(book: Book): Promise<void> {
-  await book.db.transaction(tx =>
-    tx.run(deleteIdle, {before: book.now() - IDLE_MS}),
+export async function forgetIdleSessions(runtime: Runtime): Promise<void> {
+  await runtime.db.transaction(tx =>
+    tx.run(deleteIdle, {before: runtime.now() - IDLE_MS}),
   );
 }

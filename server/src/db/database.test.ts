@@ -9,7 +9,7 @@ import {
   tempDir,
   testServer,
 } from '../testing/testServer';
-import type {Reader} from './database';
+import type {Queryable} from './database';
 import {FORMAT, migrate, MIGRATIONS} from './migrate';
 import {openDatabase, SECRET_FILE} from './open';
 
@@ -19,10 +19,10 @@ async function open(env?: Record<string, string>) {
   return opened;
 }
 
-const metaOf = (db: Reader) =>
+const metaOf = (db: Queryable) =>
   db.once(book => book.selectFrom('meta').selectAll().orderBy('name'));
-const formatOf = async (db: Reader) => (await metaOf(db))[0]?.value;
-const setFormat = (value: string) => (tx: Reader) =>
+const formatOf = async (db: Queryable) => (await metaOf(db))[0]?.value;
+const setFormat = (value: string) => (tx: Queryable) =>
   tx.once(book =>
     book.updateTable('meta').set({value}).where('name', '=', 'format'),
   );
@@ -49,10 +49,10 @@ describe('transactions', () => {
 
   test('a snapshot does not see later commits', async () => {
     const {db} = await open();
-    await db.snapshot(async reader => {
-      const before = await formatOf(reader);
+    await db.snapshot(async snapshot => {
+      const before = await formatOf(snapshot);
       await db.transaction(setFormat('7'));
-      expect(await formatOf(reader)).toBe(before);
+      expect(await formatOf(snapshot)).toBe(before);
     });
   });
 
@@ -75,7 +75,7 @@ describe('transactions', () => {
 describe('opening a book', () => {
   test('a migration that fails is undone', async () => {
     const {db, vault} = await open();
-    const addTable = (tx: Reader) =>
+    const addTable = (tx: Queryable) =>
       tx.once(({schema}) =>
         schema.createTable('later').addColumn('id', 'text'),
       );

@@ -17,7 +17,7 @@ interface Meter {
   statements: number;
 }
 
-export class Reader {
+export class Queryable {
   constructor(
     private readonly connection: Connection,
     protected readonly meter: Meter,
@@ -52,7 +52,7 @@ export class Reader {
   }
 }
 
-export class Transaction extends Reader {
+export class Transaction extends Queryable {
   constructor(
     private readonly writer: Writer,
     meter: Meter,
@@ -110,7 +110,7 @@ export interface DatabaseOptions {
 }
 
 /** Reads committed data by itself. Every write needs a transaction. */
-export class Database extends Reader {
+export class Database extends Queryable {
   #outages = 0;
 
   constructor(
@@ -176,8 +176,10 @@ export class Database extends Reader {
   }
 
   /** Reads the book as it stood at one moment, while writes go on. */
-  snapshot<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
-    return this.driver.snapshot(reader => work(new Reader(reader, this.meter)));
+  snapshot<Result>(work: (db: Queryable) => Promise<Result>): Promise<Result> {
+    return this.driver.snapshot(reader =>
+      work(new Queryable(reader, this.meter)),
+    );
   }
 
   /** Takes what was deleted out of the database's files, while it is in use. False if that must be tried again. */

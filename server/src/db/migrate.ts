@@ -1,6 +1,6 @@
 import {StartupError} from '../errors';
 import type {Vault} from '../vault';
-import type {Database, Reader, Transaction} from './database';
+import type {Database, Queryable, Transaction} from './database';
 import {createFormat1} from './format1';
 import {upgradeToFormat2} from './format2';
 import {reseal} from './reseal';
@@ -21,7 +21,7 @@ export interface Meta {
   secretCheck?: string;
 }
 
-export async function readMeta(db: Reader): Promise<Meta> {
+export async function readMeta(db: Queryable): Promise<Meta> {
   const rows = await db.once(book => book.selectFrom('meta').selectAll());
   const meta = new Map(rows.map(({name, value}) => [name, value]));
   return {

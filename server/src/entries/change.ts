@@ -7,15 +7,15 @@ import {
 } from '@credit-book/core';
 import {permit, type Caller} from '../access';
 import {
-  ledgerView,
-  lockLedger,
+  currentView,
+  lockAccount,
   revise,
-  saveLedgers,
-  type Ledger,
-} from '../accounts/ledger';
+  saveAccounts,
+  type StoreAccount,
+} from '../accounts/storeAccount';
 import {entryNews} from '../accounts/news';
 import {takeIn} from '../accounts/standing';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow} from '../db/schema';
 import {Refusal} from '../errors';
@@ -26,62 +26,66 @@ import {entryView} from './view';
 
 /** An entry changes only under its ledger's lock, so it is read again once that is held. */
 async function lockEntry(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   caller: Caller,
   id: string,
-): Promise<{entry: EntryRow; ledger: Ledger}> {
+): Promise<{entry: EntryRow; account: StoreAccount}> {
   const found = await tx.first(entriesByIds, {ids: [id]});
-  const ledger = permit(
+  const account = permit(
     'either',
     caller.userId,
-    found && (await lockLedger(book, tx, found.accountId)),
+    found && (await lockAccount(runtime, tx, found.accountId)),
   );
   const entry = await tx.first(entriesByIds, {ids: [id]});
   if (!entry) throw new Refusal('not_found');
-  return {entry, ledger};
+  return {entry, account};
 }
 
-function requireChangeable(book: Book, caller: Caller, entry: EntryRow): void {
-  const lock = entryLock(entryView(entry), caller.userId, book.now());
+function requireChangeable(
+  runtime: Runtime,
+  caller: Caller,
+  entry: EntryRow,
+): void {
+  const lock = entryLock(entryView(entry), caller.userId, runtime.now());
   if (lock) throw new Refusal(lock);
 }
 
 async function saveChange(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
-  ledger: Ledger,
+  account: StoreAccount,
   before: EntryRow,
   entry: EntryRow,
 ): Promise<Posting> {
   const amount = (entry.deletedAt === null ? entry.amount : 0) - before.amount;
   const change = {day: entry.day, type: entry.type, amount};
-  checkBalance(ledger.balance + signedAmount(change));
+  checkBalance(account.balance + signedAmount(change));
   await tx.updateAll(
     'entries',
     ['amount', 'note', 'photoKey', 'overLimit', 'edits', 'deletedAt'],
     [entry],
   );
-  if (amount !== 0) await takeIn(tx, ledger, [change]);
-  revise(ledger, entryNews(entry, before));
-  await saveLedgers(book, tx, [ledger]);
-  return {entry: entryView(entry), account: ledgerView(book, ledger)};
+  if (amount !== 0) await takeIn(tx, account, [change]);
+  revise(account, entryNews(entry, before));
+  await saveAccounts(runtime, tx, [account]);
+  return {entry: entryView(entry), account: currentView(runtime, account)};
 }
 
 export function editEntry(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   id: string,
   change: EntryChange,
 ): Promise<Posting> {
-  return book.db.transaction(async tx => {
-    const {entry: before, ledger} = await lockEntry(book, tx, caller, id);
+  return runtime.db.transaction(async tx => {
+    const {entry: before, account} = await lockEntry(runtime, tx, caller, id);
     if (before.deletedAt !== null) throw new Refusal('not_found');
-    requireChangeable(book, caller, before);
+    requireChangeable(runtime, caller, before);
 
     const amount = change.amount ? toFils(change.amount) : before.amount;
     const {note = before.note, photoKey = before.photoKey} =
-      ledger.customerDeleted ? before : change;
+      account.customerDeleted ? before : change;
     const entry = {
       ...before,
       amount,
@@ -94,7 +98,7 @@ export function editEntry(
       entry.note === before.note &&
       photoKey === before.photoKey
     ) {
-      return {entry: entryView(before), account: ledgerView(book, ledger)};
+      return {entry: entryView(before), account: currentView(runtime, account)};
     }
     if (photoKey && photoKey !== before.photoKey) {
       requireUpload(await uploadersOf(tx, [photoKey]), photoKey, caller.userId);
@@ -114,29 +118,29 @@ export function editEntry(
         amount: before.amount,
         note: before.note,
         photoKey: before.photoKey,
-        replacedAt: book.now(),
+        replacedAt: runtime.now(),
       },
     ]);
-    return saveChange(book, tx, ledger, before, entry);
+    return saveChange(runtime, tx, account, before, entry);
   });
 }
 
 /** The row stays, so that its values are kept and a retry of its id revives nothing. */
 export function deleteEntry(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   id: string,
 ): Promise<Posting> {
-  return book.db.transaction(async tx => {
-    const {entry, ledger} = await lockEntry(book, tx, caller, id);
+  return runtime.db.transaction(async tx => {
+    const {entry, account} = await lockEntry(runtime, tx, caller, id);
     if (entry.deletedAt !== null) {
-      permit('owner', caller.userId, ledger);
-      return {entry: entryView(entry), account: ledgerView(book, ledger)};
+      permit('owner', caller.userId, account);
+      return {entry: entryView(entry), account: currentView(runtime, account)};
     }
-    requireChangeable(book, caller, entry);
-    return saveChange(book, tx, ledger, entry, {
+    requireChangeable(runtime, caller, entry);
+    return saveChange(runtime, tx, account, entry, {
       ...entry,
-      deletedAt: book.now(),
+      deletedAt: runtime.now(),
     });
   });
 }

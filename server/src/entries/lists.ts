@@ -13,8 +13,8 @@ import {
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {ownStoreId, permit, type Caller} from '../access';
-import {partiesFinder} from '../accounts/ledger';
-import type {Book} from '../book';
+import {partiesFinder} from '../accounts/storeAccount';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import type {EntryRow, Flag} from '../db/schema';
 import {isoOf} from '../iso';
@@ -136,7 +136,7 @@ function historyView(
 }
 
 export async function listLedger(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   accountId: string,
   {cursor, limit}: z.output<typeof pageQuery>,
@@ -144,13 +144,13 @@ export async function listLedger(
   const {storeId} = permit(
     'either',
     caller.userId,
-    await partiesFinder(book.db)(accountId),
+    await partiesFinder(runtime.db)(accountId),
   );
   const [occurredAt, position] = readCursor(ledgerKey, cursor) ?? [
     END_OF_TIME,
     0,
   ];
-  const rows = await book.db.all(ledgerPage, {
+  const rows = await runtime.db.all(ledgerPage, {
     accountId,
     occurredAt,
     position,
@@ -166,7 +166,7 @@ export async function listLedger(
 }
 
 export async function listHistory(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   {
     type,
@@ -179,7 +179,7 @@ export async function listHistory(
   const key = readCursor(historyKey, cursor);
   const [day, occurredAt, position, id] =
     key && key[0] <= to ? key : [to, END_OF_TIME, 0, ''];
-  const rows = await book.db.all(historyPage, {
+  const rows = await runtime.db.all(historyPage, {
     storeId: ownStoreId(caller),
     types: type ? [type] : ENTRY_TYPES,
     from,
@@ -198,16 +198,16 @@ export async function listHistory(
 }
 
 export async function readEntry(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   id: string,
 ): Promise<EntryDetail> {
   const row = permit(
     'either',
     caller.userId,
-    await book.db.first(detailById, {id}),
+    await runtime.db.first(detailById, {id}),
   );
-  const revisions = await book.db.all(revisionsOf, {id});
+  const revisions = await runtime.db.all(revisionsOf, {id});
   return {
     ...historyView(row),
     revisions: revisions.map(({amount, note, replacedAt}) => ({

@@ -80,8 +80,10 @@ describe('an entry’s id', () => {
     );
     const outcomes = await Promise.all(
       accounts.map(({id: accountId}) =>
-        server.book.db
-          .transaction(tx => postEntry(server.book, tx, {...charge, accountId}))
+        server.runtime.db
+          .transaction(tx =>
+            postEntry(server.runtime, tx, {...charge, accountId}),
+          )
           .then(
             () => 'posted',
             refusal => refusal.code,
@@ -111,13 +113,13 @@ describe('entries that arrive together', () => {
     const server = await testServer();
     const {owner, account} = await server.shop();
     await server.runDailyJob();
-    const post = entryPoster(server.book);
+    const post = entryPoster(server.runtime);
     const charge = (amount: string) =>
       post({...entryFor(account, 'charge', amount), createdBy: owner.user.id});
 
-    const before = server.book.db.statements;
+    const before = server.runtime.db.statements;
     await Promise.all(Array.from({length: 50}, () => charge('1')));
-    expect(server.book.db.statements - before).toBeLessThan(25);
+    expect(server.runtime.db.statements - before).toBeLessThan(25);
 
     const settled = await Promise.allSettled(['1', '0', '2'].map(charge));
     expect(settled.map(({status}) => status)).toEqual([

@@ -8,15 +8,15 @@ import {
 } from '@credit-book/core';
 import {permit} from '../access';
 import {
-  ledgerView,
-  lockLedgers,
+  currentView,
+  lockAccounts,
   revise,
-  saveLedgers,
-  type Ledger,
-} from '../accounts/ledger';
+  saveAccounts,
+  type StoreAccount,
+} from '../accounts/storeAccount';
 import {addNews, entryNews} from '../accounts/news';
 import {dayAt, takeIn} from '../accounts/standing';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow, type Instant} from '../db/schema';
 import {sharedCommits} from '../db/sharedCommits';
@@ -44,7 +44,7 @@ export interface Posted extends Posting {
 }
 
 /** A locked ledger, and what this batch has added to it so far. */
-interface OpenLedger extends Ledger {
+interface PostingAccount extends StoreAccount {
   runningBalance: Fils;
   added: EntryRow[];
 }
@@ -60,7 +60,7 @@ function checkRepeat(draft: Draft, stored: EntryRow): void {
 /** Adds a draft to its ledger, or refuses it and leaves the ledger as it was. */
 function admit(
   draft: Draft,
-  ledger: OpenLedger,
+  account: PostingAccount,
   uploaders: Uploaders,
   now: Instant,
 ): EntryRow {
@@ -70,28 +70,31 @@ function admit(
     now,
     draft.occurredAt ? Date.parse(draft.occurredAt) : now,
   );
-  const occurredAt = Math.max(savedAt, Math.min(ledger.createdAt, now));
-  if (type === 'charge' && savedAt >= (ledger.archivedAt ?? Infinity)) {
+  const occurredAt = Math.max(savedAt, Math.min(account.createdAt, now));
+  if (type === 'charge' && savedAt >= (account.archivedAt ?? Infinity)) {
     throw new Refusal('account_archived');
   }
   const balance =
-    ledger.runningBalance + (card?.isTest ? 0 : signedAmount({type, amount}));
+    account.runningBalance + (card?.isTest ? 0 : signedAmount({type, amount}));
   checkBalance(balance);
-  const available = availableCredit(ledger.creditLimit, ledger.runningBalance);
+  const available = availableCredit(
+    account.creditLimit,
+    account.runningBalance,
+  );
   const overLimit =
     type === 'charge' &&
     confirmedOverLimit(amount, available, draft.overLimitConfirmed);
   // Nothing more is kept about a customer who has deleted their data.
-  const note = ledger.customerDeleted ? null : draft.note;
-  const photoKey = ledger.customerDeleted ? null : draft.photoKey;
+  const note = account.customerDeleted ? null : draft.note;
+  const photoKey = account.customerDeleted ? null : draft.photoKey;
   if (photoKey) requireUpload(uploaders, photoKey, draft.createdBy);
 
-  revise(ledger);
+  revise(account);
   const entry: EntryRow = {
     id: draft.id,
-    accountId: ledger.id,
-    storeId: ledger.storeId,
-    position: ledger.revision,
+    accountId: account.id,
+    storeId: account.storeId,
+    position: account.revision,
     type,
     amount,
     firstAmount: amount,
@@ -103,14 +106,14 @@ function admit(
     overLimit: flag(overLimit),
     isTest: flag(card?.isTest ?? false),
     edits: 0,
-    day: dayAt(ledger, occurredAt),
+    day: dayAt(account, occurredAt),
     occurredAt,
     createdAt: now,
     deletedAt: null,
   };
-  ledger.runningBalance = balance;
-  ledger.added.push(entry);
-  addNews(ledger, entryNews(entry));
+  account.runningBalance = balance;
+  account.added.push(entry);
+  addNews(account, entryNews(entry));
   return entry;
 }
 
@@ -119,21 +122,21 @@ function admit(
  * draft leaves the others alone. Each account is as the whole batch leaves it.
  */
 export async function postEntries(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   drafts: readonly Draft[],
 ): Promise<(Posted | Refusal)[]> {
-  const ledgers = new Map<string, OpenLedger>();
-  for (const ledger of await lockLedgers(
-    book,
+  const ledgers = new Map<string, PostingAccount>();
+  for (const account of await lockAccounts(
+    runtime,
     tx,
     drafts.map(draft => draft.accountId),
   )) {
     // In this order: adding to a driver's row gives each one a shape of its own in V8, which is slow.
-    ledgers.set(ledger.id, {
-      runningBalance: ledger.balance,
+    ledgers.set(account.id, {
+      runningBalance: account.balance,
       added: [],
-      ...ledger,
+      ...account,
     });
   }
   const stored = await tx.all(entriesByIds, {
@@ -145,26 +148,26 @@ export async function postEntries(
     drafts.flatMap(draft => draft.photoKey ?? []),
   );
   const unwantedPhotos: string[] = [];
-  const now = book.now();
+  const now = runtime.now();
 
   const outcomes = drafts.map(draft => {
     try {
       const found = ledgers.get(draft.accountId);
-      const ledger =
+      const account =
         draft.card && found ? found : permit('owner', draft.createdBy, found);
       const repeat = known.get(draft.id);
       if (repeat) checkRepeat(draft, repeat);
-      const entry = repeat ?? admit(draft, ledger, uploaders, now);
+      const entry = repeat ?? admit(draft, account, uploaders, now);
       known.set(entry.id, entry);
       const {photoKey} = draft;
       if (
-        ledger.customerDeleted &&
+        account.customerDeleted &&
         photoKey &&
         uploaders.get(photoKey) === draft.createdBy
       ) {
         unwantedPhotos.push(photoKey);
       }
-      return {entry, ledger, created: !repeat};
+      return {entry, account, created: !repeat};
     } catch (error) {
       if (error instanceof Refusal) return error;
       throw error;
@@ -176,14 +179,14 @@ export async function postEntries(
     'entries',
     changed.flatMap(({added}) => added),
   );
-  for (const ledger of changed) {
+  for (const account of changed) {
     await takeIn(
       tx,
-      ledger,
-      ledger.added.filter(entry => !entry.isTest),
+      account,
+      account.added.filter(entry => !entry.isTest),
     );
   }
-  await saveLedgers(book, tx, changed);
+  await saveAccounts(runtime, tx, changed);
   await dropUnused(tx, unwantedPhotos);
   if (unwantedPhotos.length > 0) await scrubLater(tx);
 
@@ -192,7 +195,7 @@ export async function postEntries(
       ? outcome
       : {
           entry: entryView(outcome.entry),
-          account: ledgerView(book, outcome.ledger),
+          account: currentView(runtime, outcome.account),
           created: outcome.created,
         },
   );
@@ -200,21 +203,23 @@ export async function postEntries(
 
 /** Posts one entry inside the caller's transaction, or throws its refusal. */
 export async function postEntry(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   draft: Draft,
 ): Promise<Posted> {
-  const [outcome] = await postEntries(book, tx, [draft]);
+  const [outcome] = await postEntries(runtime, tx, [draft]);
   if (outcome instanceof Refusal) throw outcome;
   return outcome as Posted;
 }
 
 /** Entries that arrive together share one commit, and are answered only after it. */
-export function entryPoster(book: Book): (draft: Draft) => Promise<Posted> {
+export function entryPoster(
+  runtime: Runtime,
+): (draft: Draft) => Promise<Posted> {
   // An owner has one shop, so a locked ledger holds up no other shop.
   return sharedCommits(
-    book.db,
+    runtime.db,
     (draft: Draft) => draft.createdBy,
-    (tx, drafts) => postEntries(book, tx, drafts),
+    (tx, drafts) => postEntries(runtime, tx, drafts),
   );
 }

@@ -13,7 +13,7 @@ import {
 } from '@credit-book/core';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {readLedger} from '../accounts/ledger';
+import {readStoreAccount} from '../accounts/storeAccount';
 import {recountStanding, storedStanding} from '../accounts/standing';
 import {testServer, type TestServer} from '../testing/testServer';
 
@@ -69,7 +69,7 @@ type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Keeps its own record of what it sent, and replays all of it after each step. */
 async function play(server: TestServer, steps: Step[]): Promise<void> {
-  const {clock, book} = server;
+  const {clock, runtime} = server;
   const owner = await server.person();
   let {timeZone} = await owner.saveStore();
   const account = await owner.addAccount({dueDay: 10});
@@ -141,9 +141,9 @@ async function play(server: TestServer, steps: Step[]): Promise<void> {
         terms.at(-1)!.dueDay,
       ),
     );
-    const stored = (await readLedger(book.db, account.id))!;
+    const stored = (await readStoreAccount(runtime.db, account.id))!;
     expect(storedStanding(stored)).toEqual(replayed(stored.asOf));
-    expect(await recountStanding(book.db, stored)).toEqual(
+    expect(await recountStanding(runtime.db, stored)).toEqual(
       replayed(stored.asOf),
     );
     clock.advance({ms: 1});

@@ -9,14 +9,14 @@ import {
   pageQuery,
   postingReply,
 } from '@credit-book/core';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {idParams as params, type Api} from '../http/api';
 import {deleteEntry, editEntry} from './change';
 import {listHistory, listLedger, readEntry} from './lists';
 import {entryPoster} from './post';
 
-export function entryRoutes(api: Api, book: Book): void {
-  const post = entryPoster(book);
+export function entryRoutes(api: Api, runtime: Runtime): void {
+  const post = entryPoster(runtime);
   const response = {200: postingReply};
 
   api.post(
@@ -47,7 +47,7 @@ export function entryRoutes(api: Api, book: Book): void {
         response: {200: entryDetailReply},
       },
     },
-    ({caller, params: {id}}) => readEntry(book, caller, id),
+    ({caller, params: {id}}) => readEntry(runtime, caller, id),
   );
 
   api.patch(
@@ -60,13 +60,13 @@ export function entryRoutes(api: Api, book: Book): void {
         response,
       },
     },
-    ({caller, params: {id}, body}) => editEntry(book, caller, id, body),
+    ({caller, params: {id}, body}) => editEntry(runtime, caller, id, body),
   );
 
   api.delete(
     '/entries/:id',
     {schema: {summary: 'Delete an entry within 24 hours', params, response}},
-    ({caller, params: {id}}) => deleteEntry(book, caller, id),
+    ({caller, params: {id}}) => deleteEntry(runtime, caller, id),
   );
 
   api.get(
@@ -79,7 +79,7 @@ export function entryRoutes(api: Api, book: Book): void {
         response: {200: pageOf(entryReply)},
       },
     },
-    ({caller, params: {id}, query}) => listLedger(book, caller, id, query),
+    ({caller, params: {id}, query}) => listLedger(runtime, caller, id, query),
   );
 
   api.get(
@@ -91,6 +91,6 @@ export function entryRoutes(api: Api, book: Book): void {
         response: {200: pageOf(historyEntryReply)},
       },
     },
-    ({caller, query}) => listHistory(book, caller, query),
+    ({caller, query}) => listHistory(runtime, caller, query),
   );
 }

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import type {Entry, ShopAccount} from '@credit-book/core';
-import {readLedger} from '../accounts/ledger';
+import {readStoreAccount} from '../accounts/storeAccount';
 import {entryFor} from '../testing/client';
 import {testServer} from '../testing/testServer';
 
@@ -102,7 +102,9 @@ describe('standing', () => {
       score: 92,
     });
     await expect
-      .poll(() => readLedger(restarted.book.db, account.id), {timeout: 20_000})
+      .poll(() => readStoreAccount(restarted.runtime.db, account.id), {
+        timeout: 20_000,
+      })
       .toMatchObject({asOf: '2027-03-14', penalty: 8});
   });
 
@@ -156,7 +158,9 @@ describe('standing', () => {
     ]) {
       server.clock.set(`2027-${utc}:00Z`);
       await server.runDailyJob();
-      penalties.push((await readLedger(server.book.db, account.id))?.penalty);
+      penalties.push(
+        (await readStoreAccount(server.runtime.db, account.id))?.penalty,
+      );
     }
     expect(penalties).toEqual([2, 4, 4, 4, 6]);
   });
@@ -184,7 +188,7 @@ describe('standing', () => {
     await Promise.all(Array.from({length: 230}, () => owner.addAccount()));
     server.clock.advance({days: 1});
     await Promise.all([server.runDailyJob(), server.runDailyJob()]);
-    const days = await server.book.db.once(db =>
+    const days = await server.runtime.db.once(db =>
       db.selectFrom('accounts').select('asOf').distinct(),
     );
     expect(days).toEqual([{asOf: '2027-03-02'}]);

@@ -1,12 +1,12 @@
 import {DELETED_CUSTOMER, foldText} from '@credit-book/core';
 import {
-  lockLedgers,
+  lockAccounts,
   revise,
-  saveLedgers,
-  type Ledger,
-} from '../accounts/ledger';
+  saveAccounts,
+  type StoreAccount,
+} from '../accounts/storeAccount';
 import {NAMELESS, phoneAtStore} from '../accounts/linking';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, UserRow} from '../db/schema';
@@ -61,26 +61,30 @@ const forgetCardEntries = query((db, p: {ids: string[]}, {oneOf}) =>
 );
 
 /** Copied from their profile, or typed as it stands there. */
-function carriesProfile(ledger: Ledger, user: UserRow): boolean {
-  const phone = phoneAtStore(user, ledger.currency);
+function carriesProfile(account: StoreAccount, user: UserRow): boolean {
+  const phone = phoneAtStore(user, account.currency);
   const name = foldText(user.displayName);
   return (
-    [ledger.nameFromUserId, ledger.phoneFromUserId].includes(user.id) ||
-    (phone !== null && phone === ledger.phone) ||
-    (name !== '' && name === foldText(ledger.name))
+    [account.nameFromUserId, account.phoneFromUserId].includes(user.id) ||
+    (phone !== null && phone === account.phone) ||
+    (name !== '' && name === foldText(account.name))
   );
 }
 
 /** A scan can be a mistake, so having been linked last is not enough. A closed shop's ledgers carry no names. */
-function isTheirs(ledger: Ledger, user: UserRow, linkedLast: boolean): boolean {
-  if (ledger.customerUserId) return ledger.customerUserId === user.id;
+function isTheirs(
+  account: StoreAccount,
+  user: UserRow,
+  linkedLast: boolean,
+): boolean {
+  if (account.customerUserId) return account.customerUserId === user.id;
   return (
-    linkedLast && (ledger.closedAt !== null || carriesProfile(ledger, user))
+    linkedLast && (account.closedAt !== null || carriesProfile(account, user))
   );
 }
 
-function anonymise(ledger: Ledger): void {
-  Object.assign(ledger, {
+function anonymise(account: StoreAccount): void {
+  Object.assign(account, {
     customerUserId: null,
     customerDeleted: 1,
     name: DELETED_CUSTOMER,
@@ -88,52 +92,52 @@ function anonymise(ledger: Ledger): void {
     phone: null,
     phoneFromUserId: null,
     news: '[]',
-  } satisfies Partial<Ledger>);
+  } satisfies Partial<StoreAccount>);
 }
 
 /** From an account that has become someone else's. */
 async function removeCopies(
   tx: Transaction,
-  ledger: Ledger,
+  account: StoreAccount,
   userId: string,
 ): Promise<void> {
-  if (ledger.phoneFromUserId === userId) {
-    ledger.phone = null;
-    ledger.phoneFromUserId = null;
+  if (account.phoneFromUserId === userId) {
+    account.phone = null;
+    account.phoneFromUserId = null;
   }
-  if (ledger.nameFromUserId === userId) {
+  if (account.nameFromUserId === userId) {
     // Someone who has left is not named: the shop may no longer read their profile.
-    const id = ledger.customerUserId;
+    const id = account.customerUserId;
     const holder = id ? await tx.first(displayNameOf, {id}) : undefined;
-    ledger.name = holder?.displayName || NAMELESS;
-    ledger.nameFromUserId = id;
+    account.name = holder?.displayName || NAMELESS;
+    account.nameFromUserId = id;
   }
 }
 
 /** Takes a person out of every shop's book. No figure changes, and an open payment is still credited. */
 export async function forgetCustomer(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   user: UserRow,
 ): Promise<void> {
   const userId = user.id;
   const named = await tx.all(accountsNaming, {userId});
-  const ledgers = await lockLedgers(
-    book,
+  const accounts = await lockAccounts(
+    runtime,
     tx,
     named.map(({id}) => id),
   );
   const left = await tx.all(forgetFormerLinks, {userId});
   const leftIds = new Set(left.map(({accountId}) => accountId));
-  const theirs = ledgers.filter(ledger =>
-    isTheirs(ledger, user, leftIds.has(ledger.id)),
+  const theirs = accounts.filter(account =>
+    isTheirs(account, user, leftIds.has(account.id)),
   );
-  for (const ledger of ledgers) {
-    if (theirs.includes(ledger)) anonymise(ledger);
-    else await removeCopies(tx, ledger, userId);
-    revise(ledger);
+  for (const account of accounts) {
+    if (theirs.includes(account)) anonymise(account);
+    else await removeCopies(tx, account, userId);
+    revise(account);
   }
-  await saveLedgers(book, tx, ledgers, [
+  await saveAccounts(runtime, tx, accounts, [
     ...PERSON_COLUMNS,
     'customerUserId',
     'customerDeleted',

@@ -29,16 +29,16 @@ const NAME = 'ليلى Made-Up';
 const PHONE = '+96555512345';
 
 /** Every value in every table that the database itself lists. */
-async function everyValue({book}: TestServer): Promise<Buffer[]> {
+async function everyValue({runtime}: TestServer): Promise<Buffer[]> {
   const catalogue = ON_POSTGRES
     ? sql`(select tablename as name from pg_tables where schemaname = 'public')`
     : sql`(select name from sqlite_master where type = 'table')`;
-  const tables = await book.db.once(db =>
+  const tables = await runtime.db.once(db =>
     db.selectFrom(catalogue.$castTo<{name: string}>().as('t')).select('name'),
   );
   const values: Buffer[] = [];
   for (const {name} of tables) {
-    const rows = await book.db.once(db =>
+    const rows = await runtime.db.once(db =>
       db.selectFrom(name as 'meta').selectAll(),
     );
     for (const value of rows.flatMap<unknown>(Object.values)) {
@@ -55,7 +55,7 @@ async function traces(
 ): Promise<(string | Buffer)[]> {
   const places = await everyValue(server);
   if (!ON_POSTGRES) {
-    const dir = server.book.settings.dataDir;
+    const dir = server.runtime.settings.dataDir;
     for (const file of await readdir(dir)) {
       places.push(await readFile(join(dir, file)));
     }
@@ -80,7 +80,7 @@ async function layla(server: TestServer): Promise<Person> {
 }
 
 function identityOf(server: TestServer, {user}: Person): string[] {
-  const emailHash = server.book.vault.digest('email', EMAIL);
+  const emailHash = server.runtime.vault.digest('email', EMAIL);
   return [EMAIL, emailHash, NAME, PHONE.slice(4), user.id, user.qrToken];
 }
 
@@ -365,7 +365,7 @@ describe('an owner who deletes their data', () => {
     };
     const store = await owner.saveStore({...profile, logoKey: logo.key});
     await owner.call('PUT', '/stores/me/payment', {...KEYS, payMode: 'live'});
-    const [secrets] = await server.book.db.once(db =>
+    const [secrets] = await server.runtime.db.once(db =>
       db.selectFrom('storeSecrets').selectAll(),
     );
     const byHand = await owner.addAccount({name: 'Abu Made-Up'});
@@ -424,7 +424,7 @@ describe('an owner who deletes their data', () => {
 
   test('is out at once, and a deletion cut short is finished at the next start', async () => {
     const server = await sandboxServer();
-    const {book} = server;
+    const {runtime} = server;
     const owner = await layla(server);
     const store = await owner.saveStore();
     const customer = await server.person({displayName: 'Customer'});
@@ -435,7 +435,7 @@ describe('an owner who deletes their data', () => {
       ...(await fillLedger(owner, account)),
       ...(await fillLedger(owner, byHand)),
     ];
-    await book.db.transaction(async tx => {
+    await runtime.db.transaction(async tx => {
       const [row] = await tx.once(db =>
         db.selectFrom('accounts').selectAll().where('id', '=', byHand.id),
       );
@@ -451,10 +451,12 @@ describe('an owner who deletes their data', () => {
     const before = await figuresOf(customer, account);
 
     const userId = owner.user.id;
-    await beginErasure(book, {userId, storeId: store.id, sessionId: ''});
-    const batches = accountBatches(book.db, store.id);
+    await beginErasure(runtime, {userId, storeId: store.id, sessionId: ''});
+    const batches = accountBatches(runtime.db, store.id);
     const {value: first} = await batches.next();
-    await book.db.transaction(tx => clearAccounts(book, tx, first, userId));
+    await runtime.db.transaction(tx =>
+      clearAccounts(runtime, tx, first, userId),
+    );
     expect((await batches.next()).done).toBe(false);
     expect(await owner.outcome('GET', '/me')).toBe('401 unauthorized');
     expect(await customer.list('/me/accounts')).toMatchObject([
@@ -510,8 +512,8 @@ test.skipIf(ON_POSTGRES)(
     const server = await sandboxServer();
     const {owner, account} = await server.shop();
     const customer = await layla(server);
-    await server.book.db.snapshot(async reader => {
-      await reader.once(db => db.selectFrom('users').selectAll());
+    await server.runtime.db.snapshot(async snapshot => {
+      await snapshot.once(db => db.selectFrom('users').selectAll());
       await customer.call('DELETE', '/me');
       expect(await traces(server, [EMAIL])).toEqual([EMAIL]);
     });
@@ -525,7 +527,7 @@ test.runIf(ON_POSTGRES)('a deletion is followed by a vacuum', async () => {
   await (await layla(server)).call('DELETE', '/me');
   await server.runDailyJob();
   const vacuumed = sql`(select relname as name from pg_stat_user_tables where last_vacuum is not null)`;
-  const tables = await server.book.db.once(db =>
+  const tables = await server.runtime.db.once(db =>
     db.selectFrom(vacuumed.$castTo<{name: string}>().as('t')).select('name'),
   );
   expect(tables.map(({name}) => name)).toEqual(

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import {setTimeout as pause} from 'node:timers/promises';
 import type {Caller} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {ErasureRow} from '../db/schema';
@@ -61,8 +61,11 @@ const deleteUser = query((db, p: {userId: string}) =>
 );
 
 /** Whether this user has deleted their data. */
-export async function wasErased(book: Book, userId: string): Promise<boolean> {
-  return Boolean(await book.db.first(erasureById, {id: receiptOf(userId)}));
+export async function wasErased(
+  runtime: Runtime,
+  userId: string,
+): Promise<boolean> {
+  return Boolean(await runtime.db.first(erasureById, {id: receiptOf(userId)}));
 }
 
 /**
@@ -70,20 +73,20 @@ export async function wasErased(book: Book, userId: string): Promise<boolean> {
  * Their row stays, blank, for as long as their uploads refer to it. Returns what is left to do.
  */
 export async function beginErasure(
-  book: Book,
+  runtime: Runtime,
   {userId, storeId}: Caller,
 ): Promise<ErasureRow> {
-  if (storeId) await settleStorePayments(book, storeId);
-  return book.db.transaction(async tx => {
+  if (storeId) await settleStorePayments(runtime, storeId);
+  return runtime.db.transaction(async tx => {
     const user = await lockUser(tx, userId);
     const id = receiptOf(userId);
     const begun = await tx.first(erasureById, {id});
     if (begun) return begun;
 
-    const closedId = await closeStore(book, tx, userId);
-    await forgetCustomer(book, tx, user);
+    const closedId = await closeStore(runtime, tx, userId);
+    await forgetCustomer(runtime, tx, user);
     await tx.run(deleteCodes, {
-      emailHash: book.vault.digest('email', user.email),
+      emailHash: runtime.vault.digest('email', user.email),
     });
     await tx.updateAll(
       'users',
@@ -99,7 +102,7 @@ export async function beginErasure(
       ],
     );
     await tx.run(deleteSessions, {userId});
-    book.events.endStreams(tx, userId);
+    runtime.events.endStreams(tx, userId);
     const erasure: ErasureRow = {id, userId, storeId: closedId, scrubbed: 0};
     await tx.insertAll('erasures', [erasure]);
     return erasure;
@@ -108,7 +111,7 @@ export async function beginErasure(
 
 /** Removes the rest in steps. Each can be repeated, so any process can take over after a crash. */
 async function removeRows(
-  book: Book,
+  runtime: Runtime,
   erasure: ErasureRow,
   stopping: AbortSignal,
 ): Promise<void> {
@@ -118,16 +121,16 @@ async function removeRows(
     work: (tx: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const start = performance.now();
-    const result = await book.db.transaction(work);
+    const result = await runtime.db.transaction(work);
     // A request needs several turns of the event loop, and should not wait a step for each.
     await pause(performance.now() - start);
     return result;
   }
 
   if (storeId) {
-    for await (const ids of accountBatches(book.db, storeId)) {
+    for await (const ids of accountBatches(runtime.db, storeId)) {
       if (stopping.aborted) return;
-      await step(tx => clearAccounts(book, tx, ids, userId));
+      await step(tx => clearAccounts(runtime, tx, ids, userId));
     }
     await step(tx => dropEmptyStore(tx, storeId));
   }
@@ -136,26 +139,26 @@ async function removeRows(
   }
   const rest = await step(async tx => {
     // A request that was under way when the deletion began may have made one.
-    const lateId = await closeStore(book, tx, userId);
+    const lateId = await closeStore(runtime, tx, userId);
     const left = {...erasure, userId: lateId && userId, storeId: lateId};
     if (!lateId) await tx.run(deleteUser, {userId});
     await tx.updateAll('erasures', ['userId', 'storeId'], [left]);
     tx.shred();
     return left;
   });
-  await removeRows(book, rest, stopping);
+  await removeRows(runtime, rest, stopping);
 }
 
 export async function finishErasure(
-  book: Book,
+  runtime: Runtime,
   erasure: ErasureRow,
   stopping: AbortSignal,
 ): Promise<void> {
   try {
-    await removeRows(book, erasure, stopping);
-    await scrubFiles(book, stopping);
+    await removeRows(runtime, erasure, stopping);
+    await scrubFiles(runtime, stopping);
   } catch (err) {
-    book.log.error(
+    runtime.log.error(
       {err},
       'A deletion is left for the next daily job to finish',
     );
@@ -164,11 +167,11 @@ export async function finishErasure(
 
 /** Whatever a crash, a shutdown or a backup interrupted. */
 export async function finishErasures(
-  book: Book,
+  runtime: Runtime,
   stopping: AbortSignal,
 ): Promise<void> {
-  for (const erasure of await book.db.all(unfinished, undefined)) {
-    await finishErasure(book, erasure, stopping);
+  for (const erasure of await runtime.db.all(unfinished, undefined)) {
+    await finishErasure(runtime, erasure, stopping);
   }
-  await scrubFiles(book, stopping);
+  await scrubFiles(runtime, stopping);
 }

@@ -1,8 +1,8 @@
 import {CLOSED_SHOP} from '@credit-book/core';
 import {sql} from 'kysely';
-import {lockLedgers, revise, saveLedgers} from '../accounts/ledger';
-import type {Book} from '../book';
-import type {Reader, Transaction} from '../db/database';
+import {lockAccounts, revise, saveAccounts} from '../accounts/storeAccount';
+import type {Runtime} from '../runtime';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, StoreRow} from '../db/schema';
 import {closeStorePayments} from '../payments/reconcile';
@@ -92,7 +92,7 @@ const deleteIfEmpty = query((db, p: {id: string}) =>
 
 /** Blanks a user's store and freezes its ledgers, whatever their number. Returns its id, if they have one. */
 export async function closeStore(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   userId: string,
 ): Promise<string | null> {
@@ -101,13 +101,13 @@ export async function closeStore(
   if (!store) return null;
   await closeStorePayments(tx, store.id);
   await tx.run(deleteSecrets, store);
-  await tx.run(blankStore, {...store, now: book.now()});
+  await tx.run(blankStore, {...store, now: runtime.now()});
   return store.id;
 }
 
 /** A store's accounts, in groups of about equal work. An account has no more entries than revisions. */
 export async function* accountBatches(
-  db: Reader,
+  db: Queryable,
   storeId: string,
 ): AsyncGenerator<string[]> {
   let last: Place = {status: 'active', createdAt: 0, id: ''};
@@ -127,28 +127,28 @@ export async function* accountBatches(
 
 /** Of a closed store. Its linked customers keep a ledger of amounts, and the other accounts go. */
 export async function clearAccounts(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   ids: string[],
   ownerId: string,
 ): Promise<void> {
-  const ledgers = await lockLedgers(book, tx, ids);
+  const accounts = await lockAccounts(runtime, tx, ids);
   await deleteLedgers(
     tx,
-    ledgers.filter(ledger => !ledger.customerUserId),
+    accounts.filter(account => !account.customerUserId),
   );
-  const kept = ledgers.filter(ledger => ledger.customerUserId);
-  for (const ledger of kept) {
-    Object.assign(ledger, {
+  const kept = accounts.filter(account => account.customerUserId);
+  for (const account of kept) {
+    Object.assign(account, {
       name: '',
       nameFromUserId: null,
       phone: null,
       phoneFromUserId: null,
       news: '[]',
-    } satisfies Partial<typeof ledger>);
-    revise(ledger);
+    } satisfies Partial<typeof account>);
+    revise(account);
   }
-  await saveLedgers(book, tx, kept, PERSON_COLUMNS);
+  await saveAccounts(runtime, tx, kept, PERSON_COLUMNS);
   await blankLedgers(tx, kept);
   await tx.run(forgetRecorder, {ids, userId: ownerId});
   await tx.run(forgetCharges, {ids});

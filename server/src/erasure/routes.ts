@@ -1,20 +1,20 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import * as z from 'zod';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {idParams, NO_CONTENT, type Api} from '../http/api';
 import {beginErasure, finishErasure, wasErased} from './erasure';
 
 /** Most deletions are complete by then. A larger one goes on after its reply. */
 const REPLY_WITHIN_MS = 3000;
 
-export function erasureRoutes(api: Api, book: Book): void {
+export function erasureRoutes(api: Api, runtime: Runtime): void {
   api.delete(
     '/me',
     {schema: {summary: 'Delete the user’s data', response: NO_CONTENT}},
     async ({caller}, reply) => {
-      const erasure = await beginErasure(book, caller);
+      const erasure = await beginErasure(runtime, caller);
       await Promise.race([
-        book.jobs.run(stopping => finishErasure(book, erasure, stopping)),
+        runtime.jobs.run(stopping => finishErasure(runtime, erasure, stopping)),
         pause(REPLY_WITHIN_MS, undefined, {ref: false}),
       ]);
       return reply.code(204).send();
@@ -32,6 +32,6 @@ export function erasureRoutes(api: Api, book: Book): void {
         response: {200: z.object({erased: z.boolean()})},
       },
     },
-    async ({params}) => ({erased: await wasErased(book, params.id)}),
+    async ({params}) => ({erased: await wasErased(runtime, params.id)}),
   );
 }

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {batched} from '../batched';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {memoized, query} from '../db/query';
 
@@ -24,21 +24,29 @@ export async function scrubLater(tx: Transaction): Promise<void> {
   ]);
 }
 
-async function scrubOnce(book: Book, stopping: AbortSignal): Promise<void> {
-  const ids = (await book.db.all(awaitingScrub, undefined)).map(({id}) => id);
-  if (ids.length > 0 && (await book.db.scrub(stopping))) {
-    await book.db.transaction(tx => tx.run(markScrubbed, {ids}));
+async function scrubOnce(
+  runtime: Runtime,
+  stopping: AbortSignal,
+): Promise<void> {
+  const ids = (await runtime.db.all(awaitingScrub, undefined)).map(
+    ({id}) => id,
+  );
+  if (ids.length > 0 && (await runtime.db.scrub(stopping))) {
+    await runtime.db.transaction(tx => tx.run(markScrubbed, {ids}));
   }
 }
 
-const scrubberOf = memoized((book: Book) =>
+const scrubberOf = memoized((runtime: Runtime) =>
   batched(async (askers: AbortSignal[]) => {
-    await scrubOnce(book, AbortSignal.any(askers));
+    await scrubOnce(runtime, AbortSignal.any(askers));
     return askers.map(() => undefined);
   }),
 );
 
 /** One pass at a time, which serves every deletion whose rows are gone by its start. */
-export function scrubFiles(book: Book, stopping: AbortSignal): Promise<void> {
-  return scrubberOf(book)(stopping);
+export function scrubFiles(
+  runtime: Runtime,
+  stopping: AbortSignal,
+): Promise<void> {
+  return scrubberOf(runtime)(stopping);
 }

@@ -66,7 +66,7 @@ test('a user’s streams are bounded, and a closed one is forgotten', async () =
   expect(await oldest.next()).toBeNull();
   await Promise.all(streams.map(stream => stream.close()));
   await expect
-    .poll(() => server.book.events.subscribersOf(person.user.id), {
+    .poll(() => server.runtime.events.subscribersOf(person.user.id), {
       timeout: 20_000,
     })
     .toEqual([]);
@@ -83,9 +83,9 @@ describe.runIf(ON_POSTGRES)('between processes', () => {
     const stream = await new Client(url, owner.accessToken).events();
 
     const unheard = new Set(accounts.map(({id}) => id));
-    await server.book.db.transaction(async tx => {
+    await server.runtime.db.transaction(async tx => {
       for (const account of accounts)
-        server.book.events.accountChanged(tx, {
+        server.runtime.events.accountChanged(tx, {
           ...account,
           ownerId: owner.user.id,
         });

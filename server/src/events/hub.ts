@@ -55,11 +55,11 @@ export class EventHub {
 
   accountChanged(
     tx: Transaction,
-    ledger: Parties & {id: string; storeId: string},
+    account: Parties & {id: string; storeId: string},
   ): void {
-    this.tell(tx, [ledger.ownerId, ledger.customerUserId], {
-      storeId: ledger.storeId,
-      accountId: ledger.id,
+    this.tell(tx, [account.ownerId, account.customerUserId], {
+      storeId: account.storeId,
+      accountId: account.id,
     });
   }
 

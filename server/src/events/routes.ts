@@ -1,14 +1,14 @@
 import {PassThrough} from 'node:stream';
 import {sessionFinder} from '../auth/sessions';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Api} from '../http/api';
 import type {Subscriber} from './hub';
 
 const HEARTBEAT_MS = 25_000;
 const STREAMS_PER_USER = 32;
 
-export function eventRoutes(api: Api, book: Book): void {
-  const findSession = sessionFinder(book);
+export function eventRoutes(api: Api, runtime: Runtime): void {
+  const findSession = sessionFinder(runtime);
 
   api.get(
     '/events',
@@ -34,9 +34,12 @@ export function eventRoutes(api: Api, book: Book): void {
           stream.end();
         },
       };
-      const unsubscribe = book.events.subscribe(subscriber);
-      const own = book.events.subscribersOf(userId);
-      if (book.settings.rateLimitPerMinute && own.length > STREAMS_PER_USER) {
+      const unsubscribe = runtime.events.subscribe(subscriber);
+      const own = runtime.events.subscribersOf(userId);
+      if (
+        runtime.settings.rateLimitPerMinute &&
+        own.length > STREAMS_PER_USER
+      ) {
         own[0]?.end();
       }
 

@@ -79,11 +79,11 @@ test('the rate limit counts each user apart', async () => {
 test('a storage failure is a 503, is logged without the request, and passes', async () => {
   const server = await testServer();
   const {owner, account} = await server.shop();
-  await server.book.jobs.stop();
+  await server.runtime.jobs.stop();
   const full = Object.assign(new Error('disk is full'), {
     detail: 'a private note',
   });
-  vi.spyOn(server.book.db, 'transaction').mockRejectedValueOnce(
+  vi.spyOn(server.runtime.db, 'transaction').mockRejectedValueOnce(
     new StorageError('outage', full),
   );
 

@@ -3,7 +3,7 @@ import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {bearerOf} from '../access';
 import {claimOf} from '../auth/sessions';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {Refusal} from '../errors';
 
 // Each process counts for itself, a minute at a time.
@@ -21,8 +21,8 @@ export function networkOf({ip, socket}: FastifyRequest): string {
 /** Counts a request under a key of the caller's choice, and refuses it past a network's allowance. */
 export type Counter = (request: FastifyRequest, key: string) => Promise<void>;
 
-export function counter(app: FastifyInstance, book: Book): Counter {
-  const max = book.settings.rateLimitPerMinute * USERS_PER_NETWORK;
+export function counter(app: FastifyInstance, runtime: Runtime): Counter {
+  const max = runtime.settings.rateLimitPerMinute * USERS_PER_NETWORK;
   if (max === 0) return async () => {};
   const keys = new WeakMap<FastifyRequest, string>();
   const count = app.createRateLimit({
@@ -45,9 +45,9 @@ export function counter(app: FastifyInstance, book: Book): Counter {
  */
 export async function limitRate(
   app: FastifyInstance,
-  book: Book,
+  runtime: Runtime,
 ): Promise<void> {
-  const perUser = book.settings.rateLimitPerMinute;
+  const perUser = runtime.settings.rateLimitPerMinute;
   if (perUser === 0) return;
   await app.register(rateLimit, {
     ...COUNTING,
@@ -58,11 +58,11 @@ export async function limitRate(
     errorResponseBuilder: () => new Refusal('rate_limited'),
   });
 
-  const countBadToken = counter(app, book);
+  const countBadToken = counter(app, runtime);
   app.setErrorHandler(async (error, request) => {
     if (error instanceof Refusal && error.code === 'unauthorized') {
       // A token that we signed has only run out, and its device needs the 401 to refresh.
-      const sessionId = claimOf(book, bearerOf(request))?.sessionId;
+      const sessionId = claimOf(runtime, bearerOf(request))?.sessionId;
       await countBadToken(request, sessionId ?? networkOf(request));
     }
     throw error;

@@ -1,10 +1,10 @@
 import type {FastifyInstance} from 'fastify';
 import helmet from 'helmet';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 
 /** Defaults, which a route overrides by setting the same header. */
-export function setHeaders(app: FastifyInstance, book: Book): void {
-  const {tls, trustProxy} = book.settings;
+export function setHeaders(app: FastifyInstance, runtime: Runtime): void {
+  const {tls, trustProxy} = runtime.settings;
   const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -27,7 +27,7 @@ export function setHeaders(app: FastifyInstance, book: Book): void {
       tls || trustProxy ? {includeSubDomains: false} : false,
   });
   app.addHook('onRequest', (request, {raw}, done) => {
-    raw.setHeader('date', new Date(book.now()).toUTCString());
+    raw.setHeader('date', new Date(runtime.now()).toUTCString());
     raw.setHeader('cache-control', 'no-store');
     secure(request.raw, raw, () => done());
   });

@@ -125,7 +125,7 @@ test('an upload that nothing refers to is swept after a day', async () => {
   async function keptAfter(minutes: number): Promise<string[]> {
     server.clock.advance({minutes});
     await server.runDailyJob();
-    const rows = await server.book.db.once(db =>
+    const rows = await server.runtime.db.once(db =>
       db.selectFrom('media').select('key'),
     );
     return rows.map(({key}) => key).sort();

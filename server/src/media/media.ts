@@ -1,8 +1,8 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {DAY_MS, type Crop, type MediaSize} from '@credit-book/core';
 import {maySeeImage, type Caller} from '../access';
-import type {Book} from '../book';
-import type {Reader, Transaction} from '../db/database';
+import type {Runtime} from '../runtime';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import {Refusal} from '../errors';
 import {cutSquare} from '../logos/square';
@@ -89,7 +89,7 @@ const deleteUnused = query((db, p: {keys: string[]}, {oneOf}) =>
 );
 
 export async function saveUpload(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   upload: Buffer,
   crop?: Crop,
@@ -99,12 +99,12 @@ export async function saveUpload(
     ? await cleanImage(await cutSquare(whole.full, crop), caller.userId)
     : whole;
   const key = `${randomToken()}.jpg`;
-  await book.db.transaction(tx =>
+  await runtime.db.transaction(tx =>
     tx.insertAll('media', [
       {
         key,
         uploaderId: caller.userId,
-        sweepAt: book.now() + GRACE_MS,
+        sweepAt: runtime.now() + GRACE_MS,
         ...images,
       },
     ]),
@@ -113,14 +113,14 @@ export async function saveUpload(
 }
 
 export async function readImage(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   key: string,
   size: MediaSize,
 ): Promise<Buffer> {
   const [image, shownIn] = await Promise.all([
-    book.db.first(imageByKey[size], {key}),
-    book.db.all(ledgersShowing, {key}),
+    runtime.db.first(imageByKey[size], {key}),
+    runtime.db.all(ledgersShowing, {key}),
   ]);
   const isLogo = Boolean(image?.logoOf);
   if (image && maySeeImage(caller.userId, {...image, isLogo, shownIn}))
@@ -129,7 +129,7 @@ export async function readImage(
 }
 
 export async function uploadersOf(
-  db: Reader,
+  db: Queryable,
   keys: string[],
 ): Promise<Uploaders> {
   const rows = keys.length > 0 ? await db.all(uploadersByKeys, {keys}) : [];
@@ -147,11 +147,11 @@ export function requireUpload(
 
 /** For an image that has just lost a use. */
 export async function sweepLater(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   key: string,
 ): Promise<void> {
-  await tx.run(setSweep, {keys: [key], sweepAt: book.now() + GRACE_MS});
+  await tx.run(setSweep, {keys: [key], sweepAt: runtime.now() + GRACE_MS});
 }
 
 /** Deletes those that nothing refers to. Foreign keys settle a race with a new use. */
@@ -163,14 +163,14 @@ export async function dropUnused(
 }
 
 export async function sweepUploads(
-  book: Book,
+  runtime: Runtime,
   stopping: AbortSignal,
 ): Promise<void> {
   while (!stopping.aborted) {
-    const due = await book.db.all(dueForSweep, {now: book.now()});
+    const due = await runtime.db.all(dueForSweep, {now: runtime.now()});
     if (due.length === 0) return;
     const keys = due.map(({key}) => key);
-    await book.db.transaction(async tx => {
+    await runtime.db.transaction(async tx => {
       await dropUnused(tx, keys);
       await tx.run(setSweep, {keys, sweepAt: null});
     });

@@ -9,7 +9,7 @@ import {
 } from '@credit-book/core';
 import type {FastifyRequest} from 'fastify';
 import * as z from 'zod';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {invalidFields, Refusal} from '../errors';
 import type {Api} from '../http/api';
 import {readImage, saveUpload} from './media';
@@ -34,7 +34,7 @@ async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   return upload;
 }
 
-export function mediaRoutes(api: Api, book: Book): void {
+export function mediaRoutes(api: Api, runtime: Runtime): void {
   api.register(async (uploads: Api) => {
     await uploads.register(multipart, {
       // Its own check misses a file that passes the limit in its last chunk.
@@ -47,7 +47,7 @@ export function mediaRoutes(api: Api, book: Book): void {
       },
     });
     const max = Math.ceil(
-      book.settings.rateLimitPerMinute * UPLOAD_SHARE_OF_LIMIT,
+      runtime.settings.rateLimitPerMinute * UPLOAD_SHARE_OF_LIMIT,
     );
     const room = new UploadRoom();
     uploads.post(
@@ -68,7 +68,7 @@ export function mediaRoutes(api: Api, book: Book): void {
           caller.userId,
           Number(headers['content-length']) || undefined,
           async () =>
-            saveUpload(book, caller, await uploadedFile(request), crop),
+            saveUpload(runtime, caller, await uploadedFile(request), crop),
         );
         reply.code(201);
         return {key};
@@ -86,7 +86,7 @@ export function mediaRoutes(api: Api, book: Book): void {
       },
     },
     async ({caller, params, query}, reply) => {
-      const bytes = await readImage(book, caller, params.key, query.size);
+      const bytes = await readImage(runtime, caller, params.key, query.size);
       reply
         .type('image/jpeg')
         .header('cache-control', `private, max-age=${DAY_MS / 1000}`)

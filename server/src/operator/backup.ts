@@ -3,7 +3,7 @@ import {dirname, join, sep} from 'node:path';
 import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {createGzip} from 'node:zlib';
-import type {Reader} from '../db/database';
+import type {Queryable} from '../db/database';
 import {FORMAT} from '../db/migrate';
 import {StartupError} from '../errors';
 import type {Settings} from '../settings';
@@ -16,14 +16,14 @@ import {DATA_TABLES, pagesOf} from './tables';
 const GZIP_LEVEL = 3;
 
 async function* linesOfBook(
-  reader: Reader,
+  db: Queryable,
   header: Header,
   counts: Counts,
 ): AsyncGenerator<string> {
   yield lineOf(header);
   for (const table of DATA_TABLES) {
     counts[table] = 0;
-    for await (const rows of pagesOf(reader, table)) {
+    for await (const rows of pagesOf(db, table)) {
       counts[table] += rows.length;
       yield pageLine({table, rows});
     }
@@ -57,7 +57,7 @@ export async function backUp(
   const file = fileAt(target, takenAt);
   const counts: Counts = {};
   await writeWhole(file, output =>
-    readBook(settings, async (reader, {check: secretCheck}) => {
+    readBook(settings, async (db, {check: secretCheck}) => {
       const header: Header = {
         creditBookBackup: 1,
         format: FORMAT,
@@ -65,7 +65,7 @@ export async function backUp(
         takenAt,
       };
       await pipeline(
-        Readable.from(linesOfBook(reader, header, counts), {objectMode: false}),
+        Readable.from(linesOfBook(db, header, counts), {objectMode: false}),
         createGzip({level: GZIP_LEVEL, chunkSize: 256 * 1024}),
         output(),
         {signal},

@@ -5,10 +5,10 @@ import {
   toAmount,
   type Standing,
 } from '@credit-book/core';
-import {readLedger} from '../accounts/ledger';
+import {readStoreAccount} from '../accounts/storeAccount';
 import {recountStanding, storedStanding} from '../accounts/standing';
 import type {Tally} from '../accounts/tally';
-import type {Reader} from '../db/database';
+import type {Queryable} from '../db/database';
 import {query} from '../db/query';
 import type {
   AccountRow,
@@ -40,10 +40,10 @@ function inWords(standing: Standing): string {
 }
 
 async function accountFault(
-  reader: Reader,
+  db: Queryable,
   account: AccountRow,
 ): Promise<string | undefined> {
-  const recounted = await recountStanding(reader, account);
+  const recounted = await recountStanding(db, account);
   const {start, totals}: Tally = JSON.parse(account.tally);
   const terms = JSON.parse(account.dueTerms);
   const caches = {
@@ -61,10 +61,10 @@ async function accountFault(
 }
 
 async function paymentFault(
-  reader: Reader,
+  db: Queryable,
   payment: PaymentRow,
 ): Promise<string | undefined> {
-  const credited = (await reader.first(entryOfPayment, payment))?.amount ?? 0;
+  const credited = (await db.first(entryOfPayment, payment))?.amount ?? 0;
   const taken = payment.state === 'captured' ? payment.amount : 0;
   return credited === taken
     ? undefined
@@ -91,26 +91,26 @@ export function checkBook(
   report: (fault: string) => void,
   now?: () => Instant,
 ): Promise<Findings> {
-  return readBook(settings, async (reader, vault) => {
+  return readBook(settings, async (db, vault) => {
     const findings = {accounts: 0, payments: 0, faults: 0};
     const note = (fault: string | undefined): void => {
       if (!fault) return;
       findings.faults++;
       report(fault);
     };
-    for await (const accounts of pagesOf(reader, 'accounts')) {
+    for await (const accounts of pagesOf(db, 'accounts')) {
       findings.accounts += accounts.length;
       for (const account of accounts) {
-        note(await accountFault(reader, account));
-        const ledger = now && (await readLedger(reader, account.id));
-        if (ledger) note(await clockFault(reader, ledger, now()));
+        note(await accountFault(db, account));
+        const storeAccount = now && (await readStoreAccount(db, account.id));
+        if (storeAccount) note(await clockFault(db, storeAccount, now()));
       }
     }
-    for await (const payments of pagesOf(reader, 'payments')) {
+    for await (const payments of pagesOf(db, 'payments')) {
       findings.payments += payments.length;
-      for (const payment of payments) note(await paymentFault(reader, payment));
+      for (const payment of payments) note(await paymentFault(db, payment));
     }
-    for await (const stores of pagesOf(reader, 'storeSecrets')) {
+    for await (const stores of pagesOf(db, 'storeSecrets')) {
       for (const keys of stores) note(keyFault(vault, keys));
     }
     return findings;

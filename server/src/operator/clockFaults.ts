@@ -1,7 +1,7 @@
 import {DAY_MS, pastDueOf} from '@credit-book/core';
 import {isJump, undoneJump} from '../accounts/clockJumps';
 import {dayAt, storedStanding, type Calendar} from '../accounts/standing';
-import type {Reader} from '../db/database';
+import type {Queryable} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, Instant} from '../db/schema';
 
@@ -15,12 +15,12 @@ const arrivalsOf = query((db, p: {id: string}) =>
 
 /** Entries that arrived after others, or after the account was opened, and yet days before. */
 async function outOfOrder(
-  reader: Reader,
+  db: Queryable,
   account: AccountRow,
 ): Promise<string[]> {
   const found: string[] = [];
   let reached = account.createdAt;
-  for (const {id, day, createdAt, deletedAt} of await reader.all(
+  for (const {id, day, createdAt, deletedAt} of await db.all(
     arrivalsOf,
     account,
   )) {
@@ -33,7 +33,7 @@ async function outOfOrder(
 
 /** What a wrong clock has left in an account, in words. */
 export async function clockFault(
-  reader: Reader,
+  db: Queryable,
   account: AccountRow & Calendar,
   now: Instant,
 ): Promise<string | undefined> {
@@ -46,12 +46,12 @@ export async function clockFault(
       : 'That passes tomorrow';
     return `Account ${id}: it stands on ${asOf}, ahead of today, ${today}. ${cure}.`;
   }
-  if (await undoneJump(reader, account, today)) {
+  if (await undoneJump(db, account, today)) {
     return `Account ${id}: a slow clock left it on ${asOf}. A running server re-dates it within 15 minutes.`;
   }
   // Their true dates are unknown, and matter for as long as the customer is held to be late.
   const late = account.penalty > 0 || pastDueOf(storedStanding(account)) > 0;
-  const doubtful = late ? await outOfOrder(reader, account) : [];
+  const doubtful = late ? await outOfOrder(db, account) : [];
   return doubtful.length > 0
     ? `Account ${id}: its past due and score may be wrong, since the clock had gone back when these entries arrived: ${doubtful.join(', ')}.`
     : undefined;

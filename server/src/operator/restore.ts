@@ -1,4 +1,4 @@
-import type {Reader} from '../db/database';
+import type {Queryable} from '../db/database';
 import {FORMAT, migrateWithin, MIGRATIONS} from '../db/migrate';
 import {StartupError} from '../errors';
 import type {Settings} from '../settings';
@@ -14,7 +14,7 @@ const occupied = (settings: Settings): StartupError =>
     `There is already a book in ${placeOf(settings)}. Restore into a new DATA_DIR or an empty database.`,
   );
 
-async function requireEmpty(db: Reader, settings: Settings): Promise<void> {
+async function requireEmpty(db: Queryable, settings: Settings): Promise<void> {
   for (const table of ROOT_TABLES) {
     const rows = await db.once(book =>
       book.selectFrom(table).selectAll().limit(1),

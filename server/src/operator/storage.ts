@@ -1,6 +1,6 @@
 import {existsSync, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {Database, type Reader} from '../db/database';
+import {Database, type Queryable} from '../db/database';
 import {StorageError} from '../db/driver';
 import {FORMAT, readMeta, requireReadable, type Meta} from '../db/migrate';
 import {asOpeningError, BOOK_FILE, openDriver} from '../db/open';
@@ -61,7 +61,7 @@ export async function findBook(settings: Settings): Promise<Meta | undefined> {
 /** Reads the book as it stood at one moment, whether or not servers are writing to it. */
 export async function readBook<Result>(
   settings: Settings,
-  work: (reader: Reader, vault: Vault) => Promise<Result>,
+  work: (db: Queryable, vault: Vault) => Promise<Result>,
 ): Promise<Result> {
   const meta = await findBook(settings);
   if (!meta) {
@@ -77,7 +77,5 @@ export async function readBook<Result>(
       `This book is still in format ${meta.format}. Use the release that serves it, or start this release's server, which upgrades it.`,
     );
   }
-  return withDatabase(settings, db =>
-    db.snapshot(reader => work(reader, vault)),
-  );
+  return withDatabase(settings, db => db.snapshot(db => work(db, vault)));
 }

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import type {Reader} from '../db/database';
+import type {Queryable} from '../db/database';
 import type {Query} from '../db/query';
 import type {Tables} from '../db/schema';
 
@@ -46,13 +46,13 @@ const pageAfter =
 
 /** A whole table of a snapshot. Every page costs the same, and few rows are held at once. */
 export async function* pagesOf<Table extends DataTable>(
-  reader: Reader,
+  db: Queryable,
   table: Table,
 ): AsyncGenerator<Tables[Table][]> {
   const size = table === 'media' ? IMAGES_AT_ONCE : ROWS_AT_ONCE;
   let last: Row | undefined;
   do {
-    const rows: Row[] = await reader.once(pageAfter(table, size, last));
+    const rows: Row[] = await db.once(pageAfter(table, size, last));
     if (rows.length > 0)
       yield rows.map(({rowid, ...row}) => row as unknown as Tables[Table]);
     last = rows[size - 1];

@@ -1,4 +1,4 @@
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {PaymentRow} from '../db/schema';
 import {KEY_OF_MODE, noteKeyFault} from '../stores/paymentKeys';
 import {readSecrets} from '../stores/stores';
@@ -12,43 +12,43 @@ import {SANDBOX} from './sandbox/sandbox';
 
 /** With the payment's own key. If the provider has revoked that, with the one that replaced it. */
 async function callAbout<Answer>(
-  book: Book,
+  runtime: Runtime,
   {id, storeId, mode, secretKey: own, providerChargeId}: PaymentRow,
   ask: (chargeId: string, call: GatewayCall) => Promise<Answer>,
 ): Promise<Answer | undefined> {
   if (!own || !providerChargeId) return undefined;
   const callWith = async (secretKey: string) => {
-    const called = await callGateway(book, {id, storeId, secretKey}, call =>
+    const called = await callGateway(runtime, {id, storeId, secretKey}, call =>
       ask(providerChargeId, call),
     );
     if (!called.ok && called.keyRefused)
-      await noteKeyFault(book, {storeId, mode, secretKey}, 'refused');
+      await noteKeyFault(runtime, {storeId, mode, secretKey}, 'refused');
     return called;
   };
   let called = await callWith(own);
   if (!called.ok && called.keyRefused) {
-    const current = (await readSecrets(book.db, storeId))[KEY_OF_MODE[mode]];
+    const current = (await readSecrets(runtime.db, storeId))[KEY_OF_MODE[mode]];
     if (current && current !== own) called = await callWith(current);
   }
   return called.ok ? called.answer : undefined;
 }
 
 export async function askGateway(
-  book: Book,
+  runtime: Runtime,
   payment: PaymentRow,
 ): Promise<News> {
-  const gateway = gatewayThatTook(book, payment);
+  const gateway = gatewayThatTook(runtime, payment);
   // A provider may be set again and prove to have taken money. The sandbox took none.
   if (!gateway) return payment.gateway === SANDBOX ? {answer: 'failed'} : {};
 
-  const status = await callAbout(book, payment, async (chargeId, call) =>
+  const status = await callAbout(runtime, payment, async (chargeId, call) =>
     statusShape.parse(await gateway.chargeStatus(chargeId, call)),
   );
   if (
     status?.state === 'captured' &&
     (status.amount !== payment.amount || status.currency !== payment.currency)
   ) {
-    book.log.error(
+    runtime.log.error(
       {
         paymentId: payment.id,
         providerChargeId: payment.providerChargeId,
@@ -63,15 +63,15 @@ export async function askGateway(
 
 /** Closes the form and then asks, since the card may have been quicker. */
 export async function closeAndAsk(
-  book: Book,
+  runtime: Runtime,
   payment: PaymentRow,
 ): Promise<News> {
-  const gateway = gatewayThatTook(book, payment);
+  const gateway = gatewayThatTook(runtime, payment);
   const closed =
     gateway &&
-    (await callAbout(book, payment, async (chargeId, call) => {
+    (await callAbout(runtime, payment, async (chargeId, call) => {
       await gateway.cancelCharge(chargeId, call);
       return true;
     }));
-  return {...(await askGateway(book, payment)), closed};
+  return {...(await askGateway(runtime, payment)), closed};
 }

@@ -1,6 +1,6 @@
 import {CURRENCIES, PAYMENT_STATES} from '@credit-book/core';
 import * as z from 'zod';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {isLoopback} from '../settings';
 import type {Charge, ChargeStatus, GatewayCall} from './gateway';
 
@@ -35,18 +35,18 @@ export type Called<Answer> =
 
 /** Logs why, if no answer comes in time. Never call it in a transaction. */
 export async function callGateway<Answer>(
-  book: Book,
+  runtime: Runtime,
   payment: {id: string; storeId: string; secretKey: string},
   ask: (call: GatewayCall) => Promise<Answer>,
 ): Promise<Called<Answer>> {
-  const secretKey = book.vault.unseal(payment.secretKey, payment.storeId);
+  const secretKey = runtime.vault.unseal(payment.secretKey, payment.storeId);
   const patience = new AbortController();
   let timer: NodeJS.Timeout | undefined;
   const tooSlow = new Promise<never>((_, reject) => {
     timer = setTimeout(() => {
       reject(new Error('No answer in time'));
       patience.abort();
-    }, book.settings.gatewayTimeoutMs);
+    }, runtime.settings.gatewayTimeoutMs);
   });
   try {
     const answer = await Promise.race([
@@ -57,7 +57,7 @@ export async function callGateway<Answer>(
   } catch (error) {
     // An HTTP client's error can hold the whole request, so only its words are logged.
     const reason = String(error).replaceAll(secretKey, '[key]');
-    book.log.warn({paymentId: payment.id, reason}, 'A gateway call failed');
+    runtime.log.warn({paymentId: payment.id, reason}, 'A gateway call failed');
     return {ok: false, keyRefused: keyRefusal.safeParse(error).success};
   } finally {
     clearTimeout(timer);

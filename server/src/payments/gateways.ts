@@ -1,4 +1,4 @@
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import type {PaymentRow} from '../db/schema';
 import {StartupError} from '../errors';
@@ -17,10 +17,10 @@ const anyRealPayment = query(db =>
 );
 
 /** A book that has seen real money is no place for the sandbox to serve Live, even on loopback. */
-export async function keepSandboxFromRealBook(book: Book): Promise<void> {
+export async function keepSandboxFromRealBook(runtime: Runtime): Promise<void> {
   if (
-    sandboxServes(book.settings, 'live') &&
-    (await book.db.first(anyRealPayment, undefined))
+    sandboxServes(runtime.settings, 'live') &&
+    (await runtime.db.first(anyRealPayment, undefined))
   ) {
     throw new StartupError(
       'PAYMENT_GATEWAY=sandbox clears real balances with no money, so it is refused for a book that has used a provider for live payments.',
@@ -28,22 +28,27 @@ export async function keepSandboxFromRealBook(book: Book): Promise<void> {
   }
 }
 
-function sandboxFor(book: Book, mode: KeyMode): PaymentGateway | undefined {
-  return sandboxServes(book.settings, mode) ? sandboxGateway(book) : undefined;
+function sandboxFor(
+  runtime: Runtime,
+  mode: KeyMode,
+): PaymentGateway | undefined {
+  return sandboxServes(runtime.settings, mode)
+    ? sandboxGateway(runtime)
+    : undefined;
 }
 
 export function gatewayFor(
-  book: Book,
+  runtime: Runtime,
   mode: KeyMode,
 ): PaymentGateway | undefined {
-  return book.provider ?? sandboxFor(book, mode);
+  return runtime.provider ?? sandboxFor(runtime, mode);
 }
 
 /** No other gateway is ever asked about a payment, or given its key. */
 export function gatewayThatTook(
-  book: Book,
+  runtime: Runtime,
   {gateway, mode}: PaymentRow,
 ): PaymentGateway | undefined {
-  if (gateway === SANDBOX) return sandboxFor(book, mode);
-  return gateway === book.provider?.name ? book.provider : undefined;
+  if (gateway === SANDBOX) return sandboxFor(runtime, mode);
+  return gateway === runtime.provider?.name ? runtime.provider : undefined;
 }

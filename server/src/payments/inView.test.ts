@@ -94,7 +94,7 @@ test('an open form’s address is given again to its payer alone, and is not in 
   ]);
   expect(await customer.get(`/payments/${id}`)).toMatchObject({formUrl});
   expect(await owner.get(`/payments/${id}`)).toMatchObject({formUrl: null});
-  const rows = await server.book.db.once(db =>
+  const rows = await server.runtime.db.once(db =>
     db.selectFrom('payments').selectAll(),
   );
   expect(JSON.stringify(rows)).not.toContain(formUrl);
@@ -106,7 +106,7 @@ test('a test payment blocks no deletion, and its key goes', async () => {
   provider.at((await start('15')).formUrl).status = 'authorising';
   expect(await owner.outcome('DELETE', '/me')).toBe('204');
   expect(
-    await server.book.db.once(db => db.selectFrom('payments').selectAll()),
+    await server.runtime.db.once(db => db.selectFrom('payments').selectAll()),
   ).toMatchObject([
     {stage: 'cancelled', askAt: null, secretKey: null, formUrl: null},
   ]);

@@ -6,8 +6,8 @@ import {
 } from '@credit-book/core';
 import {sql} from 'kysely';
 import type * as z from 'zod';
-import type {Book} from '../book';
-import type {Reader, Transaction} from '../db/database';
+import type {Runtime} from '../runtime';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {PaymentRow} from '../db/schema';
 
@@ -46,7 +46,7 @@ const hideFailures = query((db, p: {accountId: string}) =>
 );
 
 export async function unsettledOf(
-  db: Reader,
+  db: Queryable,
   accountId: string,
 ): Promise<PaymentRow[]> {
   const shown = await db.all(shownAt, {accountIds: [accountId]});
@@ -70,7 +70,7 @@ function shownTo(userId: string, row: PaymentRow): ShopPayment[] {
 
 /** One statement for a customer's whole list. */
 export async function paymentsInView(
-  db: Reader,
+  db: Queryable,
   userId: string,
   accountIds: string[],
 ): Promise<(accountId: string) => PaymentFields> {
@@ -89,12 +89,12 @@ export async function paymentsInView(
 
 /** A payment that has not ended stays in view. */
 export function dismissEnding(
-  book: Book,
+  runtime: Runtime,
   {id, payerId, storeId, accountId}: PaymentRow,
 ): Promise<void> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     if (await tx.run(hideEnding, {id}))
-      book.events.tell(tx, [payerId], {storeId, accountId});
+      runtime.events.tell(tx, [payerId], {storeId, accountId});
   });
 }
 

@@ -11,7 +11,7 @@ import {
 import {KEYS, providerShop, reconcileAfter, restart} from './testing/cardShop';
 
 const storedPayments = (server: TestServer) =>
-  server.book.db.once(db => db.selectFrom('payments').selectAll());
+  server.runtime.db.once(db => db.selectFrom('payments').selectAll());
 
 describe('without the app', () => {
   test('a capture made while the server was off is credited at start-up', async () => {
@@ -212,7 +212,7 @@ describe('a gateway in trouble', () => {
     const {server, provider, ...shop} = await providerShop();
     const payment = await shop.start('15');
     provider.at(payment.formUrl).status = 'paid';
-    const {settings} = server.book;
+    const {settings} = server.runtime;
     const usual = settings.gatewayTimeoutMs;
     settings.gatewayTimeoutMs = 20;
     provider.before = () => new Promise(() => {});
@@ -242,7 +242,7 @@ describe('a gateway in trouble', () => {
 
   test('its errors and nonsense start no payment, and its key stays out of the log', async () => {
     const {server, tryStart} = await providerShop();
-    const gateway = server.book.provider!;
+    const gateway = server.runtime.provider!;
     gateway.createCharge = (_request, {secretKey}) => {
       throw new Error(`Bad key ${secretKey}`);
     };

@@ -1,5 +1,5 @@
-import type {Book} from '../book';
-import type {Reader, Transaction} from '../db/database';
+import type {Runtime} from '../runtime';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {Instant, PaymentRow} from '../db/schema';
 import {Refusal} from '../errors';
@@ -52,31 +52,31 @@ const endUnsettled = query((db, p: {storeId: string}) =>
 );
 
 /** Moving the next ask first keeps other processes off this one, and a failing payment from holding up the rest. */
-async function takeTurn(book: Book, payment: PaymentRow): Promise<void> {
+async function takeTurn(runtime: Runtime, payment: PaymentRow): Promise<void> {
   const {id, askAt: from, createdAt} = payment;
-  const to = nextAsk(createdAt, book.now());
-  if (!(await book.db.transaction(tx => tx.run(moveAsk, {id, from, to}))))
+  const to = nextAsk(createdAt, runtime.now());
+  if (!(await runtime.db.transaction(tx => tx.run(moveAsk, {id, from, to}))))
     return;
-  await checkPayment(book, payment).catch(err =>
-    book.log.error({err, paymentId: id}, 'A payment could not be recorded'),
+  await checkPayment(runtime, payment).catch(err =>
+    runtime.log.error({err, paymentId: id}, 'A payment could not be recorded'),
   );
 }
 
 /** Asks about every payment that is due, whether or not an app is polling. */
-export function reconcilePayments(book: Book): Job {
+export function reconcilePayments(runtime: Runtime): Job {
   return async stopping => {
-    const now = book.now();
+    const now = runtime.now();
     while (!stopping.aborted) {
-      const due = await book.db.all(duePayments, {now});
+      const due = await runtime.db.all(duePayments, {now});
       if (due.length === 0) return;
-      await Promise.all(due.map(payment => takeTurn(book, payment)));
+      await Promise.all(due.map(payment => takeTurn(runtime, payment)));
     }
   };
 }
 
 /** Those for which money may still be taken, which is never a test. */
 export function unsettledPayments(
-  db: Reader,
+  db: Queryable,
   storeId: string,
 ): Promise<PaymentRow[]> {
   return db.all(unsettledLive, {storeId});
@@ -84,15 +84,15 @@ export function unsettledPayments(
 
 /** Seeks a final answer for each of a store's live payments. A customer who is paying now is left to finish. */
 export async function settleStorePayments(
-  book: Book,
+  runtime: Runtime,
   storeId: string,
 ): Promise<void> {
-  const unsettled = await unsettledPayments(book.db, storeId);
+  const unsettled = await unsettledPayments(runtime.db, storeId);
   while (unsettled.length > 0) {
     await Promise.all(
       unsettled
         .splice(0, ASKED_AT_ONCE)
-        .map(payment => checkPayment(book, payment)),
+        .map(payment => checkPayment(runtime, payment)),
     );
   }
 }

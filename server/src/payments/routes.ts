@@ -5,7 +5,7 @@ import {
 } from '@credit-book/core';
 import formBody from '@fastify/formbody';
 import {permit, type Side} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {Refusal} from '../errors';
 import {idParams, NO_CONTENT, type Api} from '../http/api';
@@ -26,10 +26,10 @@ const paymentById = query((db, p: {id: string}) =>
     .where('payments.id', '=', p.id),
 );
 
-export function paymentRoutes(api: Api, book: Book): void {
+export function paymentRoutes(api: Api, runtime: Runtime): void {
   const onePayment = {params: idParams, response: {200: paymentReply}};
   const find = async (side: Side, userId: string, id: string) =>
-    permit(side, userId, await book.db.first(paymentById, {id}));
+    permit(side, userId, await runtime.db.first(paymentById, {id}));
 
   api.post(
     '/payments',
@@ -41,7 +41,7 @@ export function paymentRoutes(api: Api, book: Book): void {
       },
     },
     async ({caller, body}, reply) => {
-      const started = await startPayment(book, caller, body);
+      const started = await startPayment(runtime, caller, body);
       reply.code(201);
       return started;
     },
@@ -53,8 +53,8 @@ export function paymentRoutes(api: Api, book: Book): void {
     async ({caller, params}) => {
       const payment = await find('either', caller.userId, params.id);
       return paymentView(
-        book,
-        await checkPayment(book, payment),
+        runtime,
+        await checkPayment(runtime, payment),
         caller.userId,
       );
     },
@@ -65,11 +65,11 @@ export function paymentRoutes(api: Api, book: Book): void {
     {schema: {summary: 'Cancel a payment, unless it has ended', ...onePayment}},
     async ({caller, params}) => {
       const found = await find('customer', caller.userId, params.id);
-      const payment = await abandonPayment(book, found);
+      const payment = await abandonPayment(runtime, found);
       if (payment.state === 'initiated') {
         throw new Refusal('gateway_unavailable');
       }
-      return paymentView(book, payment, caller.userId);
+      return paymentView(runtime, payment, caller.userId);
     },
   );
 
@@ -84,7 +84,7 @@ export function paymentRoutes(api: Api, book: Book): void {
     },
     async ({caller, params}, reply) => {
       await dismissEnding(
-        book,
+        runtime,
         await find('customer', caller.userId, params.id),
       );
       return reply.code(204).send();
@@ -93,7 +93,7 @@ export function paymentRoutes(api: Api, book: Book): void {
 
   api.register(async (pages: Api) => {
     await pages.register(formBody);
-    sandboxRoutes(pages, book);
+    sandboxRoutes(pages, runtime);
     for (const method of ['GET', 'POST'] as const) {
       pages.route({
         method,

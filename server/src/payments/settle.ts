@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {toAmount} from '@credit-book/core';
-import {lockLedger} from '../accounts/ledger';
-import type {Book} from '../book';
+import {lockAccount} from '../accounts/storeAccount';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import type {PaymentRow} from '../db/schema';
 import {postEntry} from '../entries/post';
@@ -17,19 +17,19 @@ const lockPayment = query((db, p: {id: string}) =>
 );
 
 async function record(
-  book: Book,
+  runtime: Runtime,
   seen: PaymentRow,
   news: News,
 ): Promise<PaymentRow> {
   // Most polls learn nothing, and write nothing.
-  if (advance(seen, news, book.now()) === seen) return seen;
+  if (advance(seen, news, runtime.now()) === seen) return seen;
 
-  return book.db.transaction(async tx => {
-    const ledger = await lockLedger(book, tx, seen.accountId);
+  return runtime.db.transaction(async tx => {
+    const account = await lockAccount(runtime, tx, seen.accountId);
     const before = await tx.first(lockPayment, seen);
-    if (!ledger || !before) throw new Refusal('not_found');
-    const payment = advance(before, news, book.now());
-    if (payment === before || ledger.closedAt !== null) return before;
+    if (!account || !before) throw new Refusal('not_found');
+    const payment = advance(before, news, runtime.now());
+    if (payment === before || account.closedAt !== null) return before;
     await tx.updateAll(
       'payments',
       ['state', 'stage', 'inView', 'askAt', 'secretKey', 'formUrl'],
@@ -37,20 +37,20 @@ async function record(
     );
 
     if (payment.stage === 'paid') {
-      await postEntry(book, tx, {
+      await postEntry(runtime, tx, {
         id: randomUUID(),
         accountId: payment.accountId,
         type: 'payment',
         amount: toAmount(payment.amount),
-        occurredAt: isoOf(paidAt(payment, news, book.now())),
+        occurredAt: isoOf(paidAt(payment, news, runtime.now())),
         createdBy: payment.payerId,
         card: {paymentId: payment.id, isTest: payment.mode === 'test'},
       });
     } else {
-      book.events.accountChanged(tx, ledger);
+      runtime.events.accountChanged(tx, account);
     }
     if (payment.stage === 'unconfirmed') {
-      book.log.error(
+      runtime.log.error(
         {paymentId: payment.id, providerChargeId: payment.providerChargeId},
         'A payment had no final answer in 7 days. Look it up at the provider',
       );
@@ -61,26 +61,26 @@ async function record(
 
 /** Brings a payment up to date with its gateway and the clock. Safe to run many times at once. */
 export async function checkPayment(
-  book: Book,
+  runtime: Runtime,
   payment: PaymentRow,
 ): Promise<PaymentRow> {
   if (payment.askAt === null) return payment;
-  const news = await askGateway(book, payment);
+  const news = await askGateway(runtime, payment);
   // At every ask, since an order to close can be lost, or come while the card is with the bank.
   const toClose =
-    news.answer === 'initiated' && formIsOver(payment, book.now());
+    news.answer === 'initiated' && formIsOver(payment, runtime.now());
   return record(
-    book,
+    runtime,
     payment,
-    toClose ? await closeAndAsk(book, payment) : news,
+    toClose ? await closeAndAsk(runtime, payment) : news,
   );
 }
 
 /** Cancels it at the gateway. It stays open if the gateway does not take the order. */
 export async function abandonPayment(
-  book: Book,
+  runtime: Runtime,
   payment: PaymentRow,
 ): Promise<PaymentRow> {
   if (payment.askAt === null) return payment;
-  return record(book, payment, await closeAndAsk(book, payment));
+  return record(runtime, payment, await closeAndAsk(runtime, payment));
 }

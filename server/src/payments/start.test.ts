@@ -64,7 +64,7 @@ describe('paying by card', () => {
 
   test('for 12.345 the gateway is asked for 12345 thousandths, with the store’s key', async () => {
     const {server, provider, start} = await providerShop();
-    const gateway = server.book.provider!;
+    const gateway = server.runtime.provider!;
     const {createCharge} = gateway;
     const asked: unknown[] = [];
     gateway.createCharge = (request, call) => {

@@ -9,8 +9,12 @@ import {
   type PaymentStart,
 } from '@credit-book/core';
 import {permit, type Caller} from '../access';
-import {lockLedger, readLedger, type Ledger} from '../accounts/ledger';
-import type {Book} from '../book';
+import {
+  lockAccount,
+  readStoreAccount,
+  type StoreAccount,
+} from '../accounts/storeAccount';
+import type {Runtime} from '../runtime';
 import type {PaymentRow} from '../db/schema';
 import {invalidFields, Refusal} from '../errors';
 import {KEY_OF_MODE, noteKeyFault} from '../stores/paymentKeys';
@@ -34,19 +38,22 @@ type Draft = Omit<
 
 const isOpen = ({stage}: PaymentRow): boolean => stage === 'open';
 
-function ledgerToPay(userId: string | null, found: Ledger | undefined): Ledger {
-  const ledger = permit('customer', userId, found);
-  if (ledger.closedAt !== null) throw new Refusal('payments_off');
-  return ledger;
+function accountToPay(
+  userId: string | null,
+  found: StoreAccount | undefined,
+): StoreAccount {
+  const account = permit('customer', userId, found);
+  if (account.closedAt !== null) throw new Refusal('payments_off');
+  return account;
 }
 
 function requirePayable(
   amount: Fils,
-  ledger: Ledger,
+  account: StoreAccount,
   unsettled: PaymentRow[],
 ): void {
   const debt: Debt = {
-    balance: toAmount(ledger.balance),
+    balance: toAmount(account.balance),
     payments: unsettled.map(row => ({...row, amount: toAmount(row.amount)})),
   };
   const checked = checkCardAmount(amount, debt);
@@ -55,75 +62,82 @@ function requirePayable(
 
 /** The store's mode and sealed key as they are now. The payment keeps both. */
 async function cardTerms(
-  book: Book,
+  runtime: Runtime,
   storeId: string,
 ): Promise<{mode: KeyMode; secretKey: string; gateway: PaymentGateway}> {
-  const {payMode: mode} = await readStore(book.db, storeId);
+  const {payMode: mode} = await readStore(runtime.db, storeId);
   if (mode === 'none') throw new Refusal('payments_off');
-  const secretKey = (await readSecrets(book.db, storeId))[KEY_OF_MODE[mode]];
+  const secretKey = (await readSecrets(runtime.db, storeId))[KEY_OF_MODE[mode]];
   if (!secretKey) throw new Refusal('payments_off');
-  const gateway = gatewayFor(book, mode);
+  const gateway = gatewayFor(runtime, mode);
   if (!gateway) throw new Refusal('live_unavailable');
   return {mode, secretKey, gateway};
 }
 
-async function cancelUnsettled(book: Book, accountId: string): Promise<void> {
-  const unsettled = await unsettledOf(book.db, accountId);
+async function cancelUnsettled(
+  runtime: Runtime,
+  accountId: string,
+): Promise<void> {
+  const unsettled = await unsettledOf(runtime.db, accountId);
   const left = await Promise.all(
-    unsettled.map(row => abandonPayment(book, row)),
+    unsettled.map(row => abandonPayment(runtime, row)),
   );
   if (left.some(isOpen)) throw new Refusal('gateway_unavailable');
 }
 
 async function createCharge(
-  book: Book,
+  runtime: Runtime,
   gateway: PaymentGateway,
   draft: Draft,
 ): Promise<Charge> {
   const {id: paymentId, amount, currency, mode} = draft;
-  const returnUrl = book.publicUrl() + RETURN_PATH;
+  const returnUrl = runtime.publicUrl() + RETURN_PATH;
   const request = {paymentId, amount, currency, mode, returnUrl};
-  const called = await callGateway(book, draft, async call =>
+  const called = await callGateway(runtime, draft, async call =>
     chargeShape.parse(await gateway.createCharge(request, call)),
   );
   if (!called.ok) {
-    await noteKeyFault(book, draft, called.keyRefused ? 'refused' : 'no_form');
+    await noteKeyFault(
+      runtime,
+      draft,
+      called.keyRefused ? 'refused' : 'no_form',
+    );
     throw new Refusal(
       called.keyRefused ? 'payments_off' : 'gateway_unavailable',
     );
   }
   // A test key entered as live would clear debt with test cards. The other way round, money would be taken and not counted.
   if (called.answer.mode !== mode) {
-    await noteKeyFault(book, draft, 'wrong_mode');
+    await noteKeyFault(runtime, draft, 'wrong_mode');
     throw new Refusal('payments_off');
   }
-  await noteKeyFault(book, draft, null);
+  await noteKeyFault(runtime, draft, null);
   return called.answer;
 }
 
 /** Undefined if another payment of the account has opened in the meantime. */
 function savePayment(
-  book: Book,
+  runtime: Runtime,
   draft: Draft,
   charge: Charge,
 ): Promise<PaymentRow | undefined> {
-  return book.db.transaction(async tx => {
-    const found = await lockLedger(book, tx, draft.accountId);
-    const ledger = ledgerToPay(draft.payerId, found);
+  return runtime.db.transaction(async tx => {
+    const found = await lockAccount(runtime, tx, draft.accountId);
+    const account = accountToPay(draft.payerId, found);
     const unsettled = await unsettledOf(tx, draft.accountId);
     if (unsettled.some(isOpen)) return undefined;
-    requirePayable(draft.amount, ledger, unsettled);
-    const now = book.now();
+    requirePayable(draft.amount, account, unsettled);
+    const now = runtime.now();
     const payment: PaymentRow = {
       ...draft,
       providerChargeId: charge.chargeId,
-      formUrl: book.vault.seal(charge.formUrl, draft.storeId),
+      formUrl: runtime.vault.seal(charge.formUrl, draft.storeId),
       askAt: nextAsk(now, now),
       createdAt: now,
     };
     await dropFailedEndings(tx, draft.accountId);
     await tx.insertAll('payments', [payment]);
-    book.events.accountChanged(tx, ledger);
+    runtime.events.accountChanged(tx, account);
     return payment;
   });
 }
@@ -133,19 +147,22 @@ function savePayment(
  * crash or a refusal on the way leaves at most a charge that nobody can pay.
  */
 export async function startPayment(
-  book: Book,
+  runtime: Runtime,
   {userId}: Caller,
   {accountId, amount}: PaymentRequest,
 ): Promise<PaymentStart> {
-  const ledger = ledgerToPay(userId, await readLedger(book.db, accountId));
-  const {gateway, mode, secretKey} = await cardTerms(book, ledger.storeId);
+  const account = accountToPay(
+    userId,
+    await readStoreAccount(runtime.db, accountId),
+  );
+  const {gateway, mode, secretKey} = await cardTerms(runtime, account.storeId);
   const draft: Draft = {
     id: randomUUID(),
     accountId,
-    storeId: ledger.storeId,
+    storeId: account.storeId,
     payerId: userId,
     amount: toFils(amount),
-    currency: ledger.currency,
+    currency: account.currency,
     mode,
     gateway: gateway.name,
     secretKey,
@@ -154,24 +171,24 @@ export async function startPayment(
     inView: 1,
   };
   // An amount that is wrong whatever becomes of the open payment leaves that alone.
-  requirePayable(draft.amount, ledger, []);
+  requirePayable(draft.amount, account, []);
 
-  await cancelUnsettled(book, accountId);
+  await cancelUnsettled(runtime, accountId);
   requirePayable(
     draft.amount,
-    ledgerToPay(userId, await readLedger(book.db, accountId)),
-    (await unsettledOf(book.db, accountId)).filter(row => !isOpen(row)),
+    accountToPay(userId, await readStoreAccount(runtime.db, accountId)),
+    (await unsettledOf(runtime.db, accountId)).filter(row => !isOpen(row)),
   );
-  const charge = await createCharge(book, gateway, draft);
+  const charge = await createCharge(runtime, gateway, draft);
   for (;;) {
-    const payment = await savePayment(book, draft, charge);
+    const payment = await savePayment(runtime, draft, charge);
     if (payment) {
       return {
-        ...paymentView(book, payment, userId),
+        ...paymentView(runtime, payment, userId),
         paymentId: payment.id,
         formUrl: charge.formUrl,
       };
     }
-    await cancelUnsettled(book, accountId);
+    await cancelUnsettled(runtime, accountId);
   }
 }

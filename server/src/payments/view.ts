@@ -1,11 +1,11 @@
 import {toAmount, type CardPayment} from '@credit-book/core';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {PaymentRow} from '../db/schema';
 import {isoOf} from '../iso';
 import {SANDBOX} from './sandbox/sandbox';
 
 export function paymentView(
-  book: Book,
+  runtime: Runtime,
   payment: PaymentRow,
   readerId: string,
 ): CardPayment {
@@ -20,7 +20,7 @@ export function paymentView(
     stage,
     formUrl:
       formUrl && payment.payerId === readerId
-        ? book.vault.unseal(formUrl, payment.storeId)
+        ? runtime.vault.unseal(formUrl, payment.storeId)
         : null,
     sandbox: payment.gateway === SANDBOX,
     createdAt: isoOf(payment.createdAt),

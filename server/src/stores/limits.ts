@@ -1,6 +1,6 @@
 import {limitIn, type Currency} from '@credit-book/core';
-import {lockLedgers, revise, saveLedgers} from '../accounts/ledger';
-import type {Book} from '../book';
+import {lockAccounts, revise, saveAccounts} from '../accounts/storeAccount';
+import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {StoreRow} from '../db/schema';
@@ -11,21 +11,21 @@ const accountsOf = query((db, p: {id: string}) =>
 
 /** After a change of currency, keeps each customer's limit at about its worth. */
 export async function convertLimits(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   store: StoreRow,
   from: Currency,
 ): Promise<void> {
   const accounts = await tx.all(accountsOf, store);
   if (accounts.length === 0) return;
-  const ledgers = await lockLedgers(
-    book,
+  const storeAccounts = await lockAccounts(
+    runtime,
     tx,
     accounts.map(({id}) => id),
   );
-  for (const ledger of ledgers) {
-    ledger.creditLimit = limitIn(store.currency, ledger.creditLimit, from);
-    revise(ledger);
+  for (const account of storeAccounts) {
+    account.creditLimit = limitIn(store.currency, account.creditLimit, from);
+    revise(account);
   }
-  await saveLedgers(book, tx, ledgers, ['creditLimit']);
+  await saveAccounts(runtime, tx, storeAccounts, ['creditLimit']);
 }

@@ -9,7 +9,7 @@ import {
 } from '@credit-book/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {pageFrom, readCursor} from '../http/paging';
 import {publicStoreView} from './stores';
@@ -55,12 +55,12 @@ const nearestStores = query((db, p: Search) => {
 
 /** Nearest first. The radius is padded for a rounded position, and the device makes the exact cut. */
 export async function listNearby(
-  book: Book,
+  runtime: Runtime,
   {lat, lng, km, cursor, limit}: z.output<typeof nearbyQuery>,
 ): Promise<Page<PublicStore>> {
   const bounds = boundsAround({lat, lng}, km * 1000 + COARSE_ERROR_METRES);
   const [afterReach, afterId] = readCursor(cursorKey, cursor) ?? [-1, ''];
-  const rows = await book.db.all(nearestStores, {
+  const rows = await runtime.db.all(nearestStores, {
     ...bounds,
     lat,
     lng,

@@ -5,7 +5,7 @@ import type {
   Store,
 } from '@credit-book/core';
 import {ownStoreId, type Caller} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import type {StoreRow, StoreSecretRow} from '../db/schema';
 import {Refusal} from '../errors';
@@ -39,27 +39,27 @@ const saveSecrets = query((db, p: StoreSecretRow) => {
 
 /** What customers can use. Live is off while the server runs without a gateway for it. */
 export function activePayMode(
-  book: Book,
+  runtime: Runtime,
   store: Pick<StoreRow, 'payMode'>,
 ): PayMode {
-  return store.payMode === 'live' && !liveAvailable(book)
+  return store.payMode === 'live' && !liveAvailable(runtime)
     ? 'none'
     : store.payMode;
 }
 
 /** Leaves the store's `version` alone, so that an open edit of the profile still saves. */
 export function changePaymentSettings(
-  book: Book,
+  runtime: Runtime,
   caller: Caller,
   change: PaymentSettingsChange,
 ): Promise<Store> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     const store = await lockStore(tx, ownStoreId(caller));
     const secrets = await readSecrets(tx, store.id);
     for (const mode of ['test', 'live'] as const) {
       const key = change[KEY_OF_MODE[mode]];
       if (key === undefined) continue;
-      secrets[KEY_OF_MODE[mode]] = key && book.vault.seal(key, store.id);
+      secrets[KEY_OF_MODE[mode]] = key && runtime.vault.seal(key, store.id);
       secrets[FAULT_OF_MODE[mode]] = null;
     }
 
@@ -68,20 +68,20 @@ export function changePaymentSettings(
       if (change.payMode) throw new Refusal('keys_missing');
       store.payMode = 'none';
     }
-    if (change.payMode === 'live' && !liveAvailable(book)) {
+    if (change.payMode === 'live' && !liveAvailable(runtime)) {
       throw new Refusal('live_unavailable');
     }
-    store.updatedAt = book.now();
+    store.updatedAt = runtime.now();
     await tx.run(saveSecrets, secrets);
     await tx.updateAll('stores', ['payMode', 'updatedAt'], [store]);
-    await announceStore(book, tx, store);
-    return ownStoreView(book, tx, store);
+    await announceStore(runtime, tx, store);
+    return ownStoreView(runtime, tx, store);
   });
 }
 
 /** Tells the owner how a sealed key fared at the provider, unless it has been replaced since. */
 export async function noteKeyFault(
-  book: Book,
+  runtime: Runtime,
   {
     storeId,
     mode,
@@ -92,12 +92,12 @@ export async function noteKeyFault(
   const isNews = (secrets: StoreSecretRow): boolean =>
     secrets[KEY_OF_MODE[mode]] === secretKey &&
     secrets[FAULT_OF_MODE[mode]] !== fault;
-  if (!isNews(await readSecrets(book.db, storeId))) return;
-  await book.db.transaction(async tx => {
+  if (!isNews(await readSecrets(runtime.db, storeId))) return;
+  await runtime.db.transaction(async tx => {
     const {ownerId} = await lockStore(tx, storeId);
     const secrets = await readSecrets(tx, storeId);
     if (!isNews(secrets)) return;
     await tx.run(saveSecrets, {...secrets, [FAULT_OF_MODE[mode]]: fault});
-    book.events.tell(tx, [ownerId], {storeId});
+    runtime.events.tell(tx, [ownerId], {storeId});
   });
 }

@@ -11,7 +11,7 @@ import {
 } from '@credit-book/core';
 import zoneAt from '@photostructure/tz-lookup';
 import type {Caller} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {flag, type Instant, type StoreRow} from '../db/schema';
 import {Refusal} from '../errors';
@@ -124,15 +124,15 @@ function revised(
 }
 
 export function saveStore(
-  book: Book,
+  runtime: Runtime,
   {userId}: Caller,
   request: StoreRequest,
 ): Promise<Store> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     // Two first saves wait for each other on the owner's row.
     const owner = await lockUser(tx, userId);
     const saved = await tx.first(lockOwnStore, {userId});
-    const now = book.now();
+    const now = runtime.now();
     const before = saved ?? unsavedStore(userId, request, now);
     if (saved && (request.version ?? saved.version) !== saved.version) {
       throw new Refusal('stale_version');
@@ -151,18 +151,18 @@ export function saveStore(
           store.logoKey,
           userId,
         );
-      if (before.logoKey) await sweepLater(book, tx, before.logoKey);
+      if (before.logoKey) await sweepLater(runtime, tx, before.logoKey);
     }
 
     if (saved) {
       await tx.updateAll('stores', PROFILE_COLUMNS, [store]);
       if (store.currency !== saved.currency)
-        await convertLimits(book, tx, store, saved.currency);
+        await convertLimits(runtime, tx, store, saved.currency);
     } else {
       await tx.insertAll('stores', [store]);
       await grantRole(tx, owner, 'owner');
     }
-    await announceStore(book, tx, store);
-    return ownStoreView(book, tx, store);
+    await announceStore(runtime, tx, store);
+    return ownStoreView(runtime, tx, store);
   });
 }

@@ -7,21 +7,25 @@ import {
   storeRequest,
 } from '@credit-book/core';
 import {ownStoreId} from '../access';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Api} from '../http/api';
 import {listNearby} from './nearby';
 import {changePaymentSettings} from './paymentKeys';
 import {saveStore} from './profile';
 import {ownStoreView, readStore} from './stores';
 
-export function storeRoutes(api: Api, book: Book): void {
+export function storeRoutes(api: Api, runtime: Runtime): void {
   const response = {200: storeReply};
 
   api.get(
     '/stores/me',
     {schema: {summary: 'The user’s own store', response}},
     async ({caller}) =>
-      ownStoreView(book, book.db, await readStore(book.db, ownStoreId(caller))),
+      ownStoreView(
+        runtime,
+        runtime.db,
+        await readStore(runtime.db, ownStoreId(caller)),
+      ),
   );
 
   api.put(
@@ -33,7 +37,7 @@ export function storeRoutes(api: Api, book: Book): void {
         response,
       },
     },
-    ({caller, body}) => saveStore(book, caller, body),
+    ({caller, body}) => saveStore(runtime, caller, body),
   );
 
   api.put(
@@ -45,7 +49,7 @@ export function storeRoutes(api: Api, book: Book): void {
         response,
       },
     },
-    ({caller, body}) => changePaymentSettings(book, caller, body),
+    ({caller, body}) => changePaymentSettings(runtime, caller, body),
   );
 
   api.get(
@@ -57,6 +61,6 @@ export function storeRoutes(api: Api, book: Book): void {
         response: {200: pageOf(publicStoreReply)},
       },
     },
-    ({query}) => listNearby(book, query),
+    ({query}) => listNearby(runtime, query),
   );
 }

@@ -148,7 +148,7 @@ describe('payment keys', () => {
       version: store.version,
     });
 
-    const {db, vault} = server.book;
+    const {db, vault} = server.runtime;
     const sealed = (await readSecrets(db, store.id)).testSecretKey!;
     expect(JSON.stringify([saved, sealed])).not.toContain('sk_test_abc');
     expect(vault.unseal(sealed, store.id)).toBe('sk_test_abc');

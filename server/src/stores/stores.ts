@@ -1,7 +1,7 @@
 import {toAmount, type PublicStore, type Store} from '@credit-book/core';
 import type {Kysely} from 'kysely';
-import type {Book} from '../book';
-import type {Reader, Transaction} from '../db/database';
+import type {Runtime} from '../runtime';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {StoreRow, Tables} from '../db/schema';
 import {isoOf} from '../iso';
@@ -46,7 +46,7 @@ function found(store: StoreRow | undefined): StoreRow {
   return store;
 }
 
-export async function readStore(db: Reader, id: string): Promise<StoreRow> {
+export async function readStore(db: Queryable, id: string): Promise<StoreRow> {
   return found(await db.first(storeById, {id}));
 }
 
@@ -67,7 +67,7 @@ export async function lockStore(
 
 /** Still sealed. */
 export async function readSecrets(
-  db: Reader,
+  db: Queryable,
   storeId: string,
 ): Promise<Tables['storeSecrets']> {
   const secrets = await db.first(secretsOf, {id: storeId});
@@ -82,23 +82,23 @@ export async function readSecrets(
   );
 }
 
-export async function hasEntries(db: Reader, id: string): Promise<boolean> {
+export async function hasEntries(db: Queryable, id: string): Promise<boolean> {
   return (await db.first(anyEntry, {id})) !== undefined;
 }
 
-export function liveAvailable(book: Book): boolean {
-  return book.settings.paymentGateway !== undefined;
+export function liveAvailable(runtime: Runtime): boolean {
+  return runtime.settings.paymentGateway !== undefined;
 }
 
 /** Tells the owner and every linked customer, after the commit. */
 export async function announceStore(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   store: StoreRow,
 ): Promise<void> {
   const customers = await tx.all(customersOf, store);
   const userIds = [store.ownerId, ...customers.map(row => row.customerUserId)];
-  book.events.tell(tx, userIds, {storeId: store.id});
+  runtime.events.tell(tx, userIds, {storeId: store.id});
 }
 
 export function publicStoreView(store: StoreRow): PublicStore {
@@ -120,8 +120,8 @@ export function publicStoreView(store: StoreRow): PublicStore {
 }
 
 export async function ownStoreView(
-  book: Book,
-  db: Reader,
+  runtime: Runtime,
+  db: Queryable,
   store: StoreRow,
 ): Promise<Store> {
   if (!store.ownerId) throw new Refusal('no_store');
@@ -141,7 +141,7 @@ export async function ownStoreView(
       test: secrets.testKeyFault,
       live: secrets.liveKeyFault,
     }[store.payMode],
-    liveAvailable: liveAvailable(book),
+    liveAvailable: liveAvailable(runtime),
     version: store.version,
     updatedAt: isoOf(store.updatedAt),
   };

@@ -1,16 +1,16 @@
 import {userChange, userReply} from '@credit-book/core';
-import type {Book} from '../book';
+import type {Runtime} from '../runtime';
 import type {Api} from '../http/api';
 import {randomToken} from '../vault';
 import {changeUser, readUser} from './users';
 
-export function userRoutes(api: Api, book: Book): void {
+export function userRoutes(api: Api, runtime: Runtime): void {
   const response = {200: userReply};
 
   api.get(
     '/me',
     {schema: {summary: 'The signed-in user', response}},
-    ({caller}) => readUser(book.db, caller.userId),
+    ({caller}) => readUser(runtime.db, caller.userId),
   );
 
   api.patch(
@@ -22,12 +22,12 @@ export function userRoutes(api: Api, book: Book): void {
         response,
       },
     },
-    ({caller, body}) => changeUser(book, caller.userId, body),
+    ({caller, body}) => changeUser(runtime, caller.userId, body),
   );
 
   api.post(
     '/me/qr-token',
     {schema: {summary: 'Replace the user’s QR code', response}},
-    ({caller}) => changeUser(book, caller.userId, {qrToken: randomToken()}),
+    ({caller}) => changeUser(runtime, caller.userId, {qrToken: randomToken()}),
   );
 }

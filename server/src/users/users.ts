@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Role, User, UserChange} from '@credit-book/core';
-import type {Book} from '../book';
-import type {Reader, Transaction} from '../db/database';
+import type {Runtime} from '../runtime';
+import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {UserRow} from '../db/schema';
 import {isoOf} from '../iso';
@@ -43,7 +43,7 @@ function stillThere(user: UserRow | undefined): UserRow {
   return user;
 }
 
-export async function readUser(db: Reader, id: string): Promise<User> {
+export async function readUser(db: Queryable, id: string): Promise<User> {
   return userView(stillThere(await db.first(userById, {id})));
 }
 
@@ -52,7 +52,7 @@ export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
 }
 
 export async function findOrCreateUser(
-  book: Book,
+  runtime: Runtime,
   tx: Transaction,
   email: string,
 ): Promise<UserRow> {
@@ -67,25 +67,25 @@ export async function findOrCreateUser(
     locale: 'system',
     side: null,
     qrToken: randomToken(),
-    createdAt: book.now(),
+    createdAt: runtime.now(),
   };
   await tx.insertAll('users', [user]);
   return user;
 }
 
 /** The side last used. Store set-up opens only for someone who has no other side. */
-export async function usualSide(db: Reader, user: UserRow): Promise<Role> {
+export async function usualSide(db: Queryable, user: UserRow): Promise<Role> {
   if (!userView(user).roles.includes('customer')) return 'owner';
   const store = await db.first(storeOf, {id: user.id});
   return store ? (user.side ?? 'owner') : 'customer';
 }
 
 export function changeUser(
-  book: Book,
+  runtime: Runtime,
   id: string,
   {roles, ...change}: UserChange & {qrToken?: string},
 ): Promise<User> {
-  return book.db.transaction(async tx => {
+  return runtime.db.transaction(async tx => {
     const before = await lockUser(tx, id);
     const user = {...before, ...change};
     if (before.displayName && !user.displayName) {
@@ -97,7 +97,7 @@ export function changeUser(
       ['displayName', 'phone', 'roles', 'locale', 'side', 'qrToken'],
       [user],
     );
-    if (change.qrToken) book.events.qrChanged(tx, id);
+    if (change.qrToken) runtime.events.qrChanged(tx, id);
     return userView(user);
   });
 }

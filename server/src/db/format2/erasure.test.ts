@@ -15,7 +15,7 @@ test('an unlinked account of format 1 was last its last payer’s, or else its f
     await owner.call('DELETE', `/accounts/${id}/link`);
   }
 
-  const [links, erasures] = await server.book.db.transaction(async tx => {
+  const [links, erasures] = await server.runtime.db.transaction(async tx => {
     for (const table of ['formerLinks', 'erasures']) {
       await tx.once(db => db.schema.dropTable(table));
     }

@@ -19,7 +19,7 @@ test('an entry of format 1 gets the credit before it, in line with its mark', as
   await charge('200');
   await setLimit('100');
 
-  const rows = await server.book.db.transaction(async tx => {
+  const rows = await server.runtime.db.transaction(async tx => {
     await tx.once(db => db.updateTable('entries').set({available: 0}));
     await fillAvailable(tx);
     return tx.once(db =>

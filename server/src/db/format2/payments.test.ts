@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {fixtureFiles} from '../../operations/testing/fixtures';
+import {fixtureFiles} from '../../systemTests/testing/fixtures';
 import {readPages} from '../../operator/backupFile';
 import {withDatabase} from '../../operator/storage';
 import type {DataTable} from '../../operator/tables';

@@ -23,7 +23,7 @@ gatewayContract('the sandbox', async () => {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'credit-book-'));
   const server = await startServer(readSettings({PORT: '0', DATA_DIR}));
   return {
-    gateway: sandboxGateway(server.book),
+    gateway: sandboxGateway(server.runtime),
     testKey: 'any key',
     currency: 'KWD',
     async submitCard(charge, card) {

@@ -49,7 +49,7 @@ async function backedUp(env?: Env) {
 }
 
 test('a backup covers every table that the book has', async () => {
-  const {book} = await testServer();
+  const {runtime} = await testServer();
   const listing = ON_POSTGRES
     ? sql<{
         name: string;
@@ -57,7 +57,7 @@ test('a backup covers every table that the book has', async () => {
     : sql<{
         name: string;
       }>`select name from sqlite_schema where type = 'table' and name not like 'sqlite%'`;
-  const tables = await book.db.once(db => ({
+  const tables = await runtime.db.once(db => ({
     compile: () => listing.compile(db),
   }));
   expect(tables.map(({name}) => name).sort()).toEqual(
@@ -93,7 +93,9 @@ test.each<Move>([
     const moved = await restore(readSettings(env), file, {keepSessions: true});
     expect(moved.counts).toEqual(counts);
     const copy = await testServer({...env, PAYMENT_GATEWAY: 'sandbox'});
-    expect(await allRows(copy.book.db)).toEqual(await allRows(server.book.db));
+    expect(await allRows(copy.runtime.db)).toEqual(
+      await allRows(server.runtime.db),
+    );
 
     const {owner, customer, account} = sample;
     owner.url = customer.url = copy.url;
@@ -207,13 +209,13 @@ describe('a restore', () => {
     const {file} = await backedUp();
     const other = await testServer();
     await other.person();
-    const before = await allRows(other.book.db);
+    const before = await allRows(other.runtime.db);
     for (const env of [other.env, {...other.env, SECRET_KEY}]) {
       await expect(restore(readSettings(env), file)).rejects.toThrow(
         'already a book',
       );
     }
-    expect(await allRows(other.book.db)).toEqual(before);
+    expect(await allRows(other.runtime.db)).toEqual(before);
   });
 
   test('fills a book that a server made and nobody used, once the secret’s file is in place', async () => {

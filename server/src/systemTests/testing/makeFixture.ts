@@ -22,7 +22,7 @@ import {
 } from './fixtures';
 import {fillSample} from './sampleBook';
 
-// Run once for each new format: npx tsx server/src/operations/testing/makeFixture.ts
+// Run once for each new format: npx tsx server/src/systemTests/testing/makeFixture.ts
 
 const files = fixtureFiles(FORMAT);
 // Fails if it exists, since a released fixture is never made again.

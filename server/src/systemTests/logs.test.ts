@@ -16,7 +16,7 @@ const refuseWrites = (table: string): string[] =>
 test('requests that succeed or are refused log nothing, and those that fail log nothing private', async () => {
   const server = await testServer({PAYMENT_GATEWAY: 'sandbox'});
   const {owner, customer, account, payment} = await fillSample(server);
-  await server.book.jobs.stop();
+  await server.runtime.jobs.stop();
   await customer.send(
     'POST',
     '/entries',
@@ -36,7 +36,7 @@ test('requests that succeed or are refused log nothing, and those that fail log 
     'users',
     'sandboxCharges',
   ];
-  await server.book.db.transaction(async tx => {
+  await server.runtime.db.transaction(async tx => {
     for (const text of tables.flatMap(refuseWrites)) {
       await tx.once(db => ({compile: () => sql.raw(text).compile(db)}));
     }

@@ -19,7 +19,7 @@ async function faultsAfter(harm?: Harm): Promise<string[]> {
   });
   server.clock.advance({days: 9});
   await server.runDailyJob();
-  if (harm) await server.book.db.transaction(tx => tx.once(harm));
+  if (harm) await server.runtime.db.transaction(tx => tx.once(harm));
 
   const faults: string[] = [];
   const findings = await checkBook(

@@ -76,7 +76,7 @@ describe.runIf(!ON_POSTGRES)('SQLite', () => {
     const server = await testServer();
     const {owner, account} = await server.shop();
     const allowPages = (pages: number) =>
-      server.book.db.transaction(tx =>
+      server.runtime.db.transaction(tx =>
         tx.once(db => ({
           compile: () =>
             sql.raw(`pragma max_page_count = ${pages}`).compile(db),

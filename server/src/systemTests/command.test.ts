@@ -67,7 +67,7 @@ test('backup, restore and check run beside the server, and say how they ended', 
   expect(await runCommand(['check'], {...copy, ...today})).toEqual(
     ending(0, '^The book adds up'),
   );
-  await server.book.db.transaction(tx =>
+  await server.runtime.db.transaction(tx =>
     tx.once(db => db.updateTable('accounts').set({balance: 1})),
   );
   expect(await runCommand(['check'], {...server.env, ...today})).toEqual(
@@ -80,7 +80,7 @@ test.runIf(!ON_POSTGRES)(
   async () => {
     const server = await testServer();
     await server.shop();
-    await server.book.db.transaction(tx =>
+    await server.runtime.db.transaction(tx =>
       tx.once(db =>
         db.updateTable('meta').set({value: '99'}).where('name', '=', 'format'),
       ),

@@ -7,7 +7,7 @@ import type {Settings} from './settings';
 import type {Vault} from './vault';
 
 /** What every part of a running server shares. */
-export interface Book {
+export interface Runtime {
   settings: Settings;
   db: Database;
   vault: Vault;

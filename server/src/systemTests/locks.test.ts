@@ -2,7 +2,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import {sql} from 'kysely';
 import pg from 'pg';
 import {describe, expect, onTestFinished, test} from 'vitest';
-import type {Reader} from '../db/database';
+import type {Queryable} from '../db/database';
 import {withDatabase} from '../operator/storage';
 import {readSettings} from '../settings';
 import {entryFor} from '../testing/client';
@@ -29,7 +29,7 @@ const sessions = async (env: Env, condition: string) =>
     )
   ).length;
 
-const limitsOf = (db: Reader) =>
+const limitsOf = (db: Queryable) =>
   db.once(book =>
     book.selectNoFrom([
       sql`current_setting('statement_timeout')`.as('statement'),
@@ -117,19 +117,21 @@ describe.runIf(ON_POSTGRES)('PostgreSQL', () => {
   });
 
   test('requests have time limits, and snapshots, upgrades and commands have none', async () => {
-    const {book, env} = await testServer();
-    const unhurried = async (db: Reader) => {
+    const {runtime, env} = await testServer();
+    const unhurried = async (db: Queryable) => {
       await pause(5500);
       return limitsOf(db);
     };
     const none = [{statement: '0', lock: '0'}];
     expect(
       await Promise.all([
-        book.db.snapshot(unhurried),
-        book.db.transaction(unhurried, 'endless'),
+        runtime.db.snapshot(unhurried),
+        runtime.db.transaction(unhurried, 'endless'),
         withDatabase(readSettings(env), db => db.transaction(unhurried)),
       ]),
     ).toEqual([none, none, none]);
-    expect(await limitsOf(book.db)).toEqual([{statement: '30s', lock: '7s'}]);
+    expect(await limitsOf(runtime.db)).toEqual([
+      {statement: '30s', lock: '7s'},
+    ]);
   });
 });

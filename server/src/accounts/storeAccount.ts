@@ -2,8 +2,8 @@ import {accountFigures, toAmount, type Account} from '@credit-book/core';
 import type {Kysely} from 'kysely';
 import type {Parties} from '../access';
 import {batchedLookup} from '../batched';
-import type {Book} from '../book';
-import type {Reader, Transaction} from '../db/database';
+import type {Runtime} from '../runtime';
+import type {Queryable, Transaction} from '../db/database';
 import {memoized, query} from '../db/query';
 import type {AccountRow, Instant, StoreRow, Tables} from '../db/schema';
 import {isoOf} from '../iso';
@@ -19,19 +19,19 @@ import {
 } from './standing';
 
 /** An account with what it needs of its store. */
-export type Ledger = AccountRow &
+export type StoreAccount = AccountRow &
   Calendar &
   Pick<StoreRow, 'ownerId' | 'currency'>;
 
-const ledgers = (db: Kysely<Tables>) =>
+const storeAccounts = (db: Kysely<Tables>) =>
   db
     .selectFrom('accounts')
     .innerJoin('stores', 'stores.id', 'accounts.storeId')
     .selectAll('accounts')
     .select(['ownerId', 'currency', 'timeZone', 'formerZones', 'closedAt']);
 
-const ledgerById = query((db, p: {id: string}) =>
-  ledgers(db).where('accounts.id', '=', p.id),
+const storeAccountById = query((db, p: {id: string}) =>
+  storeAccounts(db).where('accounts.id', '=', p.id),
 );
 
 const partiesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
@@ -45,23 +45,23 @@ const partiesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
 // In the order of ids, so that two batches cannot deadlock. The store's share lock
 // keeps its currency and zone as they were read.
 const lockByIds = query((db, p: {ids: string[]}, {oneOf}) =>
-  ledgers(db)
+  storeAccounts(db)
     .where(oneOf('accounts.id', p.ids))
     .orderBy('accounts.id')
     .forNoKeyUpdate('accounts')
     .forShare('stores'),
 );
 
-export function readLedger(
-  db: Reader,
+export function readStoreAccount(
+  db: Queryable,
   id: string,
-): Promise<Ledger | undefined> {
-  return db.first(ledgerById, {id});
+): Promise<StoreAccount | undefined> {
+  return db.first(storeAccountById, {id});
 }
 
 /** Callers that ask together share one query. */
 export const partiesFinder: (
-  db: Reader,
+  db: Queryable,
 ) => (accountId: string) => Promise<(Parties & {storeId: string}) | undefined> =
   memoized(db =>
     batchedLookup(
@@ -70,51 +70,54 @@ export const partiesFinder: (
     ),
   );
 
-/** Locks ledgers and rolls them to today. Change them in place, then `saveLedgers`. */
-export async function lockLedgers(
-  book: Book,
+/** Locks accounts and rolls them to today. Change them in place, then `saveAccounts`. */
+export async function lockAccounts(
+  runtime: Runtime,
   tx: Transaction,
   ids: readonly string[],
-): Promise<Ledger[]> {
+): Promise<StoreAccount[]> {
   const locked = await tx.all(lockByIds, {ids: [...new Set(ids)]});
-  const now = book.now();
+  const now = runtime.now();
   let leapNoted = false;
-  for (const ledger of locked) {
-    const today = dayAt(ledger, now);
-    if (isJump(ledger.asOf, today)) {
-      if (await followClock(tx, ledger, now)) {
+  for (const account of locked) {
+    const today = dayAt(account, now);
+    if (isJump(account.asOf, today)) {
+      if (await followClock(tx, account, now)) {
         // At once, since its entries have moved and the caller may save nothing.
-        await saveLedgers(book, tx, [ledger], DATED_COLUMNS);
+        await saveAccounts(runtime, tx, [account], DATED_COLUMNS);
         continue;
       }
-      if (!leapNoted) await noteLeap(tx, ledger, today);
+      if (!leapNoted) await noteLeap(tx, account, today);
       leapNoted = true;
     }
-    if (ledger.asOf > today) await replayTo(tx, ledger, today);
-    else rollTo(ledger, today);
+    if (account.asOf > today) await replayTo(tx, account, today);
+    else rollTo(account, today);
   }
   return locked;
 }
 
-export async function lockLedger(
-  book: Book,
+export async function lockAccount(
+  runtime: Runtime,
   tx: Transaction,
   id: string,
-): Promise<Ledger | undefined> {
-  return (await lockLedgers(book, tx, [id]))[0];
+): Promise<StoreAccount | undefined> {
+  return (await lockAccounts(runtime, tx, [id]))[0];
 }
 
 /** Counts a change, and keeps what the customer should be told of it. */
-export function revise(ledger: Ledger, news: readonly News[] = []): void {
-  ledger.revision++;
-  addNews(ledger, news);
+export function revise(
+  account: StoreAccount,
+  news: readonly News[] = [],
+): void {
+  account.revision++;
+  addNews(account, news);
 }
 
 /** Writes the figures and any other `columns`, and tells both sides after the commit. */
-export async function saveLedgers(
-  book: Book,
+export async function saveAccounts(
+  runtime: Runtime,
   tx: Transaction,
-  changed: readonly Ledger[],
+  changed: readonly StoreAccount[],
   columns: readonly (keyof AccountRow)[] = [],
 ): Promise<void> {
   await tx.updateAll(
@@ -122,7 +125,7 @@ export async function saveLedgers(
     [...STANDING_COLUMNS, 'news', 'revision', ...columns],
     changed,
   );
-  for (const ledger of changed) book.events.accountChanged(tx, ledger);
+  for (const account of changed) runtime.events.accountChanged(tx, account);
 }
 
 /** As it stands now, whether or not the daily job has reached it. */
@@ -149,6 +152,6 @@ export function accountView(
   };
 }
 
-export function ledgerView(book: Book, ledger: Ledger): Account {
-  return accountView(ledger, ledger, book.now());
+export function currentView(runtime: Runtime, account: StoreAccount): Account {
+  return accountView(account, account, runtime.now());
 }
