@@ -67,3 +67,16 @@ export function ownerAt(page: Page, language = 'en') {
   };
   return steps;
 }
+
+/** An owner looking at the ledger of a customer with a limit of 100, due on the 10th. */
+export async function atLedger({world, open}, balance?: string) {
+  const owner = await world.owner();
+  const account = await owner.addByHand();
+  if (balance) await owner.record(account, 'charge', balance);
+  const page = await open(owner);
+  const at = ownerAt(page);
+  await at.openCustomer('Khaled');
+  const entries = async () =>
+    (await owner.call('GET', `/accounts/${account.id}/entries`)).items;
+  return {owner, account, page, at, entries};
+}
