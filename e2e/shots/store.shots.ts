@@ -49,7 +49,7 @@ scenes('store tab', async ({world, open, snap, t}) => {
   await ui.button(t('store.logo.add')).click();
   await ui.pickLogo(await logoFile());
   await page.getByTestId('shop-logo').waitFor();
-  await page.route('**/media', route => route.abort(), {times: 1});
+  await page.route('**/media?*', route => route.abort(), {times: 1});
   await ui.pressSave();
   await page.getByRole('alert').waitFor();
   await snap(page, 'store-logo-failed');

@@ -208,7 +208,7 @@ test('a failed logo upload loses neither the picture nor anything else', async (
   await expect(ui.dialog).toContainText(t('common.photo.failed'));
   await ui.pickLogo(await logoFile());
   await page.getByTestId('shop-logo').waitFor();
-  await page.route('**/media', route => route.abort(), {times: 1});
+  await page.route('**/media?*', route => route.abort(), {times: 1});
   await ui.pressSave();
   await ui.button('Finish later').click();
 
