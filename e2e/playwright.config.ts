@@ -1,10 +1,11 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
   globalSetup: './harness/buildApp.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, availableParallelism()),
   // A test that passes on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 120_000,

@@ -6,6 +6,7 @@ import {numberStyleFor} from '@credit-book/core';
 import {test as base, expect, type Page} from '@playwright/test';
 import {findChromium} from '../../tools/setup/chromium.mjs';
 import {holdUpQr} from './camera';
+import {signedInState} from './signedIn';
 import {World} from './world';
 
 export {expect};
@@ -99,6 +100,9 @@ export const test = base.extend<Fixtures, BrowserFixtures>({
           locale: `${language}-KW`,
           timezoneId: 'Asia/Kuwait',
           serviceWorkers: 'block',
+          storageState:
+            person &&
+            signedInState(world.url, await world.signIn(person.email)),
           ...options,
         });
         contexts.push(context);
@@ -124,7 +128,7 @@ export const test = base.extend<Fixtures, BrowserFixtures>({
           });
         }
         await page.goto(`${world.url}/app/`);
-        if (person) await signIn(page, world, person.email, language);
+        await page.getByRole('button').first().waitFor();
         return page;
       },
     );

@@ -39,11 +39,9 @@ export function payerAt(page: Page, language = 'en') {
     },
     toCard: () => press(t('pay.toCard')),
     formButton: (name: 'Approve' | 'Decline' | 'Cancel') =>
-      page
-        .frameLocator('iframe')
-        .getByRole('button', {
-          name: language === 'ar' ? ARABIC_BUTTONS[name] : name,
-        }),
+      page.frameLocator('iframe').getByRole('button', {
+        name: language === 'ar' ? ARABIC_BUTTONS[name] : name,
+      }),
     heading: key => page.getByRole('heading', {name: t(key)}),
     backToShop: () => press(t('pay.backToShop')),
   };

@@ -78,7 +78,7 @@ export class World {
     });
   }
 
-  private async signIn(email) {
+  async signIn(email) {
     await this.request('POST', '/auth/code', {email});
     return (
       await this.request('POST', '/auth/verify', {

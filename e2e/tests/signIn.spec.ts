@@ -109,7 +109,9 @@ test('a second device takes the language chosen at the first sign-in', async ({
   await first.getByLabel('اسمك').fill('سارة');
   await first.getByRole('button', {name: 'أنا زبون'}).click();
   await tab(first, 'محلاتي').waitFor();
-  await expect(tab(await open({email}), 'محلاتي')).toBeVisible();
+  const second = await open();
+  await signIn(second, world, email);
+  await expect(tab(second, 'محلاتي')).toBeVisible();
 });
 
 test('a second device opens on the side in use, and not on an abandoned set-up', async ({
@@ -141,7 +143,8 @@ test('a second device opens on the side in use, and not on an abandoned set-up',
 test('Settings opens from Role choice and store set-up, and keeps what was typed', async ({
   open,
 }) => {
-  const page = await open({email});
+  const page = await open();
+  await signIn(page, world, email);
   await page.getByLabel('Your name').fill('Omar');
   await button(page, 'Settings').click();
   await page.getByRole('button', {name: 'Delete my data'}).waitFor();
