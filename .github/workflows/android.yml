@@ -13,7 +13,11 @@ env:
   MAP_COUNTRIES: ${{ vars.MAP_COUNTRIES }}
 
 jobs:
+  checks:
+    uses: ./.github/workflows/release-checks.yml
+
   apk:
+    needs: checks
     runs-on: ubuntu-24.04
     timeout-minutes: 90
     steps:

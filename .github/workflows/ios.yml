@@ -13,7 +13,11 @@ env:
   MAP_COUNTRIES: ${{ vars.MAP_COUNTRIES }}
 
 jobs:
+  checks:
+    uses: ./.github/workflows/release-checks.yml
+
   archive:
+    needs: checks
     runs-on: macos-26
     timeout-minutes: 180
     steps:
