@@ -8,3 +8,9 @@ export interface MediaRow {
   thumb: Buffer;
   full: Buffer;
 }
+
+/** The store that a picture belongs to. An upload by someone without a store has no such row. */
+export interface StorePictureRow {
+  key: string;
+  storeId: string;
+}
