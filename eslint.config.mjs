@@ -5,6 +5,37 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.*', '**/testing/**', 'e2e/**'];
 
+/** The folders of app/src. Each may import only from those before it. */
+const layers = [
+  'utils',
+  'theme',
+  'services',
+  'i18n',
+  'context',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
+
+function importsOf(layer, ...more) {
+  const above = [...layers.slice(layers.indexOf(layer) + 1), 'testing'];
+  // A screen takes the type of its own props from the routes.
+  const allowed = layer === 'screens' ? '(?!navigation/routes$)' : '';
+  const patterns = [
+    {
+      regex: `^@/${allowed}(${above.join('|')})(/|$)`,
+      message: `Imports go one way: ${layers.join(' < ')}.`,
+    },
+    {
+      regex: `^\\.\\./(\\.\\.|${layers.join('|')}|testing)(/|$)`,
+      message: 'Import by the @/ alias.',
+    },
+    ...more,
+  ];
+  return {'@typescript-eslint/no-restricted-imports': ['error', {patterns}]};
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -38,6 +69,21 @@ export default defineConfig(
     ignores: tests,
     plugins: {i18next},
     rules: {'i18next/no-literal-string': 'error'},
+  },
+  layers.map(layer => ({
+    files: [`app/src/${layer}/**/*.{ts,tsx}`],
+    ignores: tests,
+    rules: importsOf(layer),
+  })),
+  {
+    files: ['app/src/i18n/**/*.ts'],
+    ignores: [...tests, 'app/src/i18n/format.ts'],
+    rules: importsOf('i18n', {
+      regex: '^@/',
+      allowTypeImports: true,
+      message:
+        'Node loads the phrases for the browser tests and the benchmark, and knows no alias.',
+    }),
   },
   {
     files: ['**/*.js', ...tests],

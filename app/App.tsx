@@ -1,21 +1,21 @@
 import type {ReactNode} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {Column} from './src/components/Column';
-import {CrashGuard} from './src/components/CrashGuard';
-import {LookProvider} from './src/context/Look';
-import {OutboxProvider} from './src/context/Outbox';
-import {PreferencesProvider} from './src/context/Preferences';
-import {PromptsProvider} from './src/context/Prompts';
-import {ReaderProvider} from './src/context/Reader';
-import {SessionProvider} from './src/context/Session';
-import {SignedIn, SignedOut} from './src/navigation';
-import {httpBackend, type Backend} from './src/services/backend';
+import {Column} from '@/components/Column';
+import {CrashGuard} from '@/components/CrashGuard';
+import {PromptsProvider} from '@/components/PromptsProvider';
+import {LocalisationProvider} from '@/context/Localisation';
+import {LookProvider} from '@/context/Look';
+import {OutboxProvider} from '@/context/Outbox';
+import {PreferencesProvider} from '@/context/Preferences';
+import {SessionProvider} from '@/context/Session';
+import {SignedIn, SignedOut} from '@/navigation';
+import {httpBackend, type Backend} from '@/services/backend';
 
 export function App({backend = httpBackend}: {backend?: Backend}): ReactNode {
   return (
     <SafeAreaProvider>
       <PreferencesProvider>
-        <ReaderProvider>
+        <LocalisationProvider>
           <LookProvider>
             <Column>
               <CrashGuard>
@@ -29,7 +29,7 @@ export function App({backend = httpBackend}: {backend?: Backend}): ReactNode {
               </CrashGuard>
             </Column>
           </LookProvider>
-        </ReaderProvider>
+        </LocalisationProvider>
       </PreferencesProvider>
     </SafeAreaProvider>
   );

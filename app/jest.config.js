@@ -13,6 +13,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  moduleNameMapper: {'^@/(.*)': '<rootDir>/src/$1'},
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/src/testing/setup.hermes.ts',

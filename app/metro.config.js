@@ -3,8 +3,8 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {hasFirebaseConfig} = require('./firebaseConfig');
 
 const fromHere = (...parts) => path.resolve(__dirname, ...parts);
-const crashReports = fromHere('src/services/device/crashReports.ts');
-const crashReportsOff = fromHere('src/services/device/crashReportsOff.ts');
+const crashReports = fromHere('src/services/device/crashReports/index.ts');
+const crashReportsOff = fromHere('src/services/device/crashReports/off.ts');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [fromHere('../core'), fromHere('../node_modules')],
@@ -14,7 +14,10 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     // Tens of thousands of tiles, none of them a module.
     blockList: [/[\\/]app[\\/]map-pack[\\/].*/],
     resolveRequest(context, name, platform) {
-      const found = context.resolveRequest(context, name, platform);
+      const target = name.startsWith('@/')
+        ? fromHere('src', name.slice(2))
+        : name;
+      const found = context.resolveRequest(context, target, platform);
       return found.filePath === crashReports && !hasFirebaseConfig(platform)
         ? {type: 'sourceFile', filePath: crashReportsOff}
         : found;

@@ -14,7 +14,10 @@ export default defineConfig(({mode}) => ({
     __DEV__: JSON.stringify(mode !== 'production'),
   },
   resolve: {
-    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {find: '@', replacement: `${import.meta.dirname}/src`},
+    ],
     extensions: [
       ...extensions.map(end => `.web${end}`),
       ...extensions,

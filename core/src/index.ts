@@ -1,4 +1,5 @@
 export * from './api';
+export * from './ascending';
 export * from './geo/addresses';
 export * from './geo/areas';
 export * from './edits/edit';

@@ -3,33 +3,34 @@ import {randomUUID} from 'node:crypto';
 import type {Account} from '@credit-book/core';
 import {Client, formWith} from '@credit-book/server/testing/client';
 import {vi} from 'vitest';
+import {ApiError} from '@/services/http/ApiError';
+import {authorised} from '@/services/http/authorised';
+import {httpRepository} from '@/services/http/httpRepository';
+import {shownAccount} from '@/services/outbox/contents';
+import {createOutbox, type Outbox} from '@/services/outbox/outbox';
 import {
   cachedAccount,
+  customersKey,
   fetchCustomers,
   followCustomers,
-  keepPosting,
-} from '../../app/src/hooks/customerCache';
-import {keys} from '../../app/src/hooks/queryKeys';
-import {ApiError} from '../../app/src/services/http/ApiError';
-import {authorised} from '../../app/src/services/http/authorised';
-import {httpRepository} from '../../app/src/services/http/httpRepository';
-import {shownAccount} from '../../app/src/services/outbox/contents';
-import {createOutbox, type Outbox} from '../../app/src/services/outbox/outbox';
-import {memoryCache} from '../../app/src/testing/memoryCache';
+} from '@/services/queries/customers';
+import {keepPosting} from '@/services/queries/entries';
+import {storeKey} from '@/services/queries/store';
+import {memoryCache} from '@/testing/memoryCache';
 import type {Scheduler} from './scheduler';
 
 // The app's token refresh has one keychain and one lock. Here each call finds those of its own device.
 const calling = new AsyncLocalStorage<Tab>();
-vi.mock('../../app/src/services/credentials', () => ({
+vi.mock('@/services/credentials', () => ({
   readCredentials: async () => calling.getStore().device.credentials,
   saveCredentials: async credentials => {
     calling.getStore().device.credentials = credentials;
   },
 }));
-vi.mock('../../app/src/services/device/exclusive', () => ({
+vi.mock('@/services/device/tabs/exclusive', () => ({
   exclusive: (name, work) => calling.getStore().exclusive(name, work),
 }));
-vi.mock('../../app/src/services/device/eventStream', () => ({}));
+vi.mock('@/services/device/eventStream', () => ({}));
 
 /** `late` is given up on by the app, and reaches the server afterwards. A number is a status from a proxy. */
 export type Fault =
@@ -125,8 +126,8 @@ export class Tab {
           .finally(() => this.requestsUnderWay--);
       },
     });
-    this.queries.setQueryData(keys.store, device.store);
-    this.queries.setQueryData(keys.customers, savedList);
+    this.queries.setQueryData(storeKey, device.store);
+    this.queries.setQueryData(customersKey, savedList);
     this.follow = followCustomers(this.queries, this.repository);
 
     this.outbox = createOutbox({
@@ -197,7 +198,7 @@ export class Tab {
   refetch() {
     return this.queries
       .fetchQuery({
-        queryKey: keys.customers,
+        queryKey: customersKey,
         queryFn: () => fetchCustomers(this.queries, this.repository),
       })
       .then(

@@ -106,9 +106,9 @@ export async function simulate(
       NOT_A_PHOTO,
     ]);
     const type = random.chance(0.7) ? 'charge' : 'payment';
-    const draft = shop.draft(account, type, toAmount(amount), {photo});
+    const input = shop.input(account, type, toAmount(amount), {photo});
     const entry: Saved = {
-      id: draft.id,
+      id: input.id,
       accountId: account.id,
       type,
       device: tab.device,
@@ -120,7 +120,7 @@ export async function simulate(
       busy: false,
     };
     saved.push(entry);
-    attempt(entry, [amount], tab.outbox.save(draft));
+    attempt(entry, [amount], tab.outbox.save(input));
   }
 
   /** Tries any item that the tab shows, also one that the screen would not offer. */

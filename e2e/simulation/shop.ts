@@ -37,7 +37,7 @@ export async function openShop(
         store,
       );
     },
-    draft: (account, type, amount, more = {}) => ({
+    input: (account, type, amount, more = {}) => ({
       id: randomUUID(),
       accountId: account.id,
       type,

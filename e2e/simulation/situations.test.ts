@@ -41,9 +41,9 @@ async function counter() {
     tab,
     finish,
     async save(type, amount, more?) {
-      const draft = shop.draft(account, type, amount, more);
-      await finish(tab.outbox.save(draft));
-      return draft.id;
+      const input = shop.input(account, type, amount, more);
+      await finish(tab.outbox.save(input));
+      return input.id;
     },
     rest: () => scheduler.runUntil(() => false),
     /** Oldest first. */

@@ -1,8 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {usePalette} from '../context/Look';
-import {RADIUS, space} from '../theme/metrics';
-import {isLargeText} from '../theme/textStyles';
+import {usePalette} from '@/context/Look';
+import {RADIUS, space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {Icon, type IconName} from './Icon';
 import {Touch, type TouchProps} from './Touch';
 import {Txt} from './Txt';

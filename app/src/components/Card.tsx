@@ -1,7 +1,7 @@
 import KitCard from '@rneui/themed/dist/Card';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {space} from '../theme/metrics';
+import {space} from '@/theme/metrics';
 import {Icon, type IconName} from './Icon';
 import {Txt} from './Txt';
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../context/Look';
-import {space, TOUCH} from '../theme/metrics';
+import {usePalette} from '@/context/Look';
+import {space, TOUCH} from '@/theme/metrics';
 import {Icon, type IconName} from './Icon';
 import {Touch, type TouchProps} from './Touch';
 import {Txt} from './Txt';

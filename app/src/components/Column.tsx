@@ -1,8 +1,8 @@
 import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../context/Look';
-import {dropStrayTaps} from '../services/device/pageGuards';
-import {COLUMN_WIDTH} from '../theme/metrics';
+import {usePalette} from '@/context/Look';
+import {dropStrayTaps} from '@/services/device/pageGuards';
+import {COLUMN_WIDTH} from '@/theme/metrics';
 import {Mirror} from './Mirror';
 
 /** The app's ground, running the reader's way: the whole of a phone, or a centred column on a wide window. */

@@ -1,17 +1,9 @@
 import type {ReactNode} from 'react';
-import {useDismissal} from '../hooks/useDismissal';
+import type {Question} from '@/context/Prompts';
+import {useDismissal} from '@/hooks/useDismissal';
 import {Dialog} from './Dialog';
 import {DialogButtons} from './DialogButtons';
 import {Txt} from './Txt';
-
-export interface Question {
-  title: string;
-  message?: string;
-  /** Names the action, never "OK". */
-  confirm: string;
-  cancel?: string;
-  danger?: boolean;
-}
 
 interface Props extends Question {
   onAnswer(yes: boolean): void;

@@ -1,10 +1,11 @@
-import {Component, type PropsWithChildren, type ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
-import {reportCrash} from '../services/device/crashReports';
+import {reportCrash} from '@/services/device/crashReports';
 import {Button} from './Button';
 import {Placard} from './States';
 
-function Crashed({onRetry}: {onRetry(): void}): ReactNode {
+function Crashed({resetErrorBoundary}: FallbackProps): ReactNode {
   const {t} = useTranslation();
   return (
     <Placard
@@ -12,30 +13,21 @@ function Crashed({onRetry}: {onRetry(): void}): ReactNode {
       tone="danger"
       title={t('common.crashed')}
       text={t('common.crashedHelp')}>
-      <Button icon="refresh" title={t('common.retry')} onPress={onRetry} />
+      <Button
+        icon="refresh"
+        title={t('common.retry')}
+        onPress={() => resetErrorBoundary()}
+      />
     </Placard>
   );
 }
 
-export class CrashGuard extends Component<
-  PropsWithChildren,
-  {crashed: boolean}
-> {
-  override state = {crashed: false};
-
-  static getDerivedStateFromError(): {crashed: boolean} {
-    return {crashed: true};
-  }
-
-  override componentDidCatch(error: Error): void {
-    reportCrash(error);
-  }
-
-  override render(): ReactNode {
-    return this.state.crashed ? (
-      <Crashed onRetry={() => this.setState({crashed: false})} />
-    ) : (
-      this.props.children
-    );
-  }
+export function CrashGuard({children}: PropsWithChildren): ReactNode {
+  return (
+    <ErrorBoundary
+      FallbackComponent={Crashed}
+      onError={error => reportCrash(error as Error)}>
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -2,7 +2,7 @@ import type {Currency} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {space} from '../theme/metrics';
+import {space} from '@/theme/metrics';
 import {Txt} from './Txt';
 
 /** Goes at the end of an amount field. */

@@ -2,7 +2,7 @@ import Overlay from '@rneui/themed/dist/Overlay';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {space} from '../theme/metrics';
+import {space} from '@/theme/metrics';
 import {Txt} from './Txt';
 
 interface Props extends PropsWithChildren {

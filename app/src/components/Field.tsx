@@ -14,11 +14,11 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput, type TextInputProps} from 'react-native';
-import {usePalette} from '../context/Look';
-import {useReader} from '../context/Reader';
-import {useErrorText} from '../hooks/useErrorText';
-import {space, TOUCH} from '../theme/metrics';
-import {textStyles} from '../theme/textStyles';
+import {useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {useErrorText} from '@/hooks/useErrorText';
+import {space, TOUCH} from '@/theme/metrics';
+import {textStyles} from '@/theme/textStyles';
 import {FieldFrame, type FieldWords} from './FieldFrame';
 import {Icon, type IconName} from './Icon';
 
@@ -64,7 +64,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {rtl} = useReader();
+  const {rtl} = useLocalisation();
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   const note = error ?? help;

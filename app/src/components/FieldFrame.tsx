@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {space} from '../theme/metrics';
+import {space} from '@/theme/metrics';
 import {Txt} from './Txt';
 
 export interface FieldWords {

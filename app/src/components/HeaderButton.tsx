@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../context/Look';
-import {space} from '../theme/metrics';
-import {cappedText, isLargeText} from '../theme/textStyles';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
+import {cappedText, isLargeText} from '@/theme/textStyles';
 import {Icon, type IconName} from './Icon';
 import {Touch} from './Touch';
 import {Txt} from './Txt';

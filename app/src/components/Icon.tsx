@@ -4,9 +4,9 @@ import {
 } from '@react-native-vector-icons/material-icons/static';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../context/Look';
-import {useReader} from '../context/Reader';
-import type {Tone} from '../theme/palette';
+import {useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import type {Tone} from '@/theme/palette';
 
 export type IconName = MaterialIconsIconName;
 
@@ -29,7 +29,7 @@ export function Icon({
   color,
 }: Props): ReactNode {
   const palette = usePalette();
-  const {rtl} = useReader();
+  const {rtl} = useLocalisation();
   return (
     <MaterialIcons
       aria-hidden

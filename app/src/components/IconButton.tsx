@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../context/Look';
+import {usePalette} from '@/context/Look';
 import {Icon, type IconName} from './Icon';
 import {Touch, type TouchProps} from './Touch';
 

@@ -1,10 +1,10 @@
 import {useEffect, type ReactNode} from 'react';
 import {I18nManager, View, type ViewProps} from 'react-native';
-import {useReader} from '../context/Reader';
+import {useLocalisation} from '@/context/Localisation';
 
 /** Turns the layout at once, and sets the system's own parts for the next launch. */
 export function Mirror({style, ...view}: ViewProps): ReactNode {
-  const {rtl} = useReader();
+  const {rtl} = useLocalisation();
   useEffect(() => {
     // Both, or an Arabic phone would mirror the app in English.
     I18nManager.allowRTL(rtl);

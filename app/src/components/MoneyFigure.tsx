@@ -1,10 +1,10 @@
 import type {Amount, Currency, Fils} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {Text} from 'react-native';
-import {useFormat} from '../context/Reader';
-import type {Tone} from '../theme/palette';
-import {isLargeText, textStyles, type TextKind} from '../theme/textStyles';
-import {directionOf} from '../utils/direction';
+import {useFormat} from '@/context/Localisation';
+import type {Tone} from '@/theme/palette';
+import {isLargeText, textStyles, type TextKind} from '@/theme/textStyles';
+import {directionOf} from '@/utils/direction';
 import {Txt} from './Txt';
 
 interface Props {

@@ -1,14 +1,14 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../context/Look';
-import {useReader} from '../context/Reader';
-import {useErrorText} from '../hooks/useErrorText';
-import {useStaleness, type SavedCopy} from '../hooks/useStaleness';
-import {openAppSettings} from '../services/device/appSettings';
-import {serverNow} from '../services/serverClock';
-import {RADIUS, space} from '../theme/metrics';
-import type {Tone} from '../theme/palette';
+import {useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {useErrorText} from '@/hooks/useErrorText';
+import {useStaleness, type SavedCopy} from '@/hooks/useStaleness';
+import {openAppSettings} from '@/services/device/permissions/appSettings';
+import {serverNow} from '@/services/serverClock';
+import {RADIUS, space} from '@/theme/metrics';
+import type {Tone} from '@/theme/palette';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Txt} from './Txt';
@@ -70,7 +70,7 @@ export function StaleNotice({
   of?: 'all' | 'figures' | 'entries';
 }): ReactNode {
   const {t} = useTranslation();
-  const {format, timeZone} = useReader();
+  const {format, timeZone} = useLocalisation();
   const state = useStaleness(query);
   if (!state) return null;
   // The copy is stamped by the device's clock, which may be wrong.

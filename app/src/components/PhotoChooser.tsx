@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDismissal} from '../hooks/useDismissal';
-import {pickPhoto} from '../services/device/photoPicker';
-import type {LocalPhoto} from '../services/device/types';
+import {useDismissal} from '@/hooks/useDismissal';
+import {pickPhoto} from '@/services/device/pictures/photoPicker';
+import type {LocalPhoto} from '@/services/device/pictures/types';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {Notice, PermissionNotice} from './Notice';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ProfileForm} from '../hooks/useProfileForm';
+import type {ProfileForm} from '@/hooks/forms/useProfileForm';
 import {Card} from './Card';
 import {FormField} from './Field';
 

@@ -11,7 +11,7 @@ import {
   View,
   type RefreshControlProps,
 } from 'react-native';
-import {usePalette} from '../context/Look';
+import {usePalette} from '@/context/Look';
 
 /** How far the list must give, which is half as far as the finger moves. */
 const REACH = 48;

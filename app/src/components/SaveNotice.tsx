@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useErrorText} from '../hooks/useErrorText';
-import type {FormSave} from '../hooks/useFormSave';
-import {ApiError} from '../services/http/ApiError';
+import type {FormSave} from '@/hooks/forms/useFormSave';
+import {useErrorText} from '@/hooks/useErrorText';
+import {ApiError} from '@/services/http/ApiError';
 import {Notice} from './Notice';
 
 interface Props {

@@ -3,8 +3,8 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, type PropsWithChildren, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePalette} from '../context/Look';
-import {space} from '../theme/metrics';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
 
 interface Props extends PropsWithChildren {
   /** Stays in view above the keyboard and the home bar: the screen's main buttons. */

@@ -2,9 +2,9 @@ import {scoreBand} from '@credit-book/core';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../context/Look';
-import {space} from '../theme/metrics';
-import type {Tone} from '../theme/palette';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
+import type {Tone} from '@/theme/palette';
 import {Icon, type IconName} from './Icon';
 import {Txt} from './Txt';
 

@@ -1,8 +1,8 @@
 import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePalette} from '../context/Look';
-import {FLOATING_SHADOW, RADIUS, space} from '../theme/metrics';
+import {usePalette} from '@/context/Look';
+import {FLOATING_SHADOW, RADIUS, space} from '@/theme/metrics';
 import {Txt} from './Txt';
 
 const CLEAR_OF_TABS = 76;

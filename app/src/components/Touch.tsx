@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {PRESSED_OPACITY, TOUCH} from '../theme/metrics';
+import {PRESSED_OPACITY, TOUCH} from '@/theme/metrics';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
-import {usePalette} from '../context/Look';
-import {useReader} from '../context/Reader';
-import type {Tone} from '../theme/palette';
-import {textStyles, type TextKind} from '../theme/textStyles';
-import {startSide} from '../theme/typeface';
-import {directionOf} from '../utils/direction';
+import {useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import type {Tone} from '@/theme/palette';
+import {textStyles, type TextKind} from '@/theme/textStyles';
+import {startSide} from '@/theme/typeface';
+import {directionOf} from '@/utils/direction';
 
 interface Props extends TextProps {
   kind?: TextKind;
@@ -22,7 +22,7 @@ export function Txt({
   ...text
 }: Props): ReactNode {
   const palette = usePalette();
-  const {rtl} = useReader();
+  const {rtl} = useLocalisation();
   const ink = tone ?? (kind === 'detail' ? 'neutral' : undefined);
   const start = startSide(rtl);
   const end = start === 'left' ? 'right' : 'left';

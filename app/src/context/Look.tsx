@@ -1,8 +1,8 @@
 import {ThemeProvider} from '@rneui/themed/dist/config/ThemeProvider';
 import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
-import {kitTheme} from '../theme/kitTheme';
-import {darkPalette, lightPalette, type Palette} from '../theme/palette';
+import {kitTheme} from '@/theme/kitTheme';
+import {darkPalette, lightPalette, type Palette} from '@/theme/palette';
 import {usePreferences} from './Preferences';
 import {requiredContext} from './requiredContext';
 

@@ -5,17 +5,18 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {cachedAccount, keepPosting} from '../hooks/customerCache';
-import {onWake} from '../services/connectivity';
-import {exclusive} from '../services/device/exclusive';
-import * as photos from '../services/device/photoFiles';
-import * as tabs from '../services/device/tabSignal';
-import type {OutboxItem} from '../services/outbox/format';
-import {createOutbox, type Outbox} from '../services/outbox/outbox';
-import type {Snapshot} from '../services/outbox/storage';
-import {serverNow} from '../services/serverClock';
-import type {Session} from '../services/sessions';
-import {unsentShelf} from '../services/shelves';
+import {onWake} from '@/services/connectivity';
+import * as photos from '@/services/device/pictures/photoFiles';
+import {exclusive} from '@/services/device/tabs/exclusive';
+import * as tabs from '@/services/device/tabs/tabSignal';
+import type {OutboxItem} from '@/services/outbox/format';
+import {createOutbox, type Outbox} from '@/services/outbox/outbox';
+import type {Snapshot} from '@/services/outbox/storage';
+import {cachedAccount} from '@/services/queries/customers';
+import {keepPosting} from '@/services/queries/entries';
+import {serverNow} from '@/services/serverClock';
+import type {Session} from '@/services/sessions';
+import {unsentShelf} from '@/services/shelves';
 import {requiredContext} from './requiredContext';
 import {useSession} from './Session';
 

@@ -10,8 +10,8 @@ import {
   readPreferences,
   savePreferences,
   type Preferences,
-} from '../services/preferences';
-import {restoreServerClock} from '../services/serverClock';
+} from '@/services/preferences';
+import {restoreServerClock} from '@/services/serverClock';
 import {requiredContext} from './requiredContext';
 
 interface Choice {

@@ -1,8 +1,8 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useMemo, useSyncExternalStore, type ReactNode} from 'react';
-import type {Backend} from '../services/backend';
-import type {Repository} from '../services/repository';
-import {keepSessions, type Session, type Sessions} from '../services/sessions';
+import type {Backend} from '@/services/backend';
+import type {Repository} from '@/services/repository';
+import {keepSessions, type Session, type Sessions} from '@/services/sessions';
 import {requiredContext} from './requiredContext';
 
 const [DoorContext, useDoor] = requiredContext<{

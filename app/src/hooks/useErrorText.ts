@@ -1,8 +1,8 @@
 import {MIN_CARD_PAYMENT} from '@credit-book/core';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../context/Reader';
-import type {errors} from '../i18n/en/errors';
-import {ApiError} from '../services/http/ApiError';
+import {useFormat} from '@/context/Localisation';
+import type {errors} from '@/i18n/en/errors';
+import {ApiError} from '@/services/http/ApiError';
 
 const EXAMPLE_FILS = 1250;
 

@@ -1,7 +1,7 @@
 import {dayIn, type Day} from '@credit-book/core';
 import {useSyncExternalStore} from 'react';
-import {onWake} from '../services/connectivity';
-import {serverNow} from '../services/serverClock';
+import {onWake} from '@/services/connectivity';
+import {serverNow} from '@/services/serverClock';
 
 const MINUTE_MS = 60_000;
 

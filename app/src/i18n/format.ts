@@ -19,7 +19,7 @@ import 'dayjs/locale/ar';
 import 'dayjs/locale/ar-iq';
 import 'dayjs/locale/ar-tn';
 import type {TFunction} from 'i18next';
-import {serverNow} from '../services/serverClock';
+import {serverNow} from '@/services/serverClock';
 
 /** Figures, dates and names as the reader writes them. Amounts never show a sign. */
 export interface Format {

@@ -22,7 +22,7 @@ const arabic = Object.fromEntries(phrases(ar));
 const stems = all =>
   [...new Set(Object.keys(all).map(key => key.replace(PLURAL, '')))].sort();
 
-function readerOf(language, region) {
+function localisationOf(language, region) {
   const style = numberStyleFor(language, {region, decimalMark: '.'});
   const {t} = createTranslator(language, style);
   return {t, format: createFormat(t, language, region, style)};
@@ -66,7 +66,7 @@ describe('the two languages', () => {
 });
 
 test('Arabic picks its plural form without the engine’s help', () => {
-  const {t} = readerOf('ar', 'KW');
+  const {t} = localisationOf('ar', 'KW');
   expect([2, 3, 11, 100].map(count => t('common.minutes', {count}))).toEqual([
     'دقيقتين',
     '٣ دقائق',
@@ -77,7 +77,7 @@ test('Arabic picks its plural form without the engine’s help', () => {
 
 test('a user’s text is not read as a phrase', () => {
   expect(
-    readerOf('en', 'KW').t('auth.codeSent', {
+    localisationOf('en', 'KW').t('auth.codeSent', {
       email: '$t(auth.code) {{email}} <b>',
     }),
   ).toContain('$t(auth.code) {{email}} <b>');
@@ -90,43 +90,37 @@ test.each([
   ['en', 'KW', '10 March 2020'],
 ])('dates in %s-%s are Gregorian', (language, region, text) => {
   expect(
-    readerOf(language, region).format.date('2020-03-10').replace('\u00a0', ' '),
+    localisationOf(language, region)
+      .format.date('2020-03-10')
+      .replace('\u00a0', ' '),
   ).toBe(text);
 });
 
 test('noon is pm and midnight is am', () => {
-  expect([0, 510, 750, 1440].map(readerOf('en', 'KW').format.time)).toEqual([
-    '12 am',
-    '8:30 am',
-    '12:30 pm',
-    '12 am',
-  ]);
+  expect(
+    [0, 510, 750, 1440].map(localisationOf('en', 'KW').format.time),
+  ).toEqual(['12 am', '8:30 am', '12:30 pm', '12 am']);
 });
 
 test('Arabic names the part of the day', () => {
-  expect([60, 510, 750, 1200].map(readerOf('ar', 'KW').format.time)).toEqual([
-    '١ ليلًا',
-    '٨:٣٠ صباحًا',
-    '١٢:٣٠ ظهرًا',
-    '٨ مساءً',
-  ]);
+  expect(
+    [60, 510, 750, 1200].map(localisationOf('ar', 'KW').format.time),
+  ).toEqual(['١ ليلًا', '٨:٣٠ صباحًا', '١٢:٣٠ ظهرًا', '٨ مساءً']);
 });
 
 test('a wait is rounded up', () => {
-  expect([1, 59, 61, 600, 7201].map(readerOf('en', 'KW').format.wait)).toEqual([
-    '1 second',
-    '59 seconds',
-    '2 minutes',
-    '10 minutes',
-    '3 hours',
-  ]);
+  expect(
+    [1, 59, 61, 600, 7201].map(localisationOf('en', 'KW').format.wait),
+  ).toEqual(['1 second', '59 seconds', '2 minutes', '10 minutes', '3 hours']);
 });
 
 test('a shop goes by its name in the reader’s script', () => {
   const store = {name: 'بقالة النور', altName: 'Al Noor'};
-  expect(readerOf('en', 'KW').format.storeName(store)).toBe('Al Noor');
-  expect(readerOf('ar', 'KW').format.storeName(store)).toBe('بقالة النور');
-  expect(readerOf('en', 'KW').format.storeName({...store, altName: null})).toBe(
+  expect(localisationOf('en', 'KW').format.storeName(store)).toBe('Al Noor');
+  expect(localisationOf('ar', 'KW').format.storeName(store)).toBe(
     'بقالة النور',
   );
+  expect(
+    localisationOf('en', 'KW').format.storeName({...store, altName: null}),
+  ).toBe('بقالة النور');
 });

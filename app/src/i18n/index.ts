@@ -1,7 +1,7 @@
 import './plurals';
 import {localDigits, type Language, type NumberStyle} from '@credit-book/core';
 import {createInstance, type i18n} from 'i18next';
-import {isolate} from '../utils/isolate';
+import {isolate} from './isolate';
 import {ar} from './ar';
 import {en} from './en';
 

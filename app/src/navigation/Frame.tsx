@@ -7,8 +7,8 @@ import {
 import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {usePalette} from '../context/Look';
-import {useReader} from '../context/Reader';
+import {useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
 import {backButton, blueHeader} from './header';
 import type {BookRoutes} from './routes';
 import {Stack} from './Stack';
@@ -24,7 +24,7 @@ const browserHistory: LinkingOptions<BookRoutes> = {
 /** The themed stack. Its children are its screens. */
 export function Frame({children}: PropsWithChildren): ReactNode {
   const {t} = useTranslation();
-  const {rtl} = useReader();
+  const {rtl} = useLocalisation();
   const palette = usePalette();
   const theme = useMemo(() => {
     const base = palette.dark ? DarkTheme : DefaultTheme;

@@ -5,17 +5,17 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, type IconName} from '../components/Icon';
-import {Txt} from '../components/Txt';
-import {usePalette} from '../context/Look';
-import {MyShops} from '../screens/customer/shops/MyShops';
-import {MyQr} from '../screens/customer/qr/MyQr';
-import {NearbyShops} from '../screens/customer/nearby/NearbyShops';
-import {Customers} from '../screens/owner/customers/Customers';
-import {History} from '../screens/owner/history/History';
-import {StoreProfile} from '../screens/owner/store/StoreProfile';
-import {Settings} from '../screens/settings/Settings';
-import {cappedText} from '../theme/textStyles';
+import {Icon, type IconName} from '@/components/Icon';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {NearbyShops} from '@/screens/customer/nearby/NearbyShops';
+import {MyQr} from '@/screens/customer/qr/MyQr';
+import {MyShops} from '@/screens/customer/shops/MyShops';
+import {Customers} from '@/screens/owner/customers/Customers';
+import {History} from '@/screens/owner/history/History';
+import {StoreProfile} from '@/screens/owner/store/StoreProfile';
+import {Settings} from '@/screens/settings/Settings';
+import {cappedText} from '@/theme/textStyles';
 import {blueHeader} from './header';
 import type {CustomerTabRoutes, OwnerTabRoutes} from './routes';
 

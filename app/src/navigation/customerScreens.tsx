@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
-import {Pay} from '../screens/customer/pay/Pay';
-import {ShopDetail} from '../screens/customer/shops/ShopDetail';
+import {Pay} from '@/screens/customer/pay/Pay';
+import {ShopDetail} from '@/screens/customer/shops/ShopDetail';
 import {Stack} from './Stack';
 import {CustomerTabs} from './Tabs';
 

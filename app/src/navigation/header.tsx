@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../components/IconButton';
-import {Txt} from '../components/Txt';
-import {usePalette} from '../context/Look';
-import type {Palette} from '../theme/palette';
-import {cappedText} from '../theme/textStyles';
+import {IconButton} from '@/components/IconButton';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import type {Palette} from '@/theme/palette';
+import {cappedText} from '@/theme/textStyles';
 
 function Title({children}: {children: string}): ReactNode {
   const palette = usePalette();

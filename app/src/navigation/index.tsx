@@ -2,20 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettingUp} from '../hooks/store/useStoreCreation';
-import {useLiveUpdates} from '../hooks/useLiveUpdates';
-import {useOwnStoreQuery} from '../hooks/useOwnStore';
-import {useRole} from '../hooks/useRole';
-import {useUserState} from '../hooks/useUser';
-import {IconButton} from '../components/IconButton';
-import {EntryDetail} from '../components/ledger/EntryDetail';
-import {Waiting} from '../components/States';
-import {RoleChoice} from '../screens/auth/RoleChoice';
-import {SignIn} from '../screens/auth/SignIn';
-import {StoreSetup} from '../screens/owner/store/StoreSetup';
-import {DeleteData} from '../screens/settings/DeleteData';
-import {Profile} from '../screens/settings/Profile';
-import {Settings} from '../screens/settings/Settings';
+import {IconButton} from '@/components/IconButton';
+import {Waiting} from '@/components/States';
+import {OwnStoreContext} from '@/context/OwnStore';
+import {useLiveUpdates} from '@/hooks/data/useLiveUpdates';
+import {useOwnStoreQuery} from '@/hooks/data/useOwnStoreQuery';
+import {useRole} from '@/hooks/data/useRole';
+import {useUserState} from '@/hooks/data/useUser';
+import {RoleChoice} from '@/screens/auth/RoleChoice';
+import {SignIn} from '@/screens/auth/SignIn';
+import {EntryDetail} from '@/screens/entry/EntryDetail';
+import {useSettingUp} from '@/screens/owner/store/setup/useStoreCreation';
+import {StoreSetup} from '@/screens/owner/store/StoreSetup';
+import {DeleteData} from '@/screens/settings/DeleteData';
+import {Profile} from '@/screens/settings/Profile';
+import {Settings} from '@/screens/settings/Settings';
 import {customerScreens} from './customerScreens';
 import {Frame} from './Frame';
 import {ownerScreens} from './ownerScreens';
@@ -119,14 +120,16 @@ export function SignedIn(): ReactNode {
     );
   }
   return (
-    <Frame key={role}>
-      {role === 'owner' ? ownerScreens(t) : customerScreens(t)}
-      <Stack.Screen
-        name="EntryDetail"
-        component={EntryDetail}
-        options={{title: t('owner.entry.title')}}
-      />
-      {accountScreens(t)}
-    </Frame>
+    <OwnStoreContext key={role} value={store.data ?? undefined}>
+      <Frame>
+        {role === 'owner' ? ownerScreens(t) : customerScreens(t)}
+        <Stack.Screen
+          name="EntryDetail"
+          component={EntryDetail}
+          options={{title: t('owner.entry.title')}}
+        />
+        {accountScreens(t)}
+      </Frame>
+    </OwnStoreContext>
   );
 }

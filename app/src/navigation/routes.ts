@@ -1,12 +1,12 @@
 import type {Currency, Entry, EntryType} from '@credit-book/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {PostedLine} from '../components/ledger/entryLine';
-import type {OutboxItem} from '../services/outbox/format';
+import type {PostedLine} from '@/components/ledger/entryLine';
 import type {
   PlaceAnswer,
   ShopAnswer,
-} from '../screens/owner/store/setup/answers';
+} from '@/screens/owner/store/setup/answers';
+import type {OutboxItem} from '@/services/outbox/format';
 
 export type OwnerTabRoutes = {
   Customers: undefined;

@@ -1,13 +1,13 @@
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
-import {DraftsLoaded} from '../screens/owner/store/DraftsLoaded';
-import {StoreAbout} from '../screens/owner/store/StoreAbout';
-import {StoreHours} from '../screens/owner/store/StoreHours';
-import {StoreLocation} from '../screens/owner/store/StoreLocation';
-import {StoreLogo} from '../screens/owner/store/StoreLogo';
-import {StorePayments} from '../screens/owner/store/StorePayments';
-import {StorePreview} from '../screens/owner/store/StorePreview';
-import {StoreTerms} from '../screens/owner/store/StoreTerms';
+import {DraftsLoaded} from '@/screens/owner/store/DraftsLoaded';
+import {StoreAbout} from '@/screens/owner/store/StoreAbout';
+import {StoreHours} from '@/screens/owner/store/StoreHours';
+import {StoreLocation} from '@/screens/owner/store/StoreLocation';
+import {StoreLogo} from '@/screens/owner/store/StoreLogo';
+import {StorePayments} from '@/screens/owner/store/StorePayments';
+import {StorePreview} from '@/screens/owner/store/StorePreview';
+import {StoreTerms} from '@/screens/owner/store/StoreTerms';
 import {Stack} from './Stack';
 
 const afterDrafts = ({children}: {children: ReactNode}) => (

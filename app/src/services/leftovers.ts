@@ -1,6 +1,6 @@
 import type {Backend} from './backend';
-import {exclusive} from './device/exclusive';
-import {dropKeptPhoto} from './device/photoFiles';
+import {dropKeptPhoto} from './device/pictures/photoFiles';
+import {exclusive} from './device/tabs/exclusive';
 import {readContents} from './outbox/format';
 import {unsentShelf} from './shelves';
 import {dropStoreDrafts} from './storeDrafts';

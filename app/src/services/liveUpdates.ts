@@ -1,6 +1,6 @@
 import type {BookEvent} from '@credit-book/core';
 import {AppState} from 'react-native';
-import {backOff} from '../utils/backOff';
+import {backOff} from '@/utils/backOff';
 import {onWake} from './connectivity';
 import type {Repository} from './repository';
 

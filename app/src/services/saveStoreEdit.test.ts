@@ -1,5 +1,5 @@
 import {expect, jest, test} from '@jest/globals';
-import {madeUpStore} from '../testing/madeUp';
+import {madeUpStore} from '@/testing/madeUp';
 import {ApiError} from './http/ApiError';
 import {saveStoreEdit} from './saveStoreEdit';
 

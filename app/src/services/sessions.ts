@@ -8,7 +8,7 @@ import {
   type Credentials,
 } from './credentials';
 import {identifyForCrashes} from './device/crashReports';
-import {announce, onAnnounce} from './device/tabSignal';
+import {announce, onAnnounce} from './device/tabs/tabSignal';
 import {dropUnsent, dropUnsentOfErased} from './leftovers';
 import {openReadCache, type ReadCache} from './readCache';
 import type {Repository} from './repository';

@@ -1,6 +1,6 @@
 import type {StoreDetails} from '@credit-book/core';
-import {exclusive} from './device/exclusive';
-import {dropKeptPhoto} from './device/photoFiles';
+import {dropKeptPhoto} from './device/pictures/photoFiles';
+import {exclusive} from './device/tabs/exclusive';
 import {unsentShelf} from './shelves';
 
 /** Payment keys are no section: they are never written to the device. */

@@ -6,9 +6,9 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
+import {eraseCredentials} from '@/services/credentials';
+import {cacheShelf, deviceShelf, unsentShelf} from '@/services/shelves';
 import {App} from '../../App';
-import {eraseCredentials} from '../services/credentials';
-import {cacheShelf, deviceShelf, unsentShelf} from '../services/shelves';
 import {STAND_IN_CODE, standIns} from './standIns';
 
 configure({asyncUtilTimeout: 20_000});

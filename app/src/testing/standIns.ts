@@ -1,6 +1,6 @@
 import {exceedsLimit, projectAccount, toFils} from '@credit-book/core';
-import type {Backend} from '../services/backend';
-import {ApiError} from '../services/http/ApiError';
+import type {Backend} from '@/services/backend';
+import {ApiError} from '@/services/http/ApiError';
 import {
   madeUpAccount,
   madeUpEntry,

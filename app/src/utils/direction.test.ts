@@ -1,7 +1,7 @@
 import {formatPhone} from '@credit-book/core';
 import {expect, test} from '@jest/globals';
+import {isolate} from '@/i18n/isolate';
 import {directionOf} from './direction';
-import {isolate} from './isolate';
 
 test.each([
   [`${isolate('خالد')} has KD 5.000 available.`, 'ltr'],

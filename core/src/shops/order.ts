@@ -1,3 +1,4 @@
+import {ascending} from '../ascending';
 import {CURRENCIES, type Currency} from '../money/currencies';
 import {foldText, searchFor} from '../text/search';
 import type {Language} from '../text/numberStyle';
@@ -14,9 +15,6 @@ export interface ShopGroup {
   heading: Urgency | Currency | 'all';
   shops: ShopPosition[];
 }
-
-const ascending = <Value>(a: Value, b: Value): number =>
-  Number(a > b) - Number(a < b);
 
 const dueDayOf = ({overdue, coming}: ShopPosition): string =>
   (overdue ?? coming)?.day ?? '';
@@ -44,7 +42,7 @@ export function findShops(
   );
 }
 
-export interface ShopReader {
+export interface ShopNaming {
   language: Language;
   /** The name that the reader sees. */
   nameOf(store: ShopPosition['account']['store']): string;
@@ -54,7 +52,7 @@ export interface ShopReader {
 export function groupShops(
   shops: readonly ShopPosition[],
   sort: ShopSort,
-  {language, nameOf}: ShopReader,
+  {language, nameOf}: ShopNaming,
 ): ShopGroup[] {
   const closed = shops
     .filter(shop => shop.urgency === 'closed')

@@ -1,3 +1,4 @@
+import {ascending} from '../ascending';
 import type {Fils} from '../money/fils';
 import {addDays, daysBetween, nextDueDate, type Day} from '../time/days';
 
@@ -110,9 +111,7 @@ export function replayStanding(
       return rollStanding(rolled, term.dueDay, end < day ? end : day);
     }, standing);
 
-  const byDay = [...movements].sort(
-    (a, b) => Number(a.day > b.day) - Number(a.day < b.day),
-  );
+  const byDay = [...movements].sort((a, b) => ascending(a.day, b.day));
   const last = byDay.reduce(
     (standing, movement) =>
       applyMovement(rollTo(standing, movement.day), movement),

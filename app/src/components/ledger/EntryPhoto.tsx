@@ -1,9 +1,9 @@
 import {lazy, Suspense, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {usePalette} from '../../context/Look';
-import {usePicture} from '../../hooks/usePicture';
-import {RADIUS} from '../../theme/metrics';
+import {usePalette} from '@/context/Look';
+import {usePicture} from '@/hooks/data/usePicture';
+import {RADIUS} from '@/theme/metrics';
 import {Button} from '../Button';
 import {CrashGuard} from '../CrashGuard';
 import {Notice} from '../Notice';

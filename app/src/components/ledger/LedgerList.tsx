@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useLedger} from '../../hooks/useLedger';
+import {useLedger} from '@/hooks/data/useLedger';
 import {EntryList, type EntryListProps} from './EntryList';
 
 interface Props extends Omit<EntryListProps, 'entries' | 'emptyText'> {

@@ -15,8 +15,8 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePalette} from '../../context/Look';
-import {space} from '../../theme/metrics';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
 import {IconButton} from '../IconButton';
 import {Mirror} from '../Mirror';
 

@@ -1,6 +1,6 @@
 import type {Entry, HistoryEntry} from '@credit-book/core';
 import type {TFunction} from 'i18next';
-import type {Tone} from '../../theme/palette';
+import type {Tone} from '@/theme/palette';
 
 /** An entry that is still on this device. */
 export interface UnsentLine extends Pick<

@@ -14,8 +14,8 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import {usePalette} from '../../context/Look';
-import {lightPalette} from '../../theme/palette';
+import {usePalette} from '@/context/Look';
+import {lightPalette} from '@/theme/palette';
 
 interface Props {
   uri: string;

@@ -9,7 +9,7 @@ import {
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {space} from '../../theme/metrics';
+import {space} from '@/theme/metrics';
 import {Chips} from '../Chips';
 import {IconButton} from '../IconButton';
 import {Notice} from '../Notice';

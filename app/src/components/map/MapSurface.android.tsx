@@ -9,7 +9,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import {useImperativeHandle, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {usePalette} from '../../context/Look';
+import {usePalette} from '@/context/Look';
 import {
   accuracyHalo,
   frameBox,

@@ -11,8 +11,8 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Layer: 'Layer',
   ViewAnnotation: 'ViewAnnotation',
 }));
-jest.mock('../../context/Look', () => ({
-  usePalette: () => require('../../theme/palette').darkPalette,
+jest.mock('@/context/Look', () => ({
+  usePalette: () => require('@/theme/palette').darkPalette,
 }));
 
 const SHOP = {lat: 29.3375, lng: 48.0756};

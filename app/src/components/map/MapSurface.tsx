@@ -16,7 +16,7 @@ import MapView, {
   type MapUrlTileProps,
   type Region,
 } from 'react-native-maps';
-import {usePalette} from '../../context/Look';
+import {usePalette} from '@/context/Look';
 import {HALO_OPACITY, MOVE_MS} from './geometry';
 import {HereMark, PIN_HEIGHT, PinMark} from './marks';
 import type {MapFrame, SurfaceProps} from './types';

@@ -8,8 +8,8 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {usePalette} from '../../context/Look';
-import {maplibre, PACK_ROOT} from '../../services/map/mapLibre.web';
+import {usePalette} from '@/context/Look';
+import {maplibre, PACK_ROOT} from '@/services/map/mapLibre.web';
 import {Touch} from '../Touch';
 import {BrowserMarker, onSingleTap, useAccuracyHalo} from './browserParts.web';
 import {frameBox, MOVE_MS, ZOOM} from './geometry';

@@ -8,12 +8,12 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {usePalette} from '../../context/Look';
-import {useReader} from '../../context/Reader';
-import {BUNDLED, useAtlas} from '../../hooks/map/useAtlas';
-import {keys} from '../../hooks/queryKeys';
-import {space} from '../../theme/metrics';
-import {cappedText} from '../../theme/textStyles';
+import {useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {useAtlas} from '@/hooks/data/useAtlas';
+import {mapPartQuery} from '@/services/queries/map';
+import {space} from '@/theme/metrics';
+import {cappedText} from '@/theme/textStyles';
 import {Button} from '../Button';
 import {Waiting} from '../States';
 import {Txt} from '../Txt';
@@ -30,16 +30,17 @@ interface Props extends MapContent, PropsWithChildren {
 export function PinMap({label, style, children, ...content}: Props): ReactNode {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {language} = useReader();
+  const {language} = useLocalisation();
   const theme = palette.dark ? 'dark' : 'light';
   const surface = useRef<SurfaceHandle>(null);
   const [broken, setBroken] = useState(false);
   const atlas = useAtlas();
   const library = useQuery({
-    queryKey: keys.map('surface'),
-    queryFn: async () => (await import('./MapSurface')).MapSurface,
+    ...mapPartQuery(
+      'surface',
+      async () => (await import('./MapSurface')).MapSurface,
+    ),
     enabled: atlas.isSuccess,
-    ...BUNDLED,
   });
 
   const {frame, preview} = content;

@@ -4,12 +4,12 @@ import {useQuery} from '@tanstack/react-query';
 import {useRef, type ReactNode} from 'react';
 import {Modal, Platform} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {BUNDLED, useAtlas} from '../../hooks/map/useAtlas';
-import type {StartingPin} from '../../hooks/map/usePinDraft';
-import {keys} from '../../hooks/queryKeys';
+import {useAtlas} from '@/hooks/data/useAtlas';
+import {mapPartQuery} from '@/services/queries/map';
 import {Column} from '../Column';
 import {Unloaded} from '../States';
 import {PickerHeader} from './picker/PickerHeader';
+import type {StartingPin} from './picker/usePinPlacing';
 
 export interface PinPickerProps {
   visible: boolean;
@@ -24,11 +24,12 @@ export interface PinPickerProps {
 function OpenPicker(props: PinPickerProps): ReactNode {
   const {t} = useTranslation();
   const atlas = useAtlas();
-  const picker = useQuery({
-    queryKey: keys.map('picker'),
-    queryFn: async () => (await import('./picker/Picker')).Picker,
-    ...BUNDLED,
-  });
+  const picker = useQuery(
+    mapPartQuery(
+      'picker',
+      async () => (await import('./picker/Picker')).Picker,
+    ),
+  );
   const back = useRef<() => void>(null);
   const goBack = (): void => (back.current ?? props.onCancel)();
   // A browser's Back button would take the screen beneath, and the new pin with it.

@@ -1,9 +1,9 @@
 import {currencyAt, HOMELANDS, type Place} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useReader} from '../../context/Reader';
-import {cappedText} from '../../theme/textStyles';
-import {isolate} from '../../utils/isolate';
+import {useLocalisation} from '@/context/Localisation';
+import {isolate} from '@/i18n/isolate';
+import {cappedText} from '@/theme/textStyles';
 import {Row} from '../Row';
 import {Txt} from '../Txt';
 
@@ -17,7 +17,7 @@ interface Props {
 /** What a search of the bundled places found. */
 export function PlaceRows({places, onPick}: Props): ReactNode {
   const {t} = useTranslation();
-  const {language} = useReader();
+  const {language} = useLocalisation();
   if (places.length === 0) return <Txt kind="detail">{t('map.noPlace')}</Txt>;
 
   function detailOf(place: Place): string {

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {PositionResult} from '../../services/device/types';
+import type {PositionResult} from '@/services/device/position/types';
 import {Notice, OpenSettings, PermissionNotice} from '../Notice';
 
 export type PositionFailure = Exclude<PositionResult['status'], 'found'>;

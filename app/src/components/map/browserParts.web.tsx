@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import {createPortal} from 'react-dom';
-import {maplibre} from '../../services/map/mapLibre.web';
+import {maplibre} from '@/services/map/mapLibre.web';
 import {accuracyHalo, HALO_OPACITY} from './geometry';
 import type {Here} from './types';
 

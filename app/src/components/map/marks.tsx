@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../../context/Look';
-import {CARD_SHADOW, PILL, TOUCH} from '../../theme/metrics';
+import {usePalette} from '@/context/Look';
+import {CARD_SHADOW, PILL, TOUCH} from '@/theme/metrics';
 
 export const PIN_HEIGHT = 48;
 

@@ -9,9 +9,9 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useToday} from '../../hooks/useNow';
-import {space} from '../../theme/metrics';
-import {isLargeText} from '../../theme/textStyles';
+import {useToday} from '@/hooks/useNow';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {Txt} from '../Txt';
 import {useHoursWords} from './hoursWords';
 

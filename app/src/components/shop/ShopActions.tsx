@@ -1,8 +1,8 @@
 import type {PublicStore} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useShopContact} from '../../hooks/useShopContact';
 import {Button, ButtonRow} from '../Button';
+import {useShopContact} from './useShopContact';
 
 interface Props {
   store: Pick<PublicStore, 'name' | 'altName' | 'phone' | 'lat' | 'lng'>;

@@ -2,9 +2,9 @@ import type {PublicStore} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useReader} from '../../context/Reader';
-import {space} from '../../theme/metrics';
-import {isLargeText} from '../../theme/textStyles';
+import {useLocalisation} from '@/context/Localisation';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {Txt} from '../Txt';
 import {ShopLogo} from './ShopLogo';
 
@@ -22,7 +22,7 @@ interface Props {
 /** A shop's logo, its names, and what and where it is. */
 export function ShopHeading({store, extra, logo}: Props): ReactNode {
   const {t} = useTranslation();
-  const {format, language} = useReader();
+  const {format, language} = useLocalisation();
   const name = format.storeName(store);
   const otherName = name === store.name ? store.altName : store.name;
   const facts = [

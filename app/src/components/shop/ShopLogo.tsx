@@ -1,11 +1,11 @@
 import {storeInitials, type PublicStore} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {Image, StyleSheet, Text, View} from 'react-native';
-import {usePalette} from '../../context/Look';
-import {useFormat} from '../../context/Reader';
-import {usePicture} from '../../hooks/usePicture';
-import {lightPalette} from '../../theme/palette';
-import {textStyles} from '../../theme/textStyles';
+import {useFormat} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {usePicture} from '@/hooks/data/usePicture';
+import {lightPalette} from '@/theme/palette';
+import {textStyles} from '@/theme/textStyles';
 import {Icon} from '../Icon';
 
 interface Props {

@@ -1,12 +1,12 @@
 import {numberStyleFor} from '@credit-book/core';
 import {expect, test} from '@jest/globals';
-import {createTranslator} from '../../i18n';
-import {createFormat} from '../../i18n/format';
+import {createTranslator} from '@/i18n';
+import {createFormat} from '@/i18n/format';
 import {hoursWords} from './hoursWords';
 
 const FRIDAY_10_PM = Date.parse('2027-03-05T22:00:00+03:00');
 
-function readerOf(language) {
+function localisationOf(language) {
   const style = numberStyleFor(language, {region: 'KW', decimalMark: '.'});
   const {t} = createTranslator(language, style);
   const format = createFormat(t, language, 'KW', style);
@@ -14,7 +14,7 @@ function readerOf(language) {
 }
 
 const lineIn = (language, hours) =>
-  readerOf(language).words.openLine(
+  localisationOf(language).words.openLine(
     {hours, timeZone: 'Asia/Kuwait'},
     FRIDAY_10_PM,
   );
@@ -56,7 +56,7 @@ test('there is no line without hours that we can read', () => {
 test('distances are rounded, in the reader’s digits', () => {
   const texts = language =>
     [2, 347, 996, 1249].map(metres =>
-      readerOf(language).format.distance(metres).replace(/\s/g, ' '),
+      localisationOf(language).format.distance(metres).replace(/\s/g, ' '),
     );
   expect(texts('en')).toEqual(['10 m', '350 m', '1 km', '1.2 km']);
   expect(texts('ar')).toEqual(['١٠ م', '٣٥٠ م', '١ كم', '١٫٢ كم']);

@@ -17,9 +17,9 @@ import {
 import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../context/Reader';
-import type {Format} from '../../i18n/format';
-import type {Tone} from '../../theme/palette';
+import {useFormat} from '@/context/Localisation';
+import type {Format} from '@/i18n/format';
+import type {Tone} from '@/theme/palette';
 
 export interface OpenLine {
   text: string;

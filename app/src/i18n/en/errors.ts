@@ -1,5 +1,5 @@
 import type {FieldCode} from '@credit-book/core';
-import type {FailureCode} from '../../services/http/ApiError';
+import type {FailureCode} from '@/services/http/ApiError';
 
 export const errors = {
   waitFor: 'Too many tries. Try again in {{time}}.',

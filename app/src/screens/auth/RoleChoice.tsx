@@ -1,17 +1,17 @@
 import {ROLES} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {FailureNotice} from '../../components/Notice';
-import {ProfileFields} from '../../components/ProfileFields';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Txt} from '../../components/Txt';
-import {usePreferences} from '../../context/Preferences';
-import {useDoor} from '../../context/Session';
-import {useProfileForm} from '../../hooks/useProfileForm';
-import {useRoleSwitch} from '../../hooks/useRole';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {FailureNotice} from '@/components/Notice';
+import {ProfileFields} from '@/components/ProfileFields';
+import {Row} from '@/components/Row';
+import {Screen} from '@/components/Screen';
+import {Txt} from '@/components/Txt';
+import {usePreferences} from '@/context/Preferences';
+import {useDoor} from '@/context/Session';
+import {useRoleSwitch} from '@/hooks/data/useRole';
+import {useProfileForm} from '@/hooks/forms/useProfileForm';
 
 export function RoleChoice(): ReactNode {
   const {t} = useTranslation();

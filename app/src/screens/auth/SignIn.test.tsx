@@ -1,8 +1,8 @@
 import {expect, jest, test} from '@jest/globals';
 import {act, screen} from '@testing-library/react-native';
 import {I18nManager} from 'react-native';
-import {readCredentials} from '../../services/credentials';
-import {press, renderApp, seen, signIn, type} from '../../testing/renderApp';
+import {readCredentials} from '@/services/credentials';
+import {press, renderApp, seen, signIn, type} from '@/testing/renderApp';
 
 test('a first sign-in keeps its tokens in the keychain and asks for a name and a role', async () => {
   const {book} = renderApp();

@@ -1,21 +1,21 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Placard} from '../../components/States';
-import {usePreferences} from '../../context/Preferences';
-import {useReader} from '../../context/Reader';
-import {useSignIn, useSignInStep} from '../../hooks/useSignIn';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {Notice} from '@/components/Notice';
+import {Row} from '@/components/Row';
+import {Screen} from '@/components/Screen';
+import {Placard} from '@/components/States';
+import {useLocalisation} from '@/context/Localisation';
+import {usePreferences} from '@/context/Preferences';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {ServerDialog} from './ServerDialog';
+import {useSignIn, useSignInStep} from './useSignIn';
 
 export function SignIn(): ReactNode {
   const {t} = useTranslation();
-  const {rtl} = useReader();
+  const {rtl} = useLocalisation();
   const {prefer} = usePreferences();
   const {server, wasRefused, wasErased} = useSignIn();
   const [step, setStep] = useSignInStep();

@@ -5,9 +5,9 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {request} from 'react-native-permissions';
 import QRCode from 'react-native-qrcode-svg';
-import {createTranslator} from '../../i18n';
-import {userAnswers} from '../../services/device/testing/phone';
-import {madeUpEntry, madeUpShop, madeUpUser} from '../../testing/madeUp';
+import {createTranslator} from '@/i18n';
+import {userAnswers} from '@/services/device/testing/phone';
+import {madeUpEntry, madeUpShop, madeUpUser} from '@/testing/madeUp';
 import {
   choose,
   press,
@@ -15,7 +15,7 @@ import {
   seen,
   signIn,
   type,
-} from '../../testing/renderApp';
+} from '@/testing/renderApp';
 
 const NOTE = '2 loaves, milk.';
 

@@ -1,9 +1,9 @@
 import type {Account} from '@credit-book/core';
 import type {ReactNode} from 'react';
-import {Screen} from '../../components/Screen';
-import {Unloaded} from '../../components/States';
-import {useCustomers, useShownAccount} from '../../hooks/useCustomers';
-import {ApiError} from '../../services/http/ApiError';
+import {Screen} from '@/components/Screen';
+import {Unloaded} from '@/components/States';
+import {useCustomers, useShownAccount} from '@/hooks/data/useCustomers';
+import {ApiError} from '@/services/http/ApiError';
 
 interface Props {
   accountId: string;

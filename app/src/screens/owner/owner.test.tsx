@@ -2,9 +2,9 @@
 import {expect, jest, test} from '@jest/globals';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
-import {userAnswers} from '../../services/device/testing/phone';
-import {cacheShelf} from '../../services/shelves';
-import {madeUpAccount, madeUpStore, madeUpUser} from '../../testing/madeUp';
+import {userAnswers} from '@/services/device/testing/phone';
+import {cacheShelf} from '@/services/shelves';
+import {madeUpAccount, madeUpStore, madeUpUser} from '@/testing/madeUp';
 import {
   choose,
   press,
@@ -12,7 +12,7 @@ import {
   seen,
   signIn,
   type,
-} from '../../testing/renderApp';
+} from '@/testing/renderApp';
 
 const user = madeUpUser({displayName: 'Omar Demo', roles: ['owner']});
 

@@ -2,22 +2,22 @@ import {toFils, type Account, type Store} from '@credit-book/core';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {FailureNotice, Notice, StaleNotice} from '../../components/Notice';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Unloaded, Waiting} from '../../components/States';
-import {Txt} from '../../components/Txt';
-import {useOutbox} from '../../context/Outbox';
-import {useConfirm} from '../../context/Prompts';
-import {useFormat} from '../../context/Reader';
-import {useCustomers} from '../../hooks/useCustomers';
-import {useErasure} from '../../hooks/useErasure';
-import {useOwnStoreQuery} from '../../hooks/useOwnStore';
-import {useShopAccounts} from '../../hooks/useShopAccounts';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {FailureNotice, Notice, StaleNotice} from '@/components/Notice';
+import {Row} from '@/components/Row';
+import {Screen} from '@/components/Screen';
+import {Unloaded, Waiting} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {useOutbox} from '@/context/Outbox';
+import {useConfirm} from '@/context/Prompts';
+import {useCustomers} from '@/hooks/data/useCustomers';
+import {useOwnStoreQuery} from '@/hooks/data/useOwnStoreQuery';
+import {useShopAccounts} from '@/hooks/data/useShopAccounts';
 import {LostLedgers} from './LostLedgers';
 import {ShopNameDialog} from './ShopNameDialog';
+import {useErasure} from './useErasure';
 
 /** Nobody may delete their data without first seeing the money that it concerns. */
 export function DeleteData(): ReactNode {

@@ -2,10 +2,10 @@ import {toFils, type Account, type Store} from '@credit-book/core';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {Notice, StaleNotice} from '../../components/Notice';
-import {Row} from '../../components/Row';
-import {useFormat} from '../../context/Reader';
+import {Card} from '@/components/Card';
+import {Notice, StaleNotice} from '@/components/Notice';
+import {Row} from '@/components/Row';
+import {useFormat} from '@/context/Localisation';
 
 interface Props {
   store: Store;

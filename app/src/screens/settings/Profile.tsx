@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {ProfileFields} from '../../components/ProfileFields';
-import {SaveNotice} from '../../components/SaveNotice';
-import {Screen} from '../../components/Screen';
-import {useFieldEditor} from '../../hooks/useEditor';
-import {useProfileForm} from '../../hooks/useProfileForm';
-import {useUser, useUserChange} from '../../hooks/useUser';
+import {Button} from '@/components/Button';
+import {ProfileFields} from '@/components/ProfileFields';
+import {SaveNotice} from '@/components/SaveNotice';
+import {Screen} from '@/components/Screen';
+import {useUser, useUserChange} from '@/hooks/data/useUser';
+import {useFieldEditor} from '@/hooks/forms/useEditor';
+import {useProfileForm} from '@/hooks/forms/useProfileForm';
 
 export function Profile(): ReactNode {
   const {t} = useTranslation();

@@ -1,12 +1,12 @@
 import {foldText, type Store} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../../components/Dialog';
-import {DialogButtons} from '../../components/DialogButtons';
-import {TextField} from '../../components/Field';
-import {Txt} from '../../components/Txt';
-import {useFormat} from '../../context/Reader';
-import {useDismissal} from '../../hooks/useDismissal';
+import {Dialog} from '@/components/Dialog';
+import {DialogButtons} from '@/components/DialogButtons';
+import {TextField} from '@/components/Field';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {useDismissal} from '@/hooks/useDismissal';
 
 interface Props {
   store: Store;

@@ -4,7 +4,7 @@ import {
   saveCredentials,
   type Credentials,
 } from '../credentials';
-import {exclusive} from '../device/exclusive';
+import {exclusive} from '../device/tabs/exclusive';
 import {ApiError, failedWith} from './ApiError';
 import type {Send} from './transport';
 

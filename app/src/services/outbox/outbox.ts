@@ -1,4 +1,4 @@
-import type {LocalPhoto} from '../device/types';
+import type {LocalPhoto} from '../device/pictures/types';
 import {
   findItem,
   rebased,
@@ -6,28 +6,28 @@ import {
   without,
   withoutOldBases,
 } from './contents';
-import {type Contents, type OutboxItem} from './format';
+import type {Contents, OutboxItem} from './format';
 import type {OutboxPorts} from './ports';
 import {createSender, type Sender} from './sender';
 import {openStorage, type OutboxStorage} from './storage';
 
 type Payload = OutboxItem['payload'];
 
-export interface Draft extends Omit<Payload, 'photo'> {
+export interface EntryInput extends Omit<Payload, 'photo'> {
   id: string;
   photo: LocalPhoto | null;
 }
 
 /** What is left out stays as it is. */
 export type Amendment = Partial<
-  Pick<Draft, 'amount' | 'note' | 'photo' | 'overLimitConfirmed'>
+  Pick<EntryInput, 'amount' | 'note' | 'photo' | 'overLimitConfirmed'>
 >;
 
 /** Whatever writes rejects if the device cannot store the change. */
 export interface Outbox
   extends Sender, Pick<OutboxStorage, 'snapshot' | 'subscribe'> {
   /** Resolves once the entry is stored, whatever the network does. */
-  save(draft: Draft): Promise<void>;
+  save(entry: EntryInput): Promise<void>;
   /** Changes an item and queues it again, under the same id. False if the server has it, or may have. */
   amend(id: string, amendment: Amendment): Promise<boolean>;
   /** False if the server has it, or may have. */
@@ -87,12 +87,12 @@ export function createOutbox(ports: OutboxPorts): Outbox {
     snapshot: storage.snapshot,
     subscribe: storage.subscribe,
 
-    async save({id, ...draft}) {
-      const photo = await keep(draft.photo);
+    async save({id, ...entry}) {
+      const photo = await keep(entry.photo);
       const item: OutboxItem = {
         id,
         kind: 'entry',
-        payload: {...draft, photo},
+        payload: {...entry, photo},
         state: 'queued',
         tries: 0,
         lastError: null,
@@ -102,7 +102,7 @@ export function createOutbox(ports: OutboxPorts): Outbox {
           ? contents
           : upToDate(
               {...contents, items: [...contents.items, item]},
-              draft.accountId,
+              entry.accountId,
             ),
       );
       sender.sendNow();

@@ -1,13 +1,11 @@
 import type {Account, Posting} from '@credit-book/core';
 import type {
-  Announce,
   DropKeptPhoto,
-  Exclusive,
   KeepPhoto,
-  OnAnnounce,
   OpenKeptPhoto,
   PhotoForm,
-} from '../device/types';
+} from '../device/pictures/types';
+import type {Announce, Exclusive, OnAnnounce} from '../device/tabs/types';
 import type {Repository} from '../repository';
 import type {Shelf} from '../shelves';
 

@@ -1,4 +1,4 @@
-import {backOff} from '../../utils/backOff';
+import {backOff} from '@/utils/backOff';
 import {attempt} from './attempt';
 import {nextToSend} from './contents';
 import type {OutboxPorts} from './ports';

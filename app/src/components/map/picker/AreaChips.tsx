@@ -2,20 +2,20 @@ import {isSameArea} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useReader} from '../../../context/Reader';
-import type {PinDraft} from '../../../hooks/map/usePinDraft';
-import {space} from '../../../theme/metrics';
-import {Chips} from '../../Chips';
-import {Txt} from '../../Txt';
+import {Chips} from '@/components/Chips';
+import {Txt} from '@/components/Txt';
+import {useLocalisation} from '@/context/Localisation';
+import {space} from '@/theme/metrics';
+import type {PinPlacing} from './usePinPlacing';
 
 /** The areas that the pin may be in, on one line so that the map keeps its size. */
 export function AreaChips({
-  draft: {area, offered, chooseArea},
+  placing: {area, offered, chooseArea},
 }: {
-  draft: PinDraft;
+  placing: PinPlacing;
 }): ReactNode {
   const {t} = useTranslation();
-  const {language} = useReader();
+  const {language} = useLocalisation();
   if (!area || offered.length < 2) return null;
   return (
     <ScrollView

@@ -11,20 +11,20 @@ import {useImperativeHandle, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePalette} from '../../../context/Look';
-import {useReader} from '../../../context/Reader';
-import {useAtlas} from '../../../hooks/map/useAtlas';
-import {usePinDraft} from '../../../hooks/map/usePinDraft';
-import {space} from '../../../theme/metrics';
-import {Button} from '../../Button';
-import {ConfirmDialog} from '../../ConfirmDialog';
-import {IconButton} from '../../IconButton';
+import {Button} from '@/components/Button';
+import {ConfirmDialog} from '@/components/ConfirmDialog';
+import {IconButton} from '@/components/IconButton';
+import {useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {useAtlas} from '@/hooks/data/useAtlas';
+import {space} from '@/theme/metrics';
 import {MapButton} from '../MapButton';
 import {PinMap} from '../PinMap';
 import type {PinPickerProps} from '../PinPicker';
 import {PickerHeader} from './PickerHeader';
 import {PickerSearch} from './PickerSearch';
 import {PinPanel} from './PinPanel';
+import {usePinPlacing} from './usePinPlacing';
 
 interface Props extends PinPickerProps {
   /** Receives what the back button or the Escape key should do. */
@@ -44,23 +44,23 @@ export function Picker({
   const {t} = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const {format, timeZone} = useReader();
+  const {format, timeZone} = useLocalisation();
   const atlas = useAtlas().data;
-  const draft = usePinDraft(atlas, initial);
-  const {pin, around} = draft;
-  const focus = draft.visiting ?? pin ?? draft.frame.centre;
+  const placing = usePinPlacing(atlas, initial);
+  const {pin, around} = placing;
+  const focus = placing.visiting ?? pin ?? placing.frame.centre;
   const [text, setText] = useState('');
   const [doubt, setDoubt] = useState<PinDoubt | null>(null);
   const [leaving, setLeaving] = useState(false);
 
-  const close = (): void => (draft.changed ? setLeaving(true) : onCancel());
+  const close = (): void => (placing.changed ? setLeaving(true) : onCancel());
   useImperativeHandle(backRef, () => (text ? () => setText('') : close));
 
   function keep(): void {
     // Without the atlas the grid cannot be checked, and the device's zone is the better guess.
     const zone = atlas ? zoneAt : () => timeZone;
     const {country} = around;
-    if (pin) onConfirm(spotAt(pin, {area: draft.area, country}, zone));
+    if (pin) onConfirm(spotAt(pin, {area: placing.area, country}, zone));
   }
 
   function confirm(): void {
@@ -76,8 +76,8 @@ export function Picker({
           onBrand
           icon="undo"
           label={t('map.picker.undo')}
-          disabled={!draft.canUndo}
-          onPress={draft.undo}
+          disabled={!placing.canUndo}
+          onPress={placing.undo}
         />
       </PickerHeader>
       <PickerSearch
@@ -85,22 +85,22 @@ export function Picker({
         onText={setText}
         places={atlas?.places ?? NO_PLACES}
         near={focus}
-        onPoint={draft.placeAt}
-        onPlace={draft.visit}>
+        onPoint={placing.placeAt}
+        onPlace={placing.visit}>
         <PinMap
           label={t('map.picker.map')}
           style={styles.fill}
-          frame={draft.frame}
+          frame={placing.frame}
           pins={pin ? [{id: 'shop', point: pin, label: t('map.pin')}] : []}
           selectedId="shop"
-          here={draft.here}
-          onPlacePin={draft.placeByHand}>
+          here={placing.here}
+          onPlacePin={placing.placeByHand}>
           <MapButton
             worded
             icon="my-location"
             label={t('map.myLocation')}
-            busy={draft.locating === 'waiting'}
-            onPress={draft.locate}
+            busy={placing.locating === 'waiting'}
+            onPress={placing.locate}
           />
         </PinMap>
         <View
@@ -114,7 +114,7 @@ export function Picker({
           ]}>
           <ScrollView contentContainerStyle={styles.words}>
             <PinPanel
-              draft={draft}
+              placing={placing}
               noStreets={
                 atlas !== undefined &&
                 !(focus === pin && around.atSea) &&
@@ -126,7 +126,7 @@ export function Picker({
             icon="check"
             title={t('map.picker.confirm')}
             // After a jump the pin is out of sight, and not what the owner is looking at.
-            disabled={!pin || draft.visiting !== null}
+            disabled={!pin || placing.visiting !== null}
             onPress={confirm}
           />
         </View>

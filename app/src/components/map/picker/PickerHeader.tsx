@@ -2,11 +2,11 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePalette} from '../../../context/Look';
-import {space} from '../../../theme/metrics';
-import {cappedText} from '../../../theme/textStyles';
-import {IconButton} from '../../IconButton';
-import {Txt} from '../../Txt';
+import {IconButton} from '@/components/IconButton';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
+import {cappedText} from '@/theme/textStyles';
 
 /** The app's blue header, which a modal does not get from the navigator. Its children end it. */
 export function PickerHeader({

@@ -7,14 +7,14 @@ import {
 import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
-import {usePalette} from '../../../context/Look';
-import {readClipboard} from '../../../services/device/clipboard';
-import {space} from '../../../theme/metrics';
-import {isLargeText} from '../../../theme/textStyles';
-import {TextField} from '../../Field';
-import {IconButton} from '../../IconButton';
-import {Notice} from '../../Notice';
-import {Row} from '../../Row';
+import {TextField} from '@/components/Field';
+import {IconButton} from '@/components/IconButton';
+import {Notice} from '@/components/Notice';
+import {Row} from '@/components/Row';
+import {usePalette} from '@/context/Look';
+import {readClipboard} from '@/services/device/clipboard';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {PlaceRows} from '../PlaceRows';
 import {coordinatesText} from './PinPanel';
 

@@ -2,15 +2,15 @@ import type {Point} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useReader} from '../../../context/Reader';
-import type {PinDraft} from '../../../hooks/map/usePinDraft';
-import {space, TOUCH} from '../../../theme/metrics';
-import {isLargeText} from '../../../theme/textStyles';
-import {Icon} from '../../Icon';
-import {Notice} from '../../Notice';
-import {Txt} from '../../Txt';
+import {Icon} from '@/components/Icon';
+import {Notice} from '@/components/Notice';
+import {Txt} from '@/components/Txt';
+import {useLocalisation} from '@/context/Localisation';
+import {space, TOUCH} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {PositionNotice} from '../PositionNotice';
 import {AreaChips} from './AreaChips';
+import type {PinPlacing} from './usePinPlacing';
 
 /** Worse than this, a position may be a neighbour's door. */
 const ROUGH_METRES = 30;
@@ -20,12 +20,12 @@ export function coordinatesText({lat, lng}: Point): string {
   return `\u2066${lat.toFixed(6)}, ${lng.toFixed(6)}\u2069`;
 }
 
-function useWording({pin, around, area, visiting}: PinDraft): {
+function useWording({pin, around, area, visiting}: PinPlacing): {
   title: string;
   detail: string;
 } {
   const {t} = useTranslation();
-  const {language} = useReader();
+  const {language} = useLocalisation();
   if (visiting) {
     return {
       title:
@@ -53,15 +53,15 @@ function useWording({pin, around, area, visiting}: PinDraft): {
 
 /** Says where the pin is and what to do next. */
 export function PinPanel({
-  draft,
+  placing,
   noStreets,
 }: {
-  draft: PinDraft;
+  placing: PinPlacing;
   noStreets: boolean;
 }): ReactNode {
   const {t} = useTranslation();
-  const {title, detail} = useWording(draft);
-  const {pin, visiting, locating} = draft;
+  const {title, detail} = useWording(placing);
+  const {pin, visiting, locating} = placing;
   const showsPin = pin && !visiting;
   const failure =
     locating === 'idle' || locating === 'waiting' ? null : locating;
@@ -83,7 +83,7 @@ export function PinPanel({
             )}
           </View>
         </View>
-        {showsPin && <AreaChips draft={draft} />}
+        {showsPin && <AreaChips placing={placing} />}
       </View>
       {noStreets && !failure && <Notice text={t('map.picker.noStreets')} />}
     </>

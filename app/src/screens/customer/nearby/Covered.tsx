@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../../../context/Look';
+import {usePalette} from '@/context/Look';
 
 /** Lays `by` over its children, which stay as they were, scrolled to the same place. */
 export function Covered({

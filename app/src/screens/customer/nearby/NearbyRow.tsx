@@ -1,14 +1,14 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {ShopLogo} from '../../../components/shop/ShopLogo';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {useReader} from '../../../context/Reader';
-import type {NearbyShop} from '../../../hooks/map/useNearbyShops';
-import {space} from '../../../theme/metrics';
-import {isLargeText} from '../../../theme/textStyles';
+import {Card} from '@/components/Card';
+import {ShopLogo} from '@/components/shop/ShopLogo';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {useLocalisation} from '@/context/Localisation';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
+import type {NearbyShop} from './useNearbyShops';
 
 interface Props {
   shop: NearbyShop;
@@ -23,7 +23,7 @@ export const NearbyRow = memo(function Row({
   onSelect,
 }: Props): ReactNode {
   const {t} = useTranslation();
-  const {format, language} = useReader();
+  const {format, language} = useLocalisation();
   const facts = [t(`store.category.${store.category}`), store.area?.[language]];
   const stacked = isLargeText();
   return (

@@ -2,21 +2,21 @@ import {homeCentre, type Place} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
-import {PositionNotice} from '../../../components/map/PositionNotice';
-import {Screen} from '../../../components/Screen';
-import {Placard} from '../../../components/States';
-import {Txt} from '../../../components/Txt';
-import {useReader} from '../../../context/Reader';
-import {usePosition} from '../../../hooks/map/useNearbyShops';
-import {space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {PositionNotice} from '@/components/map/PositionNotice';
+import {Screen} from '@/components/Screen';
+import {Placard} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {useLocalisation} from '@/context/Localisation';
+import {space} from '@/theme/metrics';
 import {AreaSearch} from './AreaSearch';
 import {ShopsAround} from './ShopsAround';
+import {usePosition} from './useNearbyShops';
 
 /** The shops around the device, or around an area that the customer names. */
 export function NearbyShops(): ReactNode {
   const {t} = useTranslation();
-  const reader = useReader();
+  const localisation = useLocalisation();
   const {data: position, refetch, isFetching: locating} = usePosition();
   const here = position?.status === 'found' ? position : undefined;
   const [query, setQuery] = useState('');
@@ -38,15 +38,15 @@ export function NearbyShops(): ReactNode {
       <AreaSearch
         query={query}
         settled={place !== undefined}
-        near={here ?? homeCentre(reader)}
+        near={here ?? homeCentre(localisation)}
         onType={search}
-        onPick={picked => search(picked[reader.language], picked)}>
+        onPick={picked => search(picked[localisation.language], picked)}>
         {origin ? (
           <ShopsAround
             key={place ? `${place.lat} ${place.lng}` : 'here'}
             origin={origin}
             here={here}
-            area={place?.[reader.language]}
+            area={place?.[localisation.language]}
             locating={locating && !place}
             onLocate={locate}
           />

@@ -3,25 +3,22 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {LONG_LIST} from '../../../components/ledger/longList';
-import {PinMap, type MapFrame} from '../../../components/map';
-import {MapButton} from '../../../components/map/MapButton';
-import type {Here} from '../../../components/map/types';
-import {StaleNotice} from '../../../components/Notice';
-import {Unloaded} from '../../../components/States';
-import {Txt} from '../../../components/Txt';
-import {useFormat} from '../../../context/Reader';
-import {
-  useNearbyShops,
-  type NearbyShop,
-} from '../../../hooks/map/useNearbyShops';
-import {failedWith} from '../../../services/http/ApiError';
-import {space} from '../../../theme/metrics';
-import {isLargeText} from '../../../theme/textStyles';
+import {LONG_LIST} from '@/components/ledger/longList';
+import {PinMap, type MapFrame} from '@/components/map';
+import {MapButton} from '@/components/map/MapButton';
+import type {Here} from '@/components/map/types';
+import {StaleNotice} from '@/components/Notice';
+import {Unloaded} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {failedWith} from '@/services/http/ApiError';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {ChosenShop} from './ChosenShop';
 import {Covered} from './Covered';
 import {NearbyRow} from './NearbyRow';
 import {NeedsConnection} from './NeedsConnection';
+import {useNearbyShops, type NearbyShop} from './useNearbyShops';
 
 interface Props {
   origin: Point;

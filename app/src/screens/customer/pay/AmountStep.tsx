@@ -8,19 +8,19 @@ import {
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {CurrencyUnit} from '../../../components/CurrencyUnit';
-import {FormField} from '../../../components/Field';
-import {FailureNotice, Notice} from '../../../components/Notice';
-import {RadioRow} from '../../../components/Row';
-import {Screen} from '../../../components/Screen';
-import {Txt} from '../../../components/Txt';
-import {useFormat} from '../../../context/Reader';
-import {usePayForm, type PayAttempt} from '../../../hooks/usePayForm';
-import {space} from '../../../theme/metrics';
-import {isLargeText} from '../../../theme/textStyles';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {CurrencyUnit} from '@/components/CurrencyUnit';
+import {FormField} from '@/components/Field';
+import {FailureNotice, Notice} from '@/components/Notice';
+import {RadioRow} from '@/components/Row';
+import {Screen} from '@/components/Screen';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {ShopPayments} from './ShopPayments';
+import {usePayForm, type PayAttempt} from './usePayForm';
 
 /** Continue comes up where Pay was, under the second half of a double tap. */
 const DOUBLE_TAP_MS = 700;

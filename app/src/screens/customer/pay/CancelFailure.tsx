@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
-import {useErrorText} from '../../../hooks/useErrorText';
+import {Notice} from '@/components/Notice';
+import {useErrorText} from '@/hooks/useErrorText';
 
 /** Nothing while there is no error. */
 export function CancelFailure({error}: {error: unknown}): ReactNode {

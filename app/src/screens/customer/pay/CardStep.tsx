@@ -7,18 +7,18 @@ import type {
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {CardForm} from '../../../components/device/CardForm';
-import {Notice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {Tag} from '../../../components/Tag';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {useFormat, useReader} from '../../../context/Reader';
-import {useCancelOnLeaving} from '../../../hooks/useCancelOnLeaving';
-import {useCardPayment} from '../../../hooks/useCardPayment';
-import {space} from '../../../theme/metrics';
+import {CardForm} from '@/components/device/cardForm/CardForm';
+import {Notice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {Tag} from '@/components/Tag';
+import {Txt} from '@/components/Txt';
+import {useFormat, useLocalisation} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
 import {CancelFailure} from './CancelFailure';
 import {PaymentOutcome, PaymentTrouble} from './Outcomes';
+import {useCancelOnLeaving} from './useCancelOnLeaving';
+import {useCardPayment} from './useCardPayment';
 
 interface Props {
   shop: ShopAccount;
@@ -135,7 +135,7 @@ function Form({
   onError(): void;
 }): ReactNode {
   const {t} = useTranslation();
-  const {language, digits, decimalMark} = useReader();
+  const {language, digits, decimalMark} = useLocalisation();
   const theme = usePalette().dark ? 'dark' : 'light';
   const look: SandboxLook = {language, digits, decimalMark, theme};
   const query = Object.entries(look)

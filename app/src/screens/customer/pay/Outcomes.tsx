@@ -9,15 +9,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {Placard} from '../../../components/States';
-import {useFormat} from '../../../context/Reader';
-import {useEndingSeen} from '../../../hooks/useCardPayment';
-import type {BookScreenProps} from '../../../navigation/routes';
-import {space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {Placard} from '@/components/States';
+import {useFormat} from '@/context/Localisation';
+import type {BookScreenProps} from '@/navigation/routes';
+import {space} from '@/theme/metrics';
 import {STAGE_LOOKS} from './paymentWords';
+import {useEndingSeen} from './useCardPayment';
 
 interface EndingProps {
   accountId: string;

@@ -1,8 +1,8 @@
 import {expect, jest, test} from '@jest/globals';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {ApiError} from '../../../services/http/ApiError';
-import {madeUpAccount, madeUpStore, madeUpUser} from '../../../testing/madeUp';
-import {press, renderApp, seen, signIn} from '../../../testing/renderApp';
+import {ApiError} from '@/services/http/ApiError';
+import {madeUpAccount, madeUpStore, madeUpUser} from '@/testing/madeUp';
+import {press, renderApp, seen, signIn} from '@/testing/renderApp';
 
 const owing = balance => ({
   ...madeUpAccount({balance}),

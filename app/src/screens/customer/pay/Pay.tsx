@@ -10,18 +10,18 @@ import {
 } from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StaleNotice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {Placard, Unloaded} from '../../../components/States';
-import {useFormat} from '../../../context/Reader';
-import type {PayAttempt} from '../../../hooks/usePayForm';
-import {useShopAccounts} from '../../../hooks/useShopAccounts';
-import type {BookScreenProps} from '../../../navigation/routes';
+import {StaleNotice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {Placard, Unloaded} from '@/components/States';
+import {useFormat} from '@/context/Localisation';
+import {useShopAccounts} from '@/hooks/data/useShopAccounts';
+import type {BookScreenProps} from '@/navigation/routes';
 import {AmountStep} from './AmountStep';
 import {CardStep} from './CardStep';
 import {Ending, PaymentTrouble} from './Outcomes';
 import {paymentsOf} from './paymentWords';
 import {ShopPayments} from './ShopPayments';
+import type {PayAttempt} from './usePayForm';
 
 export function Pay({route, navigation}: BookScreenProps<'Pay'>): ReactNode {
   const {accountId, paymentId: resumedId} = route.params;

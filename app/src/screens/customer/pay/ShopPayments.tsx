@@ -8,14 +8,14 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {FailureNotice, Notice} from '../../../components/Notice';
-import {useConfirm} from '../../../context/Prompts';
-import {useFormat} from '../../../context/Reader';
-import {useCancelPayment, useEndingSeen} from '../../../hooks/useCardPayment';
+import {Button, ButtonRow} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
+import {FailureNotice, Notice} from '@/components/Notice';
+import {useFormat} from '@/context/Localisation';
+import {useConfirm} from '@/context/Prompts';
 import {CancelFailure} from './CancelFailure';
 import {paymentLine, paymentsOf, STAGE_LOOKS} from './paymentWords';
+import {useCancelPayment, useEndingSeen} from './useCardPayment';
 
 interface Props {
   shop: ShopAccount;

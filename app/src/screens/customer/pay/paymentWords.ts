@@ -6,9 +6,9 @@ import {
   type ShopPayment,
 } from '@credit-book/core';
 import type {TFunction} from 'i18next';
-import type {IconName} from '../../../components/Icon';
-import type {Format} from '../../../i18n/format';
-import type {Tone} from '../../../theme/palette';
+import type {IconName} from '@/components/Icon';
+import type {Format} from '@/i18n/format';
+import type {Tone} from '@/theme/palette';
 
 export const STAGE_LOOKS = {
   open: {icon: 'hourglass-top', tone: 'accent'},

@@ -1,20 +1,16 @@
 import {lazy, Suspense, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, ButtonRow} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {
-  FailureNotice,
-  Notice,
-  PermissionNotice,
-} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {Waiting} from '../../../components/States';
-import {Txt} from '../../../components/Txt';
-import {useConfirm, useToast} from '../../../context/Prompts';
-import {useQrReset, useUser} from '../../../hooks/useUser';
-import {savePng, sharePng} from '../../../services/device/pictureExport';
-import {RADIUS} from '../../../theme/metrics';
+import {Button, ButtonRow} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {FailureNotice, Notice, PermissionNotice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {Waiting} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {useConfirm, useToast} from '@/context/Prompts';
+import {useQrReset, useUser} from '@/hooks/data/useUser';
+import {savePng, sharePng} from '@/services/device/pictures/pictureExport';
+import {RADIUS} from '@/theme/metrics';
 import type {CardHandle} from './cardLayout';
 
 const QrPicture = lazy(() => import('./QrPicture'));

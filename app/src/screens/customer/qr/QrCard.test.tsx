@@ -3,7 +3,7 @@ import {render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, {TSpan} from 'react-native-svg';
-import {backToIos, onAndroid} from '../../../services/device/testing/phone';
+import {backToIos, onAndroid} from '@/services/device/testing/phone';
 import QrCard from './QrCard';
 
 afterEach(backToIos);

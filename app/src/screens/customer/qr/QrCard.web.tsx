@@ -1,9 +1,9 @@
 import {useImperativeHandle, useRef, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type Svg from 'react-native-svg';
-import {base64File} from '../../../services/device/base64File.web';
-import {fontFamily} from '../../../theme/typeface';
-import {directionOf} from '../../../utils/direction';
+import {base64File} from '@/services/device/pictures/base64File.web';
+import {fontFamily} from '@/theme/typeface';
+import {directionOf} from '@/utils/direction';
 import {CARD, cardLines, type CardLine, type CardProps} from './cardLayout';
 import QrPicture from './QrPicture';
 

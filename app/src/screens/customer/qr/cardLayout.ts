@@ -1,5 +1,5 @@
 import type {Ref} from 'react';
-import {lightPalette as paper} from '../../../theme/palette';
+import {lightPalette as paper} from '@/theme/palette';
 
 export interface CardHandle {
   /** The picture as base64, or nothing if it could not be drawn. */

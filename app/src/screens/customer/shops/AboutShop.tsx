@@ -2,14 +2,14 @@ import type {ShopAccount} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {IconButton} from '../../../components/IconButton';
-import {ShopCard, useHoursWords} from '../../../components/shop';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {useShopContact} from '../../../hooks/useShopContact';
-import {space} from '../../../theme/metrics';
+import {Card} from '@/components/Card';
+import {Icon} from '@/components/Icon';
+import {IconButton} from '@/components/IconButton';
+import {ShopCard, useHoursWords} from '@/components/shop';
+import {useShopContact} from '@/components/shop/useShopContact';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {space} from '@/theme/metrics';
 
 interface Props {
   store: ShopAccount['store'];

@@ -1,9 +1,9 @@
 import type {ShopPosition} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {PILL, space} from '../../../theme/metrics';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {PILL, space} from '@/theme/metrics';
 import {useShopWords} from './shopWords';
 
 /** How much of the limit is used, with the figures under it. */

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {space} from '../../../theme/metrics';
-import {textScale} from '../../../theme/typeface';
+import {Icon} from '@/components/Icon';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
+import {textScale} from '@/theme/typeface';
 import type {Fact} from './shopWords';
 
 const LINE_HEIGHT = 20;

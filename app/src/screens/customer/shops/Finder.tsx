@@ -2,13 +2,13 @@ import {SHOP_SORTS} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {IconButton} from '../../../components/IconButton';
-import {RadioRow} from '../../../components/Row';
-import {SearchBox} from '../../../components/SearchBox';
-import type {ShopFinder} from '../../../hooks/useShopList';
-import {space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {IconButton} from '@/components/IconButton';
+import {RadioRow} from '@/components/Row';
+import {SearchBox} from '@/components/SearchBox';
+import {space} from '@/theme/metrics';
+import type {ShopFinder} from './useShopList';
 
 /** The box, once it has been asked for. */
 export function ShopSearch({search, setSearch}: ShopFinder): ReactNode {

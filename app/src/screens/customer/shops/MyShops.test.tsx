@@ -1,10 +1,10 @@
 import {addDays, numberStyleFor, shopPosition} from '@credit-book/core';
 import {expect, test} from '@jest/globals';
 import {act, screen} from '@testing-library/react-native';
-import {createTranslator} from '../../../i18n';
-import {createFormat} from '../../../i18n/format';
-import {madeUpShop, madeUpUser, today} from '../../../testing/madeUp';
-import {press, renderApp, seen, signIn} from '../../../testing/renderApp';
+import {createTranslator} from '@/i18n';
+import {createFormat} from '@/i18n/format';
+import {madeUpShop, madeUpUser, today} from '@/testing/madeUp';
+import {press, renderApp, seen, signIn} from '@/testing/renderApp';
 import {shopWords} from './shopWords';
 
 function inArabic() {

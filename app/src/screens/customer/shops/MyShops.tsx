@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, type ReactNode} from 'react';
-import {Screen} from '../../../components/Screen';
-import {Unloaded} from '../../../components/States';
-import {useShopAccounts} from '../../../hooks/useShopAccounts';
+import {Screen} from '@/components/Screen';
+import {Unloaded} from '@/components/States';
+import {useShopAccounts} from '@/hooks/data/useShopAccounts';
 import {Placeholders} from './Placeholders';
 import {ShopList} from './ShopList';
 import {HeaderShortcuts} from './Shortcuts';

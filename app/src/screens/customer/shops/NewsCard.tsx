@@ -2,10 +2,10 @@ import type {ShopAccount} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {RADIUS, space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {RADIUS, space} from '@/theme/metrics';
 import {useChangeWords} from './changeWords';
 
 /** More would push the entries off the first screen. */

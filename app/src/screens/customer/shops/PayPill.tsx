@@ -3,11 +3,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {useFormat} from '../../../context/Reader';
-import {PILL, space} from '../../../theme/metrics';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {PILL, space} from '@/theme/metrics';
 
 export const PAY_PILL_WIDTH = 60;
 

@@ -2,13 +2,13 @@ import type {ShopPosition} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {Icon} from '../../../components/Icon';
-import {ScoreBadge} from '../../../components/Tag';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Icon} from '@/components/Icon';
+import {ScoreBadge} from '@/components/Tag';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {space} from '@/theme/metrics';
 import {useShopWords} from './shopWords';
 
 /** The score. A tap says why it is what it is, and the way back to the best. */

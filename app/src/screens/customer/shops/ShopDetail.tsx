@@ -9,25 +9,25 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useLayoutEffect, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {EntryList} from '../../../components/ledger/EntryList';
-import {FailureNotice, Notice, StaleNotice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {Placard, Unloaded} from '../../../components/States';
-import {useLeaveShop} from '../../../hooks/useLeaveShop';
-import {useLedger} from '../../../hooks/useLedger';
-import {useNow} from '../../../hooks/useNow';
-import {useShopAccounts} from '../../../hooks/useShopAccounts';
-import {useShopNews} from '../../../hooks/useShopNews';
-import type {BookScreenProps} from '../../../navigation/routes';
-import {space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
+import {EntryList} from '@/components/ledger/EntryList';
+import {FailureNotice, Notice, StaleNotice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {Placard, Unloaded} from '@/components/States';
+import {useLedger} from '@/hooks/data/useLedger';
+import {useShopAccounts} from '@/hooks/data/useShopAccounts';
+import {useNow} from '@/hooks/useNow';
+import type {BookScreenProps} from '@/navigation/routes';
+import {space} from '@/theme/metrics';
 import {ShopPayments} from '../pay/ShopPayments';
 import {AboutShop} from './AboutShop';
 import {BalanceCard} from './BalanceCard';
 import {NewsCard} from './NewsCard';
 import {ShopMenu} from './ShopMenu';
 import {useShopWords} from './shopWords';
+import {useLeaveShop} from './useLeaveShop';
+import {useShopNews} from './useShopNews';
 
 export function ShopDetail({
   route,

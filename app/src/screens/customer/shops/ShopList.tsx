@@ -16,20 +16,20 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {IconButton} from '../../../components/IconButton';
-import {StaleNotice} from '../../../components/Notice';
-import {PullToRefresh} from '../../../components/PullToRefresh';
-import {Placard} from '../../../components/States';
-import {Tag} from '../../../components/Tag';
-import {Txt} from '../../../components/Txt';
-import {useFormat} from '../../../context/Reader';
-import {useNow} from '../../../hooks/useNow';
-import {useShopList} from '../../../hooks/useShopList';
-import {space} from '../../../theme/metrics';
+import {IconButton} from '@/components/IconButton';
+import {StaleNotice} from '@/components/Notice';
+import {PullToRefresh} from '@/components/PullToRefresh';
+import {Placard} from '@/components/States';
+import {Tag} from '@/components/Tag';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {useNow} from '@/hooks/useNow';
+import {space} from '@/theme/metrics';
 import {FinderButtons, ShopSearch} from './Finder';
 import {ShopRow} from './ShopRow';
 import {StartButtons} from './Shortcuts';
 import {SummaryCard} from './SummaryCard';
+import {useShopList} from './useShopList';
 
 interface Props {
   accounts: ShopAccount[];

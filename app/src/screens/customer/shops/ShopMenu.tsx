@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {Row} from '../../../components/Row';
-import {useDismissal} from '../../../hooks/useDismissal';
-import type {Leaving} from '../../../hooks/useLeaveShop';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Row} from '@/components/Row';
+import {useDismissal} from '@/hooks/useDismissal';
+import type {Leaving} from './useLeaveShop';
 
 interface Props {
   title: string;

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {HeaderButton} from '../../../components/HeaderButton';
-import {space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {HeaderButton} from '@/components/HeaderButton';
+import {space} from '@/theme/metrics';
 
 const SHORTCUTS = [
   {screen: 'MyQr', icon: 'qr-code-2', title: 'common.tabs.myQr'},

@@ -2,13 +2,13 @@ import type {CurrencyTotal, ShopsSummary} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {MoneyFigure} from '../../../components/MoneyFigure';
-import {Tag} from '../../../components/Tag';
-import {Txt} from '../../../components/Txt';
-import {useFormat} from '../../../context/Reader';
-import {space} from '../../../theme/metrics';
+import {Card} from '@/components/Card';
+import {Icon} from '@/components/Icon';
+import {MoneyFigure} from '@/components/MoneyFigure';
+import {Tag} from '@/components/Tag';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {space} from '@/theme/metrics';
 import {ComingPayments} from './ComingPayments';
 
 interface Props {

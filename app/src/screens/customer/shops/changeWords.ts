@@ -8,8 +8,8 @@ import {
 import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../../context/Reader';
-import type {Format} from '../../../i18n/format';
+import {useFormat} from '@/context/Localisation';
+import type {Format} from '@/i18n/format';
 
 type Changed = Pick<ShopAccount, 'changes' | 'currency' | 'asOf'>;
 

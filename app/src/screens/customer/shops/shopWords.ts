@@ -13,10 +13,10 @@ import {
 import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {IconName} from '../../../components/Icon';
-import {useReader, type Reader} from '../../../context/Reader';
-import type {Tone} from '../../../theme/palette';
-import {isolate} from '../../../utils/isolate';
+import type {IconName} from '@/components/Icon';
+import {useLocalisation, type Localisation} from '@/context/Localisation';
+import {isolate} from '@/i18n/isolate';
+import type {Tone} from '@/theme/palette';
 import {paymentFact} from '../pay/paymentWords';
 
 export interface Fact {
@@ -70,7 +70,7 @@ export interface ShopWords {
 
 export function shopWords(
   t: TFunction,
-  {format}: Pick<Reader, 'format'>,
+  {format}: Pick<Localisation, 'format'>,
 ): ShopWords {
   const dated = (
     {account}: ShopPosition,
@@ -208,6 +208,6 @@ export function shopWords(
 
 export function useShopWords(): ShopWords {
   const {t} = useTranslation();
-  const reader = useReader();
-  return useMemo(() => shopWords(t, reader), [t, reader]);
+  const localisation = useLocalisation();
+  return useMemo(() => shopWords(t, localisation), [t, localisation]);
 }

@@ -2,13 +2,13 @@ import {addDays, type Day} from '@credit-book/core';
 import {lazy, Suspense, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CrashGuard} from '../../../components/CrashGuard';
-import {IconButton} from '../../../components/IconButton';
-import {Waiting} from '../../../components/States';
-import {Txt} from '../../../components/Txt';
-import {useFormat} from '../../../context/Reader';
-import {space, TOUCH} from '../../../theme/metrics';
-import {cappedText} from '../../../theme/textStyles';
+import {CrashGuard} from '@/components/CrashGuard';
+import {IconButton} from '@/components/IconButton';
+import {Waiting} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {space, TOUCH} from '@/theme/metrics';
+import {cappedText} from '@/theme/textStyles';
 import type {DayChoice} from './MonthGrid';
 
 const MonthGrid = lazy(async () => ({

@@ -3,12 +3,12 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type {DateData, Theme} from 'react-native-calendars/src/types';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {useFormat} from '../../../context/Reader';
-import {TOUCH} from '../../../theme/metrics';
-import {cappedText} from '../../../theme/textStyles';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {TOUCH} from '@/theme/metrics';
+import {cappedText} from '@/theme/textStyles';
 
 export interface DayChoice {
   /** The chosen days, both included. */

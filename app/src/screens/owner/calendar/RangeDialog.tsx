@@ -1,9 +1,9 @@
 import type {Day} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {Txt} from '../../../components/Txt';
+import {Button, ButtonRow} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {Txt} from '@/components/Txt';
 import {DayPicker} from './DayPicker';
 
 export interface DayRange {

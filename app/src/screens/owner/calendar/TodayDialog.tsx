@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../../../components/Dialog';
-import {DialogButtons} from '../../../components/DialogButtons';
-import {Txt} from '../../../components/Txt';
-import type {DayQuestion} from '../../../hooks/useEntryTime';
+import {Dialog} from '@/components/Dialog';
+import {DialogButtons} from '@/components/DialogButtons';
+import {Txt} from '@/components/Txt';
+import type {DayQuestion} from '../entry/useEntryTime';
 import {DayPicker} from './DayPicker';
 
 export function TodayDialog({earliest, answer}: DayQuestion): ReactNode {

@@ -1,18 +1,18 @@
 import type {Account} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Chips} from '../../../components/Chips';
-import {FailureNotice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {useConfirm, useToast} from '../../../context/Prompts';
-import {useCustomerForm, useOpenAccount} from '../../../hooks/useCustomerForm';
-import {useAccountChange} from '../../../hooks/useCustomers';
-import {useErrorText} from '../../../hooks/useErrorText';
-import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
-import type {BookScreenProps} from '../../../navigation/routes';
+import {Button} from '@/components/Button';
+import {Chips} from '@/components/Chips';
+import {FailureNotice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {useConfirm, useToast} from '@/context/Prompts';
+import {useAccountChange} from '@/hooks/data/useCustomers';
+import {useLeaveGuard} from '@/hooks/forms/useLeaveGuard';
+import {useErrorText} from '@/hooks/useErrorText';
+import type {BookScreenProps} from '@/navigation/routes';
 import {CodeScanner} from './CodeScanner';
 import {CustomerFields} from './CustomerFields';
+import {useCustomerForm, useOpenAccount} from './useCustomerForm';
 
 export function AddCustomer({
   navigation,

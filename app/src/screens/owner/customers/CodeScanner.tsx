@@ -3,21 +3,17 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
-import {QrScanner} from '../../../components/device/QrScanner';
-import type {ScannerFault} from '../../../components/device/types';
-import {Dialog} from '../../../components/Dialog';
-import {
-  FailureNotice,
-  Notice,
-  PermissionNotice,
-} from '../../../components/Notice';
-import {Waiting} from '../../../components/States';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {useLinking} from '../../../hooks/useLinking';
-import {failedWith} from '../../../services/http/ApiError';
-import {RADIUS} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {QrScanner} from '@/components/device/qrScanner/QrScanner';
+import type {ScannerFault} from '@/components/device/qrScanner/types';
+import {Dialog} from '@/components/Dialog';
+import {FailureNotice, Notice, PermissionNotice} from '@/components/Notice';
+import {Waiting} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {failedWith} from '@/services/http/ApiError';
+import {RADIUS} from '@/theme/metrics';
+import {useLinking} from './useLinking';
 
 interface Props {
   /** The ledger to link. Without one, the scanned person gets their own. */

@@ -2,13 +2,13 @@ import {nextDueDate, typedDueDay} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {CurrencyUnit} from '../../../components/CurrencyUnit';
-import {FormField} from '../../../components/Field';
-import {useFormat} from '../../../context/Reader';
-import type {CustomerForm} from '../../../hooks/useCustomerForm';
-import {useToday} from '../../../hooks/useNow';
-import {useOwnStore} from '../../../hooks/useOwnStore';
+import {Card} from '@/components/Card';
+import {CurrencyUnit} from '@/components/CurrencyUnit';
+import {FormField} from '@/components/Field';
+import {useFormat} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
+import {useToday} from '@/hooks/useNow';
+import type {CustomerForm} from './useCustomerForm';
 
 interface Props {
   form: CustomerForm;

@@ -3,15 +3,15 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ScoreBadge, Tag, TagRow} from '../../../components/Tag';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {useOutbox} from '../../../context/Outbox';
-import {useFormat} from '../../../context/Reader';
-import {isPending} from '../../../services/outbox/contents';
-import {CARD_SHADOW, RADIUS, space} from '../../../theme/metrics';
-import {isLargeText} from '../../../theme/textStyles';
+import {ScoreBadge, Tag, TagRow} from '@/components/Tag';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {useOutbox} from '@/context/Outbox';
+import {isPending} from '@/services/outbox/contents';
+import {CARD_SHADOW, RADIUS, space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 
 interface Props {
   account: Account;

@@ -10,19 +10,19 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {Chips} from '../../../components/Chips';
-import {LONG_LIST} from '../../../components/ledger/longList';
-import {usePull} from '../../../components/ledger/usePull';
-import {StaleNotice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {SearchBox} from '../../../components/SearchBox';
-import {Placard, Unloaded} from '../../../components/States';
+import {Chips} from '@/components/Chips';
+import {LONG_LIST} from '@/components/ledger/longList';
+import {usePull} from '@/components/ledger/usePull';
+import {StaleNotice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {SearchBox} from '@/components/SearchBox';
+import {Placard, Unloaded} from '@/components/States';
 import {
   useCustomers,
   useCustomerSearch,
   useShownAccount,
-} from '../../../hooks/useCustomers';
-import {space} from '../../../theme/metrics';
+} from '@/hooks/data/useCustomers';
+import {space} from '@/theme/metrics';
 import {UnsentNotice} from '../outbox/UnsentNotice';
 import {CustomerRow} from './CustomerRow';
 import {AddButton, CLEAR_OF_ADD, HistoryButton} from './Shortcuts';

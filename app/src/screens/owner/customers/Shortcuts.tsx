@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
-import {HeaderButton} from '../../../components/HeaderButton';
-import {IconButton} from '../../../components/IconButton';
-import {usePalette} from '../../../context/Look';
-import {FLOATING_SHADOW, PILL, space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {HeaderButton} from '@/components/HeaderButton';
+import {IconButton} from '@/components/IconButton';
+import {usePalette} from '@/context/Look';
+import {FLOATING_SHADOW, PILL, space} from '@/theme/metrics';
 
 const ROUND_SIZE = 56;
 

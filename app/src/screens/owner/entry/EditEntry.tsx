@@ -1,14 +1,14 @@
 import type {Account, Entry} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
-import {SaveNotice} from '../../../components/SaveNotice';
-import {useFieldEditor} from '../../../hooks/useEditor';
-import {useEntry, useEntryChange} from '../../../hooks/useEntry';
-import {useEntryForm, type EntryValues} from '../../../hooks/useEntryForm';
-import {usePicture} from '../../../hooks/usePicture';
-import type {BookScreenProps} from '../../../navigation/routes';
-import {failedWith} from '../../../services/http/ApiError';
+import {SaveNotice} from '@/components/SaveNotice';
+import {useEntry, useEntryChange} from '@/hooks/data/useEntry';
+import {usePicture} from '@/hooks/data/usePicture';
+import {useFieldEditor} from '@/hooks/forms/useEditor';
+import type {BookScreenProps} from '@/navigation/routes';
+import {failedWith} from '@/services/http/ApiError';
 import {WithCustomer} from '../WithCustomer';
 import {EntryScreen} from './EntryForm';
+import {useEntryForm, type EntryValues} from './useEntryForm';
 import {useOverLimitQuestion} from './useOverLimitQuestion';
 
 function Correction({

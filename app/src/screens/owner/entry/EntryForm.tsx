@@ -4,25 +4,21 @@ import {useRef, useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {CurrencyUnit} from '../../../components/CurrencyUnit';
-import {FormField} from '../../../components/Field';
-import {FailureNotice, Notice} from '../../../components/Notice';
-import {PhotoChooser} from '../../../components/PhotoChooser';
-import {Screen} from '../../../components/Screen';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {useFormat} from '../../../context/Reader';
-import {
-  useEntryForm,
-  type EntryFields,
-  type EntryValues,
-} from '../../../hooks/useEntryForm';
-import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
-import type {LocalPhoto} from '../../../services/device/types';
-import {ApiError} from '../../../services/http/ApiError';
-import {RADIUS} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {CurrencyUnit} from '@/components/CurrencyUnit';
+import {FormField} from '@/components/Field';
+import {FailureNotice, Notice} from '@/components/Notice';
+import {PhotoChooser} from '@/components/PhotoChooser';
+import {Screen} from '@/components/Screen';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {useLeaveGuard} from '@/hooks/forms/useLeaveGuard';
+import type {LocalPhoto} from '@/services/device/pictures/types';
+import {ApiError} from '@/services/http/ApiError';
+import {RADIUS} from '@/theme/metrics';
+import {useEntryForm, type EntryFields, type EntryValues} from './useEntryForm';
 
 export type {EntryValues};
 

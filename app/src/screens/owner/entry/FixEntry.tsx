@@ -1,15 +1,12 @@
 import type {Account} from '@credit-book/core';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useOutbox} from '../../../context/Outbox';
-import {useToast} from '../../../context/Prompts';
-import {useKeptPhoto} from '../../../hooks/useKeptPhoto';
-import type {BookScreenProps} from '../../../navigation/routes';
-import {isPending} from '../../../services/outbox/contents';
-import type {OutboxItem} from '../../../services/outbox/format';
+import {useOutbox} from '@/context/Outbox';
+import {useKeptPhoto} from '@/hooks/data/usePicture';
+import type {BookScreenProps} from '@/navigation/routes';
+import type {OutboxItem} from '@/services/outbox/format';
 import {WithCustomer} from '../WithCustomer';
-import {EntryForm, type EntryValues} from './EntryForm';
-import {useOverLimitQuestion} from './useOverLimitQuestion';
+import {EntryForm} from './EntryForm';
+import {useAmending} from './useAmending';
 
 function Amending({
   account,
@@ -18,24 +15,9 @@ function Amending({
   account: Account;
   item: OutboxItem;
 }): ReactNode {
-  const {t} = useTranslation();
-  const toast = useToast();
-  const {outbox} = useOutbox();
-  const {type, amount, note, photo} = item.payload;
-  const limit = useOverLimitQuestion(account, isPending(item) ? amount : '0');
+  const {amount, note, photo} = item.payload;
   const photoUri = useKeptPhoto(photo?.ref);
-
-  async function save(values: EntryValues): Promise<boolean> {
-    const overLimit = type === 'charge' && limit.isNeeded(values.amount);
-    if (overLimit && !(await limit.ask(values.amount))) return false;
-    const amended = await outbox.amend(item.id, {
-      ...values,
-      overLimitConfirmed: overLimit,
-    });
-    if (!amended) toast(t('owner.outbox.movedOn'));
-    return amended;
-  }
-
+  const save = useAmending(account, item);
   return (
     <EntryForm
       account={account}

@@ -4,13 +4,15 @@ import {
   toFils,
   type Account,
   type Amount,
+  type EntryType,
 } from '@credit-book/core';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../../context/Prompts';
-import {useFormat} from '../../../context/Reader';
+import {useFormat} from '@/context/Localisation';
+import {useConfirm} from '@/context/Prompts';
 
 interface OverLimitQuestion {
-  isNeeded(charge: Amount): boolean;
+  /** Whether an entry goes over the limit, which the owner has then agreed to. Null if they would rather not. */
+  settle(type: EntryType, amount: Amount): Promise<boolean | null>;
   /** An edit is judged by the credit that there was when its charge was made, which the server tells. */
   ask(charge: Amount, availableThen?: Amount): Promise<boolean>;
 }
@@ -25,26 +27,31 @@ export function useOverLimitQuestion(
   const confirm = useConfirm();
   const limit = toFils(account.creditLimit);
   const balance = toFils(account.balance) - toFils(counted);
+  const ask: OverLimitQuestion['ask'] = (charge, availableThen) =>
+    confirm({
+      title: t('owner.entry.overLimitTitle'),
+      message: t(
+        availableThen
+          ? 'owner.entry.overLimitEditHelp'
+          : 'owner.entry.overLimitHelp',
+        {
+          name: format.customerName(account.name, account.customerDeleted),
+          available: format.money(
+            availableThen ?? availableCredit(limit, balance),
+            account.currency,
+          ),
+          amount: format.money(charge, account.currency),
+        },
+      ),
+      confirm: t('owner.entry.overLimitConfirm'),
+      danger: true,
+    });
   return {
-    isNeeded: charge => exceedsLimit(toFils(charge), limit, balance),
-    ask: (charge, availableThen) =>
-      confirm({
-        title: t('owner.entry.overLimitTitle'),
-        message: t(
-          availableThen
-            ? 'owner.entry.overLimitEditHelp'
-            : 'owner.entry.overLimitHelp',
-          {
-            name: format.customerName(account.name, account.customerDeleted),
-            available: format.money(
-              availableThen ?? availableCredit(limit, balance),
-              account.currency,
-            ),
-            amount: format.money(charge, account.currency),
-          },
-        ),
-        confirm: t('owner.entry.overLimitConfirm'),
-        danger: true,
-      }),
+    ask,
+    async settle(type, amount) {
+      if (type !== 'charge' || !exceedsLimit(toFils(amount), limit, balance))
+        return false;
+      return (await ask(amount)) || null;
+    },
   };
 }

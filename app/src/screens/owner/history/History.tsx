@@ -2,15 +2,15 @@ import type {EntryType} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Chip, Chips} from '../../../components/Chips';
-import {EntryList} from '../../../components/ledger/EntryList';
-import {Screen} from '../../../components/Screen';
-import {useFormat} from '../../../context/Reader';
-import {useHistory} from '../../../hooks/useLedger';
-import {useToday} from '../../../hooks/useNow';
-import {useOwnStore} from '../../../hooks/useOwnStore';
-import {useUnsentHistory} from '../../../hooks/useUnsentLines';
+import {Chip, Chips} from '@/components/Chips';
+import {EntryList} from '@/components/ledger/EntryList';
+import {Screen} from '@/components/Screen';
+import {useFormat} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
+import {useHistory} from '@/hooks/data/useLedger';
+import {useToday} from '@/hooks/useNow';
 import {RangeDialog, type DayRange} from '../calendar/RangeDialog';
+import {useUnsentHistory} from '../outbox/useUnsentLines';
 
 export function History(): ReactNode {
   const {t} = useTranslation();

@@ -2,23 +2,23 @@ import type {Account, EntryType} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {LedgerList} from '../../../components/ledger/LedgerList';
-import {StandingCard} from '../../../components/ledger/StandingCard';
-import {FailureNotice, Notice, StaleNotice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {useFormat} from '../../../context/Reader';
+import {Button, ButtonRow} from '@/components/Button';
+import {IconButton} from '@/components/IconButton';
+import {LedgerList} from '@/components/ledger/LedgerList';
+import {StandingCard} from '@/components/ledger/StandingCard';
+import {FailureNotice, Notice, StaleNotice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {useFormat} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
 import {
   useAccountChange,
   useAccountRefresh,
   useCustomers,
-} from '../../../hooks/useCustomers';
-import {useOwnStore} from '../../../hooks/useOwnStore';
-import {useUnsentOf} from '../../../hooks/useUnsentLines';
-import type {BookScreenProps} from '../../../navigation/routes';
-import {isLargeText} from '../../../theme/textStyles';
+} from '@/hooks/data/useCustomers';
+import type {BookScreenProps} from '@/navigation/routes';
+import {isLargeText} from '@/theme/textStyles';
 import {UnsentNotice} from '../outbox/UnsentNotice';
+import {useUnsentOf} from '../outbox/useUnsentLines';
 import {WithCustomer} from '../WithCustomer';
 
 function SettingsButton({accountId}: {accountId: string}): ReactNode {

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../../components/Screen';
-import {useToast} from '../../../context/Prompts';
-import type {BookScreenProps} from '../../../navigation/routes';
+import {Screen} from '@/components/Screen';
+import {useToast} from '@/context/Prompts';
+import type {BookScreenProps} from '@/navigation/routes';
 import {CodeScanner} from '../customers/CodeScanner';
 
 export function LinkCustomer({

@@ -2,21 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, ButtonRow} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {kindOf, toneOf} from '../../../components/ledger/entryLine';
-import {EntryMarks} from '../../../components/ledger/EntryMarks';
-import {FailureNotice} from '../../../components/Notice';
-import {Txt} from '../../../components/Txt';
-import {useConfirm, useToast} from '../../../context/Prompts';
-import {useFormat} from '../../../context/Reader';
-import {useCustomers} from '../../../hooks/useCustomers';
-import {useErrorText} from '../../../hooks/useErrorText';
-import {fixFor, useFix} from '../../../hooks/useFixes';
-import {useOwnStore} from '../../../hooks/useOwnStore';
-import {unsentLine} from '../../../hooks/useUnsentLines';
-import {ApiError, type FailureCode} from '../../../services/http/ApiError';
-import type {OutboxItem} from '../../../services/outbox/format';
+import {Button, ButtonRow} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {kindOf, toneOf} from '@/components/ledger/entryLine';
+import {EntryMarks} from '@/components/ledger/EntryMarks';
+import {FailureNotice} from '@/components/Notice';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
+import {useConfirm, useToast} from '@/context/Prompts';
+import {useCustomers} from '@/hooks/data/useCustomers';
+import {useErrorText} from '@/hooks/useErrorText';
+import {ApiError, type FailureCode} from '@/services/http/ApiError';
+import type {OutboxItem} from '@/services/outbox/format';
+import {fixFor, useFix} from './useFixes';
+import {unsentLine} from './useUnsentLines';
 
 const FIX_TITLES = {
   confirm: 'owner.entry.overLimitConfirm',

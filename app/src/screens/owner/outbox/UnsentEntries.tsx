@@ -1,15 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
-import {LONG_LIST} from '../../../components/ledger/longList';
-import {Notice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {Placard} from '../../../components/States';
-import {Txt} from '../../../components/Txt';
-import {useOutbox} from '../../../context/Outbox';
-import {isPending} from '../../../services/outbox/contents';
-import {space} from '../../../theme/metrics';
+import {Button} from '@/components/Button';
+import {LONG_LIST} from '@/components/ledger/longList';
+import {Notice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {Placard} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {useOutbox} from '@/context/Outbox';
+import {isPending} from '@/services/outbox/contents';
+import {space} from '@/theme/metrics';
 import {UnsentCard} from './UnsentCard';
 
 export function UnsentEntries(): ReactNode {

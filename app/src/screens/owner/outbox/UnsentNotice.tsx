@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {useOutbox} from '../../../context/Outbox';
-import {isPending} from '../../../services/outbox/contents';
+import {Notice} from '@/components/Notice';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {useOutbox} from '@/context/Outbox';
+import {isPending} from '@/services/outbox/contents';
 
 /** What unsent entries do to the figures on screen: one account's, or everyone's. */
 export function UnsentNotice({accountId}: {accountId?: string}): ReactNode {

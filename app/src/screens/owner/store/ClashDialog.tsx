@@ -9,17 +9,17 @@ import {
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Dialog} from '../../../components/Dialog';
-import {DialogButtons} from '../../../components/DialogButtons';
-import {Icon} from '../../../components/Icon';
-import {PinPreview} from '../../../components/map';
-import {HoursTable, ShopLogo, useHoursWords} from '../../../components/shop';
-import {Touch} from '../../../components/Touch';
-import {Txt} from '../../../components/Txt';
-import {usePalette} from '../../../context/Look';
-import {useFormat} from '../../../context/Reader';
-import type {OpenClash} from '../../../hooks/store/useStoreSave';
-import {RADIUS, space} from '../../../theme/metrics';
+import {Dialog} from '@/components/Dialog';
+import {DialogButtons} from '@/components/DialogButtons';
+import {Icon} from '@/components/Icon';
+import {PinPreview} from '@/components/map';
+import {HoursTable, ShopLogo, useHoursWords} from '@/components/shop';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {RADIUS, space} from '@/theme/metrics';
+import type {OpenClash} from './editing/useStoreSave';
 import {usePartText} from './partText';
 
 /** Both versions of each part that two devices changed, for the owner to choose between. */

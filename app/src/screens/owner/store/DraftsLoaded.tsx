@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {Unloaded} from '../../../components/States';
-import {useStoreDrafts} from '../../../hooks/store/useStoreDrafts';
+import {Unloaded} from '@/components/States';
+import {useStoreDrafts} from './editing/useStoreDrafts';
 
 /** Holds a form back for the moment it takes to read its draft. */
 export function DraftsLoaded({children}: PropsWithChildren): ReactNode {

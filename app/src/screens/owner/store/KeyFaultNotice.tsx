@@ -2,8 +2,8 @@ import type {KeyFault} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
 
 /** Why customers cannot pay by card. Nothing while the key works. */
 export function KeyFaultNotice({fault}: {fault: KeyFault | null}): ReactNode {

@@ -1,11 +1,11 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {SaveNotice} from '../../../components/SaveNotice';
-import {Screen} from '../../../components/Screen';
-import type {SectionState} from '../../../hooks/store/useStoreSection';
+import {Button, ButtonRow} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {SaveNotice} from '@/components/SaveNotice';
+import {Screen} from '@/components/Screen';
 import {ClashDialog} from './ClashDialog';
+import type {SectionState} from './editing/useStoreSection';
 
 interface Props extends PropsWithChildren {
   section: SectionState;

@@ -6,14 +6,14 @@ import {
 import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {PinPicker} from '../../../components/map';
-import {useReader} from '../../../context/Reader';
-import {locationForm} from '../../../hooks/store/storeForms';
-import {useLimitFollower} from '../../../hooks/store/useLimitFollower';
-import {usePinCountry} from '../../../hooks/store/usePinCountry';
-import {useStoreSection} from '../../../hooks/store/useStoreSection';
-import {useOwnStore} from '../../../hooks/useOwnStore';
+import {Card} from '@/components/Card';
+import {PinPicker} from '@/components/map';
+import {useLocalisation} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
+import {locationForm} from './editing/storeForms';
+import {useLimitFollower} from './editing/useLimitFollower';
+import {usePinCountry} from './editing/usePinCountry';
+import {useStoreSection} from './editing/useStoreSection';
 import {AddressField} from './fields/AddressField';
 import {LimitField} from './fields/LimitField';
 import {ListField} from './fields/ListField';
@@ -23,7 +23,7 @@ import {SectionScreen} from './SectionScreen';
 
 export function StoreLocation(): ReactNode {
   const {t} = useTranslation();
-  const device = useReader();
+  const device = useLocalisation();
   const store = useOwnStore();
   const [picking, setPicking] = useState(false);
   const section = useStoreSection({

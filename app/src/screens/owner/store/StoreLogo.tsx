@@ -1,19 +1,19 @@
 import {lazy, Suspense, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, ButtonRow} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
-import {PhotoChooser} from '../../../components/PhotoChooser';
-import {ShopLogo} from '../../../components/shop';
-import {Waiting} from '../../../components/States';
-import {Txt} from '../../../components/Txt';
-import {useLogoSection} from '../../../hooks/store/useLogoSection';
-import {useOwnStore} from '../../../hooks/useOwnStore';
-import {space} from '../../../theme/metrics';
+import {Button, ButtonRow} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {Notice} from '@/components/Notice';
+import {PhotoChooser} from '@/components/PhotoChooser';
+import {ShopLogo} from '@/components/shop';
+import {Waiting} from '@/components/States';
+import {Txt} from '@/components/Txt';
+import {useOwnStore} from '@/context/OwnStore';
+import {space} from '@/theme/metrics';
+import {useLogoSection} from './editing/useLogoSection';
 import {SectionScreen} from './SectionScreen';
 
-const LogoCropper = lazy(() => import('../../../components/logo/LogoCropper'));
+const LogoCropper = lazy(() => import('@/components/logo/LogoCropper'));
 
 export function StoreLogo(): ReactNode {
   const {t} = useTranslation();

@@ -1,20 +1,17 @@
 import {PAY_MODES} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {FormField} from '../../../components/Field';
-import {IconButton} from '../../../components/IconButton';
-import {FailureNotice, Notice} from '../../../components/Notice';
-import {SaveNotice} from '../../../components/SaveNotice';
-import {Screen} from '../../../components/Screen';
-import {Txt} from '../../../components/Txt';
-import {useConfirm} from '../../../context/Prompts';
-import {
-  usePaymentKeys,
-  type KeyMode,
-} from '../../../hooks/store/usePaymentKeys';
-import {useOwnStore} from '../../../hooks/useOwnStore';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {FormField} from '@/components/Field';
+import {IconButton} from '@/components/IconButton';
+import {FailureNotice, Notice} from '@/components/Notice';
+import {SaveNotice} from '@/components/SaveNotice';
+import {Screen} from '@/components/Screen';
+import {Txt} from '@/components/Txt';
+import {useOwnStore} from '@/context/OwnStore';
+import {useConfirm} from '@/context/Prompts';
+import {usePaymentKeys, type KeyMode} from './editing/usePaymentKeys';
 import {Tiles} from './fields/Tiles';
 import {PAY_MODE_LOOKS} from './payModeLooks';
 

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
-import {ShopCard} from '../../../components/shop';
-import {useOwnStore} from '../../../hooks/useOwnStore';
+import {Notice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {ShopCard} from '@/components/shop';
+import {useOwnStore} from '@/context/OwnStore';
 import {MissingCard} from './MissingCard';
 
 export function StorePreview(): ReactNode {

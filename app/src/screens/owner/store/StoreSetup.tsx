@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {Screen} from '../../../components/Screen';
-import {Unloaded} from '../../../components/States';
-import {useOwnStoreQuery} from '../../../hooks/useOwnStore';
-import type {BookScreenProps} from '../../../navigation/routes';
+import {Screen} from '@/components/Screen';
+import {Unloaded} from '@/components/States';
+import {useOwnStoreQuery} from '@/hooks/data/useOwnStoreQuery';
+import type {BookScreenProps} from '@/navigation/routes';
 import {DraftsLoaded} from './DraftsLoaded';
 import {PlaceStep} from './setup/PlaceStep';
 import {ShopStep} from './setup/ShopStep';

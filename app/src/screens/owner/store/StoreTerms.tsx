@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
-import {useReader} from '../../../context/Reader';
-import {termsForm} from '../../../hooks/store/storeForms';
-import {useStoreSection} from '../../../hooks/store/useStoreSection';
-import {useOwnStore} from '../../../hooks/useOwnStore';
+import {useLocalisation} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
+import {termsForm} from './editing/storeForms';
+import {useStoreSection} from './editing/useStoreSection';
 import {TermsFields} from './fields/TermsFields';
 import {SectionScreen} from './SectionScreen';
 
 export function StoreTerms(): ReactNode {
-  const {format, decimalMark} = useReader();
+  const {format, decimalMark} = useLocalisation();
   const store = useOwnStore();
   const section = useStoreSection({
     name: 'terms',

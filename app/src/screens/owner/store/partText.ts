@@ -1,9 +1,9 @@
 import {currencyAt, type StoreDetails, type StorePart} from '@credit-book/core';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {useReader} from '../../../context/Reader';
-import type {Pin} from '../../../hooks/store/storeForms';
-import {isolate} from '../../../utils/isolate';
+import {useLocalisation} from '@/context/Localisation';
+import {isolate} from '@/i18n/isolate';
+import type {Pin} from './editing/storeForms';
 
 export function zoneName(t: TFunction, timeZone: string): string {
   const currency = currencyAt(timeZone);
@@ -15,7 +15,7 @@ export function zoneName(t: TFunction, timeZone: string): string {
 /** "Near Salmiya", or the coordinates where no area is known. */
 export function usePinText(): (pin: Pin) => string {
   const {t} = useTranslation();
-  const {language} = useReader();
+  const {language} = useLocalisation();
   return ({area, lat, lng}) =>
     area
       ? t('map.near', {area: area[language]})
@@ -25,7 +25,7 @@ export function usePinText(): (pin: Pin) => string {
 /** Each part of a profile in a few words. */
 export function usePartText(store: StoreDetails): Record<StorePart, string> {
   const {t} = useTranslation();
-  const {format} = useReader();
+  const {format} = useLocalisation();
   const pinText = usePinText();
   const none = t('store.edit.none');
   return {

@@ -1,4 +1,4 @@
-import type {StoreSection} from '../../../services/storeDrafts';
+import type {StoreSection} from '@/services/storeDrafts';
 
 export const SECTION_ROUTES = {
   about: 'StoreAbout',

@@ -8,12 +8,12 @@ import type {ReactNode} from 'react';
 import {useController, type Control, type Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../../components/Button';
-import {Chip} from '../../../../components/Chips';
-import {FormField} from '../../../../components/Field';
-import {Notice} from '../../../../components/Notice';
-import {useReader} from '../../../../context/Reader';
-import type {Pin} from '../../../../hooks/store/storeForms';
+import {Button} from '@/components/Button';
+import {Chip} from '@/components/Chips';
+import {FormField} from '@/components/Field';
+import {Notice} from '@/components/Notice';
+import {useLocalisation} from '@/context/Localisation';
+import type {Pin} from '../editing/storeForms';
 
 interface Props<Typed extends {addressText: string}, Checked> {
   control: Control<Typed, unknown, Checked>;
@@ -29,7 +29,7 @@ export function AddressField<Typed extends {addressText: string}, Checked>({
   before,
 }: Props<Typed, Checked>): ReactNode {
   const {t} = useTranslation();
-  const {language, format} = useReader();
+  const {language, format} = useLocalisation();
   const name = 'addressText' as Path<Typed>;
   const {field} = useController({control, name});
   const address = String(field.value).trim();

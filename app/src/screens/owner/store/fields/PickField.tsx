@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
-import {FieldFrame} from '../../../../components/FieldFrame';
-import {Icon, type IconName} from '../../../../components/Icon';
-import {Touch} from '../../../../components/Touch';
-import {Txt} from '../../../../components/Txt';
-import {usePalette} from '../../../../context/Look';
-import {RADIUS, space, TOUCH} from '../../../../theme/metrics';
+import {FieldFrame} from '@/components/FieldFrame';
+import {Icon, type IconName} from '@/components/Icon';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {RADIUS, space, TOUCH} from '@/theme/metrics';
 
 export interface PickFieldProps {
   label: string;

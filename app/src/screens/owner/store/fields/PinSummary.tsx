@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../../../components/Chips';
-import {PinPreview} from '../../../../components/map';
-import {Touch} from '../../../../components/Touch';
-import {Txt} from '../../../../components/Txt';
-import type {Pin} from '../../../../hooks/store/storeForms';
-import {space} from '../../../../theme/metrics';
+import {Chip} from '@/components/Chips';
+import {PinPreview} from '@/components/map';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {space} from '@/theme/metrics';
+import type {Pin} from '../editing/storeForms';
 import {usePinText} from '../partText';
 
 /** A placed pin. The picture is a second way to the same button. */

@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FieldFrame} from '../../../../components/FieldFrame';
-import {Icon, type IconName} from '../../../../components/Icon';
-import {Touch} from '../../../../components/Touch';
-import {Txt} from '../../../../components/Txt';
-import {usePalette} from '../../../../context/Look';
-import {RADIUS, space} from '../../../../theme/metrics';
-import {isLargeText} from '../../../../theme/textStyles';
+import {FieldFrame} from '@/components/FieldFrame';
+import {Icon, type IconName} from '@/components/Icon';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {RADIUS, space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 
 interface Props<Value> {
   label: string;

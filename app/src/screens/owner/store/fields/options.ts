@@ -6,8 +6,8 @@ import {
   type Currency,
 } from '@credit-book/core';
 import type {TFunction} from 'i18next';
-import type {IconName} from '../../../../components/Icon';
-import {categoryIcon} from '../../../../components/shop';
+import type {IconName} from '@/components/Icon';
+import {categoryIcon} from '@/components/shop';
 import {zoneName} from '../partText';
 
 type Options<Value> = {value: Value; label: string; icon?: IconName}[];

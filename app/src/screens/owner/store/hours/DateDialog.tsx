@@ -1,9 +1,9 @@
 import type {Day} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../../components/Button';
-import {Dialog} from '../../../../components/Dialog';
-import {DayPicker} from '../../calendar/DayPicker';
+import {Button} from '@/components/Button';
+import {Dialog} from '@/components/Dialog';
+import {DayPicker} from '@/screens/owner/calendar/DayPicker';
 
 interface Props {
   title: string;

@@ -1,13 +1,13 @@
 import type {Shifts} from '@credit-book/core';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../../../components/Icon';
-import {useHoursWords} from '../../../../components/shop';
-import {Touch} from '../../../../components/Touch';
-import {Txt} from '../../../../components/Txt';
-import {usePalette} from '../../../../context/Look';
-import {space} from '../../../../theme/metrics';
-import {isLargeText} from '../../../../theme/textStyles';
+import {Icon} from '@/components/Icon';
+import {useHoursWords} from '@/components/shop';
+import {Touch} from '@/components/Touch';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 
 interface Props extends PropsWithChildren {
   title: string;

@@ -9,11 +9,11 @@ import {
 } from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../../components/Card';
-import type {IconName} from '../../../../components/Icon';
-import {Row} from '../../../../components/Row';
-import {useHoursWords} from '../../../../components/shop';
-import {Txt} from '../../../../components/Txt';
+import {Card} from '@/components/Card';
+import type {IconName} from '@/components/Icon';
+import {Row} from '@/components/Row';
+import {useHoursWords} from '@/components/shop';
+import {Txt} from '@/components/Txt';
 import {ListField} from '../fields/ListField';
 
 const ICONS: Record<WeekPreset, IconName> = {

@@ -14,12 +14,12 @@ import {
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../../../components/Chips';
-import {IconButton} from '../../../../components/IconButton';
-import {Txt} from '../../../../components/Txt';
-import {useFormat} from '../../../../context/Reader';
-import {space} from '../../../../theme/metrics';
-import {isLargeText} from '../../../../theme/textStyles';
+import {Chip} from '@/components/Chips';
+import {IconButton} from '@/components/IconButton';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import {PickField} from '../fields/PickField';
 import {Tiles} from '../fields/Tiles';
 import {TimeDialog} from './TimeDialog';

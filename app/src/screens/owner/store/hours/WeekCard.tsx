@@ -8,8 +8,8 @@ import {
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../../../components/Card';
-import {Chip} from '../../../../components/Chips';
+import {Card} from '@/components/Card';
+import {Chip} from '@/components/Chips';
 import {CopyDialog} from './CopyDialog';
 import {FoldingRow} from './FoldingRow';
 import {ShiftsEditor} from './ShiftsEditor';

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../../components/Button';
-import {Card} from '../../../../components/Card';
-import {FormField} from '../../../../components/Field';
-import {shopForm} from '../../../../hooks/store/storeForms';
-import {useDraftedForm} from '../../../../hooks/store/useStoreDrafts';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {FormField} from '@/components/Field';
+import {shopForm} from '../editing/storeForms';
+import {useDraftedForm} from '../editing/useStoreDrafts';
 import {categoryOptions} from '../fields/options';
 import {Tiles} from '../fields/Tiles';
 import type {ShopAnswer} from './answers';

@@ -1,10 +1,10 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Screen} from '../../../../components/Screen';
-import {Txt} from '../../../../components/Txt';
-import {usePalette} from '../../../../context/Look';
-import {PILL, space} from '../../../../theme/metrics';
+import {Screen} from '@/components/Screen';
+import {Txt} from '@/components/Txt';
+import {usePalette} from '@/context/Look';
+import {PILL, space} from '@/theme/metrics';
 
 const STEPS = ['shop', 'place', 'terms'] as const;
 

@@ -6,18 +6,18 @@ import {
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../../components/Button';
-import {Card} from '../../../../components/Card';
-import {SaveNotice} from '../../../../components/SaveNotice';
-import {useReader} from '../../../../context/Reader';
-import {termsForm} from '../../../../hooks/store/storeForms';
-import {useStoreCreation} from '../../../../hooks/store/useStoreCreation';
-import {useDraftedForm} from '../../../../hooks/store/useStoreDrafts';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {SaveNotice} from '@/components/SaveNotice';
+import {useLocalisation} from '@/context/Localisation';
 import {ClashDialog} from '../ClashDialog';
+import {termsForm} from '../editing/storeForms';
+import {useDraftedForm} from '../editing/useStoreDrafts';
 import {TermsFields} from '../fields/TermsFields';
 import {NearbySwitch} from '../NearbySwitch';
 import type {PlaceAnswer, ShopAnswer} from './answers';
 import {StepScreen} from './StepScreen';
+import {useStoreCreation} from './useStoreCreation';
 
 interface Props {
   shop: ShopAnswer;
@@ -27,10 +27,10 @@ interface Props {
 /** Everything here is proposed, so most owners only read it and finish. */
 export function TermsStep({shop, place: {spot, ...contact}}: Props): ReactNode {
   const {t} = useTranslation();
-  const {format, decimalMark} = useReader();
+  const {format, decimalMark} = useLocalisation();
   const proposed = currencyAtPin(spot) ?? null;
 
-  const draft = useDraftedForm({
+  const drafted = useDraftedForm({
     name: 'setupTerms',
     schema: termsForm(decimalMark),
     base: proposed,
@@ -44,11 +44,11 @@ export function TermsStep({shop, place: {spot, ...contact}}: Props): ReactNode {
       listed: true,
     }),
   });
-  const {form} = draft;
+  const {form} = drafted;
   const listed = useController({control: form.control, name: 'listed'}).field;
 
   const {lat, lng, area, timeZone} = spot;
-  const creation = useStoreCreation(draft, terms => ({
+  const creation = useStoreCreation(drafted, terms => ({
     ...shop,
     ...contact,
     ...terms,

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '../../../../components/Button';
-import {FailureNotice} from '../../../../components/Notice';
-import {useRoleSwitch} from '../../../../hooks/useRole';
-import {useSignOut} from '../../../../hooks/useSignOut';
+import {Button, ButtonRow} from '@/components/Button';
+import {FailureNotice} from '@/components/Notice';
+import {useRoleSwitch} from '@/hooks/data/useRole';
+import {useSignOut} from '@/hooks/useSignOut';
 
 /** Settings cannot be reached before there is a store. */
 export function WaysOut(): ReactNode {

@@ -1,0 +1,115 @@
+import {
+  ascending,
+  foldText,
+  searchFor,
+  type Account,
+  type AccountChange,
+  type AccountStatus,
+} from '@credit-book/core';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useCallback, useMemo} from 'react';
+import {useFormat} from '@/context/Localisation';
+import {useOutbox} from '@/context/Outbox';
+import {useOwnStore} from '@/context/OwnStore';
+import {useRepository} from '@/context/Session';
+import {shownAccount} from '@/services/outbox/contents';
+import {customersQuery, keepAccounts} from '@/services/queries/customers';
+import {useToday} from '../useNow';
+
+/** Every account as the server last gave it. Owner home fetches it, and events keep it current. */
+export function useCustomers(
+  refetchOnMount = false,
+): UseQueryResult<Account[]> {
+  const queries = useQueryClient();
+  const repository = useRepository();
+  const {outbox} = useOutbox();
+  const tidy = (): void => void outbox.tidy().catch(() => {});
+  return useQuery({
+    ...customersQuery(queries, repository, tidy),
+    refetchOnMount,
+  });
+}
+
+/** Turns a cached account into what is shown: as it stands today, with its pending entries. */
+export function useShownAccount(): (account: Account) => Account {
+  const {timeZone} = useOwnStore();
+  const today = useToday(timeZone);
+  const {contents} = useOutbox();
+  return useCallback(
+    account => shownAccount(account, contents, today, timeZone),
+    [contents, today, timeZone],
+  );
+}
+
+/** In the order of their names. */
+export function useCustomerSearch(
+  accounts: readonly Account[] | undefined,
+  status: AccountStatus,
+  query: string,
+): Account[] {
+  const format = useFormat();
+  const index = useMemo(
+    () =>
+      (accounts ?? [])
+        .map(account => ({
+          account,
+          name: foldOnce(
+            format.customerName(account.name, account.customerDeleted),
+          ),
+        }))
+        .sort((a, b) => ascending(a.name, b.name)),
+    [accounts, format],
+  );
+  return useMemo(() => {
+    const matches = searchFor(query);
+    return index
+      .filter(({account, name}) => account.status === status && matches(name))
+      .map(({account}) => account);
+  }, [index, status, query]);
+}
+
+/** Each change rebuilds the index, and folding is its slow part. */
+const foldedNames = new Map<string, string>();
+
+function foldOnce(name: string): string {
+  const folded = foldedNames.get(name) ?? foldText(name);
+  foldedNames.set(name, folded);
+  return folded;
+}
+
+export function useAccountChange(): UseMutationResult<
+  Account,
+  Error,
+  AccountChange & {id: string}
+> {
+  const queries = useQueryClient();
+  const {changeAccount} = useRepository();
+  return useMutation({
+    mutationFn: ({id, ...change}) => changeAccount(id, change),
+    onSuccess: account => keepAccounts(queries, account),
+  });
+}
+
+export function useUnlink(): UseMutationResult<Account, Error, string> {
+  const queries = useQueryClient();
+  const repository = useRepository();
+  return useMutation({
+    async mutationFn(id) {
+      await repository.unlink(id);
+      return repository.account(id);
+    },
+    onSuccess: account => keepAccounts(queries, account),
+  });
+}
+
+export function useAccountRefresh(id: string): () => Promise<void> {
+  const queries = useQueryClient();
+  const {account} = useRepository();
+  return async () => keepAccounts(queries, await account(id));
+}

@@ -1,0 +1,55 @@
+import type {Entry, EntryChange, EntryDetail, Posting} from '@credit-book/core';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {useRepository} from '@/context/Session';
+import {photoForm} from '@/services/device/pictures/photoFiles';
+import type {LocalPhoto} from '@/services/device/pictures/types';
+import type {} from '@/services/queries/customers';
+import {entryQuery, keepEdit, keepPosting} from '@/services/queries/entries';
+
+export function useEntry(entry: Entry): UseQueryResult<EntryDetail> {
+  return useQuery(entryQuery(useRepository(), entry));
+}
+
+/** A photo left out stays as it is. */
+type Correction = Omit<EntryChange, 'photoKey'> & {photo?: LocalPhoto | null};
+
+export function useEntryChange({
+  id,
+}: Entry): (change: Correction) => Promise<void> {
+  const queries = useQueryClient();
+  const {changeEntry, uploadPicture} = useRepository();
+  // A second upload would make a repeated save look like another edit.
+  const uploaded = useRef<{uri: string; key: string}>(null);
+
+  async function keyOf(photo: LocalPhoto): Promise<string> {
+    if (uploaded.current?.uri !== photo.uri)
+      uploaded.current = {
+        uri: photo.uri,
+        key: await uploadPicture(await photoForm(photo)),
+      };
+    return uploaded.current.key;
+  }
+
+  return async ({photo, ...change}) => {
+    const photoKey = photo && (await keyOf(photo));
+    keepEdit(queries, await changeEntry(id, {...change, photoKey}));
+  };
+}
+
+export function useEntryDelete(
+  id: string,
+): UseMutationResult<Posting, Error, void> {
+  const queries = useQueryClient();
+  const {deleteEntry} = useRepository();
+  return useMutation({
+    mutationFn: () => deleteEntry(id),
+    onSuccess: posting => keepPosting(queries, posting),
+  });
+}

@@ -1,0 +1,79 @@
+import type {Entry, HistoryEntry, HistoryFilter} from '@credit-book/core';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useEffect, useMemo, useState} from 'react';
+import {useRepository} from '@/context/Session';
+import {
+  historySource,
+  ledgerSource,
+  loadPage,
+  pagesQuery,
+  type EntrySource,
+} from '@/services/queries/entries';
+import type {EntryPages} from '@/services/queries/entryPages';
+
+export interface PagedEntries<Item> {
+  /** Refetching it reads the first page only. */
+  query: UseQueryResult<EntryPages<Item>>;
+  /** Undefined until the first page is there. */
+  items: Item[] | undefined;
+  more: 'none' | 'available' | 'failed';
+  loadMore(): void;
+  /** Names the entries on screen. Their pages are read again if the list has changed. */
+  lookAt(ids: string[]): void;
+}
+
+function usePagedEntries<Item extends Entry>(
+  source: EntrySource<Item>,
+): PagedEntries<Item> {
+  const queries = useQueryClient();
+  const query = useQuery(pagesQuery(queries, source));
+  const {mutate, isPending, isError, variables} = useMutation({
+    mutationFn: (place: {cursor: string; round: number}) =>
+      loadPage(queries, source, place),
+  });
+
+  const pages = query.data?.pages;
+  const round = pages?.[0]?.round ?? 0;
+  const nextCursor = pages?.at(-1)?.nextCursor;
+  const failedAt = isError && variables.round === round && variables.cursor;
+
+  const [inView, lookAt] = useState<string[]>([]);
+  const outdated = pages?.find(
+    page =>
+      page.round < round && page.items.some(item => inView.includes(item.id)),
+  )?.cursor;
+  // The list asks for more only once for each length, and that request may have been overtaken.
+  const atEnd = inView.includes(pages?.at(-1)?.items.at(-1)?.id ?? '');
+  const wanted = outdated ?? (atEnd ? nextCursor : null);
+  useEffect(() => {
+    if (wanted && !isPending && wanted !== failedAt)
+      mutate({cursor: wanted, round});
+  }, [wanted, isPending, failedAt, round, mutate]);
+
+  return {
+    query,
+    items: useMemo(() => pages?.flatMap(page => page.items), [pages]),
+    more: !nextCursor
+      ? 'none'
+      : failedAt === nextCursor
+        ? 'failed'
+        : 'available',
+    loadMore() {
+      if (nextCursor && !isPending) mutate({cursor: nextCursor, round});
+    },
+    lookAt,
+  };
+}
+
+export function useLedger(accountId: string): PagedEntries<Entry> {
+  return usePagedEntries(ledgerSource(useRepository(), accountId));
+}
+
+export function useHistory(filter: HistoryFilter): PagedEntries<HistoryEntry> {
+  return usePagedEntries(historySource(useRepository(), filter));
+}

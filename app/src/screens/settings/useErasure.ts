@@ -1,0 +1,28 @@
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {useDoor, useRepository} from '@/context/Session';
+import {ApiError} from '@/services/http/ApiError';
+
+/** Deletes the user's data on the server, and only then on this device. */
+export function useErasure(): UseMutationResult<void, Error, void> & {
+  /** No answer came, so it may have been done. */
+  inDoubt: boolean;
+} {
+  const {deleteUser} = useRepository();
+  const {sessions} = useDoor();
+  const erasure = useMutation({
+    async mutationFn() {
+      try {
+        await deleteUser();
+      } catch (error) {
+        if (!isUnanswered(error) || !(await sessions.askIfErased()))
+          throw error;
+      }
+      await sessions.endErased();
+    },
+  });
+  return {...erasure, inDoubt: isUnanswered(erasure.error)};
+}
+
+function isUnanswered(error: unknown): boolean {
+  return error instanceof ApiError && error.outcomeUnknown;
+}

@@ -1,0 +1,2 @@
+/** Empty when there is no text, or reading is refused. */
+export type ReadClipboard = () => Promise<string>;

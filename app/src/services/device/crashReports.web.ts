@@ -1,2 +1,0 @@
-// Crashlytics has no browser SDK.
-export {identifyForCrashes, reportCrash} from './crashReportsOff';

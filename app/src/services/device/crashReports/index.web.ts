@@ -1,0 +1,2 @@
+// Crashlytics has no browser SDK.
+export {identifyForCrashes, reportCrash} from './off';

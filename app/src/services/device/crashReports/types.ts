@@ -1,0 +1,2 @@
+export type IdentifyForCrashes = (userId: string | null) => void;
+export type ReportCrash = (error: Error) => void;

@@ -1,0 +1,2 @@
+/** Starts guarding the page, and returns what stops it. */
+export type PageGuard = () => () => void;

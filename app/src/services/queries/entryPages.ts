@@ -1,0 +1,77 @@
+import {ascending, type Entry, type Page} from '@credit-book/core';
+
+type Dated = Pick<Entry, 'id' | 'occurredAt'>;
+
+export interface LoadedPage<Item> extends Page<Item> {
+  cursor: string | null;
+  /** Counts refreshes of the list. A page of an earlier round than the first may be out of date. */
+  round: number;
+}
+
+/** The part of a long list of entries that has been loaded, newest first. */
+export interface EntryPages<Item> {
+  pages: LoadedPage<Item>[];
+}
+
+/**
+ * Takes in a page that was read for the first time, or read again. Entries that it
+ * pushed out move to the next page, so nothing below has to be fetched until it is looked at.
+ */
+export function withPage<Item extends Dated>(
+  {pages}: EntryPages<Item>,
+  fresh: LoadedPage<Item>,
+): EntryPages<Item> {
+  const at =
+    fresh.cursor === null
+      ? 0
+      : pages.findIndex(page => page.nextCursor === fresh.cursor) + 1;
+  // The page above has been read again since, and ends elsewhere.
+  if (at === 0 && fresh.cursor !== null) return {pages};
+
+  const [replaced, next, ...rest] = pages.slice(at);
+  const upTo = [...pages.slice(0, at), fresh];
+  const last = fresh.items.at(-1);
+  if (!replaced || !next || !last || !fresh.nextCursor) return {pages: upTo};
+
+  const ids = new Set(fresh.items.map(item => item.id));
+  const isBelow = (item: Item): boolean =>
+    item.occurredAt <= last.occurredAt && !ids.has(item.id);
+  const items = [...replaced.items, ...next.items].filter(isBelow);
+  const joins = next.cursor === fresh.nextCursor;
+  const below = {
+    ...next,
+    items,
+    cursor: fresh.nextCursor,
+    round: joins ? next.round : 0,
+  };
+  // After many deletions the page reaches into those further down.
+  const further = rest.map(page =>
+    page.items.every(isBelow)
+      ? page
+      : {...page, items: page.items.filter(isBelow)},
+  );
+  return {pages: [...upTo, below, ...further]};
+}
+
+/** Puts in an entry that this device has just posted, changed or deleted. */
+export function withEntry(
+  {pages}: EntryPages<Entry>,
+  entry: Entry,
+): EntryPages<Entry> {
+  const home = pages.findIndex(
+    ({items, nextCursor}) =>
+      !nextCursor || items.some(item => item.occurredAt <= entry.occurredAt),
+  );
+  return {
+    pages: pages.map((page, index) => {
+      const items = page.items.filter(item => item.id !== entry.id);
+      if (index === home && !entry.deleted)
+        return {...page, items: [entry, ...items].sort(newestFirst)};
+      return items.length === page.items.length ? page : {...page, items};
+    }),
+  };
+}
+
+export function newestFirst(one: Dated, other: Dated): number {
+  return ascending(other.occurredAt, one.occurredAt);
+}
