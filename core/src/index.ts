@@ -1,3 +1,5 @@
+export * from './access/people';
+export * from './access/table';
 export * from './api';
 export * from './ascending';
 export * from './geo/addresses';

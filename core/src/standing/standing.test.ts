@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {entryLock} from '../access/table';
 import {addDays} from '../time/days';
 import {accountFigures, projectAccount} from './accountStanding';
-import {entryLock, exceedsLimit} from './credit';
+import {exceedsLimit} from './credit';
 import {daysToRecover, scoreBand} from './score';
 import {
   applyMovement,
