@@ -1,7 +1,7 @@
 import type {AccountRow} from './rows/accounts';
 import type {ClockJumpRow, EntryRow, EntryRevisionRow} from './rows/entries';
 import type {ErasureRow, FormerLinkRow} from './rows/erasures';
-import type {MediaRow} from './rows/media';
+import type {MediaRow, StorePictureRow} from './rows/media';
 import type {PaymentRow, SandboxChargeRow} from './rows/payments';
 import type {StoreRow, StoreSecretRow} from './rows/stores';
 import type {UserRow, SignInCodeRow, SessionRow} from './rows/users';
@@ -24,6 +24,7 @@ export interface Tables {
   media: MediaRow;
   stores: StoreRow;
   storeSecrets: StoreSecretRow;
+  storePictures: StorePictureRow;
   accounts: AccountRow;
   formerLinks: FormerLinkRow;
   erasures: ErasureRow;

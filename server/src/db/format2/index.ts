@@ -2,6 +2,7 @@ import type {Transaction} from '../database';
 import {upgradeErasure} from './erasure';
 import {upgradeLedgers} from './ledgers';
 import {upgradePayments} from './payments';
+import {upgradePictures} from './pictures';
 import {upgradeSignIn} from './signIn';
 
 export async function upgradeToFormat2(tx: Transaction): Promise<void> {
@@ -9,4 +10,5 @@ export async function upgradeToFormat2(tx: Transaction): Promise<void> {
   await upgradePayments(tx);
   await upgradeLedgers(tx);
   await upgradeErasure(tx);
+  await upgradePictures(tx);
 }
