@@ -175,7 +175,10 @@ export class Database extends Queryable {
     return this.driver.hasRoom();
   }
 
-  /** Reads the book as it stood at one moment, while writes go on. */
+  /**
+   * Reads the book as it stood at one moment, while writes go on. It is for work that reads
+   * many rows, such as a backup or a report: it has no time limit, and may scan whole tables.
+   */
   snapshot<Result>(work: (db: Queryable) => Promise<Result>): Promise<Result> {
     return this.driver.snapshot(reader =>
       work(new Queryable(reader, this.meter)),

@@ -2,11 +2,15 @@ import {
   DummyDriver,
   Kysely,
   type Compilable,
+  type CompiledQuery,
   type Dialect,
   type Expression,
   type SqlBool,
 } from 'kysely';
 import type {Tables} from './schema';
+import {buildWithStandIns, statementOf, type Statement} from './standIns';
+
+export {ifGiven} from './standIns';
 
 /** The few pieces of SQL that the two databases spell differently. */
 export interface Spelling {
@@ -29,8 +33,8 @@ export interface Query<Params, Row> {
 
 /**
  * Declares a statement, at module level. It is built once, with stand-ins for its
- * parameters, and then stays prepared: pass each one to Kysely as it is, never
- * compute with it or branch on it.
+ * parameters, and then stays prepared. Pass each to Kysely as it is, or to `ifGiven`.
+ * A query that computes with one or branches on one throws when it is first run.
  */
 export function query<Row, Params = void>(
   build: Query<Params, Row>['build'],
@@ -38,40 +42,39 @@ export function query<Row, Params = void>(
   return {build};
 }
 
-class Slot {
-  constructor(readonly name: string) {}
-}
-
-const slots = new Proxy({}, {get: (_target, name) => new Slot(String(name))});
-
-export interface Statement {
-  sql: string;
-  bind(params: unknown): unknown[];
-}
-
 export type AnyQuery = Query<never, unknown>;
 
+/** Gives the statement for a call. One that is reused is the same object each time. */
 export function statementCompiler(
   dialect: Omit<Dialect, 'createDriver'>,
   spelling: Spelling,
-): (source: AnyQuery) => Statement {
+): (source: AnyQuery, params: unknown, reuse: boolean) => Statement {
   const db = new Kysely<Tables>({
     dialect: {...dialect, createDriver: () => new DummyDriver()},
   });
-  return source => {
-    const {sql, parameters} = source
-      .build(db, slots as never, spelling)
-      .compile();
-    return {
-      sql,
-      bind: params =>
-        parameters.map(value =>
-          value instanceof Slot
-            ? (params as Record<string, unknown>)[value.name]
-            : value,
-        ),
+  const compile = (source: AnyQuery, params?: object): CompiledQuery =>
+    source.build(db, params as never, spelling).compile();
+
+  // A query has one statement for each set of optional parameters that calls leave out.
+  const chooserOf = memoized((source: AnyQuery) => {
+    const without = (omitted: string[]) =>
+      buildWithStandIns(params => compile(source, params), omitted);
+    const whole = without([]);
+    const partial = new Map<string, Statement>();
+    return (params: Record<string, unknown>): Statement => {
+      const omitted = whole.optional.filter(name => params[name] === undefined);
+      if (omitted.length === 0) return whole;
+      const key = omitted.join();
+      const statement = partial.get(key) ?? without(omitted);
+      partial.set(key, statement);
+      return statement;
     };
-  };
+  });
+
+  return (source, params, reuse) =>
+    reuse
+      ? chooserOf(source)(params as Record<string, unknown>)
+      : statementOf(compile(source));
 }
 
 /** `make`, called once for each key while that key lives. */

@@ -14,8 +14,9 @@ import {
   type Driver,
   type Writer,
 } from './driver';
-import {memoized, statementCompiler, type AnyQuery} from './query';
+import {memoized, statementCompiler} from './query';
 import {shredderFor} from './sqliteShredder';
+import type {Statement} from './standIns';
 
 class Compiler extends SqliteQueryCompiler {
   /** The one writer holds every lock, so FOR UPDATE and its kin are left out. */
@@ -30,7 +31,7 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
-const compile = statementCompiler(
+const statementFor = statementCompiler(
   {
     createAdapter: () => new SqliteAdapter(),
     createIntrospector: db => new SqliteIntrospector(db),
@@ -69,18 +70,18 @@ function rowMaker(names: readonly string[]): (values: unknown[]) => object {
 }
 
 function connectionTo(handle: Sqlite.Database): Connection {
-  const prepare = (source: AnyQuery) => {
-    const {sql: text, bind} = compile(source);
+  const prepared = memoized(({sql: text, bind}: Statement) => {
     const statement = handle.prepare(text);
     // The driver makes arrays much faster than it makes objects.
     const columns = statement.reader ? statement.raw().columns() : [];
     return {statement, bind, toRow: rowMaker(columns.map(({name}) => name))};
-  };
-  const prepared = memoized(prepare);
+  });
   return {
     execute: async (source, params, reuse) =>
       guarded(() => {
-        const {statement, bind, toRow} = (reuse ? prepared : prepare)(source);
+        const {statement, bind, toRow} = prepared(
+          statementFor(source, params, reuse),
+        );
         const values = bind(params).map(value =>
           Array.isArray(value) ? JSON.stringify(value) : value,
         );
