@@ -1,21 +1,34 @@
 import {rollAccounts} from './accounts/rollover';
 import {forgetOldCodes} from './auth/codes';
 import {forgetIdleSessions} from './auth/sessions';
-import type {Runtime} from './runtime';
 import {finishErasures} from './erasure/erasure';
 import type {Job} from './jobs';
 import {sweepUploads} from './media/media';
+import type {Runtime} from './runtime';
 
 /** It is 00:05 in some zone five minutes after each quarter of an hour. */
 export const DAILY_JOB_PATTERN = '5,20,35,50 * * * *';
 
-/** Does whatever has fallen due, so it can run at any time and from any process. */
+type Chore = (runtime: Runtime, stopping: AbortSignal) => Promise<void>;
+
+/** Each does whatever has fallen due, so it can run at any time and from any process. None needs another. */
+const CHORES: Record<string, Chore> = {
+  rollAccounts,
+  sweepUploads,
+  forgetOldCodes,
+  forgetIdleSessions,
+  finishErasures,
+};
+
+/** Runs the chores in turn. One that fails is logged, and left for the next run. */
 export function dailyJob(runtime: Runtime): Job {
   return async stopping => {
-    await rollAccounts(runtime, stopping);
-    await sweepUploads(runtime, stopping);
-    await forgetOldCodes(runtime);
-    await forgetIdleSessions(runtime);
-    await finishErasures(runtime, stopping);
+    for (const [chore, run] of Object.entries(CHORES)) {
+      try {
+        await run(runtime, stopping);
+      } catch (err) {
+        runtime.log.error({err, chore}, 'A chore of the daily job failed');
+      }
+    }
   };
 }
