@@ -1,30 +1,34 @@
-import {DAY_MS, daysBetween, type Day, type DueTerm} from '@credit-book/core';
+import {DAY_MS, daysBetween, type Day} from '@credit-book/core';
 import type {Queryable, Transaction} from '../db/database';
+import {fromJson, toJson, type Json} from '../db/json';
 import {query} from '../db/query';
-import type {AccountRow, ClockJumpRow, EntryRow, Instant} from '../db/schema';
+import type {
+  AccountRow,
+  ClockJumpRow,
+  EntryRow,
+  FormerTimes,
+  Instant,
+} from '../db/schema';
 import {dayAt, replayTo, type Calendar} from './standing';
 
-// When the server's clock goes back, it was fast and has been put right, or it is slow now.
-// Either way, whatever lies ahead is brought to the present. If it has gone back into days that
-// it had leapt over, and by as many, it was fast, and that ends the matter. Otherwise the former
-// times are kept. If the clock later jumps as far the other way, they are put back, and what was
-// recorded between the two jumps moves with the clock.
+// The server's clock can jump forward (a leap) or back (a setback). A leap moves no entry,
+// since the server may only have been off. A setback brings every time that now lies in the
+// future to the present. What happens next depends on its cause:
+//
+// - The clock was fast, and is now right. The sign is an earlier leap of the same length, over
+//   the day that the clock has returned to. The new times are final.
+// - The clock may now be slow. The former times are kept in `clockJumps`. If the clock later
+//   jumps as far the other way, they are put back, and entries made in between move with it.
 
-/** One day is what midnight does, also between two processes whose clocks differ a little. */
+/** A change of one day is no jump: midnight does that, and two processes may pass it moments apart. */
 const JUMP_DAYS = 2;
 
-/** The position of a leap forward that re-dated nothing: a fast clock, or the server was off. */
+/** The `position` of a row that only notes a leap, and holds no former times. */
 const LEAP = -1;
 
 export const DATED_COLUMNS = ['createdAt', 'archivedAt', 'dueTerms'] as const;
 
 type Span = Pick<ClockJumpRow, 'fromDay' | 'toDay'>;
-type EntryTimes = [id: string, occurredAt: Instant, createdAt: Instant];
-
-/** The times that a jump replaced. */
-interface FormerTimes extends Pick<AccountRow, (typeof DATED_COLUMNS)[number]> {
-  entries: EntryTimes[];
-}
 
 const jumpsOf = query((db, p: {id: string}) =>
   db
@@ -43,7 +47,7 @@ const saveLeap = query((db, p: Span & {accountId: string}) =>
       position: LEAP,
       fromDay: p.fromDay,
       toDay: p.toDay,
-      formerTimes: 'null',
+      formerTimes: toJson(null),
     })
     .onConflict(conflict =>
       conflict
@@ -91,8 +95,9 @@ export const isJump = (fromDay: Day, toDay: Day): boolean =>
   fromDay !== toDay && Math.abs(lengthOf({fromDay, toDay})) >= JUMP_DAYS;
 
 /**
- * Forward, the server may also have been off for a while, so a longer jump counts too. Days
- * that the ledger has lived through one by one undo nothing.
+ * Whether `jump` takes back `earlier`. A leap is undone by a setback of the same length. A
+ * setback is undone by a leap at least as long, since the server may also have been off, but
+ * only until the account has regained, day by day, the date that it was set back from.
  */
 function undoes(jump: Span, earlier: Span): boolean {
   const excess = lengthOf(jump) + lengthOf(earlier);
@@ -103,7 +108,7 @@ function undoes(jump: Span, earlier: Span): boolean {
         jump.fromDay < earlier.fromDay;
 }
 
-/** One ledger's note of a leap serves the whole book. */
+/** Records that the clock leapt to `today`. Leaps are looked up by date, so one account's row serves all. */
 export async function noteLeap(
   tx: Transaction,
   {id, asOf}: AccountRow,
@@ -117,7 +122,7 @@ async function endsFastClock(db: Queryable, jump: Span): Promise<boolean> {
   return leap !== undefined && undoes(jump, leap);
 }
 
-/** The earlier jump that the clock has taken back, if it now reads `today`. */
+/** The account's earlier jump, if any, that is undone by the clock now reading `today`. */
 export async function undoneJump(
   db: Queryable,
   account: AccountRow,
@@ -130,36 +135,39 @@ export async function undoneJump(
   );
 }
 
-function formerTimes(account: AccountRow, entries: EntryRow[]): string {
+function formerTimes(
+  account: AccountRow,
+  entries: EntryRow[],
+): Json<FormerTimes> {
   const {createdAt, archivedAt, dueTerms} = account;
-  return JSON.stringify({
+  return toJson<FormerTimes>({
     createdAt,
     archivedAt,
     dueTerms,
     entries: entries.map(row => [row.id, row.occurredAt, row.createdAt]),
-  } satisfies FormerTimes);
+  });
 }
 
-/** Gives the account its former times back, but for what the owner has changed since. */
+/** Restores the account's former times. A due day or an archiving changed since then is kept. */
 function putBack(
   account: AccountRow,
   former: FormerTimes,
   now: Instant,
   today: Day,
 ): void {
-  const terms: DueTerm[] = JSON.parse(former.dueTerms);
+  const terms = fromJson(former.dueTerms);
   if (terms.at(-1)?.dueDay !== account.dueDay) {
     terms.push({from: today, dueDay: account.dueDay});
   }
-  account.dueTerms = JSON.stringify(terms);
+  account.dueTerms = toJson(terms);
   account.createdAt = former.createdAt;
   account.archivedAt &&= former.archivedAt ?? now;
 }
 
 function bringToPresent(account: AccountRow, now: Instant, today: Day): void {
-  const terms: DueTerm[] = JSON.parse(account.dueTerms);
+  const terms = fromJson(account.dueTerms);
   const begun = terms.filter(term => term.from < today);
-  account.dueTerms = JSON.stringify(
+  account.dueTerms = toJson(
     begun.length === terms.length
       ? terms
       : [...begun, {from: today, dueDay: account.dueDay}],
@@ -169,8 +177,8 @@ function bringToPresent(account: AccountRow, now: Instant, today: Day): void {
 }
 
 /**
- * Re-dates a locked ledger if the clock has jumped back, or has undone a jump. If it returns
- * true, save the ledger with its `DATED_COLUMNS`.
+ * Re-dates a locked account and its entries if the clock has been set back, or has undone a
+ * jump. If it returns true, save the account with its `DATED_COLUMNS`.
  */
 export async function followClock(
   tx: Transaction,
@@ -182,8 +190,7 @@ export async function followClock(
   const undone = await undoneJump(tx, account, today);
   if (!undone && lengthOf(jump) > -JUMP_DAYS) return false;
 
-  const former: FormerTimes | undefined =
-    undone && JSON.parse(undone.formerTimes);
+  const former = undone && fromJson(undone.formerTimes);
   const kept = new Map(former?.entries.map(([id, ...times]) => [id, times]));
   const shift = lengthOf(jump) * DAY_MS;
   const before: EntryRow[] = [];
@@ -195,7 +202,7 @@ export async function followClock(
     ];
     if (undone && entry.position > undone.position) {
       occurredAt += shift;
-      // The jump is known only to the day, and the owner must not lose the time to correct it.
+      // The shift is exact only to a day. One more keeps the entry's time for edits from ending early.
       createdAt += shift + DAY_MS;
     }
     occurredAt = Math.min(occurredAt, now);
@@ -230,7 +237,7 @@ export async function followClock(
   return true;
 }
 
-/** An account opened while the clock may be slow is put right with the others. */
+/** Gives a new account a copy of any setback still in force, so that undoing it re-dates this account too. */
 export async function shareSetback(
   tx: Transaction,
   account: AccountRow,

@@ -3,8 +3,8 @@ import {
   toAmount,
   withChange,
   type AccountChangeNote as Note,
-  type NewsKind,
 } from '@credit-book/core';
+import {fromJson, toJson} from '../db/json';
 import type {AccountRow, EntryRow} from '../db/schema';
 
 // An account's `news` column holds what has changed since its customer last looked.
@@ -12,10 +12,8 @@ import type {AccountRow, EntryRow} from '../db/schema';
 type Unstamped<Each> = Each extends Note ? Omit<Each, 'revision'> : never;
 export type News = Unstamped<Note>;
 
-/** Format 1 stored each kind's name and no more. */
 export function unseenChanges({news}: Pick<AccountRow, 'news'>): Note[] {
-  const stored: (Note | NewsKind)[] = JSON.parse(news);
-  return stored.map(note =>
+  return fromJson(news).map(note =>
     typeof note === 'string'
       ? {kind: 'untold', about: note, revision: 0}
       : note,
@@ -24,7 +22,7 @@ export function unseenChanges({news}: Pick<AccountRow, 'news'>): Note[] {
 
 export function addNews(account: AccountRow, news: readonly News[]): void {
   if (news.length === 0 || !account.customerUserId) return;
-  account.news = JSON.stringify(
+  account.news = toJson(
     news.reduce(
       (notes, next) => withChange(notes, {...next, revision: account.revision}),
       unseenChanges(account),

@@ -6,15 +6,16 @@ import {
   rollStanding,
   storeDay,
   type Day,
-  type DueTerm,
   type Standing,
 } from '@credit-book/core';
 import type {Queryable, Transaction} from '../db/database';
+import {fromJson, toJson} from '../db/json';
 import {query} from '../db/query';
 import type {AccountRow, Instant, StoreRow} from '../db/schema';
 import {addToTally, foldTally, openTally, type DayTotal} from './tally';
 
-// The stored figures are a cache of core's standing. Only this file changes them.
+// An account's stored figures are a cache of what core works out from its entries.
+// Only this file changes them.
 
 export type Calendar = Pick<StoreRow, 'timeZone' | 'formerZones' | 'closedAt'>;
 type Figures = Pick<AccountRow, 'asOf' | 'balance' | 'arrears' | 'penalty'>;
@@ -42,17 +43,17 @@ export function dayAt(store: Calendar, instant: Instant): Day {
   return storeDay(
     Math.min(instant, store.closedAt ?? instant),
     store.timeZone,
-    JSON.parse(store.formerZones),
+    fromJson(store.formerZones),
   );
 }
 
 function figuresOf({asOf, balance, arrears, penalty}: Standing): Figures {
-  return {asOf, balance, arrears: JSON.stringify(arrears), penalty};
+  return {asOf, balance, arrears: toJson(arrears), penalty};
 }
 
 export function storedStanding(account: Figures): Standing {
   const {asOf, balance, arrears, penalty} = account;
-  return {asOf, balance, arrears: JSON.parse(arrears), penalty};
+  return {asOf, balance, arrears: fromJson(arrears), penalty};
 }
 
 export function standingOn(account: AccountRow, today: Day): Standing {
@@ -66,8 +67,8 @@ export function openingFigures(
   return {
     ...figuresOf(openStanding(today)),
     dueDay,
-    dueTerms: JSON.stringify([{from: today, dueDay}]),
-    tally: JSON.stringify(openTally([], today)),
+    dueTerms: toJson([{from: today, dueDay}]),
+    tally: toJson(openTally([], today)),
   };
 }
 
@@ -86,28 +87,28 @@ export async function replayTo(
   today: Day,
 ): Promise<void> {
   const totals = await tx.all(totalsOf, account);
-  const terms: DueTerm[] = JSON.parse(account.dueTerms);
+  const terms = fromJson(account.dueTerms);
   const day = [
     ...totals.map(total => total.day),
     ...terms.map(term => term.from),
   ].reduce(laterDay, today);
   const tally = foldTally(openTally(totals, day), terms, day);
   const standing = replayStanding(tally.start, tally.totals, terms, day);
-  Object.assign(account, figuresOf(standing), {tally: JSON.stringify(tally)});
+  Object.assign(account, figuresOf(standing), {tally: toJson(tally)});
 }
 
-/** From the day that the account has been rolled to. */
+/** The new due day applies from the account's `asOf`, so roll it to today first. */
 export function changeDueDay(account: AccountRow, dueDay: number): void {
-  const earlier: DueTerm[] = JSON.parse(account.dueTerms);
+  const earlier = fromJson(account.dueTerms);
   const from = account.asOf;
   account.dueDay = dueDay;
-  account.dueTerms = JSON.stringify([
+  account.dueTerms = toJson([
     ...earlier.filter(term => term.from < from),
     {from, dueDay},
   ]);
 }
 
-/** Takes in entries, or changes to their amounts, that `tx` has already written. */
+/** Updates the figures for new entries or changed amounts, which `tx` must have written already. */
 export async function takeIn(
   tx: Transaction,
   account: AccountRow,
@@ -117,9 +118,9 @@ export async function takeIn(
     (day, next) => laterDay(day, next.day),
     account.asOf,
   );
-  const terms: DueTerm[] = JSON.parse(account.dueTerms);
+  const terms = fromJson(account.dueTerms);
   const tally = foldTally(
-    addToTally(JSON.parse(account.tally), changes) ??
+    addToTally(fromJson(account.tally), changes) ??
       openTally(await tx.all(totalsOf, account), today),
     terms,
     today,
@@ -127,7 +128,7 @@ export async function takeIn(
   const standing = changes.every(({day, amount}) => day === today && amount > 0)
     ? changes.reduce(applyMovement, standingOn(account, today))
     : replayStanding(tally.start, tally.totals, terms, today);
-  Object.assign(account, figuresOf(standing), {tally: JSON.stringify(tally)});
+  Object.assign(account, figuresOf(standing), {tally: toJson(tally)});
 }
 
 /** What the entries themselves give for the account's `asOf`, with no use of the cache. */
@@ -142,7 +143,7 @@ export async function recountStanding(
   return replayStanding(
     start,
     totals,
-    JSON.parse(account.dueTerms),
+    fromJson(account.dueTerms),
     account.asOf,
   );
 }

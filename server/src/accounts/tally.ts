@@ -8,21 +8,23 @@ import {
   type Standing,
 } from '@credit-book/core';
 
-/** Edits reach back a day, and most late entries little further. */
+/** How many past days keep their own totals. An edit reaches back one day, and few late entries a week. */
 const OPEN_DAYS = 7;
 
 export type DayTotal = Movement & {day: Day};
 
 /**
- * A ledger in few figures, so that replaying it costs the same at any length: the
- * standing that its old entries give, and the totals of each later day.
+ * A summary of a ledger. An edit or a late entry is replayed from it, at a cost that does not
+ * grow with the ledger.
  */
 export interface Tally {
+  /** The standing that all entries up to `start.asOf` give. */
   start: Standing;
+  /** The later entries, summed by day and type. */
   totals: DayTotal[];
 }
 
-/** From all of a ledger's totals. */
+/** A tally that starts from nothing, on the day before the first of a ledger's totals. */
 export function openTally(totals: DayTotal[], today: Day): Tally {
   const first = totals.reduce(
     (day, next) => (next.day < day ? next.day : day),
@@ -31,7 +33,10 @@ export function openTally(totals: DayTotal[], today: Day): Tally {
   return {start: openStanding(addDays(first, -1)), totals};
 }
 
-/** Null if a change reaches into `start`. A negative amount takes an entry back. */
+/**
+ * Adds each change to its day's total. A negative amount lowers or removes an entry. Returns null
+ * if a day is already folded into `start`: the tally must then be made again from the entries.
+ */
 export function addToTally(
   tally: Tally,
   changes: readonly DayTotal[],
@@ -46,7 +51,7 @@ export function addToTally(
   return {start: tally.start, totals};
 }
 
-/** Moves the days that are unlikely to change into `start`. */
+/** Folds the totals older than `OPEN_DAYS` into `start`, which keeps the tally short. */
 export function foldTally(
   tally: Tally,
   terms: readonly DueTerm[],

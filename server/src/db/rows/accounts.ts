@@ -1,5 +1,15 @@
-import type {AccountStatus, Day, Fils} from '@credit-book/core';
-import type {Flag, Instant, Json} from './columns';
+import type {
+  AccountChangeNote,
+  AccountStatus,
+  Day,
+  DueTerm,
+  Fils,
+  NewsKind,
+  Standing,
+} from '@credit-book/core';
+import type {Tally} from '../../accounts/tally';
+import type {Json} from '../json';
+import type {Flag, Instant} from './columns';
 
 export interface AccountRow {
   id: string;
@@ -13,15 +23,16 @@ export interface AccountRow {
   phoneFromUserId: string | null;
   creditLimit: Fils;
   dueDay: number;
-  dueTerms: Json;
+  dueTerms: Json<DueTerm[]>;
   status: AccountStatus;
   archivedAt: Instant | null;
   asOf: Day;
   balance: Fils;
-  arrears: Json;
+  arrears: Json<Standing['arrears']>;
   penalty: number;
-  tally: Json;
-  news: Json;
+  tally: Json<Tally>;
+  /** Format 1 stored each kind's name and no more. */
+  news: Json<(AccountChangeNote | NewsKind)[]>;
   revision: number;
   createdAt: Instant;
 }

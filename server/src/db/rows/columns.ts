@@ -3,6 +3,5 @@
 /** Milliseconds since 1970. */
 export type Instant = number;
 export type Flag = 0 | 1;
-export type Json = string;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);

@@ -1,5 +1,7 @@
 import type {Day, EntryType, Fils} from '@credit-book/core';
-import type {Flag, Instant, Json} from './columns';
+import type {Json} from '../json';
+import type {AccountRow} from './accounts';
+import type {Flag, Instant} from './columns';
 
 export interface EntryRow {
   id: string;
@@ -37,12 +39,20 @@ export interface EntryRevisionRow {
   replacedAt: Instant;
 }
 
-/** A jump of the server's clock that re-dated a ledger, with what it takes to undo that. */
+/** The times that a jump of the clock replaced. */
+export interface FormerTimes extends Pick<
+  AccountRow,
+  'createdAt' | 'archivedAt' | 'dueTerms'
+> {
+  entries: [id: string, occurredAt: Instant, createdAt: Instant][];
+}
+
+/** A jump of the server's clock, with what it takes to undo its effect on one account. */
 export interface ClockJumpRow {
   accountId: string;
   /** The account's revision after the jump. Later entries have higher positions. -1 if nothing was re-dated. */
   position: number;
   fromDay: Day;
   toDay: Day;
-  formerTimes: Json;
+  formerTimes: Json<FormerTimes | null>;
 }

@@ -1,11 +1,14 @@
 import type {
+  AreaName,
   Category,
   Currency,
   Fils,
+  FormerZone,
   KeyFault,
   PayMode,
 } from '@credit-book/core';
-import type {Flag, Instant, Json} from './columns';
+import type {Json} from '../json';
+import type {Flag, Instant} from './columns';
 
 export interface StoreRow {
   id: string;
@@ -16,14 +19,14 @@ export interface StoreRow {
   category: Category;
   phone: string;
   addressText: string;
-  area: Json | null;
+  area: Json<AreaName> | null;
   hours: string;
   logoKey: string | null;
   lat: number;
   lng: number;
   currency: Currency;
   timeZone: string;
-  formerZones: Json;
+  formerZones: Json<FormerZone[]>;
   defaultCreditLimit: Fils;
   defaultDueDay: number;
   listed: Flag;

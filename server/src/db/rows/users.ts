@@ -1,12 +1,13 @@
 import type {Locale, Role} from '@credit-book/core';
-import type {Flag, Instant, Json} from './columns';
+import type {Json} from '../json';
+import type {Flag, Instant} from './columns';
 
 export interface UserRow {
   id: string;
   email: string;
   displayName: string;
   phone: string | null;
-  roles: Json;
+  roles: Json<Role[]>;
   locale: Locale;
   /** The side of the book that they last switched to. */
   side: Role | null;
