@@ -1,5 +1,10 @@
 export type {Runtime} from './runtime';
-export {postEntries, postEntry, type Draft, type Posted} from './entries/post';
+export {
+  postEntries,
+  postEntry,
+  type NewEntry,
+  type Posted,
+} from './entries/post';
 export {Refusal, StartupError} from './errors';
 export {serve} from './serve';
 export {startServer, type Overrides, type RunningServer} from './server';

@@ -24,7 +24,7 @@ export async function apiRoutes(
   api.get(
     '/health',
     {
-      config: {public: true, rateLimit: false},
+      config: {action: 'public', rateLimit: false},
       schema: {
         summary: 'Whether the server can read and write its book',
         response: {200: z.object({status: z.literal('ok')})},

@@ -1,6 +1,6 @@
 import type {SignInReply} from '@credit-book/core';
 import type {FastifyInstance} from 'fastify';
-import {requireSignIn} from './access';
+import {guardRoutes} from './access/guard';
 import {randomCode, type CodePost} from './auth/codes';
 import {codeDelivery} from './auth/mail';
 import {openSession} from './auth/sessions';
@@ -93,7 +93,7 @@ export async function startServer(
     await keepSandboxFromRealBook(runtime);
     await runtime.events.connect(db, app.log);
     setHeaders(app, runtime);
-    requireSignIn(app, runtime);
+    guardRoutes(app, runtime);
     webAppRoutes(app, runtime.settings);
     await app.register(async (api: Api) => {
       await limitRate(api, runtime);

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type {AmountRefusal} from '../money/parseAmount';
 
 /** Every error code with its HTTP status. The app translates each one. */
@@ -65,3 +66,20 @@ export interface ErrorBody {
     link?: {displayName: string; accountId: string; accountName: string};
   };
 }
+
+export const errorReply = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUS)),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+    liveCode: z.enum(['short', 'long', 'none']).optional(),
+    available: z.string().optional(),
+    link: z
+      .object({
+        displayName: z.string(),
+        accountId: z.string(),
+        accountName: z.string(),
+      })
+      .optional(),
+  } satisfies Record<keyof ErrorBody['error'], z.ZodType>),
+});

@@ -14,7 +14,7 @@ import {
 } from '@credit-book/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
-import {ownStoreId, permit, type Caller} from '../access';
+import {ownStoreId, permit, type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -132,7 +132,7 @@ export function addAccount(
   {id = randomUUID(), name, phone, creditLimit, dueDay}: AccountRequest,
 ): Promise<Outcome> {
   return runtime.db.transaction(async tx => {
-    const store = await holdStore(tx, ownStoreId(caller));
+    const store = permit(caller, await holdStore(tx, ownStoreId(caller)));
     const known = await readStoreAccount(tx, id);
     if (known?.storeId === store.id) {
       return {account: currentView(runtime, known), created: false};
@@ -168,11 +168,7 @@ export function changeAccount(
   change: AccountChange,
 ): Promise<Account> {
   return runtime.db.transaction(async tx => {
-    const before = permit(
-      'owner',
-      caller.userId,
-      await lockAccount(runtime, tx, id),
-    );
+    const before = permit(caller, await lockAccount(runtime, tx, id));
     const {
       name = before.name,
       dueDay = before.dueDay,

@@ -5,7 +5,7 @@ import {
   type Currency,
   type LinkRequest,
 } from '@credit-book/core';
-import {ownStoreId, permit, type Caller} from '../access';
+import {ownStoreId, permit, type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -126,7 +126,7 @@ export function linkAccount(
   const storeId = ownStoreId(caller);
   return runtime.db.transaction(async tx => {
     const user = await scannedUser(tx, caller, qrToken.trim());
-    const store = await holdStore(tx, storeId);
+    const store = permit(caller, await holdStore(tx, storeId));
     // Two phones that scan one person take turns, and the second finds the link.
     await tx.lock(`link:${storeId}:${user.id}`);
     const phone = phoneAtStore(user, store.currency);
@@ -134,8 +134,7 @@ export function linkAccount(
     const linked = await tx.first(linkedAccount, person);
     if (linked && (accountId ?? linked.id) === linked.id) {
       const storeAccount = permit(
-        'owner',
-        caller.userId,
+        caller,
         await readStoreAccount(tx, linked.id),
       );
       return {account: currentView(runtime, storeAccount), created: false};
@@ -156,8 +155,7 @@ export function linkAccount(
     }
 
     const target = permit(
-      'owner',
-      caller.userId,
+      {...caller, action: 'account.link'},
       await lockAccount(runtime, tx, targetId),
     );
     if (target.customerDeleted) throw new Refusal('customer_deleted');
@@ -188,11 +186,7 @@ export function unlinkAccount(
   return runtime.db.transaction(async tx => {
     // Before the ledger, as a scan and a deletion lock them.
     const user = await lockUser(tx, caller.userId);
-    const account = permit(
-      'either',
-      caller.userId,
-      await lockAccount(runtime, tx, id),
-    );
+    const account = permit(caller, await lockAccount(runtime, tx, id));
     if (account.customerUserId === user.id && account.closedAt === null) {
       await tx.updateAll(
         'users',

@@ -8,7 +8,7 @@ import {
   seenRequest,
   shopAccountReply,
 } from '@credit-book/core';
-import {permit} from '../access';
+import {permit} from '../access/permit';
 import type {Runtime} from '../runtime';
 import {idParams as params, NO_CONTENT, type Api} from '../http/api';
 import {addAccount, changeAccount, listAccounts} from './accounts';
@@ -23,6 +23,7 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
   api.get(
     '/accounts',
     {
+      config: {action: 'account.list'},
       schema: {
         summary: 'The store’s customers, oldest first',
         querystring: accountsQuery,
@@ -35,6 +36,7 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
   api.post(
     '/accounts',
     {
+      config: {action: 'account.add'},
       schema: {
         summary: 'Add a customer by hand',
         body: accountRequest,
@@ -51,6 +53,7 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
   api.post(
     '/accounts/link',
     {
+      config: {action: 'account.scan'},
       schema: {
         summary: 'Add or link a customer by their QR code',
         body: linkRequest,
@@ -66,17 +69,21 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
 
   api.get(
     '/accounts/:id',
-    {schema: {summary: 'One account', params, response}},
+    {
+      config: {action: 'account.read'},
+      schema: {summary: 'One account', params, response},
+    },
     async ({caller, params: {id}}) =>
       currentView(
         runtime,
-        permit('either', caller.userId, await readStoreAccount(runtime.db, id)),
+        permit(caller, await readStoreAccount(runtime.db, id)),
       ),
   );
 
   api.patch(
     '/accounts/:id',
     {
+      config: {action: 'account.change'},
       schema: {
         summary: 'Change, archive or restore a customer',
         params,
@@ -90,6 +97,7 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
   api.delete(
     '/accounts/:id/link',
     {
+      config: {action: 'account.unlink'},
       schema: {
         summary: 'Unlink the customer; the shop keeps its ledger',
         params,
@@ -102,6 +110,7 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
   api.post(
     '/accounts/:id/seen',
     {
+      config: {action: 'account.markSeen'},
       schema: {
         summary: 'Clear the customer’s news of an account',
         params,
@@ -118,6 +127,7 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
   api.get(
     '/me/accounts',
     {
+      config: {action: 'self.read'},
       schema: {
         summary: 'Every shop where the user holds credit',
         response: {200: pageOf(shopAccountReply)},

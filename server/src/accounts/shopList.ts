@@ -1,6 +1,6 @@
 import {newsKinds, type Page, type ShopAccount} from '@credit-book/core';
 import {sql} from 'kysely';
-import {permit, type Caller} from '../access';
+import {permit, type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {entriesByIds} from '../entries/lists';
@@ -96,19 +96,15 @@ export async function listShops(
 
 export function markSeen(
   runtime: Runtime,
-  {userId}: Caller,
+  caller: Caller,
   id: string,
   revision: number,
 ): Promise<void> {
   return runtime.db.transaction(async tx => {
-    const account = permit(
-      'customer',
-      userId,
-      await lockAccount(runtime, tx, id),
-    );
+    const account = permit(caller, await lockAccount(runtime, tx, id));
     if (account.revision > revision || account.news === '[]') return;
     await tx.updateAll('accounts', ['news'], [{...account, news: '[]'}]);
-    runtime.events.tell(tx, [userId], {
+    runtime.events.tell(tx, [caller.userId], {
       storeId: account.storeId,
       accountId: id,
     });

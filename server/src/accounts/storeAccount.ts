@@ -1,6 +1,10 @@
-import {accountFigures, toAmount, type Account} from '@credit-book/core';
+import {
+  accountFigures,
+  toAmount,
+  type Account,
+  type Parties,
+} from '@credit-book/core';
 import type {Kysely} from 'kysely';
-import type {Parties} from '../access';
 import {batchedLookup} from '../batched';
 import type {Runtime} from '../runtime';
 import type {Queryable, Transaction} from '../db/database';

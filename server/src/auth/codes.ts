@@ -7,7 +7,7 @@ import type {SignInCodeRow} from '../db/schema';
 import {Refusal} from '../errors';
 import {sameDigest} from '../vault';
 import {CODE_MS, liveCodeOf, readInbox, type Inbox} from './letters';
-import {isAddressRefusal} from './mail';
+import {isAddressRefusal, type CodeDelivery} from './mail';
 import {openSession} from './sessions';
 
 const SHORT_DIGITS = 6;
@@ -17,11 +17,7 @@ const LETTERS_PER_NETWORK = 1000;
 
 export interface CodePost {
   makeCode(digits: number): string;
-  deliverCode(
-    email: string,
-    code: string,
-    minutesLeft: number,
-  ): void | Promise<void>;
+  deliverCode: CodeDelivery;
 }
 
 export function randomCode(digits: number): string {

@@ -1,7 +1,12 @@
 import {isLoopback, type Settings} from '../settings';
-import type {CodePost} from './codes';
 
 const SMTP_WAIT_MS = 10_000;
+
+export type CodeDelivery = (
+  email: string,
+  code: string,
+  minutesLeft: number,
+) => void | Promise<void>;
 
 function letter(
   code: string,
@@ -44,7 +49,7 @@ export function isAddressRefusal(error: unknown): boolean {
 }
 
 /** Mails codes. Settings allow no SMTP on loopback only, where codes are printed. */
-export function codeDelivery({mail}: Settings): CodePost['deliverCode'] {
+export function codeDelivery({mail}: Settings): CodeDelivery {
   if (!mail) {
     return (email, code) => console.log(`Sign-in code for ${email}: ${code}`);
   }

@@ -6,7 +6,7 @@ import {
   tokensReply,
   verifyRequest,
 } from '@credit-book/core';
-import {callerReader} from '../access';
+import {sessionReader} from '../access/guard';
 import type {Runtime} from '../runtime';
 import {Refusal} from '../errors';
 import {NO_CONTENT, type Api} from '../http/api';
@@ -16,9 +16,9 @@ import {endSession, refreshSession, sessionOf} from './sessions';
 
 export function authRoutes(api: Api, runtime: Runtime, post: CodePost): void {
   // These calls are counted by whom they concern, so that one client cannot use up its network's share.
-  const config = {public: true, rateLimit: false} as const;
+  const config = {action: 'public', rateLimit: false} as const;
   const count = counter(api, runtime);
-  const readCaller = callerReader(runtime);
+  const readSession = sessionReader(runtime);
 
   api.post(
     '/auth/code',
@@ -96,7 +96,7 @@ export function authRoutes(api: Api, runtime: Runtime, post: CodePost): void {
           ? endSession(runtime, {sessionId: session.id, userId: session.userId})
           : count(request, `unknown sign-outs ${networkOf(request)}`));
       } else {
-        await endSession(runtime, await readCaller(request));
+        await endSession(runtime, await readSession(request));
       }
       return reply.code(204).send();
     },

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, type SignInReply, type Tokens} from '@credit-book/core';
-import type {Caller} from '../access';
+import type {Session} from '../access/permit';
 import {batchedLookup} from '../batched';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
@@ -15,7 +15,7 @@ const ACCESS_MS = 3_600_000;
 /** A device that stays away for this long signs in again. */
 const IDLE_MS = 365 * DAY_MS;
 
-const callersOf = query((db, p: {ids: string[]}, {oneOf}) =>
+const sessionsByIds = query((db, p: {ids: string[]}, {oneOf}) =>
   db
     .selectFrom('sessions')
     .leftJoin('stores', 'stores.ownerId', 'sessions.userId')
@@ -64,10 +64,10 @@ function accessToken(runtime: Runtime, sessionId: string): string {
 /** Asks the database every time, so that a sign-out anywhere holds at once. Callers share the query. */
 export function sessionFinder(
   runtime: Runtime,
-): (sessionId: string) => Promise<Caller | undefined> {
+): (sessionId: string) => Promise<Session | undefined> {
   return batchedLookup(
-    ids => runtime.db.all(callersOf, {ids}),
-    caller => caller.sessionId,
+    ids => runtime.db.all(sessionsByIds, {ids}),
+    session => session.sessionId,
   );
 }
 
@@ -84,9 +84,9 @@ export function claimOf(
     : undefined;
 }
 
-export function callerFinder(
+export function sessionByToken(
   runtime: Runtime,
-): (accessToken: string) => Promise<Caller | undefined> | undefined {
+): (accessToken: string) => Promise<Session | undefined> | undefined {
   const findSession = sessionFinder(runtime);
   return token => {
     const claim = claimOf(runtime, token);
@@ -166,7 +166,7 @@ export async function refreshSession(
 
 export function endSession(
   runtime: Runtime,
-  {sessionId, userId}: Pick<Caller, 'sessionId' | 'userId'>,
+  {sessionId, userId}: Pick<Session, 'sessionId' | 'userId'>,
 ): Promise<void> {
   return runtime.db.transaction(async tx => {
     await tx.run(deleteSession, {id: sessionId});

@@ -1,11 +1,10 @@
 import {
-  entryLock,
   signedAmount,
   toFils,
   type EntryChange,
   type Posting,
 } from '@credit-book/core';
-import {permit, type Caller} from '../access';
+import {permit, type Caller} from '../access/permit';
 import {
   currentView,
   lockAccount,
@@ -19,7 +18,7 @@ import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow} from '../db/schema';
 import {Refusal} from '../errors';
-import {requireUpload, uploadersOf} from '../media/media';
+import {holdersOf, requireUsable} from '../media/holders';
 import {checkBalance, confirmedOverLimit} from './checks';
 import {entriesByIds} from './lists';
 import {entryView} from './view';
@@ -33,8 +32,7 @@ async function lockEntry(
 ): Promise<{entry: EntryRow; account: StoreAccount}> {
   const found = await tx.first(entriesByIds, {ids: [id]});
   const account = permit(
-    'either',
-    caller.userId,
+    {...caller, action: 'entry.read'},
     found && (await lockAccount(runtime, tx, found.accountId)),
   );
   const entry = await tx.first(entriesByIds, {ids: [id]});
@@ -45,10 +43,14 @@ async function lockEntry(
 function requireChangeable(
   runtime: Runtime,
   caller: Caller,
+  account: StoreAccount,
   entry: EntryRow,
 ): void {
-  const lock = entryLock(entryView(entry), caller.userId, runtime.now());
-  if (lock) throw new Refusal(lock);
+  permit(caller, account, {
+    entry: entryView(entry),
+    userId: caller.userId,
+    now: runtime.now(),
+  });
 }
 
 async function saveChange(
@@ -81,7 +83,7 @@ export function editEntry(
   return runtime.db.transaction(async tx => {
     const {entry: before, account} = await lockEntry(runtime, tx, caller, id);
     if (before.deletedAt !== null) throw new Refusal('not_found');
-    requireChangeable(runtime, caller, before);
+    requireChangeable(runtime, caller, account, before);
 
     const amount = change.amount ? toFils(change.amount) : before.amount;
     const {note = before.note, photoKey = before.photoKey} =
@@ -101,7 +103,7 @@ export function editEntry(
       return {entry: entryView(before), account: currentView(runtime, account)};
     }
     if (photoKey && photoKey !== before.photoKey) {
-      requireUpload(await uploadersOf(tx, [photoKey]), photoKey, caller.userId);
+      requireUsable(await holdersOf(tx, [photoKey]), photoKey, caller.userId);
     }
     if (entry.type === 'charge') {
       // Only raising a charge asks.
@@ -134,10 +136,10 @@ export function deleteEntry(
   return runtime.db.transaction(async tx => {
     const {entry, account} = await lockEntry(runtime, tx, caller, id);
     if (entry.deletedAt !== null) {
-      permit('owner', caller.userId, account);
+      permit({...caller, action: 'entry.readDeleted'}, account);
       return {entry: entryView(entry), account: currentView(runtime, account)};
     }
-    requireChangeable(runtime, caller, entry);
+    requireChangeable(runtime, caller, account, entry);
     return saveChange(runtime, tx, account, entry, {
       ...entry,
       deletedAt: runtime.now(),

@@ -12,7 +12,7 @@ import {
 } from '@credit-book/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
-import {ownStoreId, permit, type Caller} from '../access';
+import {ownStoreId, permit, type Caller} from '../access/permit';
 import {partiesFinder} from '../accounts/storeAccount';
 import type {Runtime} from '../runtime';
 import {query} from '../db/query';
@@ -141,11 +141,7 @@ export async function listLedger(
   accountId: string,
   {cursor, limit}: z.output<typeof pageQuery>,
 ): Promise<Page<Entry>> {
-  const {storeId} = permit(
-    'either',
-    caller.userId,
-    await partiesFinder(runtime.db)(accountId),
-  );
+  const {storeId} = permit(caller, await partiesFinder(runtime.db)(accountId));
   const [occurredAt, position] = readCursor(ledgerKey, cursor) ?? [
     END_OF_TIME,
     0,
@@ -202,11 +198,7 @@ export async function readEntry(
   caller: Caller,
   id: string,
 ): Promise<EntryDetail> {
-  const row = permit(
-    'either',
-    caller.userId,
-    await runtime.db.first(detailById, {id}),
-  );
+  const row = permit(caller, await runtime.db.first(detailById, {id}));
   const revisions = await runtime.db.all(revisionsOf, {id});
   return {
     ...historyView(row),

@@ -1,12 +1,13 @@
 import {
   availableCredit,
+  relationTo,
   signedAmount,
   toFils,
   type EntryRequest,
   type Fils,
   type Posting,
 } from '@credit-book/core';
-import {permit} from '../access';
+import {requireAllowed} from '../access/permit';
 import {
   currentView,
   lockAccounts,
@@ -23,17 +24,18 @@ import {sharedCommits} from '../db/sharedCommits';
 import {scrubLater} from '../erasure/scrub';
 import {Refusal} from '../errors';
 import {
-  dropUnused,
-  requireUpload,
-  uploadersOf,
-  type Uploaders,
-} from '../media/media';
+  denialToUse,
+  holdersOf,
+  requireUsable,
+  type Holders,
+} from '../media/holders';
+import {dropUnused} from '../media/media';
 import {checkBalance, confirmedOverLimit} from './checks';
 import {entriesByIds} from './lists';
 import {entryView} from './view';
 
-export interface Draft extends EntryRequest {
-  /** Must be the store's owner, unless a card made the entry. */
+export interface NewEntry extends EntryRequest {
+  /** Who records it, or with `card` who paid. */
   createdBy: string | null;
   card?: {paymentId: string; isTest: boolean};
 }
@@ -49,7 +51,7 @@ interface PostingAccount extends StoreAccount {
   added: EntryRow[];
 }
 
-function checkRepeat(draft: Draft, stored: EntryRow): void {
+function checkRepeat(draft: NewEntry, stored: EntryRow): void {
   const same =
     stored.accountId === draft.accountId &&
     stored.type === draft.type &&
@@ -59,9 +61,9 @@ function checkRepeat(draft: Draft, stored: EntryRow): void {
 
 /** Adds a draft to its ledger, or refuses it and leaves the ledger as it was. */
 function admit(
-  draft: Draft,
+  draft: NewEntry,
   account: PostingAccount,
-  uploaders: Uploaders,
+  holders: Holders,
   now: Instant,
 ): EntryRow {
   const {type, card} = draft;
@@ -87,7 +89,7 @@ function admit(
   // Nothing more is kept about a customer who has deleted their data.
   const note = account.customerDeleted ? null : draft.note;
   const photoKey = account.customerDeleted ? null : draft.photoKey;
-  if (photoKey) requireUpload(uploaders, photoKey, draft.createdBy);
+  if (photoKey) requireUsable(holders, photoKey, draft.createdBy);
 
   revise(account);
   const entry: EntryRow = {
@@ -124,7 +126,7 @@ function admit(
 export async function postEntries(
   runtime: Runtime,
   tx: Transaction,
-  drafts: readonly Draft[],
+  drafts: readonly NewEntry[],
 ): Promise<(Posted | Refusal)[]> {
   const ledgers = new Map<string, PostingAccount>();
   for (const account of await lockAccounts(
@@ -143,7 +145,7 @@ export async function postEntries(
     ids: drafts.map(draft => draft.id),
   });
   const known = new Map(stored.map(entry => [entry.id, entry]));
-  const uploaders = await uploadersOf(
+  const holders = await holdersOf(
     tx,
     drafts.flatMap(draft => draft.photoKey ?? []),
   );
@@ -152,18 +154,21 @@ export async function postEntries(
 
   const outcomes = drafts.map(draft => {
     try {
-      const found = ledgers.get(draft.accountId);
-      const account =
-        draft.card && found ? found : permit('owner', draft.createdBy, found);
+      const account = ledgers.get(draft.accountId);
+      if (!account) throw new Refusal('not_found');
+      requireAllowed(
+        'entry.record',
+        draft.card ? 'gateway' : relationTo(account, draft.createdBy),
+      );
       const repeat = known.get(draft.id);
       if (repeat) checkRepeat(draft, repeat);
-      const entry = repeat ?? admit(draft, account, uploaders, now);
+      const entry = repeat ?? admit(draft, account, holders, now);
       known.set(entry.id, entry);
-      const {photoKey} = draft;
+      const {photoKey, createdBy} = draft;
       if (
         account.customerDeleted &&
         photoKey &&
-        uploaders.get(photoKey) === draft.createdBy
+        !denialToUse(holders, photoKey, createdBy)
       ) {
         unwantedPhotos.push(photoKey);
       }
@@ -205,7 +210,7 @@ export async function postEntries(
 export async function postEntry(
   runtime: Runtime,
   tx: Transaction,
-  draft: Draft,
+  draft: NewEntry,
 ): Promise<Posted> {
   const [outcome] = await postEntries(runtime, tx, [draft]);
   if (outcome instanceof Refusal) throw outcome;
@@ -215,11 +220,11 @@ export async function postEntry(
 /** Entries that arrive together share one commit, and are answered only after it. */
 export function entryPoster(
   runtime: Runtime,
-): (draft: Draft) => Promise<Posted> {
+): (draft: NewEntry) => Promise<Posted> {
   // An owner has one shop, so a locked ledger holds up no other shop.
   return sharedCommits(
     runtime.db,
-    (draft: Draft) => draft.createdBy,
+    (draft: NewEntry) => draft.createdBy,
     (tx, drafts) => postEntries(runtime, tx, drafts),
   );
 }

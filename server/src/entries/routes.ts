@@ -22,6 +22,7 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
   api.post(
     '/entries',
     {
+      config: {action: 'entry.record'},
       schema: {
         summary: 'Record a charge or a payment, once for each id',
         body: entryRequest,
@@ -41,6 +42,7 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
   api.get(
     '/entries/:id',
     {
+      config: {action: 'entry.read'},
       schema: {
         summary: 'One entry with its earlier values',
         params,
@@ -53,6 +55,7 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
   api.patch(
     '/entries/:id',
     {
+      config: {action: 'entry.change'},
       schema: {
         summary: 'Edit an entry within 24 hours',
         params,
@@ -65,13 +68,17 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
 
   api.delete(
     '/entries/:id',
-    {schema: {summary: 'Delete an entry within 24 hours', params, response}},
+    {
+      config: {action: 'entry.change'},
+      schema: {summary: 'Delete an entry within 24 hours', params, response},
+    },
     ({caller, params: {id}}) => deleteEntry(runtime, caller, id),
   );
 
   api.get(
     '/accounts/:id/entries',
     {
+      config: {action: 'account.read'},
       schema: {
         summary: 'A ledger, newest first',
         params,
@@ -85,6 +92,7 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
   api.get(
     '/history',
     {
+      config: {action: 'store.readHistory'},
       schema: {
         summary: 'All the store’s entries, newest first',
         querystring: historyQuery,

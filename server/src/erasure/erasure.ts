@@ -1,10 +1,11 @@
 import {createHash} from 'node:crypto';
 import {setTimeout as pause} from 'node:timers/promises';
-import type {Caller} from '../access';
+import type {Session} from '../access/permit';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {ErasureRow} from '../db/schema';
+import {deleteStorelessUploads, deleteStorePictures} from '../media/holders';
 import {settleStorePayments} from '../payments/reconcile';
 import {lockUser} from '../users/users';
 import {randomToken} from '../vault';
@@ -17,7 +18,7 @@ import {
 } from './owner';
 import {scrubFiles} from './scrub';
 
-const UPLOADS_AT_ONCE = 1;
+const PICTURES_AT_ONCE = 1;
 
 const receiptOf = (userId: string): string =>
   createHash('sha256').update(userId).digest('base64url');
@@ -42,20 +43,6 @@ const deleteSessions = query((db, p: {userId: string}) =>
   db.deleteFrom('sessions').where('userId', '=', p.userId),
 );
 
-const deleteSomeUploads = query((db, p: {userId: string}) =>
-  db
-    .deleteFrom('media')
-    .where(
-      'key',
-      'in',
-      db
-        .selectFrom('media')
-        .select('key')
-        .where('uploaderId', '=', p.userId)
-        .limit(UPLOADS_AT_ONCE),
-    ),
-);
-
 const deleteUser = query((db, p: {userId: string}) =>
   db.deleteFrom('users').where('id', '=', p.userId),
 );
@@ -74,7 +61,7 @@ export async function wasErased(
  */
 export async function beginErasure(
   runtime: Runtime,
-  {userId, storeId}: Caller,
+  {userId, storeId}: Session,
 ): Promise<ErasureRow> {
   if (storeId) await settleStorePayments(runtime, storeId);
   return runtime.db.transaction(async tx => {
@@ -132,9 +119,16 @@ async function removeRows(
       if (stopping.aborted) return;
       await step(tx => clearAccounts(runtime, tx, ids, userId));
     }
+    while (
+      await step(tx => deleteStorePictures(tx, storeId, PICTURES_AT_ONCE))
+    ) {
+      if (stopping.aborted) return;
+    }
     await step(tx => dropEmptyStore(tx, storeId));
   }
-  while (await step(tx => tx.run(deleteSomeUploads, {userId}))) {
+  while (
+    await step(tx => deleteStorelessUploads(tx, userId, PICTURES_AT_ONCE))
+  ) {
     if (stopping.aborted) return;
   }
   const rest = await step(async tx => {

@@ -6,6 +6,7 @@ import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, StoreRow} from '../db/schema';
 import {closeStorePayments} from '../payments/reconcile';
+import {lockOwnStore} from '../stores/stores';
 import {PERSON_COLUMNS} from './customer';
 import {blankLedgers, deleteLedgers} from './ledgers';
 
@@ -27,14 +28,6 @@ const BLANK_STORE = {
   listed: 0,
   payMode: 'none',
 } as const satisfies Partial<StoreRow>;
-
-const lockOwnStore = query((db, p: {userId: string}) =>
-  db
-    .selectFrom('stores')
-    .select('id')
-    .where('ownerId', '=', p.userId)
-    .forNoKeyUpdate(),
-);
 
 type Place = Pick<AccountRow, 'status' | 'createdAt' | 'id'>;
 
@@ -97,11 +90,11 @@ export async function closeStore(
   userId: string,
 ): Promise<string | null> {
   // No payment can start while this lock is held.
-  const store = await tx.first(lockOwnStore, {userId});
+  const store = await lockOwnStore(tx, userId);
   if (!store) return null;
   await closeStorePayments(tx, store.id);
   await tx.run(deleteSecrets, store);
-  await tx.run(blankStore, {...store, now: runtime.now()});
+  await tx.run(blankStore, {id: store.id, now: runtime.now()});
   return store.id;
 }
 

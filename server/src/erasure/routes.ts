@@ -10,7 +10,10 @@ const REPLY_WITHIN_MS = 3000;
 export function erasureRoutes(api: Api, runtime: Runtime): void {
   api.delete(
     '/me',
-    {schema: {summary: 'Delete the user’s data', response: NO_CONTENT}},
+    {
+      config: {action: 'self.erase'},
+      schema: {summary: 'Delete the user’s data', response: NO_CONTENT},
+    },
     async ({caller}, reply) => {
       const erasure = await beginErasure(runtime, caller);
       await Promise.race([
@@ -25,7 +28,7 @@ export function erasureRoutes(api: Api, runtime: Runtime): void {
     '/erasures/:id',
     {
       // The device that asks has no token that still works.
-      config: {public: true},
+      config: {action: 'public'},
       schema: {
         summary: 'Whether the user with this id has deleted their data',
         params: idParams,

@@ -1,6 +1,10 @@
-import type {BookEvent} from '@credit-book/core';
+import {
+  peopleOf,
+  type BookEvent,
+  type Parties,
+  type StorePeople,
+} from '@credit-book/core';
 import type {FastifyBaseLogger} from 'fastify';
-import type {Parties} from '../access';
 import type {Database, Transaction} from '../db/database';
 import type {Channel} from '../db/driver';
 
@@ -47,20 +51,33 @@ export class EventHub {
 
   tell(
     tx: Transaction,
-    userIds: readonly (string | null)[],
+    userIds: readonly (string | null | undefined)[],
     event: BookEvent,
   ): void {
     for (const to of userIds) if (to) this.#publish(tx, {to, event});
+  }
+
+  /** Everyone who works at a store, and any of its customers who are concerned. */
+  tellStore(
+    tx: Transaction,
+    store: StorePeople,
+    event: BookEvent,
+    customerIds: readonly (string | null | undefined)[] = [],
+  ): void {
+    const people = peopleOf(store).map(({userId}) => userId);
+    this.tell(tx, [...people, ...customerIds], event);
   }
 
   accountChanged(
     tx: Transaction,
     account: Parties & {id: string; storeId: string},
   ): void {
-    this.tell(tx, [account.ownerId, account.customerUserId], {
-      storeId: account.storeId,
-      accountId: account.id,
-    });
+    this.tellStore(
+      tx,
+      account,
+      {storeId: account.storeId, accountId: account.id},
+      [account.customerUserId],
+    );
   }
 
   /** So that their other devices stop showing a code that no longer works. */

@@ -13,6 +13,7 @@ export function eventRoutes(api: Api, runtime: Runtime): void {
   api.get(
     '/events',
     {
+      config: {action: 'events.listen'},
       exposeHeadRoute: false,
       schema: {
         summary: 'Server-sent events naming the account or store that changed',
@@ -47,7 +48,7 @@ export function eventRoutes(api: Api, runtime: Runtime): void {
       const beat = (): void => {
         write(':\n\n');
         findSession(sessionId).then(
-          caller => caller ?? subscriber.end(),
+          session => session ?? subscriber.end(),
           subscriber.end,
         );
       };

@@ -1,7 +1,7 @@
 import {isIP} from 'node:net';
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import {bearerOf} from '../access';
+import {bearerOf} from '../access/guard';
 import {claimOf} from '../auth/sessions';
 import type {Runtime} from '../runtime';
 import {Refusal} from '../errors';

@@ -1,16 +1,8 @@
-import {ERROR_STATUS} from '@credit-book/core';
+import {errorReply} from '@credit-book/core';
 import Fastify, {type RouteOptions} from 'fastify';
 import * as z from 'zod';
 import manifest from '../../package.json' with {type: 'json'};
 import type {Api} from './api';
-
-const errorReply = z.object({
-  error: z.object({
-    code: z.enum(Object.keys(ERROR_STATUS)),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
-});
 
 /** On an instance of its own, so that a server that is never asked loads none of this. */
 async function describe(routes: readonly RouteOptions[]): Promise<string> {
@@ -32,7 +24,7 @@ async function describe(routes: readonly RouteOptions[]): Promise<string> {
       ...(schema?.response ?? {200: z.unknown()}),
       default: errorReply,
     };
-    const security = config?.public ? [] : [{bearer: []}];
+    const security = config?.action === 'public' ? [] : [{bearer: []}];
     scribe.route({
       method,
       url,
@@ -53,7 +45,7 @@ export function openApiRoute(api: Api): void {
   let document: Promise<string> | undefined;
   api.get(
     '/openapi.json',
-    {config: {public: true}, schema: {summary: 'This description'}},
+    {config: {action: 'public'}, schema: {summary: 'This description'}},
     (_request, reply) => {
       reply.type('application/json');
       return (document ??= describe(routes));

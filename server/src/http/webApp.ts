@@ -37,7 +37,7 @@ export function webAppRoutes(
 ): void {
   app.register(async web => {
     web.addHook('onRoute', route => {
-      route.config = {...route.config, public: true};
+      route.config = {...route.config, action: 'public'};
     });
     for (const path of ['/', '/app']) {
       web.get(path, (_request, reply) => reply.redirect('/app/'));

@@ -1,34 +1,32 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
-import {DAY_MS, type Crop, type MediaSize} from '@credit-book/core';
-import {maySeeImage, type Caller} from '../access';
+import {
+  DAY_MS,
+  denialOf,
+  relationTo,
+  type Crop,
+  type MediaSize,
+} from '@credit-book/core';
+import {type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
-import type {Queryable, Transaction} from '../db/database';
+import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import {Refusal} from '../errors';
 import {cutSquare} from '../logos/square';
+import {storeIdOf} from '../stores/stores';
+import {lockUser} from '../users/users';
 import {randomToken} from '../vault';
+import {holdersOf} from './holders';
 import {cleanImage} from './image';
 
 /** How long an image may wait for something to refer to it. */
 const GRACE_MS = DAY_MS;
 const SWEPT_AT_ONCE = 20;
 
-/** Who uploaded each key. */
-export type Uploaders = ReadonlyMap<string, string>;
-
-const uploadersByKeys = query((db, p: {keys: string[]}, {oneOf}) =>
-  db
-    .selectFrom('media')
-    .select(['key', 'uploaderId'])
-    .where(oneOf('key', p.keys)),
-);
-
 const bytesOf = (size: MediaSize) =>
   query((db, p: {key: string}) =>
     db
       .selectFrom('media')
       .select(eb => [
-        'uploaderId',
         eb.ref(size).as('bytes'),
         eb
           .selectFrom('stores')
@@ -99,16 +97,20 @@ export async function saveUpload(
     ? await cleanImage(await cutSquare(whole.full, crop), caller.userId)
     : whole;
   const key = `${randomToken()}.jpg`;
-  await runtime.db.transaction(tx =>
-    tx.insertAll('media', [
+  await runtime.db.transaction(async tx => {
+    // A first save of the store takes the same lock, so it misses no upload.
+    await lockUser(tx, caller.userId);
+    const storeId = await storeIdOf(tx, caller.userId);
+    await tx.insertAll('media', [
       {
         key,
         uploaderId: caller.userId,
         sweepAt: runtime.now() + GRACE_MS,
         ...images,
       },
-    ]),
-  );
+    ]);
+    if (storeId) await tx.insertAll('storePictures', [{key, storeId}]);
+  });
   return key;
 }
 
@@ -118,31 +120,17 @@ export async function readImage(
   key: string,
   size: MediaSize,
 ): Promise<Buffer> {
-  const [image, shownIn] = await Promise.all([
+  const [image, holders, shownIn] = await Promise.all([
     runtime.db.first(imageByKey[size], {key}),
+    holdersOf(runtime.db, [key]),
     runtime.db.all(ledgersShowing, {key}),
   ]);
-  const isLogo = Boolean(image?.logoOf);
-  if (image && maySeeImage(caller.userId, {...image, isLogo, shownIn}))
-    return image.bytes;
+  const action = image?.logoOf ? 'picture.readLogo' : caller.action;
+  const allowed = [...holders.values(), ...shownIn].some(
+    parties => !denialOf(action, relationTo(parties, caller.userId)),
+  );
+  if (image && allowed) return image.bytes;
   throw new Refusal('not_found');
-}
-
-export async function uploadersOf(
-  db: Queryable,
-  keys: string[],
-): Promise<Uploaders> {
-  const rows = keys.length > 0 ? await db.all(uploadersByKeys, {keys}) : [];
-  return new Map(rows.map(({key, uploaderId}) => [key, uploaderId]));
-}
-
-/** Someone else's image is as missing as a swept one. */
-export function requireUpload(
-  uploaders: Uploaders,
-  key: string,
-  userId: string | null,
-): void {
-  if (uploaders.get(key) !== userId) throw new Refusal('photo_missing');
 }
 
 /** For an image that has just lost a use. */

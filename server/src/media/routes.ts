@@ -53,7 +53,7 @@ export function mediaRoutes(api: Api, runtime: Runtime): void {
     uploads.post(
       '/media',
       {
-        config: {rateLimit: {max}},
+        config: {action: 'picture.upload', rateLimit: {max}},
         schema: {
           summary: 'Upload an image as the multipart field "file"',
           querystring: cropQuery,
@@ -79,6 +79,7 @@ export function mediaRoutes(api: Api, runtime: Runtime): void {
   api.get(
     '/media/:key',
     {
+      config: {action: 'picture.read'},
       schema: {
         summary: 'An image, as JPEG',
         params: z.object({key: mediaKeyField}),

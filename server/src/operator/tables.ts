@@ -13,6 +13,7 @@ const KEYS: {[Table in DataTable]: (keyof Tables[Table] & string)[]} = {
   media: ['key'],
   stores: ['id'],
   storeSecrets: ['storeId'],
+  storePictures: ['key'],
   accounts: ['id'],
   formerLinks: ['accountId'],
   erasures: ['id'],

@@ -4,7 +4,7 @@ import {
   paymentStartReply,
 } from '@credit-book/core';
 import formBody from '@fastify/formbody';
-import {permit, type Side} from '../access';
+import {permit, type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {Refusal} from '../errors';
@@ -28,12 +28,13 @@ const paymentById = query((db, p: {id: string}) =>
 
 export function paymentRoutes(api: Api, runtime: Runtime): void {
   const onePayment = {params: idParams, response: {200: paymentReply}};
-  const find = async (side: Side, userId: string, id: string) =>
-    permit(side, userId, await runtime.db.first(paymentById, {id}));
+  const find = async (caller: Caller, id: string) =>
+    permit(caller, await runtime.db.first(paymentById, {id}));
 
   api.post(
     '/payments',
     {
+      config: {action: 'payment.start'},
       schema: {
         summary: 'Start a card payment, cancelling the account’s open ones',
         body: paymentRequest,
@@ -49,9 +50,12 @@ export function paymentRoutes(api: Api, runtime: Runtime): void {
 
   api.get(
     '/payments/:id',
-    {schema: {summary: 'Ask the gateway how a payment stands', ...onePayment}},
+    {
+      config: {action: 'payment.read'},
+      schema: {summary: 'Ask the gateway how a payment stands', ...onePayment},
+    },
     async ({caller, params}) => {
-      const payment = await find('either', caller.userId, params.id);
+      const payment = await find(caller, params.id);
       return paymentView(
         runtime,
         await checkPayment(runtime, payment),
@@ -62,9 +66,12 @@ export function paymentRoutes(api: Api, runtime: Runtime): void {
 
   api.post(
     '/payments/:id/cancel',
-    {schema: {summary: 'Cancel a payment, unless it has ended', ...onePayment}},
+    {
+      config: {action: 'payment.cancel'},
+      schema: {summary: 'Cancel a payment, unless it has ended', ...onePayment},
+    },
     async ({caller, params}) => {
-      const found = await find('customer', caller.userId, params.id);
+      const found = await find(caller, params.id);
       const payment = await abandonPayment(runtime, found);
       if (payment.state === 'initiated') {
         throw new Refusal('gateway_unavailable');
@@ -76,6 +83,7 @@ export function paymentRoutes(api: Api, runtime: Runtime): void {
   api.post(
     '/payments/:id/seen',
     {
+      config: {action: 'payment.markSeen'},
       schema: {
         summary: 'Take an ended payment off the customer’s account',
         params: idParams,
@@ -83,10 +91,7 @@ export function paymentRoutes(api: Api, runtime: Runtime): void {
       },
     },
     async ({caller, params}, reply) => {
-      await dismissEnding(
-        runtime,
-        await find('customer', caller.userId, params.id),
-      );
+      await dismissEnding(runtime, await find(caller, params.id));
       return reply.code(204).send();
     },
   );
@@ -98,7 +103,7 @@ export function paymentRoutes(api: Api, runtime: Runtime): void {
       pages.route({
         method,
         url: RETURN_PATH,
-        config: {public: true},
+        config: {action: 'public'},
         schema: {summary: 'Where a provider’s form ends. It changes nothing'},
         handler: (_request, reply) =>
           sendPage(reply, ['جارٍ التحقق من الدفعة…', 'Checking the payment…']),

@@ -8,7 +8,7 @@ import {
   type PaymentRequest,
   type PaymentStart,
 } from '@credit-book/core';
-import {permit, type Caller} from '../access';
+import {permit, type Caller} from '../access/permit';
 import {
   lockAccount,
   readStoreAccount,
@@ -29,7 +29,7 @@ import {paymentView} from './view';
 
 export const RETURN_PATH = '/payments/return';
 
-type Draft = Omit<
+type NewPayment = Omit<
   PaymentRow,
   'providerChargeId' | 'formUrl' | 'askAt' | 'createdAt'
 > & {
@@ -39,10 +39,10 @@ type Draft = Omit<
 const isOpen = ({stage}: PaymentRow): boolean => stage === 'open';
 
 function accountToPay(
-  userId: string | null,
+  caller: Caller,
   found: StoreAccount | undefined,
 ): StoreAccount {
-  const account = permit('customer', userId, found);
+  const account = permit(caller, found);
   if (account.closedAt !== null) throw new Refusal('payments_off');
   return account;
 }
@@ -88,7 +88,7 @@ async function cancelUnsettled(
 async function createCharge(
   runtime: Runtime,
   gateway: PaymentGateway,
-  draft: Draft,
+  draft: NewPayment,
 ): Promise<Charge> {
   const {id: paymentId, amount, currency, mode} = draft;
   const returnUrl = runtime.publicUrl() + RETURN_PATH;
@@ -118,12 +118,13 @@ async function createCharge(
 /** Undefined if another payment of the account has opened in the meantime. */
 function savePayment(
   runtime: Runtime,
-  draft: Draft,
+  caller: Caller,
+  draft: NewPayment,
   charge: Charge,
 ): Promise<PaymentRow | undefined> {
   return runtime.db.transaction(async tx => {
     const found = await lockAccount(runtime, tx, draft.accountId);
-    const account = accountToPay(draft.payerId, found);
+    const account = accountToPay(caller, found);
     const unsettled = await unsettledOf(tx, draft.accountId);
     if (unsettled.some(isOpen)) return undefined;
     requirePayable(draft.amount, account, unsettled);
@@ -148,19 +149,19 @@ function savePayment(
  */
 export async function startPayment(
   runtime: Runtime,
-  {userId}: Caller,
+  caller: Caller,
   {accountId, amount}: PaymentRequest,
 ): Promise<PaymentStart> {
   const account = accountToPay(
-    userId,
+    caller,
     await readStoreAccount(runtime.db, accountId),
   );
   const {gateway, mode, secretKey} = await cardTerms(runtime, account.storeId);
-  const draft: Draft = {
+  const draft: NewPayment = {
     id: randomUUID(),
     accountId,
     storeId: account.storeId,
-    payerId: userId,
+    payerId: caller.userId,
     amount: toFils(amount),
     currency: account.currency,
     mode,
@@ -176,15 +177,15 @@ export async function startPayment(
   await cancelUnsettled(runtime, accountId);
   requirePayable(
     draft.amount,
-    accountToPay(userId, await readStoreAccount(runtime.db, accountId)),
+    accountToPay(caller, await readStoreAccount(runtime.db, accountId)),
     (await unsettledOf(runtime.db, accountId)).filter(row => !isOpen(row)),
   );
   const charge = await createCharge(runtime, gateway, draft);
   for (;;) {
-    const payment = await savePayment(runtime, draft, charge);
+    const payment = await savePayment(runtime, caller, draft, charge);
     if (payment) {
       return {
-        ...paymentView(runtime, payment, userId),
+        ...paymentView(runtime, payment, caller.userId),
         paymentId: payment.id,
         formUrl: charge.formUrl,
       };

@@ -4,7 +4,7 @@ import type {
   PayMode,
   Store,
 } from '@credit-book/core';
-import {ownStoreId, type Caller} from '../access';
+import {ownStoreId, permit, type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import type {StoreRow, StoreSecretRow} from '../db/schema';
@@ -54,7 +54,7 @@ export function changePaymentSettings(
   change: PaymentSettingsChange,
 ): Promise<Store> {
   return runtime.db.transaction(async tx => {
-    const store = await lockStore(tx, ownStoreId(caller));
+    const store = permit(caller, await lockStore(tx, ownStoreId(caller)));
     const secrets = await readSecrets(tx, store.id);
     for (const mode of ['test', 'live'] as const) {
       const key = change[KEY_OF_MODE[mode]];
@@ -94,10 +94,10 @@ export async function noteKeyFault(
     secrets[FAULT_OF_MODE[mode]] !== fault;
   if (!isNews(await readSecrets(runtime.db, storeId))) return;
   await runtime.db.transaction(async tx => {
-    const {ownerId} = await lockStore(tx, storeId);
+    const store = await lockStore(tx, storeId);
     const secrets = await readSecrets(tx, storeId);
     if (!isNews(secrets)) return;
     await tx.run(saveSecrets, {...secrets, [FAULT_OF_MODE[mode]]: fault});
-    runtime.events.tell(tx, [ownerId], {storeId});
+    runtime.events.tellStore(tx, store, {storeId});
   });
 }

@@ -10,24 +10,16 @@ import {
   type StoreRequest,
 } from '@credit-book/core';
 import zoneAt from '@photostructure/tz-lookup';
-import type {Caller} from '../access';
+import {permit, type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
-import {query} from '../db/query';
 import {flag, type Instant, type StoreRow} from '../db/schema';
 import {Refusal} from '../errors';
 import {readField} from '../http/validation';
-import {requireUpload, sweepLater, uploadersOf} from '../media/media';
+import {adoptUploads, holdersOf, requireUsable} from '../media/holders';
+import {sweepLater} from '../media/media';
 import {grantRole, lockUser} from '../users/users';
 import {convertLimits} from './limits';
-import {announceStore, hasEntries, ownStoreView} from './stores';
-
-const lockOwnStore = query((db, p: {userId: string}) =>
-  db
-    .selectFrom('stores')
-    .selectAll()
-    .where('ownerId', '=', p.userId)
-    .forNoKeyUpdate(),
-);
+import {announceStore, hasEntries, lockOwnStore, ownStoreView} from './stores';
 
 const PROFILE_COLUMNS = [
   'name',
@@ -125,13 +117,15 @@ function revised(
 
 export function saveStore(
   runtime: Runtime,
-  {userId}: Caller,
+  caller: Pick<Caller, 'userId' | 'action'>,
   request: StoreRequest,
 ): Promise<Store> {
+  const {userId} = caller;
   return runtime.db.transaction(async tx => {
     // Two first saves wait for each other on the owner's row.
     const owner = await lockUser(tx, userId);
-    const saved = await tx.first(lockOwnStore, {userId});
+    const saved = await lockOwnStore(tx, userId);
+    if (saved) permit(caller, saved);
     const now = runtime.now();
     const before = saved ?? unsavedStore(userId, request, now);
     if (saved && (request.version ?? saved.version) !== saved.version) {
@@ -146,8 +140,8 @@ export function saveStore(
     }
     if (store.logoKey !== before.logoKey) {
       if (store.logoKey)
-        requireUpload(
-          await uploadersOf(tx, [store.logoKey]),
+        requireUsable(
+          await holdersOf(tx, [store.logoKey]),
           store.logoKey,
           userId,
         );
@@ -160,6 +154,7 @@ export function saveStore(
         await convertLimits(runtime, tx, store, saved.currency);
     } else {
       await tx.insertAll('stores', [store]);
+      await adoptUploads(tx, userId, store.id);
       await grantRole(tx, owner, 'owner');
     }
     await announceStore(runtime, tx, store);

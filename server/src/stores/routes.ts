@@ -6,7 +6,7 @@ import {
   storeReply,
   storeRequest,
 } from '@credit-book/core';
-import {ownStoreId} from '../access';
+import {ownStoreId} from '../access/permit';
 import type {Runtime} from '../runtime';
 import type {Api} from '../http/api';
 import {listNearby} from './nearby';
@@ -19,7 +19,10 @@ export function storeRoutes(api: Api, runtime: Runtime): void {
 
   api.get(
     '/stores/me',
-    {schema: {summary: 'The user’s own store', response}},
+    {
+      config: {action: 'store.read'},
+      schema: {summary: 'The user’s own store', response},
+    },
     async ({caller}) =>
       ownStoreView(
         runtime,
@@ -31,6 +34,7 @@ export function storeRoutes(api: Api, runtime: Runtime): void {
   api.put(
     '/stores/me',
     {
+      config: {action: 'store.save'},
       schema: {
         summary: 'Set up or change the store',
         body: storeRequest,
@@ -43,6 +47,7 @@ export function storeRoutes(api: Api, runtime: Runtime): void {
   api.put(
     '/stores/me/payment',
     {
+      config: {action: 'store.setKeys'},
       schema: {
         summary: 'Set the card payment keys and mode',
         body: paymentSettingsChange,
@@ -55,6 +60,7 @@ export function storeRoutes(api: Api, runtime: Runtime): void {
   api.get(
     '/stores/nearby',
     {
+      config: {action: 'store.findNearby'},
       schema: {
         summary: 'Listed stores around a point',
         querystring: nearbyQuery,

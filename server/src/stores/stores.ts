@@ -20,6 +20,16 @@ const lockById = query((db, p: {id: string}) =>
   openStore(db, p).forNoKeyUpdate(),
 );
 
+const ownedBy = (db: Kysely<Tables>, p: {userId: string}) =>
+  db.selectFrom('stores').where('ownerId', '=', p.userId);
+
+const idByOwner = query((db, p: {userId: string}) =>
+  ownedBy(db, p).select('id'),
+);
+const lockByOwner = query((db, p: {userId: string}) =>
+  ownedBy(db, p).selectAll().forNoKeyUpdate(),
+);
+
 const secretsOf = query((db, p: {id: string}) =>
   db.selectFrom('storeSecrets').selectAll().where('storeId', '=', p.id),
 );
@@ -65,6 +75,21 @@ export async function lockStore(
   return found(await tx.first(lockById, {id}));
 }
 
+/** The store where a user works, if any. */
+export async function storeIdOf(
+  db: Queryable,
+  userId: string,
+): Promise<string | undefined> {
+  return (await db.first(idByOwner, {userId}))?.id;
+}
+
+export function lockOwnStore(
+  tx: Transaction,
+  userId: string,
+): Promise<StoreRow | undefined> {
+  return tx.first(lockByOwner, {userId});
+}
+
 /** Still sealed. */
 export async function readSecrets(
   db: Queryable,
@@ -90,15 +115,19 @@ export function liveAvailable(runtime: Runtime): boolean {
   return runtime.settings.paymentGateway !== undefined;
 }
 
-/** Tells the owner and every linked customer, after the commit. */
+/** Tells the store's people and every linked customer, after the commit. */
 export async function announceStore(
   runtime: Runtime,
   tx: Transaction,
   store: StoreRow,
 ): Promise<void> {
   const customers = await tx.all(customersOf, store);
-  const userIds = [store.ownerId, ...customers.map(row => row.customerUserId)];
-  runtime.events.tell(tx, userIds, {storeId: store.id});
+  runtime.events.tellStore(
+    tx,
+    store,
+    {storeId: store.id},
+    customers.map(row => row.customerUserId),
+  );
 }
 
 export function publicStoreView(store: StoreRow): PublicStore {

@@ -9,13 +9,17 @@ export function userRoutes(api: Api, runtime: Runtime): void {
 
   api.get(
     '/me',
-    {schema: {summary: 'The signed-in user', response}},
+    {
+      config: {action: 'self.read'},
+      schema: {summary: 'The signed-in user', response},
+    },
     ({caller}) => readUser(runtime.db, caller.userId),
   );
 
   api.patch(
     '/me',
     {
+      config: {action: 'self.change'},
       schema: {
         summary: 'Change the user’s profile',
         body: userChange,
@@ -27,7 +31,10 @@ export function userRoutes(api: Api, runtime: Runtime): void {
 
   api.post(
     '/me/qr-token',
-    {schema: {summary: 'Replace the user’s QR code', response}},
+    {
+      config: {action: 'self.change'},
+      schema: {summary: 'Replace the user’s QR code', response},
+    },
     ({caller}) => changeUser(runtime, caller.userId, {qrToken: randomToken()}),
   );
 }

@@ -6,6 +6,7 @@ import {query} from '../db/query';
 import type {UserRow} from '../db/schema';
 import {isoOf} from '../iso';
 import {invalidFields, Refusal} from '../errors';
+import {storeIdOf} from '../stores/stores';
 import {randomToken} from '../vault';
 
 const userById = query((db, p: {id: string}) =>
@@ -18,10 +19,6 @@ const lockById = query((db, p: {id: string}) =>
 
 const userByEmail = query((db, p: {email: string}) =>
   db.selectFrom('users').selectAll().where('email', '=', p.email),
-);
-
-const storeOf = query((db, p: {id: string}) =>
-  db.selectFrom('stores').select('id').where('ownerId', '=', p.id),
 );
 
 export function userView(user: UserRow): User {
@@ -76,8 +73,8 @@ export async function findOrCreateUser(
 /** The side last used. Store set-up opens only for someone who has no other side. */
 export async function usualSide(db: Queryable, user: UserRow): Promise<Role> {
   if (!userView(user).roles.includes('customer')) return 'owner';
-  const store = await db.first(storeOf, {id: user.id});
-  return store ? (user.side ?? 'owner') : 'customer';
+  const storeId = await storeIdOf(db, user.id);
+  return storeId ? (user.side ?? 'owner') : 'customer';
 }
 
 export function changeUser(
