@@ -4,7 +4,8 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import {Refusal, StartupError} from '../errors';
 import type {Settings} from '../settings';
 import {sendFailure} from './failures';
-import {useSchemas} from './validation';
+import {serialiseBySchemas} from './replies';
+import {checkBySchemas} from './validation';
 
 const BODY_BYTES = 64 * 1024;
 /** Time enough to send the largest image over a poor connection. */
@@ -36,7 +37,8 @@ export function createApp(settings: Settings, log: LogTarget): FastifyInstance {
     return503OnClosing: false,
     frameworkErrors: sendFailure,
   });
-  useSchemas(app);
+  checkBySchemas(app);
+  serialiseBySchemas(app);
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) =>
     sendFailure(new Refusal('not_found'), request, reply),

@@ -1,7 +1,10 @@
-import {ERROR_STATUS} from '@credit-book/core';
+import {ERROR_STATUS, errorReply} from '@credit-book/core';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {StorageError} from '../db/driver';
 import {Refusal} from '../errors';
+import {serialiserOf} from './replies';
+
+const writeError = serialiserOf(errorReply);
 
 function refusalFor(error: Error & {statusCode?: number}): Refusal {
   if (error instanceof Refusal) return error;
@@ -31,8 +34,5 @@ export function sendFailure(
   }
   if (refusal.retryAfter) reply.header('retry-after', refusal.retryAfter);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  reply
-    .code(status)
-    .type('application/json')
-    .send(JSON.stringify(refusal.body));
+  reply.code(status).type('application/json').send(writeError(refusal.body));
 }

@@ -41,8 +41,8 @@ function withoutBlanks(query: object): object {
   );
 }
 
-/** Requests are checked by their schemas. Replies are typed by theirs and sent as they are. */
-export function useSchemas(app: FastifyInstance): void {
+/** Requests are checked by their schemas.  */
+export function checkBySchemas(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({schema, httpPart = 'body'}) => data => {
     const input =
       httpPart === 'querystring' ? withoutBlanks(data) : (data ?? {});
@@ -51,7 +51,6 @@ export function useSchemas(app: FastifyInstance): void {
       ? {value: parsed.data}
       : {error: refusalOf(parsed.error, input, httpPart)};
   });
-  app.setSerializerCompiler(() => data => JSON.stringify(data));
 
   // Clients often label an empty POST or DELETE as JSON or as a form.
   const parseJson = app.getDefaultJsonParser('error', 'error');
