@@ -15,6 +15,7 @@ import {
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {ownStoreId, permit, type Caller} from '../access/permit';
+import {toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -114,7 +115,7 @@ export async function openAccount(
     creditLimit: store.defaultCreditLimit,
     status: 'active',
     archivedAt: null,
-    news: '[]',
+    news: toJson([]),
     revision: 1,
     createdAt: now,
     ...openingFigures(given.dueDay ?? store.defaultDueDay, dayAt(store, now)),

@@ -6,6 +6,7 @@ import {
   type LinkRequest,
 } from '@credit-book/core';
 import {ownStoreId, permit, type Caller} from '../access/permit';
+import {toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -112,7 +113,7 @@ async function setCustomer(
       {accountId: account.id, userId: account.customerUserId},
     ]);
   } else await tx.run(forgetFormerLink, account);
-  const changed = {...account, customerUserId, news: '[]'};
+  const changed = {...account, customerUserId, news: toJson([])};
   revise(changed);
   await saveAccounts(runtime, tx, [changed], ['customerUserId']);
   return currentView(runtime, changed);

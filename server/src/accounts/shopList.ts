@@ -1,6 +1,7 @@
 import {newsKinds, type Page, type ShopAccount} from '@credit-book/core';
 import {sql} from 'kysely';
 import {permit, type Caller} from '../access/permit';
+import {toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {entriesByIds} from '../entries/lists';
@@ -103,7 +104,7 @@ export function markSeen(
   return runtime.db.transaction(async tx => {
     const account = permit(caller, await lockAccount(runtime, tx, id));
     if (account.revision > revision || account.news === '[]') return;
-    await tx.updateAll('accounts', ['news'], [{...account, news: '[]'}]);
+    await tx.updateAll('accounts', ['news'], [{...account, news: toJson([])}]);
     runtime.events.tell(tx, [caller.userId], {
       storeId: account.storeId,
       accountId: id,

@@ -1,10 +1,10 @@
 import {
   dayField,
-  ENTRY_TYPES,
   toAmount,
   type Day,
   type Entry,
   type EntryDetail,
+  type EntryType,
   type HistoryEntry,
   type historyQuery,
   type Page,
@@ -15,7 +15,7 @@ import * as z from 'zod';
 import {ownStoreId, permit, type Caller} from '../access/permit';
 import {partiesFinder} from '../accounts/storeAccount';
 import type {Runtime} from '../runtime';
-import {query} from '../db/query';
+import {ifGiven, query} from '../db/query';
 import type {EntryRow, Flag} from '../db/schema';
 import {isoOf} from '../iso';
 import {pageFrom, readCursor} from '../http/paging';
@@ -71,12 +71,11 @@ const historyPage = query(
     db,
     p: Before & {
       storeId: string;
-      types: readonly string[];
-      from: Day;
+      type?: EntryType;
+      from?: Day;
       day: Day;
       id: string;
     },
-    {oneOf},
   ) =>
     db
       .selectFrom(
@@ -84,11 +83,11 @@ const historyPage = query(
           .selectFrom('entries')
           .selectAll()
           .where('storeId', '=', p.storeId)
-          .where('day', '>=', p.from)
+          .$call(ifGiven(p.from, (rows, from) => rows.where('day', '>=', from)))
           .where(
             sql<boolean>`("day", "occurredAt", "position", id) < (${p.day}, ${p.occurredAt}, ${p.position}, ${p.id})`,
           )
-          .where(oneOf('type', p.types))
+          .$call(ifGiven(p.type, (rows, type) => rows.where('type', '=', type)))
           .where('deletedAt', 'is', null)
           .orderBy(sql`"day" desc, "occurredAt" desc, "position" desc, id desc`)
           .limit(p.limit)
@@ -164,20 +163,14 @@ export async function listLedger(
 export async function listHistory(
   runtime: Runtime,
   caller: Caller,
-  {
-    type,
-    from = '',
-    to = '9999-12-31',
-    cursor,
-    limit,
-  }: z.output<typeof historyQuery>,
+  {type, from, to = '9999-12-31', cursor, limit}: z.output<typeof historyQuery>,
 ): Promise<Page<HistoryEntry>> {
   const key = readCursor(historyKey, cursor);
   const [day, occurredAt, position, id] =
     key && key[0] <= to ? key : [to, END_OF_TIME, 0, ''];
   const rows = await runtime.db.all(historyPage, {
     storeId: ownStoreId(caller),
-    types: type ? [type] : ENTRY_TYPES,
+    type,
     from,
     day,
     occurredAt,

@@ -6,6 +6,7 @@ import {
   type StoreAccount,
 } from '../accounts/storeAccount';
 import {NAMELESS, phoneAtStore} from '../accounts/linking';
+import {toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -91,7 +92,7 @@ function anonymise(account: StoreAccount): void {
     nameFromUserId: null,
     phone: null,
     phoneFromUserId: null,
-    news: '[]',
+    news: toJson([]),
   } satisfies Partial<StoreAccount>);
 }
 

@@ -1,6 +1,7 @@
 import {CLOSED_SHOP} from '@credit-book/core';
 import {sql} from 'kysely';
 import {lockAccounts, revise, saveAccounts} from '../accounts/storeAccount';
+import {toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -137,7 +138,7 @@ export async function clearAccounts(
       nameFromUserId: null,
       phone: null,
       phoneFromUserId: null,
-      news: '[]',
+      news: toJson([]),
     } satisfies Partial<typeof account>);
     revise(account);
   }

@@ -7,8 +7,8 @@ import {
 } from '@credit-book/core';
 import {readStoreAccount} from '../accounts/storeAccount';
 import {recountStanding, storedStanding} from '../accounts/standing';
-import type {Tally} from '../accounts/tally';
 import type {Queryable} from '../db/database';
+import {fromJson} from '../db/json';
 import {query} from '../db/query';
 import type {
   AccountRow,
@@ -44,8 +44,8 @@ async function accountFault(
   account: AccountRow,
 ): Promise<string | undefined> {
   const recounted = await recountStanding(db, account);
-  const {start, totals}: Tally = JSON.parse(account.tally);
-  const terms = JSON.parse(account.dueTerms);
+  const {start, totals} = fromJson(account.tally);
+  const terms = fromJson(account.dueTerms);
   const caches = {
     figures: storedStanding(account),
     // The next edit or late entry is replayed from these.

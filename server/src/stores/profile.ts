@@ -11,6 +11,7 @@ import {
 } from '@credit-book/core';
 import zoneAt from '@photostructure/tz-lookup';
 import {permit, type Caller} from '../access/permit';
+import {fromJson, toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import {flag, type Instant, type StoreRow} from '../db/schema';
 import {Refusal} from '../errors';
@@ -52,7 +53,7 @@ function unsavedStore(
   const pinZone = zoneAt(lat, lng);
   const calendar = {
     timeZone: request.timeZone ?? pinZone,
-    formerZones: '[]',
+    formerZones: toJson([]),
     closedAt: null,
   };
   return {
@@ -97,7 +98,7 @@ function revised(
     phoneField(HOMELANDS[home].country),
     store.phone,
   );
-  if (area !== undefined) store.area = area && JSON.stringify(area);
+  if (area !== undefined) store.area = area && toJson(area);
   if (defaultCreditLimit) store.defaultCreditLimit = toFils(defaultCreditLimit);
   else if (before.version > 0)
     store.defaultCreditLimit = limitIn(
@@ -107,8 +108,8 @@ function revised(
     );
   if (listed !== undefined) store.listed = flag(listed);
   if (store.timeZone !== before.timeZone) {
-    store.formerZones = JSON.stringify([
-      ...JSON.parse(before.formerZones),
+    store.formerZones = toJson([
+      ...fromJson(before.formerZones),
       {timeZone: before.timeZone, until: now},
     ]);
   }

@@ -1,5 +1,6 @@
 import {toAmount, type PublicStore, type Store} from '@credit-book/core';
 import type {Kysely} from 'kysely';
+import {fromJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -138,7 +139,7 @@ export function publicStoreView(store: StoreRow): PublicStore {
     category: store.category,
     phone: store.phone,
     addressText: store.addressText,
-    area: store.area ? JSON.parse(store.area) : null,
+    area: store.area ? fromJson(store.area) : null,
     hours: store.hours,
     logoKey: store.logoKey,
     lat: store.lat,

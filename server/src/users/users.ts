@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Role, User, UserChange} from '@credit-book/core';
+import {fromJson, toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
@@ -27,7 +28,7 @@ export function userView(user: UserRow): User {
     email: user.email,
     displayName: user.displayName,
     phone: user.phone,
-    roles: JSON.parse(user.roles),
+    roles: fromJson(user.roles),
     locale: user.locale,
     qrToken: user.qrToken,
     createdAt: isoOf(user.createdAt),
@@ -60,7 +61,7 @@ export async function findOrCreateUser(
     email,
     displayName: '',
     phone: null,
-    roles: '[]',
+    roles: toJson([]),
     locale: 'system',
     side: null,
     qrToken: randomToken(),
@@ -88,7 +89,7 @@ export function changeUser(
     if (before.displayName && !user.displayName) {
       throw invalidFields({displayName: 'required'});
     }
-    if (roles) user.roles = JSON.stringify([...new Set(roles)]);
+    if (roles) user.roles = toJson([...new Set(roles)]);
     await tx.updateAll(
       'users',
       ['displayName', 'phone', 'roles', 'locale', 'side', 'qrToken'],
@@ -104,6 +105,6 @@ export async function grantRole(
   user: UserRow,
   role: Role,
 ): Promise<void> {
-  const roles = JSON.stringify([...new Set([...userView(user).roles, role])]);
+  const roles = toJson([...new Set([...userView(user).roles, role])]);
   await tx.updateAll('users', ['roles'], [{...user, roles}]);
 }
