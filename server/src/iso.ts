@@ -13,7 +13,7 @@ const FRACTIONS = numbers(1000, 3).map(digits => `.${digits}Z`);
 /** One for each day of the book's life. */
 const dates = new Map<number, string>();
 
-/** As `toISOString`, which took a tenth of the time of a ledger page. */
+/** As `toISOString`, which would add 15% to the CPU time of a ledger page. */
 export function isoOf(instant: Instant): string {
   const day = Math.floor(instant / DAY_MS);
   let date = dates.get(day);
