@@ -4,7 +4,7 @@ declare const holds: unique symbol;
  * A column of JSON text that holds a `Value`. It stays text in a row, so a backup copies
  * it as it is, and a request parses only the columns that it uses.
  */
-export type Json<Value> = string & {readonly [holds]?: Value};
+export type Json<Value> = string & {readonly [holds]: Value};
 
 export function toJson<Value>(value: Value): Json<Value> {
   return JSON.stringify(value) as Json<Value>;
