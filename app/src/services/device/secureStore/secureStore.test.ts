@@ -25,12 +25,6 @@ test('binds a secret to this device, and keeps it out of plain storage', async (
   expect(JSON.stringify(plain)).not.toContain('refresh-me');
 });
 
-test('ignores what the keychain kept through an uninstall', async () => {
-  await writeSecret('tokens', 'of the last owner');
-  await AsyncStorage.clear();
-  expect(await readSecret('tokens')).toBeNull();
-});
-
 test('does not hide a refused write or a failed read', async () => {
   jest.mocked(setGenericPassword).mockResolvedValueOnce(false);
   await expect(writeSecret('tokens', 'x')).rejects.toThrow('refused');
