@@ -58,6 +58,7 @@ export async function payByCard(
   });
   await form.arrayBuffer();
   await customer.call('GET', `/payments/${paymentId}`);
+  await customer.call('POST', `/payments/${paymentId}/seen`);
 }
 
 /** The customer looks at the account, and then its ending happens. */

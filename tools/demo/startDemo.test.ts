@@ -55,6 +55,7 @@ test.each([
         expect.arrayContaining(['room', 'overLimit', 'stopped']),
       );
       expect(items.filter(shop => shop.openPayment)).toHaveLength(1);
+      expect(items.flatMap(shop => shop.payments)).toHaveLength(1);
     } finally {
       await demo.close();
     }
