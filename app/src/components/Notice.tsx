@@ -59,7 +59,7 @@ export function FailureNotice({error}: {error: unknown}): ReactNode {
   ) : null;
 }
 
-/** How old a saved copy is. Nothing unless refreshing it has failed or is slow. */
+/** How old a saved copy is, where that is known. Nothing unless refreshing it has failed or is slow. */
 export function StaleNotice({
   query,
   of = 'all',
@@ -81,7 +81,7 @@ export function StaleNotice({
       tone={state === 'failed' ? 'warning' : 'neutral'}
       icon={state === 'failed' ? 'cloud-off' : 'sync'}
       text={t(`common.stale.${state}`, {
-        age: t(`common.stale.${of}`, {when}),
+        age: query.dataUpdatedAt ? t(`common.stale.${of}`, {when}) : '',
       })}
       end={end}
     />

@@ -9,6 +9,7 @@ import {useToday} from '@/hooks/useNow';
 import {newestFirst} from '@/services/queries/entryPages';
 import {space} from '@/theme/metrics';
 import {Button} from '../Button';
+import {IconButton} from '../IconButton';
 import {Notice, StaleNotice} from '../Notice';
 import {Placard, Unloaded, Waiting} from '../States';
 import {Txt} from '../Txt';
@@ -79,24 +80,23 @@ export function EntryList({
   const {t} = useTranslation();
   const today = useToday(timeZone);
   const navigation = useNavigation();
-  const {query, items, more, loadMore, lookAt} = entries;
+  const {query, items, more, loadMore, lookAt, behind, fetchedAtOf} = entries;
   const rows = useMemo(() => byDay(items, unsent), [items, unsent]);
   const pull = usePull(() =>
     Promise.allSettled([query.refetch(), onRefresh?.()]),
   );
 
-  const fetchedAt = query.dataUpdatedAt;
   const open = useCallback(
     (line: EntryLine) =>
       'unsent' in line
         ? navigation.navigate('Outbox')
         : navigation.navigate('EntryDetail', {
             entry: line,
-            fetchedAt,
+            fetchedAt: fetchedAtOf(line.id),
             currency,
             timeZone,
           }),
-    [navigation, fetchedAt, currency, timeZone],
+    [navigation, fetchedAtOf, currency, timeZone],
   );
   const noteInView = useCallback(
     ({viewableItems}: {viewableItems: ViewToken<ListRow>[]}) =>
@@ -124,41 +124,66 @@ export function EntryList({
   }
 
   return (
-    <FlatList
-      {...LONG_LIST}
-      refreshControl={pull}
-      testID="entries"
-      data={rows}
-      extraData={marked}
-      keyExtractor={keyOf}
-      renderItem={({item}) =>
-        typeof item === 'string' ? (
-          <DayHeading day={item} today={today} />
-        ) : (
-          <EntryRow
-            line={item}
-            news={marked?.get(item.id)}
-            currency={currency}
-            timeZone={timeZone}
-            onOpen={open}
+    <View style={styles.fill}>
+      <FlatList
+        {...LONG_LIST}
+        refreshControl={pull}
+        testID="entries"
+        data={rows}
+        extraData={marked}
+        keyExtractor={keyOf}
+        renderItem={({item}) =>
+          typeof item === 'string' ? (
+            <DayHeading day={item} today={today} />
+          ) : (
+            <EntryRow
+              line={item}
+              news={marked?.get(item.id)}
+              currency={currency}
+              timeZone={timeZone}
+              onOpen={open}
+            />
+          )
+        }
+        ListHeaderComponent={
+          <View style={styles.padded}>
+            {header}
+            <StaleNotice query={query} of="entries" />
+          </View>
+        }
+        ListFooterComponent={<>{foot()}</>}
+        onEndReached={() => more === 'available' && loadMore()}
+        onEndReachedThreshold={1}
+        onViewableItemsChanged={noteInView}
+      />
+      {/* Over the list, since taking room from it could move that page out of view. */}
+      {behind && (
+        <View style={styles.floating}>
+          <StaleNotice
+            query={behind}
+            of="entries"
+            end={
+              <IconButton
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={behind.refetch}
+              />
+            }
           />
-        )
-      }
-      ListHeaderComponent={
-        <View style={styles.padded}>
-          {header}
-          <StaleNotice query={query} of="entries" />
         </View>
-      }
-      ListFooterComponent={<>{foot()}</>}
-      onEndReached={() => more === 'available' && loadMore()}
-      onEndReachedThreshold={1}
-      onViewableItemsChanged={noteInView}
-    />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
+  floating: {
+    position: 'absolute',
+    top: space.sm,
+    start: space.md,
+    end: space.md,
+  },
   padded: {gap: space.sm, padding: space.md, paddingBottom: space.sm},
   day: {
     paddingHorizontal: space.lg,

@@ -5,7 +5,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useRepository} from '@/context/Session';
 import {
   historySource,
@@ -15,6 +15,7 @@ import {
   type EntrySource,
 } from '@/services/queries/entries';
 import type {EntryPages} from '@/services/queries/entryPages';
+import type {SavedCopy} from '../useStaleness';
 
 export interface PagedEntries<Item> {
   /** Refetching it reads the first page only. */
@@ -25,6 +26,10 @@ export interface PagedEntries<Item> {
   loadMore(): void;
   /** Names the entries on screen. Their pages are read again if the list has changed. */
   lookAt(ids: string[]): void;
+  /** A later page that is on screen, and has not been read since the first was. */
+  behind: (SavedCopy & {refetch(): void}) | null;
+  /** When an entry was read, or 0 if that is not known. */
+  fetchedAtOf(id: string): number;
 }
 
 function usePagedEntries<Item extends Entry>(
@@ -43,10 +48,11 @@ function usePagedEntries<Item extends Entry>(
   const failedAt = isError && variables.round === round && variables.cursor;
 
   const [inView, lookAt] = useState<string[]>([]);
-  const outdated = pages?.find(
+  const oldPage = pages?.find(
     page =>
       page.round < round && page.items.some(item => inView.includes(item.id)),
-  )?.cursor;
+  );
+  const outdated = oldPage?.cursor;
   // The list asks for more only once for each length, and that request may have been overtaken.
   const atEnd = inView.includes(pages?.at(-1)?.items.at(-1)?.id ?? '');
   const wanted = outdated ?? (atEnd ? nextCursor : null);
@@ -54,6 +60,18 @@ function usePagedEntries<Item extends Entry>(
     if (wanted && !isPending && wanted !== failedAt)
       mutate({cursor: wanted, round});
   }, [wanted, isPending, failedAt, round, mutate]);
+
+  // Rows hold this function, and a new one for each page would draw them all again.
+  const latest = useRef(pages);
+  useEffect(() => {
+    latest.current = pages;
+  }, [pages]);
+  const fetchedAtOf = useCallback(
+    (id: string) =>
+      latest.current?.find(page => page.items.some(item => item.id === id))
+        ?.fetchedAt ?? 0,
+    [],
+  );
 
   return {
     query,
@@ -67,6 +85,15 @@ function usePagedEntries<Item extends Entry>(
       if (nextCursor && !isPending) mutate({cursor: nextCursor, round});
     },
     lookAt,
+    behind: outdated
+      ? {
+          isRefetchError: failedAt === outdated,
+          isRefetching: isPending,
+          dataUpdatedAt: oldPage.fetchedAt ?? 0,
+          refetch: () => mutate({cursor: outdated, round}),
+        }
+      : null,
+    fetchedAtOf,
   };
 }
 

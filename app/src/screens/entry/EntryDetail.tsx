@@ -86,15 +86,13 @@ export function EntryDetail({
           </>
         )
       }>
-      {fetchedAt > 0 && (
-        <StaleNotice
-          query={{
-            isRefetchError: detail.isError,
-            isRefetching: detail.isFetching,
-            dataUpdatedAt: detail.dataUpdatedAt || fetchedAt,
-          }}
-        />
-      )}
+      <StaleNotice
+        query={{
+          isRefetchError: detail.isError,
+          isRefetching: detail.isFetching,
+          dataUpdatedAt: detail.dataUpdatedAt || fetchedAt,
+        }}
+      />
       <Card testID="entry-detail">
         <View>
           <Txt kind="detail">{kindOf(entry, t)}</Txt>

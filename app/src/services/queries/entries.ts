@@ -82,7 +82,12 @@ export function pagesQuery<Item extends Entry>(
         pages: [],
       };
       const round = (loaded.pages[0]?.round ?? 0) + 1;
-      return withPage(loaded, {...page, cursor: null, round});
+      return withPage(loaded, {
+        ...page,
+        cursor: null,
+        round,
+        fetchedAt: Date.now(),
+      });
     },
     meta: {saved},
   };
@@ -96,7 +101,7 @@ export async function loadPage<Item extends Entry>(
   const page = await fetchPage(place.cursor);
   queries.setQueryData<EntryPages<Item>>(
     queryKey,
-    list => list && withPage(list, {...page, ...place}),
+    list => list && withPage(list, {...page, ...place, fetchedAt: Date.now()}),
   );
 }
 

@@ -6,6 +6,8 @@ export interface LoadedPage<Item> extends Page<Item> {
   cursor: string | null;
   /** Counts refreshes of the list. A page of an earlier round than the first may be out of date. */
   round: number;
+  /** When its oldest part was read, by the device's clock. A copy saved by the first release has none. */
+  fetchedAt?: number;
 }
 
 /** The part of a long list of entries that has been loaded, newest first. */
@@ -43,6 +45,7 @@ export function withPage<Item extends Dated>(
     items,
     cursor: fresh.nextCursor,
     round: joins ? next.round : 0,
+    fetchedAt: Math.min(replaced.fetchedAt ?? 0, next.fetchedAt ?? 0),
   };
   // After many deletions the page reaches into those further down.
   const further = rest.map(page =>

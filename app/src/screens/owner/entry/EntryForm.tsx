@@ -8,12 +8,13 @@ import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {CurrencyUnit} from '@/components/CurrencyUnit';
 import {FormField} from '@/components/Field';
-import {FailureNotice, Notice} from '@/components/Notice';
+import {FailureNotice, Notice, StaleNotice} from '@/components/Notice';
 import {PhotoChooser} from '@/components/PhotoChooser';
 import {Screen} from '@/components/Screen';
 import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
 import {usePalette} from '@/context/Look';
+import {useCustomers} from '@/hooks/data/useCustomers';
 import {useLeaveGuard} from '@/hooks/forms/useLeaveGuard';
 import type {LocalPhoto} from '@/services/device/pictures/types';
 import {ApiError} from '@/services/http/ApiError';
@@ -72,6 +73,7 @@ export function EntryScreen({
   const {t} = useTranslation();
   const format = useFormat();
   const palette = usePalette();
+  const customers = useCustomers();
   const [choosing, setChoosing] = useState(false);
   const photo = useWatch({control: form.control, name: 'photo'});
   const setPhoto = (next: LocalPhoto | null): void =>
@@ -89,6 +91,7 @@ export function EntryScreen({
           <Button title={t('common.save')} busy={form.busy} onPress={save} />
         </>
       }>
+      <StaleNotice query={customers} of="figures" />
       <Card>
         <View>
           <Txt kind="title">
