@@ -85,6 +85,24 @@ test('a late-synced charge, an edit and a removal are named, not the newest entr
   await expect(markedRows(page, 'Changed')).toContainText(['9.000']);
 });
 
+test('a customer in credit is not told of more or less to pay', async ({
+  world,
+  open,
+}) => {
+  const {customer, laundry, bakery} = await sixShops(world);
+  await laundry.enter('charge', '3');
+  await laundry.enter('payment', '1');
+  await bakery.enter('charge', '1');
+  await bakery.enter('payment', '10');
+  const page = await open(customer, TALL);
+  await expect(marks(shopRow(page, 'Yasmin Laundry'))).toHaveText(
+    '2 changes: KD 2.000 in the shop’s favour',
+  );
+  await expect(marks(shopRow(page, 'Sanabel Bakery'))).toHaveText(
+    '2 changes: KD 9.000 in your favour',
+  );
+});
+
 test('the mark stays until the entries have loaded, and through a lost reply', async ({
   world,
   open,

@@ -9,6 +9,17 @@ export function dueWording({days}: Due): 'today' | 'tomorrow' | 'inDays' {
   return days === 1 ? 'tomorrow' : 'inDays';
 }
 
+/** For changes that moved a balance to where it now is. With credit at either end, the move is not what there is to pay. */
+export function moveWording(
+  move: Fils,
+  balance: Fils,
+): 'same' | 'more' | 'less' | 'against' | 'inFavour' {
+  if (move === 0) return 'same';
+  if (Math.min(balance, balance - move) < 0)
+    return move > 0 ? 'against' : 'inFavour';
+  return move > 0 ? 'more' : 'less';
+}
+
 export interface CreditUse {
   /** `stopped`: the shop has archived the account. `advance`: credit adds to the limit. `none`: the limit is 0. */
   wording:

@@ -100,6 +100,8 @@ export const shops = {
     changes_other: '{{count, digits}} changes',
     more: '{{changes}}: {{amount}} more to pay',
     less: '{{changes}}: {{amount}} less to pay',
+    against: '{{changes}}: {{amount}} in the shop’s favour',
+    inFavour: '{{changes}}: {{amount}} in your favour',
     same: '{{changes}}: the same balance',
     showAll: 'Show all',
     mark: {new: 'New', changed: 'Changed'},

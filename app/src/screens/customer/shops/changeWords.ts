@@ -1,5 +1,7 @@
 import {
+  moveWording,
   summariseChanges,
+  toFils,
   type ChangeLine,
   type ChangesSummary,
   type Fils,
@@ -11,7 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '@/context/Localisation';
 import type {Format} from '@/i18n/format';
 
-type Changed = Pick<ShopAccount, 'changes' | 'currency' | 'asOf'>;
+type Changed = Pick<ShopAccount, 'changes' | 'balance' | 'currency' | 'asOf'>;
 
 const MOST_IN_A_ROW = 2;
 
@@ -54,12 +56,11 @@ export function changeWords(t: TFunction, format: Format): ChangeWords {
 
   function total(
     {lines, count, move}: ChangesSummary,
-    {currency}: Changed,
+    {balance, currency}: Changed,
   ): string | null {
     if (lines.length < 2 || move === null) return null;
     const changes = t('shops.news.changes', {count});
-    const way = move === 0 ? 'same' : move > 0 ? 'more' : 'less';
-    return t(`shops.news.${way}`, {
+    return t(`shops.news.${moveWording(move, toFils(balance))}`, {
       changes,
       amount: format.money(move, currency),
     });
