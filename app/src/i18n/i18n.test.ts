@@ -65,6 +65,19 @@ describe('the two languages', () => {
   });
 });
 
+test.each([
+  ['تسديد', /دفع(ة|ات)/],
+  ['شركة الدفع', /مزوّد/],
+  ['عملية', /قيد|قيود/],
+  ['عليه or له', /رصيد/],
+  ['أغلق دفتره', /محل مغلق/],
+  ['حاول مجددًا', /حاول مرة أخرى/],
+])('Arabic says %s, and has no second word for it', (_word, other) => {
+  expect(Object.keys(arabic).filter(key => other.test(arabic[key]))).toEqual(
+    [],
+  );
+});
+
 test('Arabic picks its plural form without the engine’s help', () => {
   const {t} = localisationOf('ar', 'KW');
   expect([2, 3, 11, 100].map(count => t('common.minutes', {count}))).toEqual([

@@ -16,7 +16,7 @@ export const book = {
   band: {good: 'جيد', fair: 'مقبول', poor: 'ضعيف'},
   scoreBadge: '{{band}} {{score, digits}}',
   overLimit: 'فوق السقف',
-  edited: 'معدَّلة',
+  edited: 'معدَّل',
   test: 'تجريبي',
   pending: 'بانتظار الإرسال',
   hasPhoto: 'صورة',

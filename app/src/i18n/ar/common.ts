@@ -80,7 +80,7 @@ export const common = {
   photo: {
     choose: 'إضافة صورة',
     camera: 'التقاط صورة',
-    gallery: 'اختيار من المعرض',
+    gallery: 'اختيار من الصور',
     failed: 'تعذّر فتح هذه الصورة. جرّب غيرها.',
     unavailable: 'لم تُحمَّل الصورة',
   },

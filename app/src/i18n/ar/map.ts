@@ -2,7 +2,7 @@ export const map = {
   credit: '\u2066© OpenMapTiles © OpenStreetMap contributors\u2069',
   placesCredit:
     'الأماكن: \u2066GeoNames, OpenStreetMap, Who’s On First, dr5hn\u2069',
-  unavailable: 'لم نقدر على عرض الخريطة.',
+  unavailable: 'تعذّر عرض الخريطة.',
   zoomIn: 'تكبير',
   zoomOut: 'تصغير',
   myLocation: 'موقعي الحالي',
@@ -20,7 +20,7 @@ export const map = {
     IQ: 'العراق',
   },
   position: {
-    timeout: 'تأخر تحديد موقعك. حاول مرة أخرى في مكان مفتوح أو قرب نافذة.',
+    timeout: 'تأخر تحديد موقعك. حاول مجددًا في مكان مفتوح أو قرب نافذة.',
     unavailable: 'لم نعرف موقعك. تأكد أن الموقع مفعّل في هاتفك.',
   },
   picker: {

@@ -5,7 +5,7 @@ export const qr = {
   saveToGallery: 'حفظ في الصور',
   share: 'مشاركة',
   saved: 'حُفظ رمزك.',
-  failed: 'لم نقدر على تجهيز الصورة. حاول مرة أخرى.',
+  failed: 'تعذّر تجهيز الصورة. حاول مجددًا.',
   reset: 'تغيير رمزي',
   resetTitle: 'تريد رمزًا جديدًا؟',
   resetHelp:
