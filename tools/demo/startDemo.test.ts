@@ -46,7 +46,7 @@ test.each([
         new Set(items.map(shop => shopPosition(shop, now).urgency)),
       ).toEqual(new Set(urgencies));
       expect(new Set(items.flatMap(shop => shop.news))).toEqual(
-        new Set(['entry', 'edit', 'limit']),
+        new Set(['entry', 'edit', 'limit', 'dueDay']),
       );
       expect(new Set(items.map(shop => shop.currency))).toEqual(
         new Set(['KWD', 'BHD']),
