@@ -35,9 +35,9 @@ export function userView(user: UserRow): User {
   };
 }
 
-/** A caller can be deleted while their request is under way. */
+/** A caller can be deleted while their request is under way. Until their row goes, its address is its id. */
 function stillThere(user: UserRow | undefined): UserRow {
-  if (!user) throw new Refusal('unauthorized');
+  if (!user || user.email === user.id) throw new Refusal('unauthorized');
   return user;
 }
 
