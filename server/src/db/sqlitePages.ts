@@ -8,7 +8,10 @@ const FRAME_HEADER = 24;
 /** The length of a b-tree page's header, by its first byte. */
 const TREE_HEADERS: Record<number, number> = {2: 12, 5: 12, 10: 8, 13: 8};
 
-/** Every other page begins with a page number, whose first byte is 0 or 1 in a file of fewer pages than this. */
+/**
+ * Without `auto_vacuum`, every other page begins with a page number, whose first byte
+ * is 0 or 1 in a file of fewer pages than this.
+ */
 export const MOST_PAGES = 2 ** 25;
 
 /** The pages that a write-ahead log holds. */

@@ -1,4 +1,4 @@
-import {readFileSync} from 'node:fs';
+import {readFileSync, symlinkSync} from 'node:fs';
 import {join} from 'node:path';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -85,6 +85,32 @@ test('writes go on meanwhile, and bring no copy back', async () => {
   expect(handle.prepare('select count(*) from people').pluck().get()).toBe(
     10_000,
   );
+});
+
+test('a book that its operator has put in auto_vacuum stays whole', async () => {
+  const {handle, shredder, filesHold} = await churnedBook();
+  handle.exec(`
+    drop table people; pragma auto_vacuum = full; vacuum;
+    create table notes (note text);
+    with recursive n(i) as (select 1 union all select i + 1 from n where i < 30000)
+      insert into notes select hex(zeroblob(100)) from n`);
+  expect(await shredder.scrub(running)).toBe(true);
+  expect(handle.pragma('integrity_check', {simple: true})).toBe('ok');
+  expect(filesHold('gone-')).toBe(false);
+});
+
+test('a book behind a symbolic link is cleaned', async () => {
+  const {file, filesHold} = await churnedBook();
+  const link = join(await tempDir(), 'link.sqlite');
+  symlinkSync(file, link);
+  const handle = new Sqlite(link);
+  const shredder = shredderFor(handle);
+  onTestFinished(() => {
+    handle.close();
+    shredder.close();
+  });
+  expect(await shredder.scrub(running)).toBe(true);
+  expect(filesHold('gone-')).toBe(false);
 });
 
 test('a backup or a shutdown leaves the work for later', async () => {

@@ -33,7 +33,9 @@ function emptyLog(handle: Sqlite.Database): boolean {
  * `VACUUM` would remove them, but stops all writing for as long as it takes to copy the book.
  */
 export function shredderFor(handle: Sqlite.Database): Shredder {
-  const log = `${handle.name}-wal`;
+  // As SQLite has resolved it: the log lies beside the target of a symbolic link.
+  const [{file: path}] = handle.pragma('database_list') as [{file: string}];
+  const log = `${path}-wal`;
   const setting = (name: string): number =>
     handle.pragma(name, {simple: true}) as number;
   let file: number | undefined;
@@ -53,7 +55,7 @@ export function shredderFor(handle: Sqlite.Database): Shredder {
     handle.exec('begin immediate');
     try {
       if (statSync(log).size > 0) return false;
-      file ??= openSync(handle.name, 'r+');
+      file ??= openSync(path, 'r+');
       let wiped = false;
       for (const n of numbers) wiped = wipeGap(file, n, page) || wiped;
       if (wiped) fdatasyncSync(file);
@@ -72,7 +74,10 @@ export function shredderFor(handle: Sqlite.Database): Shredder {
       while (handle.inTransaction);
       if (stopping.aborted) return false;
       const pages = setting('page_count');
-      if (pages >= MOST_PAGES) return emptyLog(handle.exec('vacuum'));
+      // In either case, other pages can begin with the same byte as a b-tree page.
+      if (pages >= MOST_PAGES || setting('auto_vacuum') !== 0) {
+        return emptyLog(handle.exec('vacuum'));
+      }
       if (!wipeSlice(first, page)) return false;
       if (first + PAGES_AT_ONCE > pages) return true;
     }
