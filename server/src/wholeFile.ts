@@ -11,17 +11,18 @@ async function syncFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Writes a file for its owner only, which gets its name once it is whole and on disk. */
+/** Writes a file for its owner only, which gets its name from `giveName` once it is whole and on disk. */
 export async function writeWhole(
   file: string,
   fill: (output: () => Writable) => Promise<void>,
+  giveName = rename,
 ): Promise<void> {
   const partial = `${file}.${randomToken(6)}.partial`;
   try {
     await fill(() =>
       createWriteStream(partial, {flags: 'wx', mode: 0o600, flush: true}),
     );
-    await rename(partial, file);
+    await giveName(partial, file);
   } finally {
     await rm(partial, {force: true});
   }

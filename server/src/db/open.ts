@@ -1,13 +1,13 @@
-import {existsSync, mkdirSync, statSync} from 'node:fs';
+import {existsSync, mkdirSync, rmSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import type {FastifyBaseLogger} from 'fastify';
 import {StartupError} from '../errors';
 import type {Settings} from '../settings';
-import {randomSecret, SECRET_LEAST, Vault} from '../vault';
+import {SECRET_LEAST, Vault} from '../vault';
 import {Database} from './database';
 import {StorageError, type Driver} from './driver';
 import {migrate} from './migrate';
-import {readSecret, SECRET_FILE, writeSecret} from './secretFile';
+import {readSecret, SECRET_FILE, writeFirstSecret} from './secretFile';
 
 export const BOOK_FILE = 'book.sqlite';
 export {SECRET_FILE};
@@ -15,11 +15,12 @@ export {SECRET_FILE};
 async function secretIn(dataDir: string): Promise<string> {
   const file = join(dataDir, SECRET_FILE);
   const book = join(dataDir, BOOK_FILE);
-  const secret = readSecret(dataDir);
   // A first start that failed may have left either file empty.
-  if (!secret && !(existsSync(book) && statSync(book).size > 0)) {
-    return writeSecret(dataDir, randomSecret());
+  if (!(existsSync(book) && statSync(book).size > 0)) {
+    if (readSecret(dataDir) === '') rmSync(file);
+    if (!existsSync(file)) await writeFirstSecret(dataDir);
   }
+  const secret = readSecret(dataDir);
   if (secret === undefined) {
     throw new StartupError(
       `The book's secret is missing. Put ${file} back, or set SECRET_KEY to its contents.`,

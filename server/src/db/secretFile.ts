@@ -1,6 +1,8 @@
 import {existsSync, readFileSync} from 'node:fs';
+import {link, rename} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
+import {randomSecret} from '../vault';
 import {writeWhole} from '../wholeFile';
 
 export const SECRET_FILE = 'secret';
@@ -10,12 +12,21 @@ export function readSecret(dataDir: string): string | undefined {
   return existsSync(file) ? readFileSync(file, 'utf8').trim() : undefined;
 }
 
-export async function writeSecret(
+export function writeSecret(
   dataDir: string,
   secret: string,
-): Promise<string> {
-  await writeWhole(join(dataDir, SECRET_FILE), output =>
-    pipeline([`${secret}\n`], output()),
+  giveName = rename,
+): Promise<void> {
+  return writeWhole(
+    join(dataDir, SECRET_FILE),
+    output => pipeline([`${secret}\n`], output()),
+    giveName,
   );
-  return secret;
+}
+
+/** Of two servers that start at once, the second must not replace the secret that the first has begun to use. */
+export async function writeFirstSecret(dataDir: string): Promise<void> {
+  await writeSecret(dataDir, randomSecret(), link).catch(error => {
+    if (error.code !== 'EEXIST') throw error;
+  });
 }

@@ -2,6 +2,7 @@ import {readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
 import {BOOK_FILE, SECRET_FILE} from '../db/open';
+import {writeFirstSecret} from '../db/secretFile';
 import {backUp} from '../operator/backup';
 import {checkBook} from '../operator/check';
 import {replaceShortSecret} from '../operator/newSecret';
@@ -68,6 +69,15 @@ async function expectSealedWith(secret: string, env: Env, storeId: string) {
   ).toEqual([testSecretKey, liveSecretKey, liveSecretKey]);
   expect((await checkBook(readSettings(env), () => {})).faults).toBe(0);
 }
+
+test('the slower of two first starts keeps the secret of the other', async () => {
+  const env = await folderWith('');
+  await testServer(env);
+  const secret = await secretOf(env);
+  // It too had found no secret and no book.
+  await writeFirstSecret(env.DATA_DIR!);
+  expect(await secretOf(env)).toBe(secret);
+});
 
 test('an empty secret with no book yet is replaced, and a short one is refused', async () => {
   const env = await folderWith('');
