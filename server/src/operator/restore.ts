@@ -1,4 +1,4 @@
-import type {Queryable} from '../db/database';
+import type {Queryable, Transaction} from '../db/database';
 import {FORMAT, migrateWithin, MIGRATIONS} from '../db/migrate';
 import {StartupError} from '../errors';
 import type {Settings} from '../settings';
@@ -6,7 +6,7 @@ import {inspectBackup, readPages, type Counts} from './backupFile';
 import {findBook, givenVault, placeOf, withDatabase} from './storage';
 import type {DataTable} from './tables';
 
-/** Every other row but a sign-in code belongs to a user or a store. */
+/** Every other row belongs to a user or a store, but for those that `dropRemains` removes. */
 const ROOT_TABLES = ['users', 'stores', 'signInCodes'] as const;
 
 const occupied = (settings: Settings): StartupError =>
@@ -21,6 +21,12 @@ async function requireEmpty(db: Queryable, settings: Settings): Promise<void> {
     );
     if (rows.length > 0) throw occupied(settings);
   }
+}
+
+/** What outlives a book's last user. A record of their deletion would disown them once they are restored. */
+async function dropRemains(tx: Transaction, format: number): Promise<void> {
+  await tx.once(book => book.deleteFrom('sandboxCharges'));
+  if (format > 1) await tx.once(book => book.deleteFrom('erasures'));
 }
 
 /**
@@ -57,6 +63,7 @@ export async function restore(
         MIGRATIONS.slice(0, format),
       );
       await requireEmpty(tx, settings);
+      await dropRemains(tx, format);
       await tx.once(book =>
         book
           .updateTable('meta')

@@ -205,6 +205,27 @@ describe('a restore', () => {
     ]);
   });
 
+  test('into a book that its users have left no longer counts them as deleted', async () => {
+    const {server, sample, settings, file} = await backedUp();
+    await server.runtime.db.transaction(async tx => {
+      await tx.once(db => db.updateTable('payments').set({askAt: null}));
+      await tx.once(db => db.deleteFrom('signInCodes'));
+    });
+    const {owner, customer} = sample;
+    for (const person of [customer, owner]) await person.call('DELETE', '/me');
+    await server.runDailyJob();
+    await server.close();
+
+    await restore(settings, file);
+    const copy = await server.another();
+    expect(await copy.nobody.get(`/erasures/${owner.user.id}`)).toEqual({
+      erased: false,
+    });
+    const again = await personAt(copy, 'customer');
+    await again.call('DELETE', '/me');
+    expect(await again.outcome('GET', '/me')).toBe('401 unauthorized');
+  });
+
   test('never goes over a book that has data, and gives no advice about that book’s secret', async () => {
     const {file} = await backedUp();
     const other = await testServer();
