@@ -19,9 +19,10 @@ import {
   sandboxServer,
   submitForm,
 } from '../payments/testing/cardShop';
-import {Person} from '../testing/client';
+import {saveStore} from '../stores/profile';
+import {Person, SHOP} from '../testing/client';
 import {ON_POSTGRES, type TestServer} from '../testing/testServer';
-import {beginErasure} from './erasure';
+import {beginErasure, finishErasure} from './erasure';
 import {accountBatches, clearAccounts} from './owner';
 
 const EMAIL = 'layla.made-up@example.com';
@@ -471,6 +472,35 @@ describe('an owner who deletes their data', () => {
     ).toEqual([]);
     customer.url = restarted.url;
     expect(await figuresOf(customer, account)).toEqual(before);
+  });
+
+  test('can be finished by several processes at once', async () => {
+    const server = await sandboxServer();
+    const owner = await layla(server);
+    for (let n = 0; n < 12; n++) await photoBy(owner);
+    const caller = {userId: owner.user.id, storeId: null, sessionId: ''};
+    const erasure = await beginErasure(server.runtime, caller);
+    const {signal} = new AbortController();
+    await Promise.all(
+      [1, 2, 3].map(() => finishErasure(server.runtime, erasure, signal)),
+    );
+    expect(server.logged.join()).not.toContain('A deletion is left');
+    expect(await traces(server, identityOf(server, owner))).toEqual([]);
+  });
+
+  test('gets no store from a save that was under way', async () => {
+    const server = await sandboxServer();
+    const owner = await layla(server);
+    const logo = await photoBy(owner);
+    const caller = {userId: owner.user.id, storeId: null, sessionId: ''};
+    await beginErasure(server.runtime, caller);
+    await expect(
+      saveStore(server.runtime, caller, {...SHOP, logoKey: logo.key}),
+    ).rejects.toMatchObject({code: 'unauthorized'});
+    await server.runDailyJob();
+    expect(
+      await traces(server, [...identityOf(server, owner), ...logo.marks]),
+    ).toEqual([]);
   });
 
   test('with no linked customer, leaves no store at all', async () => {

@@ -66,10 +66,6 @@ export async function beginErasure(
   if (storeId) await settleStorePayments(runtime, storeId);
   return runtime.db.transaction(async tx => {
     const user = await lockUser(tx, userId);
-    const id = receiptOf(userId);
-    const begun = await tx.first(erasureById, {id});
-    if (begun) return begun;
-
     const closedId = await closeStore(runtime, tx, userId);
     await forgetCustomer(runtime, tx, user);
     await tx.run(deleteCodes, {
@@ -90,7 +86,12 @@ export async function beginErasure(
     );
     await tx.run(deleteSessions, {userId});
     runtime.events.endStreams(tx, userId);
-    const erasure: ErasureRow = {id, userId, storeId: closedId, scrubbed: 0};
+    const erasure: ErasureRow = {
+      id: receiptOf(userId),
+      userId,
+      storeId: closedId,
+      scrubbed: 0,
+    };
     await tx.insertAll('erasures', [erasure]);
     return erasure;
   });
@@ -131,16 +132,12 @@ async function removeRows(
   ) {
     if (stopping.aborted) return;
   }
-  const rest = await step(async tx => {
-    // A request that was under way when the deletion began may have made one.
-    const lateId = await closeStore(runtime, tx, userId);
-    const left = {...erasure, userId: lateId && userId, storeId: lateId};
-    if (!lateId) await tx.run(deleteUser, {userId});
-    await tx.updateAll('erasures', ['userId', 'storeId'], [left]);
+  await step(async tx => {
+    await tx.run(deleteUser, {userId});
+    const done = {...erasure, userId: null, storeId: null};
+    await tx.updateAll('erasures', ['userId', 'storeId'], [done]);
     tx.shred();
-    return left;
   });
-  await removeRows(runtime, rest, stopping);
 }
 
 export async function finishErasure(

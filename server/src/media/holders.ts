@@ -105,22 +105,24 @@ export async function adoptUploads(
   );
 }
 
-/** Deletes up to `limit` of a store's pictures, and returns how many. */
+/** Deletes up to `limit` of a store's pictures. Returns how many it found, since another process may delete them first. */
 export async function deleteStorePictures(
   tx: Transaction,
   storeId: string,
   limit: number,
 ): Promise<number> {
   const pictures = await tx.all(somePicturesOf, {storeId, limit});
-  return tx.run(deleteByKeys, keysOf(pictures));
+  await tx.run(deleteByKeys, keysOf(pictures));
+  return pictures.length;
 }
 
-/** Deletes up to `limit` of a user's uploads that no store holds, and returns how many. */
+/** Deletes up to `limit` of a user's uploads that no store holds, and returns how many it found. */
 export async function deleteStorelessUploads(
   tx: Transaction,
   userId: string,
   limit: number,
 ): Promise<number> {
   const uploads = await tx.all(someStorelessUploads, {userId, limit});
-  return tx.run(deleteByKeys, keysOf(uploads));
+  await tx.run(deleteByKeys, keysOf(uploads));
+  return uploads.length;
 }
