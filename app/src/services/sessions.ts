@@ -36,10 +36,10 @@ export interface Sessions {
   subscribe(listener: () => void): () => void;
   begin(server: string, reply: SignInReply): Promise<void>;
   signOut(): Promise<void>;
-  /** Whether the server says that the signed-in user has been deleted. False without an answer. */
-  askIfErased(): Promise<boolean>;
-  /** Ends the session of a deleted user, and removes their unsent work too. */
-  endErased(): Promise<void>;
+  /** Whether the server says that this user has been deleted. False without an answer. */
+  askIfErased(asked: Session): Promise<boolean>;
+  /** Ends the session of a deleted user, and removes their unsent work too. Whoever has signed in since is left alone. */
+  endErased(erased: Session): Promise<void>;
 }
 
 type Ending = 'signedOut' | 'refused' | 'erased';
@@ -71,14 +71,13 @@ export function keepSessions(backend: Backend): Sessions {
     dropUnsentOfErased(backend, session?.scope).catch(() => {});
   }
 
-  async function askIfErased(): Promise<boolean> {
-    if (!session) return false;
-    return backend.wasErased(session.server, session.userId).catch(() => false);
+  function askIfErased({server, userId}: Session): Promise<boolean> {
+    return backend.wasErased(server, userId).catch(() => false);
   }
 
   async function endRefused(refused: Session): Promise<void> {
     if (session !== refused) return;
-    const erased = await askIfErased();
+    const erased = await askIfErased(refused);
     if (session === refused) await end(erased ? 'erased' : 'refused');
   }
 
@@ -130,7 +129,11 @@ export function keepSessions(backend: Backend): Sessions {
     wasRefused: () => ending === 'refused',
     wasErased: () => ending === 'erased',
     askIfErased,
-    endErased: () => end('erased'),
+
+    async endErased(erased) {
+      if (session && session.scope !== erased.scope) dropLeftovers();
+      else await end('erased');
+    },
 
     subscribe(listener) {
       listeners.add(listener);

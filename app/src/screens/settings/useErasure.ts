@@ -1,5 +1,5 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import {useDoor, useRepository} from '@/context/Session';
+import {useDoor, useSession} from '@/context/Session';
 import {ApiError} from '@/services/http/ApiError';
 
 /** Deletes the user's data on the server, and only then on this device. */
@@ -7,17 +7,17 @@ export function useErasure(): UseMutationResult<void, Error, void> & {
   /** No answer came, so it may have been done. */
   inDoubt: boolean;
 } {
-  const {deleteUser} = useRepository();
+  const session = useSession();
   const {sessions} = useDoor();
   const erasure = useMutation({
     async mutationFn() {
       try {
-        await deleteUser();
+        await session.repository.deleteUser();
       } catch (error) {
-        if (!isUnanswered(error) || !(await sessions.askIfErased()))
+        if (!isUnanswered(error) || !(await sessions.askIfErased(session)))
           throw error;
       }
-      await sessions.endErased();
+      await sessions.endErased(session);
     },
   });
   return {...erasure, inDoubt: isUnanswered(erasure.error)};
