@@ -106,7 +106,7 @@ export function paymentRoutes(api: Api, runtime: Runtime): void {
         config: {action: 'public'},
         schema: {summary: 'Where a provider’s form ends. It changes nothing'},
         handler: (_request, reply) =>
-          sendPage(reply, ['جارٍ التحقق من الدفعة…', 'Checking the payment…']),
+          sendPage(reply, ['جارٍ التحقق من التسديد…', 'Checking the payment…']),
       });
     }
   });
