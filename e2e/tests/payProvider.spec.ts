@@ -145,6 +145,31 @@ test('a failed cancel says so, and the form is resumed or cancelled from the sho
   );
 });
 
+test('with a form open on another device, Pay offers no “rest” that would cancel it', async ({
+  paying,
+}) => {
+  const {page, press, shown} = paying;
+  await press('Pay');
+  await expect(shown('Full balance')).toBeVisible();
+  await paying.customer.call('POST', '/payments', {
+    accountId: paying.shop.account.id,
+    amount: '15',
+  });
+  await expect(shown('Finish or cancel the payment')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  await press('Resume');
+  await paying.holder.waitFor();
+});
+
+test('Pay states the age of a balance that it could not refresh', async ({
+  paying,
+}) => {
+  await paying.page.route('**/me/accounts*', route => route.abort());
+  await paying.press('Pay');
+  await expect(paying.shown('Full balance')).toBeVisible();
+  await expect(paying.shown('Figures as of')).toBeVisible(SOON);
+});
+
 test('the row and the shop show a test in progress, and its ending while nobody watched', async ({
   paying,
   provider,

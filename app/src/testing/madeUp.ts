@@ -74,6 +74,7 @@ export const madeUpShop = (more = {}) =>
     news: [],
     changes: [],
     openPayment: null,
+    payments: [],
     ...more,
   });
 

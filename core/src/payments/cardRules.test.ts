@@ -27,7 +27,7 @@ describe('Pay', () => {
     ['-3.500', '0.000', []],
   ])('with %s owed and %s past due, offers %j', (balance, pastDue, offered) => {
     expect(
-      readyAmounts({balance, pastDue}).map(
+      readyAmounts({balance, pastDue, payments: []}).map(
         ({kind, amount}) => `${kind} ${amount}`,
       ),
     ).toEqual(offered);
@@ -35,7 +35,8 @@ describe('Pay', () => {
 });
 
 test.each([
-  ['open', 'live', ['full 25.000', 'overdue 5.000']],
+  ['open', 'live', []],
+  ['open', 'test', ['full 40.000', 'overdue 20.000']],
   ['pending', 'live', ['full 25.000', 'overdue 5.000']],
   ['pending', 'test', ['full 40.000', 'overdue 20.000']],
   ['declined', 'live', ['full 40.000', 'overdue 20.000']],
@@ -52,7 +53,7 @@ test.each([
 );
 
 describe('a typed card amount against 40.000', () => {
-  const field = typedCardAmount('.', {balance: '40.000'});
+  const field = typedCardAmount('.', {balance: '40.000', payments: []});
 
   test.each([
     ['0.1', '0.100'],

@@ -47,12 +47,11 @@ export function tookNoMoney({stage}: {stage: PaymentStage}): boolean {
 
 export interface Debt {
   balance: Amount;
-  /** A copy that a device saved may lack them. */
-  payments?: Pick<ShopPayment, 'amount' | 'mode' | 'stage'>[];
+  payments: Pick<ShopPayment, 'amount' | 'mode' | 'stage'>[];
 }
 
 /** What live payments may still take off the balance. */
-export function awaited({payments = []}: Debt): Fils {
+export function awaited({payments}: Debt): Fils {
   return payments
     .filter(payment => payment.mode === 'live' && mayGoThrough(payment))
     .reduce((sum, {amount}) => sum + toFils(amount), 0);
@@ -86,6 +85,11 @@ export function typedCardAmount(
   }).transform(toAmount);
 }
 
+/** A new payment would cancel this one, so "the rest" would leave its amount unpaid. */
+export function hasOpenForm({payments}: Debt): boolean {
+  return payments.some(({mode, stage}) => mode === 'live' && stage === 'open');
+}
+
 export interface ReadyAmount {
   kind: 'full' | 'overdue';
   amount: Amount;
@@ -93,6 +97,7 @@ export interface ReadyAmount {
 
 /** What can be paid without typing. None means that a card can pay nothing now. */
 export function readyAmounts(debt: Debt & {pastDue: Amount}): ReadyAmount[] {
+  if (hasOpenForm(debt)) return [];
   const full = payable(debt);
   // A payment clears the oldest debt first.
   const overdue = toFils(debt.pastDue) - awaited(debt);

@@ -32,6 +32,8 @@ export const pay = {
   cancelling: 'Cancelling the payment…',
   notCancelled:
     'The cancellation was not confirmed, so this payment may still go through.',
+  finishFirst:
+    'Finish or cancel the payment in progress before starting another.',
   covered: 'There is nothing more to pay by card until that payment has ended.',
   nothingOwed: 'You owe this shop nothing.',
   atShop:

@@ -6,9 +6,11 @@ export const shopsKey = ['shops'];
 
 const RETRY_MS = 15_000;
 
-/** A copy saved by the first release has no `changes`. */
+/** A copy saved by the first release has no `changes` or `payments`. */
 const completed = (saved: ShopAccount[]): ShopAccount[] =>
-  saved.map(account => (account.changes ? account : {...account, changes: []}));
+  saved.map(account =>
+    account.changes ? account : {...account, changes: [], payments: []},
+  );
 
 /** The user's account at every shop. */
 export function shopsQuery(

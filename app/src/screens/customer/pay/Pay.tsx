@@ -1,5 +1,6 @@
 import {
   awaited,
+  hasOpenForm,
   MIN_CARD_PAYMENT,
   readyAmounts,
   showsPay,
@@ -19,7 +20,6 @@ import type {BookScreenProps} from '@/navigation/routes';
 import {AmountStep} from './AmountStep';
 import {CardStep} from './CardStep';
 import {Ending, PaymentTrouble} from './Outcomes';
-import {paymentsOf} from './paymentWords';
 import {ShopPayments} from './ShopPayments';
 import type {PayAttempt} from './usePayForm';
 
@@ -79,7 +79,7 @@ export function Pay({route, navigation}: BookScreenProps<'Pay'>): ReactNode {
     <AmountStep
       shop={shop}
       age={age}
-      lastAmount={lastAmount ?? paymentsOf(shop).find(tookNoMoney)?.amount}
+      lastAmount={lastAmount ?? shop.payments.find(tookNoMoney)?.amount}
       onAttempt={setAttempt}
     />
   ) : (
@@ -100,6 +100,7 @@ function NotByCard({
   function why(): string {
     if (!takesCards(shop.store)) return t('errors.request.payments_off');
     if (!showsPay(shop)) return t('pay.nothingOwed');
+    if (hasOpenForm(shop)) return t('pay.finishFirst');
     if (awaited(shop) > 0) return t('pay.covered');
     return t('pay.atShop', {
       least: format.money(MIN_CARD_PAYMENT, shop.currency),

@@ -14,7 +14,7 @@ import {FailureNotice, Notice} from '@/components/Notice';
 import {useFormat} from '@/context/Localisation';
 import {useConfirm} from '@/context/Prompts';
 import {CancelFailure} from './CancelFailure';
-import {paymentLine, paymentsOf, STAGE_LOOKS} from './paymentWords';
+import {paymentLine, STAGE_LOOKS} from './paymentWords';
 import {useCancelPayment, useEndingSeen} from './useCardPayment';
 
 interface Props {
@@ -25,7 +25,7 @@ interface Props {
 
 /** A shop's card payments that may still go through, and how the latest ended. */
 export function ShopPayments(props: Props): ReactNode {
-  return paymentsOf(props.shop).map(payment => (
+  return props.shop.payments.map(payment => (
     <PaymentNotice key={payment.id} payment={payment} {...props} />
   ));
 }

@@ -20,14 +20,6 @@ export const STAGE_LOOKS = {
   unconfirmed: {icon: 'help-outline', tone: 'warning'},
 } as const satisfies Record<PaymentStage, {icon: IconName; tone: Tone}>;
 
-/** A copy that the device saved may lack them. */
-export function paymentsOf(shop: {
-  id: string;
-  payments?: ShopPayment[];
-}): ShopPayment[] {
-  return shop.payments ?? [];
-}
-
 export function paymentLine(
   {stage, mode, amount}: ShopPayment,
   currency: Currency,
@@ -45,7 +37,7 @@ export function paymentFact(
   t: TFunction,
   format: Format,
 ): {icon: IconName; tone: Tone; text: string} | null {
-  const payments = paymentsOf(shop);
+  const {payments} = shop;
   const payment = payments.find(mayGoThrough) ?? payments[0];
   if (!payment) return null;
   return {
