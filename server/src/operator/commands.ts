@@ -2,6 +2,7 @@ import {readSettings, type Settings} from '../settings';
 import {backUp} from './backup';
 import type {Counts} from './backupFile';
 import {checkBook} from './check';
+import {giveUpPayment} from './giveUp';
 import {replaceShortSecret} from './newSecret';
 import {restore} from './restore';
 import {placeOf} from './storage';
@@ -66,5 +67,12 @@ export async function newSecretCommand(): Promise<void> {
   );
   console.log(
     "The server's next start seals the payment keys anew and signs everyone out. Earlier backups still expose those keys, so have the owners replace them.",
+  );
+}
+
+export async function giveUpCommand(paymentId: string): Promise<void> {
+  await giveUpPayment(bookSettings(), paymentId);
+  console.log(
+    'The provider will not be asked about it again. If it was paid, have the owner record a payment.',
   );
 }

@@ -13,6 +13,7 @@ const HELP = `Usage: credit-book [command]
     --keep-sessions   Sign nobody out: for a move, with no use since the backup
   check          Recompute every standing from its entries; exit 1 on a fault
   new-secret     Replace a secret file that is empty or too short
+  give-up ID     End a card payment that has waited 7 days for its provider
   --help, --version
 
 Settings come from the environment:
@@ -47,6 +48,7 @@ const COMMANDS = new Map<string, (file: string) => Promise<void> | void>([
   ],
   ['check', async () => (await operator()).checkCommand()],
   ['new-secret', async () => (await operator()).newSecretCommand()],
+  ['give-up', async id => (await operator()).giveUpCommand(id)],
   ['--version', () => console.log(version)],
 ]);
 

@@ -3,7 +3,7 @@ import type {PaymentRow} from '../db/schema';
 import {KEY_OF_MODE, noteKeyFault} from '../stores/paymentKeys';
 import {readSecrets} from '../stores/stores';
 import type {News} from './course';
-import type {GatewayCall} from './gateway';
+import type {GatewayCall, PaymentGateway} from './gateway';
 import {callGateway, statusShape} from './gatewayCalls';
 import {gatewayThatTook} from './gateways';
 import {SANDBOX} from './sandbox/sandbox';
@@ -13,13 +13,24 @@ import {SANDBOX} from './sandbox/sandbox';
 /** With the payment's own key. If the provider has revoked that, with the one that replaced it. */
 async function callAbout<Answer>(
   runtime: Runtime,
+  gateway: PaymentGateway,
   {id, storeId, mode, secretKey: own, providerChargeId}: PaymentRow,
   ask: (chargeId: string, call: GatewayCall) => Promise<Answer>,
 ): Promise<Answer | undefined> {
   if (!own || !providerChargeId) return undefined;
   const callWith = async (secretKey: string) => {
-    const called = await callGateway(runtime, {id, storeId, secretKey}, call =>
-      ask(providerChargeId, call),
+    const called = await callGateway(
+      runtime,
+      {id, storeId, secretKey},
+      async call => {
+        // The new key may be another merchant's, whose charge of the same id is not ours.
+        if (secretKey !== own) {
+          const found = await gateway.chargeStatus(providerChargeId, call);
+          if (found.paymentId !== id)
+            throw new Error('The shop’s new key does not find this payment');
+        }
+        return ask(providerChargeId, call);
+      },
     );
     if (!called.ok && called.keyRefused)
       await noteKeyFault(runtime, {storeId, mode, secretKey}, 'refused');
@@ -41,8 +52,12 @@ export async function askGateway(
   // A provider may be set again and prove to have taken money. The sandbox took none.
   if (!gateway) return payment.gateway === SANDBOX ? {answer: 'failed'} : {};
 
-  const status = await callAbout(runtime, payment, async (chargeId, call) =>
-    statusShape.parse(await gateway.chargeStatus(chargeId, call)),
+  const status = await callAbout(
+    runtime,
+    gateway,
+    payment,
+    async (chargeId, call) =>
+      statusShape.parse(await gateway.chargeStatus(chargeId, call)),
   );
   if (
     status?.state === 'captured' &&
@@ -56,7 +71,8 @@ export async function askGateway(
       },
       'A charge was captured for another amount than was asked, and is not credited',
     );
-    return {answer: 'initiated'};
+    // As silence, so that the payment is not given up and paid again.
+    return {};
   }
   return {answer: status?.state, capturedAt: status?.capturedAt};
 }
@@ -69,7 +85,7 @@ export async function closeAndAsk(
   const gateway = gatewayThatTook(runtime, payment);
   const closed =
     gateway &&
-    (await callAbout(runtime, payment, async (chargeId, call) => {
+    (await callAbout(runtime, gateway, payment, async (chargeId, call) => {
       await gateway.cancelCharge(chargeId, call);
       return true;
     }));

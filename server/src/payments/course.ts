@@ -4,8 +4,10 @@ import type {Instant, PaymentRow} from '../db/schema';
 // A payment's course in time, with no I/O.
 
 const OPEN_MS = 30 * 60_000;
-const ASK_FOR_MS = 7 * DAY_MS;
+export const ASK_FOR_MS = 7 * DAY_MS;
 const ASK_EVERY = {leastMs: 5000, mostMs: 3_600_000, shareOfAge: 1 / 60};
+/** Only a clock that was fast leaves the next ask further ahead than this. */
+export const FURTHEST_ASK_MS = 2 * ASK_EVERY.mostMs;
 
 export interface News {
   /** The gateway's answer, if it gave one. */
@@ -15,9 +17,12 @@ export interface News {
   closed?: boolean;
 }
 
-/** Whether nobody should be able to use its form any more. */
+/** Whether nobody should be able to use its form any more. One started under a fast clock is closed too. */
 export function formIsOver(payment: PaymentRow, now: Instant): boolean {
-  return payment.state !== 'initiated' || now - payment.createdAt >= OPEN_MS;
+  return (
+    payment.state !== 'initiated' ||
+    Math.abs(now - payment.createdAt) >= OPEN_MS
+  );
 }
 
 /** Less often as it ages, and on the dot at each of its two deadlines. */

@@ -4,7 +4,7 @@ export type KeyMode = 'test' | 'live';
 
 /** Given with every call. */
 export interface GatewayCall {
-  /** The store's own key, as it was when the payment started. */
+  /** The store's own key, as it was when the payment started, or its successor once that is refused. */
   secretKey: string;
   /** Aborts when the server stops waiting. */
   signal: AbortSignal;
@@ -38,6 +38,8 @@ export interface ChargeStatus {
   currency: Currency;
   /** When the money was taken, in milliseconds since 1970, if the provider says. */
   capturedAt?: number;
+  /** Of its request, as the provider has it. Without it, only the key that made the charge is trusted. */
+  paymentId?: string;
 }
 
 /**

@@ -51,3 +51,19 @@ test('a payment whose key is revoked is credited through the key that replaces i
   expect(await shop.balance()).toBe('25.000');
   expect(await faultOf(owner)).toBeNull();
 });
+
+test.each(['paid', 'open'] as const)(
+  'another merchant’s %s charge of the same id is neither credited nor cancelled',
+  async status => {
+    const {server, provider, owner, ...shop} = await providerShop();
+    const ours = provider.at((await shop.start('15')).formUrl);
+    const theirs = {...ours, key: 'sk_live_other', reference: 'other', status};
+    provider.checkouts.push(theirs);
+    provider.revoked.push(KEYS.liveSecretKey);
+    await owner.call('PUT', '/stores/me/payment', {liveSecretKey: theirs.key});
+    await reconcileAfter(server, {minutes: 60});
+    expect(await shop.inView()).toEqual(['pending 15.000']);
+    expect(await shop.balance()).toBe('40.000');
+    expect(theirs.status).toBe(status);
+  },
+);

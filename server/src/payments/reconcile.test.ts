@@ -198,6 +198,26 @@ describe('without the app', () => {
   });
 });
 
+describe('once a fast clock is put right', () => {
+  test('a payment that was waiting is credited', async () => {
+    const {server, provider, ...shop} = await providerShop();
+    provider.at((await shop.start('15')).formUrl).status = 'paid';
+    provider.before = () => Promise.reject(new Error('down'));
+    await reconcileAfter(server, {days: 92});
+    provider.before = () => {};
+    await reconcileAfter(server, {days: -92});
+    expect(await shop.balance()).toBe('25.000');
+  });
+
+  test('a form that was opened under it is closed', async () => {
+    const {server, provider, ...shop} = await providerShop();
+    server.clock.advance({days: 2});
+    const checkout = provider.at((await shop.start('15')).formUrl);
+    await reconcileAfter(server, {days: -2});
+    expect(checkout.status).toBe('void');
+  });
+});
+
 describe('a gateway in trouble', () => {
   test('while it keeps a poll waiting, the shop still records entries', async () => {
     const {provider, owner, account, ...shop} = await providerShop();
@@ -237,6 +257,8 @@ describe('a gateway in trouble', () => {
       expect(await shop.poll(payment)).toBe('initiated');
       expect(await shop.balance()).toBe('40.000');
       expect(server.logged.join()).toContain('another amount');
+      await reconcileAfter(server, {days: 8});
+      expect(await shop.inView()).toEqual(['pending 15.000']);
     },
   );
 

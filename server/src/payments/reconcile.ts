@@ -4,17 +4,19 @@ import {query} from '../db/query';
 import type {Instant, PaymentRow} from '../db/schema';
 import {Refusal} from '../errors';
 import type {Job} from '../jobs';
-import {nextAsk} from './course';
+import {ASK_FOR_MS, FURTHEST_ASK_MS, nextAsk} from './course';
 import {checkPayment} from './settle';
 
 export const RECONCILE_PATTERN = '*/5 * * * * *';
 const ASKED_AT_ONCE = 20;
 
-const duePayments = query((db, p: {now: Instant}) =>
+const duePayments = query((db, p: {now: Instant; furthest: Instant}) =>
   db
     .selectFrom('payments')
     .selectAll()
-    .where('askAt', '<=', p.now)
+    .where(eb =>
+      eb.or([eb('askAt', '<=', p.now), eb('askAt', '>', p.furthest)]),
+    )
     .orderBy('askAt')
     .limit(ASKED_AT_ONCE),
 );
@@ -53,13 +55,21 @@ const endUnsettled = query((db, p: {storeId: string}) =>
 
 /** Moving the next ask first keeps other processes off this one, and a failing payment from holding up the rest. */
 async function takeTurn(runtime: Runtime, payment: PaymentRow): Promise<void> {
-  const {id, askAt: from, createdAt} = payment;
+  const {id, askAt: from, createdAt, providerChargeId} = payment;
   const to = nextAsk(createdAt, runtime.now());
   if (!(await runtime.db.transaction(tx => tx.run(moveAsk, {id, from, to}))))
     return;
-  await checkPayment(runtime, payment).catch(err =>
-    runtime.log.error({err, paymentId: id}, 'A payment could not be recorded'),
-  );
+  try {
+    const {stage} = await checkPayment(runtime, payment);
+    if (stage === 'pending' && runtime.now() - createdAt >= ASK_FOR_MS) {
+      runtime.log.error(
+        {paymentId: id, providerChargeId},
+        'A payment still waits for its provider after 7 days. If no answer can come, use credit-book give-up',
+      );
+    }
+  } catch (err) {
+    runtime.log.error({err, paymentId: id}, 'A payment could not be recorded');
+  }
 }
 
 /** Asks about every payment that is due, whether or not an app is polling. */
@@ -67,7 +77,8 @@ export function reconcilePayments(runtime: Runtime): Job {
   return async stopping => {
     const now = runtime.now();
     while (!stopping.aborted) {
-      const due = await runtime.db.all(duePayments, {now});
+      const furthest = runtime.now() + FURTHEST_ASK_MS;
+      const due = await runtime.db.all(duePayments, {now, furthest});
       if (due.length === 0) return;
       await Promise.all(due.map(payment => takeTurn(runtime, payment)));
     }

@@ -12,6 +12,7 @@ import type {GatewayCall, PaymentGateway} from '../gateway';
 const checkout = z.object({
   id: z.string(),
   url: z.string(),
+  reference: z.string(),
   livemode: z.boolean(),
   status: z.enum(['open', 'authorising', 'paid', 'declined', 'void']),
   total: z.string(),
@@ -68,7 +69,7 @@ export function createGateway({
       return {chargeId: id, formUrl: url, mode: livemode ? 'live' : 'test'};
     },
     async chargeStatus(chargeId, call) {
-      const {status, total, currency, paidAt} = await send(
+      const {status, total, currency, paidAt, reference} = await send(
         `/${chargeId}`,
         call,
       );
@@ -77,6 +78,7 @@ export function createGateway({
         amount: toFils(total),
         currency,
         capturedAt: paidAt ? Date.parse(paidAt) : undefined,
+        paymentId: reference,
       };
     },
     async cancelCharge(chargeId, call) {
