@@ -100,6 +100,8 @@ test('offline, Nearby says that it needs a connection', async ({
 }) => {
   await world.owner(SALMIYA);
   const page = await open(await world.customer(), located);
+  // An open stream outlasts the outage, so only the browser tells of its end.
+  await Promise.all([page.waitForResponse('**/events'), page.reload()]);
   await page.getByRole('tab', {name: t('common.tabs.nearby')}).waitFor();
   await page.context().setOffline(true);
   await openNearby(page);

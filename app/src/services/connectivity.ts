@@ -1,22 +1,14 @@
-import NetInfo from '@react-native-community/netinfo';
 import {AppState} from 'react-native';
-
-// Left on, NetInfo polls an outside host to test the connection.
-NetInfo.configure({reachabilityShouldRun: () => false});
+import {onReconnection} from './device/reconnection';
 
 /** Calls back when the connection returns or the app comes to the foreground. */
 export function onWake(listener: () => void): () => void {
-  let connected = true;
-  const stopNetInfo = NetInfo.addEventListener(state => {
-    const wasConnected = connected;
-    connected = state.isConnected !== false;
-    if (connected && !wasConnected) listener();
-  });
+  const stopWatching = onReconnection(listener);
   const foreground = AppState.addEventListener('change', state => {
     if (state === 'active') listener();
   });
   return () => {
-    stopNetInfo();
+    stopWatching();
     foreground.remove();
   };
 }
