@@ -283,3 +283,15 @@ test('the search takes addresses and messages, and a wide view places no pin', a
   await picker.button('map.picker.undo').click();
   expect(await picker.point()).toEqual({lat: 29.3195, lng: 48.057});
 });
+
+test('under large text a second area is in sight', async ({world, open}) => {
+  const page = await open(await world.owner({lat: 29.3195, lng: 48.057}), {
+    textScale: 2,
+    viewport: {width: 360, height: 640},
+  });
+  const picker = pickerOn(page);
+  await picker.open();
+  await expect(
+    picker.dialog.getByRole('radio', {name: 'Salmiya'}),
+  ).toBeInViewport({ratio: 0.5});
+});

@@ -6,6 +6,7 @@ import {Chips} from '@/components/Chips';
 import {Txt} from '@/components/Txt';
 import {useLocalisation} from '@/context/Localisation';
 import {space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 import type {PinPlacing} from './usePinPlacing';
 
 /** The areas that the pin may be in, on one line so that the map keeps its size. */
@@ -22,7 +23,8 @@ export function AreaChips({
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.line}>
-      <Txt kind="detail">{t('map.picker.area')}</Txt>
+      {/* Under large text the label would push every other choice out of sight. */}
+      {!isLargeText() && <Txt kind="detail">{t('map.picker.area')}</Txt>}
       <Chips
         label={t('map.picker.area')}
         options={offered.map(value => ({value, label: value[language]}))}
