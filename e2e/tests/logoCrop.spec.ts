@@ -116,3 +116,23 @@ test('after a lost reply, the square of the sign that shows at Save is the one s
   await ui.save();
   expect((await stored()).colours).toEqual(['blue', 'blue', 'blue']);
 });
+
+test('the zoom buttons go from the whole sign to a part of it, and stop at each end', async ({
+  world,
+  open,
+}) => {
+  const {t, ui, shows, stored} = await withSignChosen(world, open);
+  const zoomIn = ui.button(t('map.zoomIn'));
+  const zoomOut = ui.button(t('map.zoomOut'));
+  await expect(zoomOut).toBeDisabled();
+  await zoomIn.click();
+  await zoomOut.click();
+  await expect(ui.radio(t('map.crop.whole'))).toBeChecked();
+  for (let presses = 0; presses < 10; presses++) await zoomIn.click();
+  await expect(zoomIn).toBeDisabled();
+  for (let presses = 0; presses < 6; presses++) await zoomOut.click();
+  const colours = ['white', 'blue', 'blue'];
+  await shows(colours);
+  await ui.save();
+  expect((await stored()).colours).toEqual(colours);
+});
