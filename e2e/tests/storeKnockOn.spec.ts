@@ -40,7 +40,7 @@ test('a new currency keeps the limits’ worth, and going back restores the type
   const {page, ui, saved} = await onStoreTab(open, owner, t);
   await ui.edit('terms');
   await ui.choose('Currency', 'Iraqi dinar');
-  await expect(ui.field('limit')).toHaveValue('300,000.000');
+  await expect(ui.field('limit')).toHaveValue('302,000.000');
   await ui.choose('Currency', 'Kuwaiti dinar');
   await expect(ui.field('limit')).toHaveValue('75.500');
   await ui.back();
@@ -56,7 +56,7 @@ test('a new currency keeps the limits’ worth, and going back restores the type
   await ui.save();
   expect(await saved()).toMatchObject({
     currency: 'IQD',
-    defaultCreditLimit: '300000.000',
+    defaultCreditLimit: '302000.000',
   });
   expect(await owner.call('GET', `/accounts/${id}`)).toMatchObject({
     currency: 'IQD',

@@ -37,7 +37,11 @@ export async function saveStoreEdit(
     }
     try {
       const {merged} = mergeSaves(edit, theirs, yielded);
-      return await repository.saveStore({...merged, version: theirs.version});
+      return await repository.saveStore({
+        ...merged,
+        convertLimits: true,
+        version: theirs.version,
+      });
     } catch (error) {
       if (!failedWith(error, 'stale_version')) throw error;
       const newer = await repository.ownStore();

@@ -34,6 +34,8 @@ export const storeRequest = z.object({
   hours: line(2000).optional(),
   logoKey: mediaKeyField.nullish(),
   currency: z.enum(CURRENCIES).optional(),
+  /** With a new currency, keeps each customer's limit at about its worth. */
+  convertLimits: z.boolean().optional(),
   timeZone: line(64).refine(isTimeZone, 'invalid').optional(),
   defaultCreditLimit: amountField.optional(),
   defaultDueDay: dueDayField.optional(),

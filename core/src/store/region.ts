@@ -21,11 +21,11 @@ export const PROPOSED_LIMITS: Record<Currency, Amount> = {
   IQD: '200000.000',
 };
 
-/** A limit of about the same worth in another currency, to two figures. It is a proposal, never an exchange rate. */
+/** A limit of about the same worth in another currency, to three figures. It is a proposal, never an exchange rate. */
 export function limitIn(to: Currency, limit: Fils, from: Currency): Fils {
   const ratio = toFils(PROPOSED_LIMITS[to]) / toFils(PROPOSED_LIMITS[from]);
   if (ratio === 1) return limit;
-  return Math.min(MAX_FILS, Math.round(Number((limit * ratio).toPrecision(2))));
+  return Math.min(MAX_FILS, Math.round(Number((limit * ratio).toPrecision(3))));
 }
 
 /** The days as a store's own calendar lists them. Of our countries, only Tunisia starts on Monday. */

@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {
   currencyAt,
   HOMELANDS,
-  limitIn,
   phoneField,
   STORE_DEFAULTS,
   toFils,
@@ -100,12 +99,6 @@ function revised(
   );
   if (area !== undefined) store.area = area && toJson(area);
   if (defaultCreditLimit) store.defaultCreditLimit = toFils(defaultCreditLimit);
-  else if (before.version > 0)
-    store.defaultCreditLimit = limitIn(
-      store.currency,
-      before.defaultCreditLimit,
-      before.currency,
-    );
   if (listed !== undefined) store.listed = flag(listed);
   if (store.timeZone !== before.timeZone) {
     store.formerZones = toJson([
@@ -119,7 +112,7 @@ function revised(
 export function saveStore(
   runtime: Runtime,
   caller: Pick<Caller, 'userId' | 'action'>,
-  request: StoreRequest,
+  {convertLimits: converting, ...request}: StoreRequest,
 ): Promise<Store> {
   const {userId} = caller;
   return runtime.db.transaction(async tx => {
@@ -151,7 +144,7 @@ export function saveStore(
 
     if (saved) {
       await tx.updateAll('stores', PROFILE_COLUMNS, [store]);
-      if (store.currency !== saved.currency)
+      if (converting && store.currency !== saved.currency)
         await convertLimits(runtime, tx, store, saved.currency);
     } else {
       await tx.insertAll('stores', [store]);

@@ -92,17 +92,23 @@ describe('the profile', () => {
     });
   });
 
-  test('a change of currency keeps each limit at about its worth', async () => {
+  test('a change of currency converts customers’ limits only when asked', async () => {
     const owner = await (await testServer()).person();
     await owner.saveStore({defaultCreditLimit: '50'});
-    const {id} = await owner.addAccount({creditLimit: '20'});
-    expect(await owner.saveStore({currency: 'IQD'})).toMatchObject({
-      defaultCreditLimit: '200000.000',
-    });
-    expect(await owner.account({id})).toMatchObject({
-      creditLimit: '80000.000',
-      available: '80000.000',
-    });
+    const {id} = await owner.addAccount({creditLimit: '125'});
+    const limitAfter = async change => {
+      expect(await owner.saveStore(change)).toMatchObject({
+        defaultCreditLimit: '50.000',
+      });
+      return (await owner.account({id})).creditLimit;
+    };
+    expect(await limitAfter({currency: 'IQD', convertLimits: true})).toBe(
+      '500000.000',
+    );
+    expect(await limitAfter({currency: 'KWD', convertLimits: true})).toBe(
+      '125.000',
+    );
+    expect(await limitAfter({currency: 'JOD'})).toBe('125.000');
   });
 
   test('bad input names its field and saves nothing', async () => {
