@@ -1,4 +1,4 @@
-import type {Page, Route} from '@playwright/test';
+import type {Page, Request, Route} from '@playwright/test';
 
 /** What can become of a phone's next save to an address. Reads of it go through. */
 export function faultsOn(page: Page, address: string) {
@@ -19,6 +19,15 @@ export function faultsOn(page: Page, address: string) {
           ? route.fulfill({status, body: 'Bad Gateway'})
           : route.abort());
       }),
+    /** The phone gives up on it, and it reaches the server when the returned function is called. */
+    async hang() {
+      let request: Request;
+      await onNextWrite(route => {
+        request = route.request();
+        return route.abort();
+      });
+      return async () => (await page.request.fetch(request)).status();
+    },
     /** It is answered once `release` is called. */
     async holdReply() {
       let arrive, release;

@@ -383,3 +383,97 @@ test('card payments turned off again after a lost reply are off', async ({
   await ui.save();
   expect((await saved()).payMode).toBe('none');
 });
+
+test('a hung save that reaches the server after a later one changes nothing', async ({
+  world,
+  open,
+}) => {
+  const owner = await world.owner();
+  await owner.call('PUT', '/stores/me/payment', {
+    testSecretKey: 'sk_test_made_up',
+  });
+  const account = await owner.addByHand();
+  const {entry} = await owner.record(account, 'charge', '7');
+  const {page, ui, at, saveUnanswered} = await phoneOf(owner, open, {
+    events: false,
+  });
+  async function overtakeHung(path, change, changeBack) {
+    await change();
+    const arrive = await faultsOn(page, `**${path}`).hang();
+    await saveUnanswered();
+    await changeBack();
+    await ui.pressSave();
+    await expect(ui.button(t('common.save'))).toBeHidden();
+    expect.soft(await arrive(), path).toBe(409);
+  }
+  async function retype(path, field, text) {
+    const before = await field.inputValue();
+    await overtakeHung(
+      path,
+      () => field.fill(text),
+      () => field.fill(before),
+    );
+  }
+  // The phone's copies are a change behind.
+  await owner.call('PATCH', '/me', {phone: '+96550000009'});
+  await at.openCustomer('Khaled');
+  await at.tap('Settings');
+  await owner.call('PATCH', `/accounts/${account.id}`, {dueDay: 20});
+
+  await retype(`/accounts/${account.id}`, at.field('Credit limit'), '250');
+  await at.shown('entry').click();
+  await at.tap('Edit');
+  await retype(`/entries/${entry.id}`, at.field('Amount'), '9');
+  await page.reload();
+  await page.getByRole('tab', {name: t('common.tabs.settings')}).click();
+  await page.getByRole('button', {name: /Omar Demo/}).click();
+  await retype('/me', at.field(t('auth.name')), 'Wrong');
+  await ui.openTab();
+  await ui.edit('payments');
+  await overtakeHung(
+    '/stores/me/payment',
+    () => ui.radio('Test').click(),
+    () => ui.radio('Off').click(),
+  );
+
+  for (const [path, stored] of Object.entries({
+    [`/accounts/${account.id}`]: {creditLimit: '100.000', dueDay: 20},
+    [`/entries/${entry.id}`]: {amount: '7.000', edited: false},
+    '/me': {displayName: 'Omar Demo', phone: '+96550000009'},
+    '/stores/me': {payMode: 'none'},
+  }))
+    expect(await owner.call('GET', path)).toMatchObject(stored);
+});
+
+test('Add customer stores what it shows, after a lost reply and a slow one', async ({
+  world,
+  open,
+}) => {
+  const owner = await world.owner();
+  const {page, ui, at, saveUnanswered} = await phoneOf(owner, open, {
+    events: false,
+  });
+  const faults = faultsOn(page, '**/accounts');
+  await ui.button('Add customer').first().click();
+  await ui.radio(t('owner.add.byHand')).click();
+  await at.field('Name').fill('Khaled');
+  await faults.loseReply();
+  await saveUnanswered();
+  await at.back();
+  await expect(ui.dialog).toContainText(t('saving.leave.message'));
+  await at.tap(t('saving.leave.cancel'));
+
+  await at.field('Credit limit').fill('30');
+  const {arrived, release} = await faults.holdReply();
+  await ui.pressSave();
+  await arrived;
+  await at.field('Name').fill('Khaled Demo');
+  release();
+  await expect(page.getByText(t('saving.overtaken'))).toBeVisible();
+  await ui.pressSave();
+  await expect(at.field('Name')).toBeHidden();
+  await expect(ui.button('Settings')).toBeVisible();
+  expect((await owner.call('GET', '/accounts')).items).toMatchObject([
+    {name: 'Khaled Demo', creditLimit: '30.000'},
+  ]);
+});

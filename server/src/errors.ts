@@ -21,7 +21,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   confirm_link: 'Confirm that this person is that customer.',
   already_linked: 'This person or this customer already has another link.',
   customer_deleted: 'The customer has deleted their data.',
-  stale_version: 'The store was saved from somewhere else in the meantime.',
+  stale_version: 'Something else was saved in the meantime.',
   currency_locked: 'The currency is fixed after the first entry.',
   keys_missing: 'Enter the key for that mode first.',
   live_unavailable: 'Live payments need a provider module on this server.',
@@ -62,6 +62,15 @@ export function invalidFields(fields: Record<string, FieldCode>): Refusal {
     message: `Check these fields: ${named.join(', ')}.`,
     fields,
   });
+}
+
+/** A change that names no version is made on whatever is stored. */
+export function requireCurrent(
+  named: number | undefined,
+  current: number,
+): void {
+  if (named !== undefined && named !== current)
+    throw new Refusal('stale_version', {current});
 }
 
 /** A reason not to start, worded for the operator. */

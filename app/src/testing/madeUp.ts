@@ -14,6 +14,7 @@ export const madeUpUser = (more = {}) => ({
   roles: [],
   locale: 'system',
   qrToken: 'A'.repeat(22),
+  revision: 0,
   createdAt: now(),
   ...more,
 });

@@ -5,6 +5,7 @@ import {
   idField,
   nameField,
   localPhone,
+  versionField,
 } from './fields';
 import {pageQuery} from './paging';
 import {amount, currency, day, id, instant} from './replyFields';
@@ -21,7 +22,7 @@ export type AccountRequest = z.input<typeof accountRequest>;
 
 export const accountChange = accountRequest
   .omit({id: true})
-  .extend({status: z.enum(ACCOUNT_STATUSES)})
+  .extend({status: z.enum(ACCOUNT_STATUSES), ifCurrent: versionField})
   .partial();
 export type AccountChange = z.input<typeof accountChange>;
 

@@ -7,6 +7,7 @@ import {
   mediaKeyField,
   noteField,
   entryAmount,
+  versionField,
 } from './fields';
 import {pageQuery} from './paging';
 import {amount, day, id, instant} from './replyFields';
@@ -25,7 +26,11 @@ export type EntryRequest = z.input<typeof entryRequest>;
 
 export const entryChange = entryRequest
   .pick({amount: true, note: true, photoKey: true, overLimitConfirmed: true})
-  .partial();
+  .partial()
+  .extend({
+    /** The revision of the entry's account. */
+    ifCurrent: versionField,
+  });
 export type EntryChange = z.input<typeof entryChange>;
 
 export const historyFilter = z.object({

@@ -62,6 +62,8 @@ export interface ErrorBody {
     liveCode?: 'short' | 'long' | 'none';
     /** With `over_limit`: the credit that the charge is judged by. */
     available?: string;
+    /** With `stale_version`: the version or revision that is stored. */
+    current?: number;
     /** With `confirm_link`: the scanned person, and the customer that they may be. */
     link?: {displayName: string; accountId: string; accountName: string};
   };
@@ -74,6 +76,7 @@ export const errorReply = z.object({
     fields: z.record(z.string(), z.string()).optional(),
     liveCode: z.enum(['short', 'long', 'none']).optional(),
     available: z.string().optional(),
+    current: z.int().optional(),
     link: z
       .object({
         displayName: z.string(),

@@ -140,3 +140,6 @@ export function orBlank<Value>(
 export const localPhone = line(40);
 
 export const entryAmount = aboveZero(amountField);
+
+/** What a change was made on. Naming it keeps a delayed request from undoing a later one. */
+export const versionField = z.int().min(0).optional();

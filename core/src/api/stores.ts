@@ -13,6 +13,7 @@ import {
   orBlank,
   secretKeyField,
   localPhone,
+  versionField,
 } from './fields';
 import {pageQuery} from './paging';
 import {KEY_FAULTS} from './payments';
@@ -28,7 +29,7 @@ export const storeRequest = z.object({
   addressText: addressField,
   lat: latField,
   lng: lngField,
-  /** The area nearest the pin, from the bundled list. */
+  /** The shop's area, from the bundled list. */
   area: z.object({ar: nameField, en: nameField}).nullish(),
   /** In OpenStreetMap's opening_hours syntax; empty if not given. */
   hours: line(2000).optional(),
@@ -41,7 +42,7 @@ export const storeRequest = z.object({
   defaultDueDay: dueDayField.optional(),
   listed: z.boolean().optional(),
   /** The version that this edit started from; 0 for a store thought to be new. */
-  version: z.int().min(0).optional(),
+  version: versionField,
 });
 export type StoreRequest = z.input<typeof storeRequest>;
 
@@ -49,6 +50,7 @@ export const paymentSettingsChange = z.object({
   testSecretKey: secretKeyField.nullish(),
   liveSecretKey: secretKeyField.nullish(),
   payMode: z.enum(PAY_MODES).optional(),
+  ifCurrent: versionField,
 });
 export type PaymentSettingsChange = z.input<typeof paymentSettingsChange>;
 

@@ -5,6 +5,7 @@ import {
   orBlank,
   ownPhoneField,
   signInCodeField,
+  versionField,
 } from './fields';
 import {id, instant} from './replyFields';
 import {LOCALES, ROLES} from './vocabulary';
@@ -33,6 +34,7 @@ export const userChange = z.object({
   locale: z.enum(LOCALES).optional(),
   /** The side of the book that the user has switched to. */
   side: z.enum(ROLES).optional(),
+  ifCurrent: versionField,
 });
 export type UserChange = z.input<typeof userChange>;
 
@@ -45,6 +47,8 @@ export const userReply = z.object({
   roles: z.array(z.enum(ROLES)),
   locale: z.enum(LOCALES),
   qrToken: z.string(),
+  /** Rises with each change that names it in `ifCurrent`. */
+  revision: z.int(),
   createdAt: instant,
 });
 export type User = z.infer<typeof userReply>;

@@ -20,7 +20,7 @@ import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, StoreRow} from '../db/schema';
-import {Refusal} from '../errors';
+import {Refusal, requireCurrent} from '../errors';
 import {pageFrom, readCursor} from '../http/paging';
 import {readField} from '../http/validation';
 import {holdStore, readStore} from '../stores/stores';
@@ -170,6 +170,7 @@ export function changeAccount(
 ): Promise<Account> {
   return runtime.db.transaction(async tx => {
     const before = permit(caller, await lockAccount(runtime, tx, id));
+    requireCurrent(change.ifCurrent, before.revision);
     const {
       name = before.name,
       dueDay = before.dueDay,
@@ -191,7 +192,11 @@ export function changeAccount(
     if (status !== before.status) {
       account.archivedAt = status === 'archived' ? runtime.now() : null;
     }
-    if (SETTINGS_COLUMNS.some(column => account[column] !== before[column])) {
+    // A named revision is spent even if nothing changed, since an earlier try may still arrive.
+    if (
+      change.ifCurrent !== undefined ||
+      SETTINGS_COLUMNS.some(column => account[column] !== before[column])
+    ) {
       revise(account, termsNews(account, before));
       await saveAccounts(runtime, tx, [account], SETTINGS_COLUMNS);
     }

@@ -17,7 +17,7 @@ import {takeIn} from '../accounts/standing';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow} from '../db/schema';
-import {Refusal} from '../errors';
+import {Refusal, requireCurrent} from '../errors';
 import {holdersOf, requireUsable} from '../media/holders';
 import {checkBalance, confirmedOverLimit} from './checks';
 import {entriesByIds} from './lists';
@@ -84,6 +84,7 @@ export function editEntry(
     const {entry: before, account} = await lockEntry(runtime, tx, caller, id);
     if (before.deletedAt !== null) throw new Refusal('not_found');
     requireChangeable(runtime, caller, account, before);
+    requireCurrent(change.ifCurrent, account.revision);
 
     const amount = change.amount ? toFils(change.amount) : before.amount;
     const {note = before.note, photoKey = before.photoKey} =
@@ -100,6 +101,11 @@ export function editEntry(
       entry.note === before.note &&
       photoKey === before.photoKey
     ) {
+      // A named revision is spent all the same, since an earlier try may still arrive.
+      if (change.ifCurrent !== undefined) {
+        revise(account);
+        await saveAccounts(runtime, tx, [account]);
+      }
       return {entry: entryView(before), account: currentView(runtime, account)};
     }
     if (photoKey && photoKey !== before.photoKey) {

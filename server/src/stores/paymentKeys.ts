@@ -8,7 +8,7 @@ import {ownStoreId, permit, type Caller} from '../access/permit';
 import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import type {StoreRow, StoreSecretRow} from '../db/schema';
-import {Refusal} from '../errors';
+import {Refusal, requireCurrent} from '../errors';
 import {
   announceStore,
   liveAvailable,
@@ -47,7 +47,7 @@ export function activePayMode(
     : store.payMode;
 }
 
-/** Leaves the store's `version` alone, so that an open edit of the profile still saves. */
+/** Raises the store's `version` only if it names it, so that an open edit of the profile still saves. */
 export function changePaymentSettings(
   runtime: Runtime,
   caller: Caller,
@@ -55,6 +55,8 @@ export function changePaymentSettings(
 ): Promise<Store> {
   return runtime.db.transaction(async tx => {
     const store = permit(caller, await lockStore(tx, ownStoreId(caller)));
+    requireCurrent(change.ifCurrent, store.version);
+    if (change.ifCurrent !== undefined) store.version++;
     const secrets = await readSecrets(tx, store.id);
     for (const mode of ['test', 'live'] as const) {
       const key = change[KEY_OF_MODE[mode]];
@@ -73,7 +75,7 @@ export function changePaymentSettings(
     }
     store.updatedAt = runtime.now();
     await tx.run(saveSecrets, secrets);
-    await tx.updateAll('stores', ['payMode', 'updatedAt'], [store]);
+    await tx.updateAll('stores', ['payMode', 'version', 'updatedAt'], [store]);
     await announceStore(runtime, tx, store);
     return ownStoreView(runtime, tx, store);
   });

@@ -13,7 +13,7 @@ import {permit, type Caller} from '../access/permit';
 import {fromJson, toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import {flag, type Instant, type StoreRow} from '../db/schema';
-import {Refusal} from '../errors';
+import {Refusal, requireCurrent} from '../errors';
 import {readField} from '../http/validation';
 import {adoptUploads, holdersOf, requireUsable} from '../media/holders';
 import {sweepLater} from '../media/media';
@@ -122,9 +122,7 @@ export function saveStore(
     if (saved) permit(caller, saved);
     const now = runtime.now();
     const before = saved ?? unsavedStore(userId, request, now);
-    if (saved && (request.version ?? saved.version) !== saved.version) {
-      throw new Refusal('stale_version');
-    }
+    if (saved) requireCurrent(request.version, saved.version);
     const store = revised(before, request, now);
     if (
       store.currency !== before.currency &&

@@ -6,7 +6,7 @@ import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {UserRow} from '../db/schema';
 import {isoOf} from '../iso';
-import {invalidFields, Refusal} from '../errors';
+import {invalidFields, Refusal, requireCurrent} from '../errors';
 import {storeIdOf} from '../stores/stores';
 import {randomToken} from '../vault';
 
@@ -31,6 +31,7 @@ export function userView(user: UserRow): User {
     roles: fromJson(user.roles),
     locale: user.locale,
     qrToken: user.qrToken,
+    revision: user.revision,
     createdAt: isoOf(user.createdAt),
   };
 }
@@ -65,6 +66,7 @@ export async function findOrCreateUser(
     locale: 'system',
     side: null,
     qrToken: randomToken(),
+    revision: 0,
     createdAt: runtime.now(),
   };
   await tx.insertAll('users', [user]);
@@ -81,18 +83,28 @@ export async function usualSide(db: Queryable, user: UserRow): Promise<Role> {
 export function changeUser(
   runtime: Runtime,
   id: string,
-  {roles, ...change}: UserChange & {qrToken?: string},
+  {roles, ifCurrent, ...change}: UserChange & {qrToken?: string},
 ): Promise<User> {
   return runtime.db.transaction(async tx => {
     const before = await lockUser(tx, id);
+    requireCurrent(ifCurrent, before.revision);
     const user = {...before, ...change};
+    if (ifCurrent !== undefined) user.revision++;
     if (before.displayName && !user.displayName) {
       throw invalidFields({displayName: 'required'});
     }
     if (roles) user.roles = toJson([...new Set(roles)]);
     await tx.updateAll(
       'users',
-      ['displayName', 'phone', 'roles', 'locale', 'side', 'qrToken'],
+      [
+        'displayName',
+        'phone',
+        'roles',
+        'locale',
+        'side',
+        'qrToken',
+        'revision',
+      ],
       [user],
     );
     if (change.qrToken) runtime.events.qrChanged(tx, id);

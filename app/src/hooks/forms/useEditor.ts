@@ -15,17 +15,21 @@ interface Plan<Checked, Change> extends Omit<
   changed: boolean;
   onSaved?(): Promise<void>;
   onDiscard?(): void;
+  /** Where a save leads, if not back. */
+  goOn?(): void;
 }
 
 export interface Editor extends FormSave {
   /** Goes back without asking. */
   leave(): void;
+  /** Lets the screen go elsewhere without asking. */
+  allowLeaving(): void;
 }
 
 /** A screen that edits something on the server. It closes once what it shows is stored, and asks before it is left otherwise. */
 export function useEditor<Typed extends FieldValues, Checked, Change>(
   form: CheckedForm<Typed, Checked>,
-  {changed, onSaved, onDiscard, ...plan}: Plan<Checked, Change>,
+  {changed, onSaved, onDiscard, goOn, ...plan}: Plan<Checked, Change>,
 ): Editor {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -36,7 +40,7 @@ export function useEditor<Typed extends FieldValues, Checked, Change>(
     ...plan,
     async onSaved() {
       await onSaved?.();
-      leave();
+      leave(goOn);
     },
   });
   const {standing} = saving;
@@ -59,15 +63,16 @@ export function useEditor<Typed extends FieldValues, Checked, Change>(
     }[standing],
   );
 
-  function leave(): void {
+  function leave(go = () => navigation.goBack()): void {
     left.current = true;
     allowLeaving();
     // A slow save can end after the user has gone elsewhere.
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) go();
   }
 
   return {
     ...saving,
+    allowLeaving,
     save: async () => (left.current ? undefined : saving.save()),
     leave() {
       lookAgain();

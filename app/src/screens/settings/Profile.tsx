@@ -12,11 +12,12 @@ export function Profile(): ReactNode {
   const {t} = useTranslation();
   const form = useProfileForm();
   const change = useUserChange();
-  const {displayName, phone} = useUser();
+  // A copy that 0.1.0 saved has no revision.
+  const {displayName, phone, revision = 0} = useUser();
   const editor = useFieldEditor(form, {
     subject: 'user',
     stored: {displayName, phone},
-    send: change.mutateAsync,
+    send: fields => change.mutateAsync({...fields, ifCurrent: revision}),
   });
   return (
     <Screen

@@ -7,6 +7,7 @@ import {
   type Store,
 } from '@credit-book/core';
 import {openEventStream} from '../device/eventStream';
+import {exclusive} from '../device/tabs/exclusive';
 import type {Repository} from '../repository';
 import {failedWith} from './ApiError';
 import type {Authorised} from './authorised';
@@ -36,6 +37,25 @@ export function httpRepository(
   const remove = <Reply>(url: string): Promise<Reply> =>
     send({method: 'DELETE', url});
 
+  /** Sends a change again on each newer version. A try that we have given up on stays on its old one, so it cannot land later. */
+  function writeOnLatest<Reply>(
+    method: string,
+    url: string,
+    change: {ifCurrent?: number},
+  ): Promise<Reply> {
+    const attempt = (data: object): Promise<Reply> =>
+      write<Reply>(method, url, data).catch(error => {
+        const current =
+          failedWith(error, 'stale_version') && error.details.current;
+        if (typeof current !== 'number') throw error;
+        return attempt({...change, ifCurrent: current});
+      });
+    // Or a slow save whose form was left could try again after the next one.
+    return change.ifCurrent === undefined
+      ? attempt(change)
+      : exclusive(server + url, () => attempt(change));
+  }
+
   async function everyPage<Item>(url: string, params: object): Promise<Item[]> {
     const items: Item[] = [];
     let cursor: string | null = null;
@@ -53,7 +73,7 @@ export function httpRepository(
 
   return {
     user: () => get('/me'),
-    changeUser: change => write('PATCH', '/me', change),
+    changeUser: change => writeOnLatest('PATCH', '/me', change),
     resetQrToken: () => write('POST', '/me/qr-token'),
     deleteUser: () => remove('/me'),
 
@@ -63,14 +83,16 @@ export function httpRepository(
         throw error;
       }),
     saveStore: store => write('PUT', '/stores/me', store),
-    changePaymentSettings: change => write('PUT', '/stores/me/payment', change),
+    changePaymentSettings: change =>
+      writeOnLatest('PUT', '/stores/me/payment', change),
     storesAround: position =>
       everyPage('/stores/nearby', {...coarsePoint(position), km: NEARBY_KM}),
 
     accounts: status => everyPage('/accounts', {status}),
     account: id => get(`/accounts/${id}`),
     openAccount: account => write('POST', '/accounts', account),
-    changeAccount: (id, change) => write('PATCH', `/accounts/${id}`, change),
+    changeAccount: (id, change) =>
+      writeOnLatest('PATCH', `/accounts/${id}`, change),
     link: request => write('POST', '/accounts/link', request),
     unlink: accountId => remove(`/accounts/${accountId}/link`),
 
@@ -79,7 +101,8 @@ export function httpRepository(
     history: (filter, cursor) => get('/history', {...filter, cursor}),
     entry: id => get(`/entries/${id}`),
     postEntry: entry => write('POST', '/entries', entry),
-    changeEntry: (id, change) => write('PATCH', `/entries/${id}`, change),
+    changeEntry: (id, change) =>
+      writeOnLatest('PATCH', `/entries/${id}`, change),
     deleteEntry: id => remove(`/entries/${id}`),
 
     shopAccounts: () => everyPage('/me/accounts', {}),

@@ -25,4 +25,11 @@ export async function upgradeSignIn(tx: Transaction): Promise<void> {
       .set(eb => ({codeSerial: eb.ref('serial'), madeAt: eb.ref('createdAt')})),
   );
   await tx.once(db => db.schema.alterTable('users').addColumn('side', 'text'));
+  await tx.once(db =>
+    db.schema
+      .alterTable('users')
+      .addColumn('revision', 'integer', column =>
+        column.notNull().defaultTo(0),
+      ),
+  );
 }

@@ -12,6 +12,7 @@ export interface UserRow {
   /** The side of the book that they last switched to. */
   side: Role | null;
   qrToken: string;
+  revision: number;
   createdAt: Instant;
 }
 

@@ -3,16 +3,15 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {Chips} from '@/components/Chips';
-import {FailureNotice} from '@/components/Notice';
+import {SaveNotice} from '@/components/SaveNotice';
 import {Screen} from '@/components/Screen';
 import {useConfirm, useToast} from '@/context/Prompts';
 import {useAccountChange} from '@/hooks/data/useCustomers';
-import {useLeaveGuard} from '@/hooks/forms/useLeaveGuard';
 import {useErrorText} from '@/hooks/useErrorText';
 import type {BookScreenProps} from '@/navigation/routes';
 import {CodeScanner} from './CodeScanner';
 import {CustomerFields} from './CustomerFields';
-import {useCustomerForm, useOpenAccount} from './useCustomerForm';
+import {useCustomerForm, useNewCustomer} from './useCustomerForm';
 
 export function AddCustomer({
   navigation,
@@ -23,13 +22,12 @@ export function AddCustomer({
   const errorText = useErrorText();
   const [byHand, setByHand] = useState(false);
   const form = useCustomerForm();
-  const openAccount = useOpenAccount();
+  const editor = useNewCustomer(form, showLedger);
+  const {save} = editor;
   const change = useAccountChange();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
-  function showLedger({id}: Account): void {
-    allowLeaving();
-    navigation.replace('Ledger', {accountId: id});
+  function showLedger(accountId: string): void {
+    navigation.replace('Ledger', {accountId});
   }
 
   async function scanned(account: Account): Promise<void> {
@@ -45,17 +43,16 @@ export function AddCustomer({
       await change
         .mutateAsync({id: account.id, status: 'active'})
         .catch(error => toast(errorText.request(error)));
-    showLedger(account);
+    editor.allowLeaving();
+    showLedger(account.id);
   }
-
-  const save = form.submit(async terms => showLedger(await openAccount(terms)));
 
   return (
     <Screen
       footer={
         byHand && (
           <>
-            <FailureNotice error={form.failure} />
+            <SaveNotice of={editor} />
             <Button title={t('common.save')} busy={form.busy} onPress={save} />
           </>
         )

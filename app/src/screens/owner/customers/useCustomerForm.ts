@@ -10,13 +10,14 @@ import {
   type Account,
 } from '@credit-book/core';
 import {useQueryClient} from '@tanstack/react-query';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import * as z from 'zod';
 import {useLocalisation} from '@/context/Localisation';
 import {useOwnStore} from '@/context/OwnStore';
 import {useRepository} from '@/context/Session';
 import {useCheckedForm, type CheckedForm} from '@/hooks/forms/useCheckedForm';
+import {useEditor, type Editor} from '@/hooks/forms/useEditor';
 import {keepAccounts} from '@/services/queries/customers';
 
 type Terms = Pick<Account, 'name' | 'phone' | 'creditLimit' | 'dueDay'>;
@@ -45,17 +46,29 @@ export function useCustomerForm(account?: Account): CustomerForm {
   );
 }
 
-/** Opens one account however often it is called, since a try whose reply was lost may have succeeded. */
-export function useOpenAccount(): (terms: Terms) => Promise<Account> {
+/** Opens one account however often it is saved, and calls `goOn` once that holds what the form shows. */
+export function useNewCustomer(
+  form: CustomerForm,
+  goOn: (accountId: string) => void,
+): Editor {
   const queries = useQueryClient();
   const {openAccount, changeAccount} = useRepository();
   const [id] = useState(() => uuid());
-  const tries = useRef(0);
-  return async terms => {
-    const isRetry = tries.current++ > 0;
-    const opened = await openAccount({id, ...terms});
-    const account = isRetry ? await changeAccount(id, terms) : opened;
-    keepAccounts(queries, account);
-    return account;
-  };
+  return useEditor(form, {
+    subject: `account/${id}`,
+    base: null,
+    changed: form.formState.isDirty,
+    changeFrom: terms => terms,
+    async send(terms, earlier) {
+      const opened = await openAccount({id, ...terms});
+      keepAccounts(
+        queries,
+        earlier.length > 0
+          ? await changeAccount(id, {...terms, ifCurrent: opened.revision})
+          : opened,
+      );
+      return true;
+    },
+    goOn: () => goOn(id),
+  });
 }

@@ -31,7 +31,8 @@ function Correction({
     send,
   });
 
-  async function send(values: Partial<EntryValues>): Promise<boolean> {
+  async function send(fields: Partial<EntryValues>): Promise<boolean> {
+    const values = {...fields, ifCurrent: account.revision};
     try {
       await change(values);
     } catch (error) {

@@ -70,13 +70,13 @@ function Terms({account}: {account: Account}): ReactNode {
   const form = useCustomerForm(account);
   const change = useAccountChange();
   const shelving = useAccountChange();
-  const {id, name, phone, creditLimit, dueDay} = account;
+  const {id, name, phone, creditLimit, dueDay, revision} = account;
   const archived = account.status === 'archived';
 
   const editor = useFieldEditor(form, {
     subject: `account/${id}`,
     stored: {name, phone, creditLimit, dueDay},
-    send: terms => change.mutateAsync({id, ...terms}),
+    send: terms => change.mutateAsync({id, ...terms, ifCurrent: revision}),
   });
   const {save} = editor;
 

@@ -73,6 +73,7 @@ export function usePaymentKeys(): PaymentKeys {
           testSecretKey: keys.testSecretKey ?? undefined,
           liveSecretKey: keys.liveSecretKey ?? undefined,
           payMode: modePicked ? mode : undefined,
+          ifCurrent: store.version,
         }),
       );
       return true;
@@ -88,7 +89,12 @@ export function usePaymentKeys(): PaymentKeys {
     editor,
     removal: useMutation({
       mutationFn: async (of: KeyMode) =>
-        show(await changePaymentSettings({[`${of}SecretKey`]: null})),
+        show(
+          await changePaymentSettings({
+            [`${of}SecretKey`]: null,
+            ifCurrent: store.version,
+          }),
+        ),
     }),
   };
 }
