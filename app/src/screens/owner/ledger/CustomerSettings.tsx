@@ -4,13 +4,17 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
-import {FailureNotice} from '@/components/Notice';
+import {FailureNotice, StaleNotice} from '@/components/Notice';
 import {SaveNotice} from '@/components/SaveNotice';
 import {Screen} from '@/components/Screen';
 import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
 import {useConfirm} from '@/context/Prompts';
-import {useAccountChange, useUnlink} from '@/hooks/data/useCustomers';
+import {
+  useAccountChange,
+  useCustomers,
+  useUnlink,
+} from '@/hooks/data/useCustomers';
 import {useFieldEditor} from '@/hooks/forms/useEditor';
 import type {BookScreenProps} from '@/navigation/routes';
 import {CustomerFields} from '../customers/CustomerFields';
@@ -68,6 +72,7 @@ function Terms({account}: {account: Account}): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const form = useCustomerForm(account);
+  const customers = useCustomers();
   const change = useAccountChange();
   const shelving = useAccountChange();
   const {id, name, phone, creditLimit, dueDay, revision} = account;
@@ -107,6 +112,7 @@ function Terms({account}: {account: Account}): ReactNode {
           <Button title={t('common.save')} busy={form.busy} onPress={save} />
         </>
       }>
+      <StaleNotice query={customers} of="figures" />
       <CustomerFields
         form={form}
         onSubmit={save}
