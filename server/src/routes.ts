@@ -11,6 +11,7 @@ import type {Api} from './http/api';
 import {openApiRoute} from './http/openApi';
 import {mediaRoutes} from './media/routes';
 import {paymentRoutes} from './payments/routes';
+import {questionRoutes} from './questions/routes';
 import {storeRoutes} from './stores/routes';
 import {userRoutes} from './users/routes';
 
@@ -41,6 +42,7 @@ export async function apiRoutes(
   storeRoutes(api, runtime);
   accountRoutes(api, runtime);
   entryRoutes(api, runtime);
+  questionRoutes(api, runtime);
   paymentRoutes(api, runtime);
   mediaRoutes(api, runtime);
   eventRoutes(api, runtime);

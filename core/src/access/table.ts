@@ -1,9 +1,9 @@
 import type {ErrorCode} from '../api/errors';
+import {whyFrozen, type EntryState, type Frozen} from '../entries/rules';
 import {DAY_MS} from '../time/days';
 import type {Relation} from './people';
 
-interface RecordedEntry {
-  source: string;
+interface RecordedEntry extends EntryState {
   createdBy: string | null;
   createdAt: string;
 }
@@ -13,8 +13,9 @@ export function entryLock(
   entry: RecordedEntry,
   userId: string,
   now: number,
-): 'card_entry' | 'not_creator' | 'edit_window_closed' | null {
-  if (entry.source !== 'manual') return 'card_entry';
+): Frozen | 'not_creator' | 'edit_window_closed' | null {
+  const frozen = whyFrozen(entry);
+  if (frozen) return frozen;
   if (entry.createdBy !== userId) return 'not_creator';
   return now - Date.parse(entry.createdAt) > DAY_MS
     ? 'edit_window_closed'
@@ -75,8 +76,13 @@ const TABLE = {
 
   'entry.record':      ['record', YES,   NO,       NO,              YES],
   'entry.read':        ['record', YES,   YES,      NO,              NO],
-  'entry.readDeleted': ['record', YES,   NO,       NO,              NO],
+  'entry.readShopSide':['record', YES,   NO,       NO,              NO],
   'entry.change':      ['record', OWN,   OWN,      NO,              NO],
+  'entry.reverse':     ['record', YES,   NO,       NO,              NO],
+
+  'question.ask':      ['record', NO,    YES,      NO,              NO],
+  'question.answer':   ['record', YES,   NO,       NO,              NO],
+  'question.list':     ['caller', YES,   NO,       'no_store',      NO],
 
   'payment.start':     ['record', NO,    YES,      NO,              NO],
   'payment.read':      ['record', YES,   YES,      NO,              NO],

@@ -62,6 +62,9 @@ export const accountReply = z.object({
   penalty: z.int(),
   score: z.int(),
   nextDueDate: day,
+  /** The sum of the write-offs that are neither deleted nor reversed. */
+  writtenOff: amount,
+  openQuestions: z.int(),
   status: z.enum(ACCOUNT_STATUSES),
   /** Rises with every entry, edit and change of settings, so the newer of two copies is known. */
   revision: z.int(),

@@ -19,6 +19,12 @@ export const ERROR_STATUS = {
   photo_missing: 409,
   card_entry: 409,
   edit_window_closed: 409,
+  already_reversed: 409,
+  reversal_entry: 409,
+  write_off_too_large: 409,
+  not_questionable: 409,
+  question_open: 409,
+  no_open_question: 409,
   confirm_link: 409,
   already_linked: 409,
   customer_deleted: 409,
@@ -49,6 +55,9 @@ export type FieldCode =
   | 'invalid_code'
   | 'invalid_phone'
   | 'invalid_due_day'
+  | 'future_day'
+  | 'too_old'
+  | 'wrong_direction'
   | 'below_minimum'
   | 'above_balance'
   | 'above_payable';

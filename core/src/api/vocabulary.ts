@@ -35,9 +35,16 @@ export type PaymentState = (typeof PAYMENT_STATES)[number];
 export const ACCOUNT_STATUSES = ['active', 'archived'] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
 
+/** All that a book of format 1 kept of a change. */
+export const UNTOLD_KINDS = ['entry', 'edit', 'limit', 'dueDay'] as const;
+export type UntoldKind = (typeof UNTOLD_KINDS)[number];
+
 /** What a shop can have changed since its customer last looked. */
-export const NEWS_KINDS = ['entry', 'edit', 'limit', 'dueDay'] as const;
+export const NEWS_KINDS = [...UNTOLD_KINDS, 'answer'] as const;
 export type NewsKind = (typeof NEWS_KINDS)[number];
+
+export const QUESTION_OUTCOMES = ['answered', 'corrected'] as const;
+export const QUESTION_STATES = ['open', ...QUESTION_OUTCOMES] as const;
 
 /** A new store's terms, and its currency where the pin suggests none. */
 export const STORE_DEFAULTS = {

@@ -1,4 +1,5 @@
 import type {AccountChangeNote as Note} from '../api/shopList';
+import {ENTRY_KINDS, kindOf, type EntryKind} from '../entries/kinds';
 import {toFils, type Amount, type Fils} from '../money/fils';
 import {ENTRY_TYPES, type EntryType} from '../standing/standing';
 import type {Day} from '../time/days';
@@ -10,6 +11,7 @@ export type ChangeLine =
   | {
       kind: 'added';
       type: EntryType;
+      entryKind: EntryKind;
       count: number;
       amount: Fils;
       /** Null when they are of different days. */
@@ -19,6 +21,9 @@ export type ChangeLine =
       /** `edited` kept its amount. `undone` was added and removed unseen. */
       kind: 'changed' | 'edited' | 'removed' | 'undone';
       type: EntryType;
+      entryKind: EntryKind;
+      /** It was removed by a reversal. */
+      reversed: boolean;
       from: Amount;
       to: Amount;
       day: Day;
@@ -36,23 +41,34 @@ export interface ChangesSummary {
 const isAdded = (note: Note): note is EntryNote =>
   note.kind === 'entry' && note.from === null && !note.removed;
 
+const kindNoted = ({type, entryKind}: EntryNote): EntryKind =>
+  kindOf({type, kind: entryKind});
+
 function lineOf(note: Note): ChangeLine {
   if (note.kind !== 'entry') return note;
-  const {type, day, from, to} = note;
-  if (from === null) return {kind: 'undone', type, day, from: to, to};
+  const {type, day, from, to, reversed = false} = note;
+  const entry = {type, entryKind: kindNoted(note), reversed, day};
+  if (from === null) return {kind: 'undone', ...entry, from: to, to};
   // What left the balance is the amount that the customer knew.
-  if (note.removed) return {kind: 'removed', type, day, from, to: from};
-  return {kind: from === to ? 'edited' : 'changed', type, day, from, to};
+  if (note.removed) return {kind: 'removed', ...entry, from, to: from};
+  return {kind: from === to ? 'edited' : 'changed', ...entry, from, to};
 }
 
-function addedLine(notes: readonly EntryNote[], type: EntryType): ChangeLine[] {
-  const own = notes.filter(note => note.type === type);
+function addedLine(
+  notes: readonly EntryNote[],
+  type: EntryType,
+  entryKind: EntryKind,
+): ChangeLine[] {
+  const own = notes.filter(
+    note => note.type === type && kindNoted(note) === entryKind,
+  );
   const day = own[0]?.day;
   if (!day) return [];
   return [
     {
       kind: 'added',
       type,
+      entryKind,
       count: own.length,
       amount: own.reduce((sum, note) => sum + toFils(note.to), 0),
       day: own.every(note => note.day === day) ? day : null,
@@ -68,7 +84,9 @@ export function summariseChanges(all: readonly Note[]): ChangesSummary {
   return {
     lines: [
       ...notes.filter(note => !isAdded(note)).map(lineOf),
-      ...ENTRY_TYPES.flatMap(type => addedLine(added, type)),
+      ...ENTRY_TYPES.flatMap(type =>
+        ENTRY_KINDS.flatMap(kind => addedLine(added, type, kind)),
+      ),
     ],
     count: notes.reduce(
       (sum, note) => sum + (note.kind === 'earlier' ? note.count : 1),
@@ -85,11 +103,16 @@ export type EntryNews = 'new' | 'changed';
 
 /** Which rows of the ledger to mark, by entry. */
 export function markedEntries(notes: readonly Note[]): Map<string, EntryNews> {
-  return new Map(
-    notes
+  return new Map([
+    ...notes
+      .filter(note => note.kind === 'answer')
+      .map(note => [note.entryId, 'changed'] as const),
+    ...notes
       .filter(note => note.kind === 'entry')
-      .map(note => [note.entryId, note.from === null ? 'new' : 'changed']),
-  );
+      .map(
+        note => [note.entryId, note.from === null ? 'new' : 'changed'] as const,
+      ),
+  ]);
 }
 
 /** What an open page has shown, brought up to date: those that the server has since cleared, then its present ones. */

@@ -5,10 +5,13 @@ import {signedAmount} from '../standing/standing';
 /** Changes to entries beyond the latest this many are kept as one sum, so an account that nobody looks at stays small. */
 export const ITEMISED_CHANGES = 30;
 
+const entryIdOf = (note: Note): string | null =>
+  'entryId' in note ? note.entryId : null;
+
 const sameSubject = (one: Note, other: Note): boolean =>
-  one.kind === 'entry'
-    ? other.kind === 'entry' && one.entryId === other.entryId
-    : one.kind === other.kind && one.kind !== 'untold';
+  one.kind === other.kind &&
+  one.kind !== 'untold' &&
+  entryIdOf(one) === entryIdOf(other);
 
 /** By how much a change moved the balance. */
 export function balanceMove(note: Note): Fils {

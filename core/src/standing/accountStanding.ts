@@ -1,15 +1,11 @@
 import type {Account} from '../api/accounts';
+import {ascending} from '../ascending';
 import {toAmount, toFils, type Fils} from '../money/fils';
 import {nextDueDate, type Day} from '../time/days';
 import {availableCredit} from './credit';
+import {applyPending, writtenOffBy, type PendingMovement} from './pending';
 import {scoreOf} from './score';
-import {
-  applyMovement,
-  pastDueOf,
-  rollStanding,
-  type Movement,
-  type Standing,
-} from './standing';
+import {pastDueOf, rollStanding, type Standing} from './standing';
 
 export type AccountFigures = Pick<
   Account,
@@ -48,7 +44,7 @@ export function accountFigures(
 export function projectAccount<Saved extends Account>(
   account: Saved,
   today: Day,
-  pending: readonly (Movement & {day: Day})[] = [],
+  pending: readonly PendingMovement[] = [],
 ): Saved {
   if (today <= account.asOf && pending.length === 0) return account;
   let standing: Standing = {
@@ -60,15 +56,16 @@ export function projectAccount<Saved extends Account>(
     })),
     penalty: account.penalty,
   };
-  for (const movement of pending) {
-    standing = applyMovement(
-      rollStanding(standing, account.dueDay, movement.day),
-      movement,
-    );
+  // A copy that a device saved may lack it.
+  let writtenOff = toFils(account.writtenOff ?? '0');
+  for (const movement of [...pending].sort((a, b) => ascending(a.day, b.day))) {
+    standing = applyPending(standing, account.dueDay, movement);
+    writtenOff += writtenOffBy(movement);
   }
   standing = rollStanding(standing, account.dueDay, today);
   return {
     ...account,
+    writtenOff: toAmount(writtenOff),
     ...accountFigures(standing, toFils(account.creditLimit), account.dueDay),
   };
 }

@@ -9,6 +9,7 @@ import type {
   FormerTimes,
   Instant,
 } from '../db/schema';
+import {rebalance} from '../entries/runningBalance';
 import {dayAt, replayTo, type Calendar} from './standing';
 
 // The server's clock can jump forward (a leap) or back (a setback). A leap moves no entry,
@@ -144,7 +145,12 @@ function formerTimes(
     createdAt,
     archivedAt,
     dueTerms,
-    entries: entries.map(row => [row.id, row.occurredAt, row.createdAt]),
+    entries: entries.map(row => [
+      row.id,
+      row.occurredAt,
+      row.createdAt,
+      row.day,
+    ]),
   });
 }
 
@@ -196,7 +202,7 @@ export async function followClock(
   const before: EntryRow[] = [];
   const after: EntryRow[] = [];
   for (const entry of await tx.all(entriesOf, account)) {
-    let [occurredAt, createdAt] = kept.get(entry.id) ?? [
+    let [occurredAt, createdAt, day = entry.day] = kept.get(entry.id) ?? [
       entry.occurredAt,
       entry.createdAt,
     ];
@@ -207,15 +213,17 @@ export async function followClock(
     }
     occurredAt = Math.min(occurredAt, now);
     createdAt = Math.min(createdAt, now);
-    if (occurredAt === entry.occurredAt && createdAt === entry.createdAt)
+    // A chosen day came from a person and not the clock, so it moves only out of the future.
+    if (!entry.dayChosen) day = dayAt(account, occurredAt);
+    else if (day > today) day = today;
+    if (
+      occurredAt === entry.occurredAt &&
+      createdAt === entry.createdAt &&
+      day === entry.day
+    )
       continue;
     before.push(entry);
-    after.push({
-      ...entry,
-      occurredAt,
-      createdAt,
-      day: dayAt(account, occurredAt),
-    });
+    after.push({...entry, occurredAt, createdAt, day});
   }
   await tx.updateAll('entries', ['day', 'occurredAt', 'createdAt'], after);
 
@@ -234,6 +242,8 @@ export async function followClock(
   if (former) putBack(account, former, now, today);
   bringToPresent(account, now, today);
   await replayTo(tx, account, today);
+  account.latestAt = now;
+  await rebalance(tx, account, '');
   return true;
 }
 

@@ -30,7 +30,7 @@ export function addNews(account: AccountRow, news: readonly News[]): void {
   );
 }
 
-/** Of a new entry, or of one that was edited or deleted since `before`. A test entry is no news. */
+/** Of a new entry, or of one that was edited, deleted or reversed since `before`. A test entry is no news. */
 export function entryNews(entry: EntryRow, before?: EntryRow): News[] {
   if (entry.isTest) return [];
   return [
@@ -38,11 +38,13 @@ export function entryNews(entry: EntryRow, before?: EntryRow): News[] {
       kind: 'entry',
       entryId: entry.id,
       type: entry.type,
+      entryKind: entry.kind,
       day: entry.day,
       from: before ? toAmount(before.amount) : null,
       to: toAmount(entry.amount),
       edited: entry.edits > 0,
-      removed: entry.deletedAt !== null,
+      removed: entry.deletedAt !== null || entry.reversedById !== null,
+      ...(entry.reversedById !== null && {reversed: true}),
     },
   ];
 }

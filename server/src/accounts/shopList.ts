@@ -23,6 +23,7 @@ const heldAccounts = query((db, p: {userId: string}) =>
         .whereRef('entries.accountId', '=', 'accounts.id')
         .where('isTest', '=', 0)
         .where('deletedAt', 'is', null)
+        .orderBy('day', 'desc')
         .orderBy('occurredAt', 'desc')
         .orderBy('position', 'desc')
         .limit(sql.lit(1))

@@ -35,6 +35,9 @@ const totalsOf = query((db, p: {id: string}) =>
     .where('accountId', '=', p.id)
     .where('isTest', '=', 0)
     .where('deletedAt', 'is', null)
+    // Standing is as if neither had been made.
+    .where('reversesId', 'is', null)
+    .where('reversedById', 'is', null)
     .groupBy(['day', 'type']),
 );
 

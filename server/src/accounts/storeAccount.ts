@@ -117,6 +117,14 @@ export function revise(
   addNews(account, news);
 }
 
+const LEDGER_COLUMNS = [
+  'writtenOff',
+  'openQuestions',
+  'latestAt',
+  'news',
+  'revision',
+] as const;
+
 /** Writes the figures and any other `columns`, and tells both sides after the commit. */
 export async function saveAccounts(
   runtime: Runtime,
@@ -126,7 +134,7 @@ export async function saveAccounts(
 ): Promise<void> {
   await tx.updateAll(
     'accounts',
-    [...STANDING_COLUMNS, 'news', 'revision', ...columns],
+    [...STANDING_COLUMNS, ...LEDGER_COLUMNS, ...columns],
     changed,
   );
   for (const account of changed) runtime.events.accountChanged(tx, account);
@@ -150,6 +158,8 @@ export function accountView(
     creditLimit: toAmount(account.creditLimit),
     dueDay: account.dueDay,
     ...accountFigures(standing, account.creditLimit, account.dueDay),
+    writtenOff: toAmount(account.writtenOff),
+    openQuestions: account.openQuestions,
     status: account.status,
     revision: account.revision,
     createdAt: isoOf(account.createdAt),

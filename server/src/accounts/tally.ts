@@ -8,7 +8,7 @@ import {
   type Standing,
 } from '@credit-book/core';
 
-/** How many past days keep their own totals. An edit reaches back one day, and few late entries a week. */
+/** How many past days keep their own totals. Most edits reach back one day, and few late entries a week. */
 const OPEN_DAYS = 7;
 
 export type DayTotal = Movement & {day: Day};

@@ -1,51 +1,22 @@
-import {
-  signedAmount,
-  toFils,
-  type EntryChange,
-  type Posting,
-} from '@credit-book/core';
+import {KINDS, toFils, type EntryChange, type Posting} from '@credit-book/core';
 import {permit, type Caller} from '../access/permit';
-import {
-  currentView,
-  lockAccount,
-  revise,
-  saveAccounts,
-  type StoreAccount,
-} from '../accounts/storeAccount';
-import {entryNews} from '../accounts/news';
-import {takeIn} from '../accounts/standing';
+import {currentView, revise, saveAccounts, type StoreAccount} from '../accounts/storeAccount';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow} from '../db/schema';
 import {Refusal, requireCurrent} from '../errors';
 import {holdersOf, requireUsable} from '../media/holders';
-import {checkBalance, confirmedOverLimit} from './checks';
-import {entriesByIds} from './lists';
-import {entryView} from './view';
+import {checkWriteOff, confirmedOverLimit} from './checks';
+import {lockEntry, saveChange} from './saveChange';
+import {entryView, shopViewer} from './view';
 
-/** An entry changes only under its ledger's lock, so it is read again once that is held. */
-async function lockEntry(
-  runtime: Runtime,
-  tx: Transaction,
-  caller: Caller,
-  id: string,
-): Promise<{entry: EntryRow; account: StoreAccount}> {
-  const found = await tx.first(entriesByIds, {ids: [id]});
-  const account = permit(
-    {...caller, action: 'entry.read'},
-    found && (await lockAccount(runtime, tx, found.accountId)),
-  );
-  const entry = await tx.first(entriesByIds, {ids: [id]});
-  if (!entry) throw new Refusal('not_found');
-  return {entry, account};
-}
-
-function requireChangeable(
+export function requireChangeable(
   runtime: Runtime,
   caller: Caller,
   account: StoreAccount,
   entry: EntryRow,
 ): void {
+  if (entry.deletedAt !== null) throw new Refusal('not_found');
   permit(caller, account, {
     entry: entryView(entry),
     userId: caller.userId,
@@ -53,25 +24,14 @@ function requireChangeable(
   });
 }
 
-async function saveChange(
+async function postingOf(
   runtime: Runtime,
   tx: Transaction,
   account: StoreAccount,
-  before: EntryRow,
   entry: EntryRow,
 ): Promise<Posting> {
-  const amount = (entry.deletedAt === null ? entry.amount : 0) - before.amount;
-  const change = {day: entry.day, type: entry.type, amount};
-  checkBalance(account.balance + signedAmount(change));
-  await tx.updateAll(
-    'entries',
-    ['amount', 'note', 'photoKey', 'overLimit', 'edits', 'deletedAt'],
-    [entry],
-  );
-  if (amount !== 0) await takeIn(tx, account, [change]);
-  revise(account, entryNews(entry, before));
-  await saveAccounts(runtime, tx, [account]);
-  return {entry: entryView(entry), account: currentView(runtime, account)};
+  const view = await shopViewer(tx, [entry]);
+  return {entry: view(entry), account: currentView(runtime, account)};
 }
 
 export function editEntry(
@@ -82,7 +42,6 @@ export function editEntry(
 ): Promise<Posting> {
   return runtime.db.transaction(async tx => {
     const {entry: before, account} = await lockEntry(runtime, tx, caller, id);
-    if (before.deletedAt !== null) throw new Refusal('not_found');
     requireChangeable(runtime, caller, account, before);
     requireCurrent(change.ifCurrent, account.revision);
 
@@ -106,12 +65,14 @@ export function editEntry(
         revise(account);
         await saveAccounts(runtime, tx, [account]);
       }
-      return {entry: entryView(before), account: currentView(runtime, account)};
+      return postingOf(runtime, tx, account, before);
     }
     if (photoKey && photoKey !== before.photoKey) {
       requireUsable(await holdersOf(tx, [photoKey]), photoKey, caller.userId);
     }
-    if (entry.type === 'charge') {
+    if (amount > before.amount)
+      checkWriteOff(entry, account.balance + before.amount);
+    if (KINDS[entry.kind].asksAboutLimit) {
       // Only raising a charge asks.
       const confirmed = amount <= before.amount || change.overLimitConfirmed;
       entry.overLimit = flag(
@@ -129,7 +90,8 @@ export function editEntry(
         replacedAt: runtime.now(),
       },
     ]);
-    return saveChange(runtime, tx, account, before, entry);
+    await saveChange(runtime, tx, account, before, entry);
+    return postingOf(runtime, tx, account, entry);
   });
 }
 
@@ -142,13 +104,12 @@ export function deleteEntry(
   return runtime.db.transaction(async tx => {
     const {entry, account} = await lockEntry(runtime, tx, caller, id);
     if (entry.deletedAt !== null) {
-      permit({...caller, action: 'entry.readDeleted'}, account);
-      return {entry: entryView(entry), account: currentView(runtime, account)};
+      permit({...caller, action: 'entry.readShopSide'}, account);
+      return postingOf(runtime, tx, account, entry);
     }
     requireChangeable(runtime, caller, account, entry);
-    return saveChange(runtime, tx, account, entry, {
-      ...entry,
-      deletedAt: runtime.now(),
-    });
+    const deleted = {...entry, deletedAt: runtime.now()};
+    await saveChange(runtime, tx, account, entry, deleted);
+    return postingOf(runtime, tx, account, deleted);
   });
 }

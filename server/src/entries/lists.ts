@@ -1,14 +1,17 @@
 import {
   dayField,
+  DEFAULT_KIND,
   toAmount,
   type Day,
+  type deletedQuery,
   type Entry,
   type EntryDetail,
+  type EntryKind,
   type EntryType,
   type HistoryEntry,
   type historyQuery,
+  type ledgerQuery,
   type Page,
-  type pageQuery,
 } from '@credit-book/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
@@ -16,79 +19,89 @@ import {ownStoreId, permit, type Caller} from '../access/permit';
 import {partiesFinder} from '../accounts/storeAccount';
 import type {Runtime} from '../runtime';
 import {ifGiven, query} from '../db/query';
-import type {EntryRow, Flag} from '../db/schema';
+import {Refusal} from '../errors';
 import {isoOf} from '../iso';
 import {pageFrom, readCursor} from '../http/paging';
-import {entryView, entryViewWith} from './view';
+import {named, shopViewer, viewerFor} from './view';
 
 const END_OF_TIME = Number.MAX_SAFE_INTEGER;
-const ledgerKey = z.tuple([z.int(), z.int32()]);
+const LAST_DAY = '9999-12-31';
+const USUAL_KINDS: EntryKind[] = Object.values(DEFAULT_KIND);
+const ledgerKey = z.tuple([dayField, z.int(), z.int32()]);
 const historyKey = z.tuple([dayField, z.int(), z.int32(), z.guid()]);
 
 interface Before {
+  day: Day;
   occurredAt: number;
   position: number;
   limit: number;
 }
 
+/** A query in both forms, to be picked by a request's `deleted`. */
+const byDeleted = <Built>(build: (hidden: boolean) => Built) => ({
+  hide: build(true),
+  show: build(false),
+});
+
 export const entriesByIds = query((db, p: {ids: string[]}, {oneOf}) =>
   db.selectFrom('entries').selectAll().where(oneOf('id', p.ids)),
 );
 
-// Fetching values is the largest cost of a page, so those that all its rows share are left out.
-const ledgerPage = query((db, p: Before & {accountId: string}) =>
-  db
-    .selectFrom('entries')
-    .select([
-      'id',
-      'position',
-      'type',
-      'amount',
-      'note',
-      'photoKey',
-      'paymentId',
-      'createdBy',
-      'overLimit',
-      'isTest',
-      'edits',
-      'day',
-      'occurredAt',
-      'createdAt',
-    ])
-    .where('accountId', '=', p.accountId)
-    .where(
-      sql<boolean>`("occurredAt", "position") < (${p.occurredAt}, ${p.position})`,
-    )
-    .where('deletedAt', 'is', null)
-    .orderBy('occurredAt', 'desc')
-    .orderBy('position', 'desc')
-    .limit(p.limit),
+const ledgerPage = byDeleted(hidden =>
+  query((db, p: Before & {accountId: string}) =>
+    db
+      .selectFrom('entries')
+      .selectAll()
+      .where('accountId', '=', p.accountId)
+      .where(
+        sql<boolean>`("day", "occurredAt", "position") < (${p.day}, ${p.occurredAt}, ${p.position})`,
+      )
+      .$if(hidden, rows => rows.where('deletedAt', 'is', null))
+      .orderBy(sql`"day" desc, "occurredAt" desc, "position" desc`)
+      .limit(p.limit),
+  ),
 );
 
-// A store's day never falls as time goes on, so leading with it keeps the order.
-const historyPage = query(
-  (
-    db,
-    p: Before & {
-      storeId: string;
-      type?: EntryType;
-      from?: Day;
-      day: Day;
-      id: string;
-    },
-  ) =>
+interface HistoryParams extends Before {
+  storeId: string;
+  from: Day;
+  id: string;
+  type?: EntryType;
+  usualKind?: EntryKind;
+  /** These have an index of their own, which a query gets by repeating its condition. */
+  rareKind?: EntryKind;
+  createdBy?: string;
+}
+
+const historyPage = byDeleted(hidden =>
+  query((db, p: HistoryParams) =>
     db
       .selectFrom(
         db
           .selectFrom('entries')
           .selectAll()
           .where('storeId', '=', p.storeId)
-          .$call(ifGiven(p.from, (rows, from) => rows.where('day', '>=', from)))
+          .where('day', '>=', p.from)
           .where(
             sql<boolean>`("day", "occurredAt", "position", id) < (${p.day}, ${p.occurredAt}, ${p.position}, ${p.id})`,
           )
           .$call(ifGiven(p.type, (rows, type) => rows.where('type', '=', type)))
-          .where('deletedAt', 'is', null)
+          .$call(
+            ifGiven(p.usualKind, (rows, kind) => rows.where('kind', '=', kind)),
+          )
+          .$call(
+            ifGiven(p.rareKind, (rows, kind) =>
+              rows
+                .where('kind', '=', kind)
+                .where(sql<boolean>`kind not in ('purchase', 'payment')`),
+            ),
+          )
+          .$call(
+            ifGiven(p.createdBy, (rows, id) =>
+              rows.where('createdBy', '=', id),
+            ),
+          )
+          .$if(hidden, rows => rows.where('deletedAt', 'is', null))
           .orderBy(sql`"day" desc, "occurredAt" desc, "position" desc, id desc`)
           .limit(p.limit)
           .as('page'),
@@ -99,6 +112,7 @@ const historyPage = query(
       .orderBy(
         sql`"day" desc, "occurredAt" desc, "position" desc, page.id desc`,
       ),
+  ),
 );
 
 const detailById = query((db, p: {id: string}) =>
@@ -113,8 +127,7 @@ const detailById = query((db, p: {id: string}) =>
       'customerUserId',
       'ownerId',
     ])
-    .where('entries.id', '=', p.id)
-    .where('deletedAt', 'is', null),
+    .where('entries.id', '=', p.id),
 );
 
 const revisionsOf = query((db, p: {id: string}) =>
@@ -125,52 +138,57 @@ const revisionsOf = query((db, p: {id: string}) =>
     .orderBy('edit', 'desc'),
 );
 
-function historyView(
-  row: EntryRow & {customerName: string; customerDeleted: Flag},
-): HistoryEntry {
-  return Object.assign(entryView(row), {
-    customerName: row.customerName,
-    customerDeleted: row.customerDeleted === 1,
-  });
-}
-
 export async function listLedger(
   runtime: Runtime,
   caller: Caller,
   accountId: string,
-  {cursor, limit}: z.output<typeof pageQuery>,
+  {cursor, limit, deleted}: z.output<typeof ledgerQuery>,
 ): Promise<Page<Entry>> {
-  const {storeId} = permit(caller, await partiesFinder(runtime.db)(accountId));
-  const [occurredAt, position] = readCursor(ledgerKey, cursor) ?? [
+  const parties = permit(caller, await partiesFinder(runtime.db)(accountId));
+  const [day, occurredAt, position] = readCursor(ledgerKey, cursor) ?? [
+    LAST_DAY,
     END_OF_TIME,
     0,
   ];
-  const rows = await runtime.db.all(ledgerPage, {
+  const rows = await runtime.db.all(ledgerPage[deleted ?? 'hide'], {
     accountId,
+    day,
     occurredAt,
     position,
     limit: limit + 1,
   });
-  const shared = {accountId, storeId, deletedAt: null};
   return pageFrom(
     rows,
     limit,
-    row => entryViewWith(shared, row),
-    row => [row.occurredAt, row.position],
+    await viewerFor(runtime.db, caller, parties, rows),
+    row => [row.day, row.occurredAt, row.position],
   );
 }
 
 export async function listHistory(
   runtime: Runtime,
   caller: Caller,
-  {type, from, to = '9999-12-31', cursor, limit}: z.output<typeof historyQuery>,
+  {
+    type,
+    kind,
+    createdBy,
+    deleted,
+    from = '',
+    to = LAST_DAY,
+    cursor,
+    limit,
+  }: z.output<typeof historyQuery>,
 ): Promise<Page<HistoryEntry>> {
   const key = readCursor(historyKey, cursor);
   const [day, occurredAt, position, id] =
     key && key[0] <= to ? key : [to, END_OF_TIME, 0, ''];
-  const rows = await runtime.db.all(historyPage, {
+  const rows = await runtime.db.all(historyPage[deleted ?? 'hide'], {
     storeId: ownStoreId(caller),
     type,
+    ...(kind && USUAL_KINDS.includes(kind)
+      ? {usualKind: kind}
+      : {rareKind: kind}),
+    createdBy,
     from,
     day,
     occurredAt,
@@ -178,26 +196,32 @@ export async function listHistory(
     id,
     limit: limit + 1,
   });
-  return pageFrom(rows, limit, historyView, row => [
-    row.day,
-    row.occurredAt,
-    row.position,
-    row.id,
-  ]);
+  return pageFrom(
+    rows,
+    limit,
+    named(await shopViewer(runtime.db, rows)),
+    row => [row.day, row.occurredAt, row.position, row.id],
+  );
 }
 
 export async function readEntry(
   runtime: Runtime,
   caller: Caller,
   id: string,
+  {deleted}: z.output<typeof deletedQuery>,
 ): Promise<EntryDetail> {
   const row = permit(caller, await runtime.db.first(detailById, {id}));
-  const revisions = await runtime.db.all(revisionsOf, {id});
+  if (row.deletedAt !== null && !deleted) throw new Refusal('not_found');
+  const [view, revisions] = await Promise.all([
+    viewerFor(runtime.db, caller, row, [row]),
+    runtime.db.all(revisionsOf, {id}),
+  ]);
   return {
-    ...historyView(row),
-    revisions: revisions.map(({amount, note, replacedAt}) => ({
+    ...named(view)(row),
+    revisions: revisions.map(({amount, note, photoKey, replacedAt}) => ({
       amount: toAmount(amount),
       note,
+      photoKey,
       replacedAt: isoOf(replacedAt),
     })),
   };

@@ -1,8 +1,13 @@
 import {
   availableCredit,
+  kindOf,
+  KINDS,
+  methodOf,
+  misfitFields,
   relationTo,
   signedAmount,
   toFils,
+  writtenOffBy,
   type EntryRequest,
   type Fils,
   type Posting,
@@ -22,7 +27,7 @@ import type {Transaction} from '../db/database';
 import {flag, type EntryRow, type Instant} from '../db/schema';
 import {sharedCommits} from '../db/sharedCommits';
 import {scrubLater} from '../erasure/scrub';
-import {Refusal} from '../errors';
+import {invalidFields, Refusal} from '../errors';
 import {
   denialToUse,
   holdersOf,
@@ -30,14 +35,18 @@ import {
   type Holders,
 } from '../media/holders';
 import {dropUnused} from '../media/media';
-import {checkBalance, confirmedOverLimit} from './checks';
+import {checkBalance, checkWriteOff, confirmedOverLimit} from './checks';
 import {entriesByIds} from './lists';
-import {entryView} from './view';
+import {newRow, timeOfSaving} from './newRow';
+import {placeEntries} from './runningBalance';
+import {shopViewer} from './view';
 
 export interface NewEntry extends EntryRequest {
   /** Who records it, or with `card` who paid. */
   createdBy: string | null;
   card?: {paymentId: string; isTest: boolean};
+  /** The entry that it is recorded in place of. */
+  replaces?: Pick<EntryRow, 'id' | 'accountId' | 'day'>;
 }
 
 export interface Posted extends Posting {
@@ -51,12 +60,28 @@ interface PostingAccount extends StoreAccount {
   added: EntryRow[];
 }
 
-function checkRepeat(draft: NewEntry, stored: EntryRow): void {
+export function checkRepeat(draft: EntryRequest, stored: EntryRow): void {
   const same =
     stored.accountId === draft.accountId &&
     stored.type === draft.type &&
     stored.firstAmount === toFils(draft.amount);
   if (!same) throw new Refusal('id_reused');
+}
+
+/** An archived account takes payments, and whatever was first saved before it was archived. */
+function checkOpen(
+  draft: NewEntry,
+  account: StoreAccount,
+  savedAt: Instant,
+): void {
+  const corrects = draft.replaces?.accountId === account.id;
+  if (
+    draft.type === 'charge' &&
+    !corrects &&
+    savedAt >= (account.archivedAt ?? Infinity)
+  ) {
+    throw new Refusal('account_archived');
+  }
 }
 
 /** Adds a draft to its ledger, or refuses it and leaves the ledger as it was. */
@@ -66,16 +91,15 @@ function admit(
   holders: Holders,
   now: Instant,
 ): EntryRow {
-  const {type, card} = draft;
+  const {type, card, replaces} = draft;
+  const misfits = misfitFields(draft, dayAt(account, now));
+  if (Object.keys(misfits).length > 0) throw invalidFields(misfits);
+  const kind = kindOf(draft);
   const amount = toFils(draft.amount);
-  const savedAt = Math.min(
-    now,
-    draft.occurredAt ? Date.parse(draft.occurredAt) : now,
-  );
+  const savedAt = timeOfSaving(draft, now);
   const occurredAt = Math.max(savedAt, Math.min(account.createdAt, now));
-  if (type === 'charge' && savedAt >= (account.archivedAt ?? Infinity)) {
-    throw new Refusal('account_archived');
-  }
+  checkOpen(draft, account, savedAt);
+  checkWriteOff({type, kind, amount}, account.runningBalance);
   const balance =
     account.runningBalance + (card?.isTest ? 0 : signedAmount({type, amount}));
   checkBalance(balance);
@@ -84,7 +108,7 @@ function admit(
     account.runningBalance,
   );
   const overLimit =
-    type === 'charge' &&
+    KINDS[kind].asksAboutLimit &&
     confirmedOverLimit(amount, available, draft.overLimitConfirmed);
   // Nothing more is kept about a customer who has deleted their data.
   const note = account.customerDeleted ? null : draft.note;
@@ -92,28 +116,32 @@ function admit(
   if (photoKey) requireUsable(holders, photoKey, draft.createdBy);
 
   revise(account);
-  const entry: EntryRow = {
+  const entry = newRow(account, {
     id: draft.id,
-    accountId: account.id,
-    storeId: account.storeId,
-    position: account.revision,
     type,
+    kind,
     amount,
-    firstAmount: amount,
+    occurredAt,
+    createdAt: now,
+    createdBy: draft.createdBy,
+  });
+  const day = draft.day ?? replaces?.day ?? entry.day;
+  Object.assign(entry, {
+    method: card ? 'card' : methodOf(draft),
+    balanceAfter: balance,
     note: note ?? '',
     photoKey: photoKey ?? null,
     paymentId: card?.paymentId ?? null,
-    createdBy: draft.createdBy,
     available,
     overLimit: flag(overLimit),
     isTest: flag(card?.isTest ?? false),
-    edits: 0,
-    day: dayAt(account, occurredAt),
-    occurredAt,
-    createdAt: now,
-    deletedAt: null,
-  };
+    replacesId: replaces?.id ?? null,
+    movedIn: flag(replaces !== undefined && replaces.accountId !== account.id),
+    day,
+    dayChosen: flag(day !== entry.day),
+  } satisfies Partial<EntryRow>);
   account.runningBalance = balance;
+  account.writtenOff += writtenOffBy(entry);
   account.added.push(entry);
   addNews(account, entryNews(entry));
   return entry;
@@ -190,16 +218,18 @@ export async function postEntries(
       account,
       account.added.filter(entry => !entry.isTest),
     );
+    await placeEntries(tx, account, account.added);
   }
   await saveAccounts(runtime, tx, changed);
   await dropUnused(tx, unwantedPhotos);
   if (unwantedPhotos.length > 0) await scrubLater(tx);
 
+  const view = await shopViewer(tx, [...known.values()]);
   return outcomes.map(outcome =>
     outcome instanceof Refusal
       ? outcome
       : {
-          entry: entryView(outcome.entry),
+          entry: view(outcome.entry),
           account: currentView(runtime, outcome.account),
           created: outcome.created,
         },

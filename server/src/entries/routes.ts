@@ -1,30 +1,36 @@
 import {
+  correctionReply,
+  deletedQuery,
   entryChange,
   entryDetailReply,
   entryReply,
   entryRequest,
   historyEntryReply,
   historyQuery,
+  ledgerQuery,
   pageOf,
-  pageQuery,
   postingReply,
+  replaceRequest,
+  reverseRequest,
 } from '@credit-book/core';
 import type {Runtime} from '../runtime';
 import {idParams as params, type Api} from '../http/api';
 import {deleteEntry, editEntry} from './change';
+import {replaceEntry, reverseEntry} from './correct';
 import {listHistory, listLedger, readEntry} from './lists';
 import {entryPoster} from './post';
 
 export function entryRoutes(api: Api, runtime: Runtime): void {
   const post = entryPoster(runtime);
   const response = {200: postingReply};
+  const corrected = {200: correctionReply, 201: correctionReply};
 
   api.post(
     '/entries',
     {
       config: {action: 'entry.record'},
       schema: {
-        summary: 'Record a charge or a payment, once for each id',
+        summary: 'Record an entry, once for each id',
         body: entryRequest,
         response: {...response, 201: postingReply},
       },
@@ -46,10 +52,11 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
       schema: {
         summary: 'One entry with its earlier values',
         params,
+        querystring: deletedQuery,
         response: {200: entryDetailReply},
       },
     },
-    ({caller, params: {id}}) => readEntry(runtime, caller, id),
+    ({caller, params: {id}, query}) => readEntry(runtime, caller, id, query),
   );
 
   api.patch(
@@ -75,6 +82,53 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
     ({caller, params: {id}}) => deleteEntry(runtime, caller, id),
   );
 
+  api.post(
+    '/entries/:id/replace',
+    {
+      config: {action: 'entry.change'},
+      schema: {
+        summary:
+          'Delete an entry within 24 hours, and record another in its place',
+        params,
+        body: replaceRequest,
+        response: corrected,
+      },
+    },
+    async ({caller, params: {id}, body}, reply) => {
+      const {created, ...correction} = await replaceEntry(
+        runtime,
+        caller,
+        id,
+        body,
+      );
+      reply.code(created ? 201 : 200);
+      return correction;
+    },
+  );
+
+  api.post(
+    '/entries/:id/reverse',
+    {
+      config: {action: 'entry.reverse'},
+      schema: {
+        summary: 'Reverse an entry, with or without another in its place',
+        params,
+        body: reverseRequest,
+        response: corrected,
+      },
+    },
+    async ({caller, params: {id}, body}, reply) => {
+      const {created, ...correction} = await reverseEntry(
+        runtime,
+        caller,
+        id,
+        body,
+      );
+      reply.code(created ? 201 : 200);
+      return correction;
+    },
+  );
+
   api.get(
     '/accounts/:id/entries',
     {
@@ -82,7 +136,7 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
       schema: {
         summary: 'A ledger, newest first',
         params,
-        querystring: pageQuery,
+        querystring: ledgerQuery,
         response: {200: pageOf(entryReply)},
       },
     },

@@ -1,35 +1,102 @@
-import {toAmount, type Entry} from '@credit-book/core';
-import type {EntryRow} from '../db/schema';
+import {
+  denialOf,
+  relationTo,
+  toAmount,
+  type Entry,
+  type HistoryEntry,
+  type Parties,
+} from '@credit-book/core';
+import type {Queryable} from '../db/database';
+import {fromJson} from '../db/json';
+import {query} from '../db/query';
+import type {EntryRow, Flag} from '../db/schema';
 import {isoOf} from '../iso';
 
-/** What every row on a ledger's page has in common. */
-type Shared = Pick<EntryRow, 'accountId' | 'storeId' | 'deletedAt'>;
+export type Viewer = (row: EntryRow) => Entry;
 
+const namesOf = query((db, p: {ids: string[]}, {oneOf}) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where(oneOf('id', p.ids)),
+);
+
+/** What either side may see. */
 export function entryView(row: EntryRow): Entry {
-  return entryViewWith(row, row);
-}
-
-export function entryViewWith(
-  shared: Shared,
-  row: Omit<EntryRow, keyof Shared | 'firstAmount' | 'available'>,
-): Entry {
   return {
     id: row.id,
-    accountId: shared.accountId,
-    storeId: shared.storeId,
+    accountId: row.accountId,
+    storeId: row.storeId,
     type: row.type,
+    kind: row.kind,
+    method: row.method,
     amount: toAmount(row.amount),
+    balanceAfter: toAmount(row.balanceAfter),
     note: row.note,
     photoKey: row.photoKey,
     source: row.paymentId ? 'card' : 'manual',
     paymentId: row.paymentId,
     createdBy: row.createdBy,
+    recordedBy: undefined,
     overLimit: row.overLimit === 1,
     isTest: row.isTest === 1,
     edited: row.edits > 0,
-    deleted: shared.deletedAt !== null,
+    deleted: row.deletedAt !== null,
+    reversesId: row.reversesId,
+    reversedKind: row.reversedKind,
+    reversedById: row.reversedById,
+    replacesId: row.movedIn ? null : row.replacesId,
+    replacedById: row.movedOut ? null : row.replacedById,
+    moved: row.movedOut === 1,
+    question: row.question === null ? null : fromJson(row.question),
     day: row.day,
+    dayChosen: row.dayChosen === 1,
     occurredAt: isoOf(row.occurredAt),
     createdAt: isoOf(row.createdAt),
   };
+}
+
+/** A card entry's `createdBy` is who paid, whose profile is not the shop's to read. */
+const recorderOf = (row: EntryRow): string | null =>
+  row.paymentId ? null : row.createdBy;
+
+/** Shows these rows to the shop's side: with who recorded them, and links to other ledgers. */
+export async function shopViewer(
+  db: Queryable,
+  rows: readonly EntryRow[],
+): Promise<Viewer> {
+  const ids = [...new Set(rows.map(recorderOf))].filter(id => id !== null);
+  const users = ids.length > 0 ? await db.all(namesOf, {ids}) : [];
+  const names = new Map<string | null, string>(
+    users.map(user => [user.id, user.displayName]),
+  );
+  return row => {
+    const entry = entryView(row);
+    entry.recordedBy = names.get(recorderOf(row)) || null;
+    entry.replacesId = row.replacesId;
+    entry.replacedById = row.replacedById;
+    return entry;
+  };
+}
+
+/** Shows these rows of one ledger to whichever side the reader is on. */
+export async function viewerFor(
+  db: Queryable,
+  {userId}: {userId: string},
+  parties: Parties,
+  rows: readonly EntryRow[],
+): Promise<Viewer> {
+  return denialOf('entry.readShopSide', relationTo(parties, userId))
+    ? entryView
+    : shopViewer(db, rows);
+}
+
+type NamedRow = EntryRow & {customerName: string; customerDeleted: Flag};
+
+export function named(view: Viewer): (row: NamedRow) => HistoryEntry {
+  return row =>
+    Object.assign(view(row), {
+      customerName: row.customerName,
+      customerDeleted: row.customerDeleted === 1,
+    });
 }

@@ -12,6 +12,7 @@ import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, UserRow} from '../db/schema';
 import {dropUnused} from '../media/media';
+import {eraseQuestionsBy} from '../questions/erase';
 import {blankLedgers, deleteLedgers} from './ledgers';
 
 export const PERSON_COLUMNS = [
@@ -32,6 +33,10 @@ const accountsNaming = query((db, p: {userId: string}) => {
       .selectFrom('formerLinks')
       .select('accountId as id')
       .where('userId', '=', p.userId),
+    db
+      .selectFrom('entries')
+      .select('accountId as id')
+      .where('askedBy', '=', p.userId),
   ]);
 });
 
@@ -144,6 +149,7 @@ export async function forgetCustomer(
     'customerDeleted',
   ]);
   await dropUnused(tx, await blankLedgers(tx, theirs));
+  await eraseQuestionsBy(tx, userId);
   // A closed shop's ledger was kept for them alone.
   await deleteLedgers(
     tx,

@@ -2,6 +2,7 @@ import type {Kysely} from 'kysely';
 import type {Transaction} from '../db/database';
 import {query, type Spelling} from '../db/query';
 import type {Tables} from '../db/schema';
+import {eraseQuestionsIn} from '../questions/erase';
 
 interface Accounts {
   ids: string[];
@@ -59,6 +60,7 @@ export async function blankLedgers(
   const photos = await tx.all(photosOf, accounts);
   await tx.run(blankEntries, accounts);
   await tx.run(blankRevisions, accounts);
+  await eraseQuestionsIn(tx, accounts.ids);
   return photos.flatMap(({photoKey}) => photoKey ?? []);
 }
 

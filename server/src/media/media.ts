@@ -39,15 +39,21 @@ const bytesOf = (size: MediaSize) =>
   );
 const imageByKey = {full: bytesOf('full'), thumb: bytesOf('thumb')};
 
-const ledgersShowing = query((db, p: {key: string}) =>
-  db
+// Deleted entries and earlier values are on show too.
+const ledgersShowing = query((db, p: {key: string}) => {
+  const ledgers = db
     .selectFrom('entries')
     .innerJoin('accounts', 'accounts.id', 'entries.accountId')
     .innerJoin('stores', 'stores.id', 'accounts.storeId')
-    .select(['ownerId', 'customerUserId'])
+    .select(['ownerId', 'customerUserId']);
+  return ledgers
     .where('photoKey', '=', p.key)
-    .where('deletedAt', 'is', null),
-);
+    .unionAll(
+      ledgers
+        .innerJoin('entryRevisions', 'entryRevisions.entryId', 'entries.id')
+        .where('entryRevisions.photoKey', '=', p.key),
+    );
+});
 
 const dueForSweep = query((db, p: {now: number}) =>
   db

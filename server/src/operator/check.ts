@@ -19,6 +19,7 @@ import type {
 import type {Settings} from '../settings';
 import type {Vault} from '../vault';
 import {clockFault} from './clockFaults';
+import {ledgerFault} from './ledgerFaults';
 import {readBook} from './storage';
 import {pagesOf} from './tables';
 
@@ -101,7 +102,9 @@ export function checkBook(
     for await (const accounts of pagesOf(db, 'accounts')) {
       findings.accounts += accounts.length;
       for (const account of accounts) {
-        note(await accountFault(db, account));
+        note(
+          (await accountFault(db, account)) ?? (await ledgerFault(db, account)),
+        );
         const storeAccount = now && (await readStoreAccount(db, account.id));
         if (storeAccount) note(await clockFault(db, storeAccount, now()));
       }

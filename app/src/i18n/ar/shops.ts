@@ -109,6 +109,10 @@ export const shops = {
     limit: 'تغيّر السقف من {{from}} إلى {{to}}',
     dueDay: 'تغيّر يوم السداد من {{from, digits}} إلى {{to, digits}}',
     earlier: 'تغييرات أقدم في العمليات: {{n, digits}}',
+    answer: {
+      answered: 'ردّ المحل على اعتراضك',
+      corrected: 'صحّح المحل العملية التي اعترضت عليها',
+    },
     untold: {
       entry: 'عمليات جديدة',
       edit: 'عُدِّلت عملية أو حُذفت',

@@ -26,6 +26,12 @@ export const errors = {
     photo_missing: 'The picture did not reach the server. Add it again.',
     card_entry: 'A card payment cannot be changed.',
     edit_window_closed: 'An entry can be changed for 24 hours only.',
+    already_reversed: 'This entry has already been reversed.',
+    reversal_entry: 'A reversal cannot be changed.',
+    write_off_too_large: 'You cannot write off more than is owed.',
+    not_questionable: 'This entry can no longer be questioned.',
+    question_open: 'Your question about this entry is waiting for an answer.',
+    no_open_question: 'This question has already been settled.',
     confirm_link: 'Confirm that this is the same person.',
     already_linked: 'This customer is already linked.',
     customer_deleted: 'This customer has deleted their data.',
@@ -63,6 +69,9 @@ export const errors = {
     invalid_phone:
       'Check this number. For another country, start with + and its code.',
     invalid_due_day: 'Enter a day from 1 to 28.',
+    future_day: 'Choose today or an earlier day.',
+    too_old: 'Choose a day in the last ten years.',
+    wrong_direction: 'This kind of entry goes the other way.',
     below_minimum: 'The least that a card can pay is {{minimum}}.',
     above_payable:
       'An earlier card payment may still go through and cover part of this.',

@@ -90,6 +90,10 @@ export const shops = {
     limit: 'New limit {{to}}, was {{from}}',
     dueDay: 'Due day moved from {{from, digits}} to {{to, digits}}',
     earlier: 'Earlier changes to entries: {{n, digits}}',
+    answer: {
+      answered: 'The shop answered your question',
+      corrected: 'The shop corrected the entry that you questioned',
+    },
     untold: {
       entry: 'New entries',
       edit: 'An entry was changed or removed',

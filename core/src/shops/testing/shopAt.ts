@@ -47,6 +47,8 @@ function accountAt(name: string, terms: Terms = {}): ShopAccount {
     currency,
     creditLimit: '100.000',
     dueDay,
+    writtenOff: '0.000',
+    openQuestions: 0,
     status: 'active',
     revision: 1,
     createdAt: terms.createdAt ?? '2027-01-01T00:00:00.000Z',

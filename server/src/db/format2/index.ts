@@ -1,5 +1,6 @@
 import type {Transaction} from '../database';
 import {upgradeErasure} from './erasure';
+import {upgradeKinds} from './kinds';
 import {upgradeLedgers} from './ledgers';
 import {upgradePayments} from './payments';
 import {upgradePictures} from './pictures';
@@ -11,4 +12,5 @@ export async function upgradeToFormat2(tx: Transaction): Promise<void> {
   await upgradeLedgers(tx);
   await upgradeErasure(tx);
   await upgradePictures(tx);
+  await upgradeKinds(tx);
 }

@@ -4,8 +4,8 @@ import type {
   Day,
   DueTerm,
   Fils,
-  NewsKind,
   Standing,
+  UntoldKind,
 } from '@credit-book/core';
 import type {Tally} from '../../accounts/tally';
 import type {Json} from '../json';
@@ -31,8 +31,12 @@ export interface AccountRow {
   arrears: Json<Standing['arrears']>;
   penalty: number;
   tally: Json<Tally>;
+  writtenOff: Fils;
+  openQuestions: number;
+  /** No entry's `occurredAt` is later, so one of today from then on is the ledger's last. */
+  latestAt: Instant;
   /** Format 1 stored each kind's name and no more. */
-  news: Json<(AccountChangeNote | NewsKind)[]>;
+  news: Json<(AccountChangeNote | UntoldKind)[]>;
   revision: number;
   createdAt: Instant;
 }

@@ -1,4 +1,11 @@
-import type {Day, EntryType, Fils} from '@credit-book/core';
+import type {
+  Day,
+  EntryKind,
+  EntryType,
+  Fils,
+  PaymentMethod,
+  Question,
+} from '@credit-book/core';
 import type {Json} from '../json';
 import type {AccountRow} from './accounts';
 import type {Flag, Instant} from './columns';
@@ -10,7 +17,11 @@ export interface EntryRow {
   /** The account's revision when it arrived. It orders entries of one instant. */
   position: number;
   type: EntryType;
+  kind: EntryKind;
+  method: PaymentMethod | null;
   amount: Fils;
+  /** A cache, kept by `entries/runningBalance.ts`. */
+  balanceAfter: Fils;
   /** Before any edit: what a retry of this id must carry. */
   firstAmount: Fils;
   note: string;
@@ -23,7 +34,23 @@ export interface EntryRow {
   overLimit: Flag;
   isTest: Flag;
   edits: number;
+  reversesId: string | null;
+  reversedKind: EntryKind | null;
+  reversedById: string | null;
+  replacesId: string | null;
+  replacedById: string | null;
+  /** The entry that it replaces is in another ledger. */
+  movedIn: Flag;
+  /** The entry that replaced it is in another ledger. */
+  movedOut: Flag;
+  question: Json<Question> | null;
+  /** Null once they have deleted their data. */
+  askedBy: string | null;
+  /** When its question was asked, for as long as that is open. */
+  openSince: Instant | null;
   day: Day;
+  /** The day is not that of `occurredAt`. */
+  dayChosen: Flag;
   occurredAt: Instant;
   createdAt: Instant;
   deletedAt: Instant | null;
@@ -44,7 +71,7 @@ export interface FormerTimes extends Pick<
   AccountRow,
   'createdAt' | 'archivedAt' | 'dueTerms'
 > {
-  entries: [id: string, occurredAt: Instant, createdAt: Instant][];
+  entries: [id: string, occurredAt: Instant, createdAt: Instant, day?: Day][];
 }
 
 /** A jump of the server's clock, with what it takes to undo its effect on one account. */

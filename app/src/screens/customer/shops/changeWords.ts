@@ -43,6 +43,8 @@ export function changeWords(t: TFunction, format: Format): ChangeWords {
         return t('shops.news.dueDay', {from: line.from, to: line.to});
       case 'earlier':
         return t('shops.news.earlier', {n: line.count});
+      case 'answer':
+        return t(`shops.news.answer.${line.outcome}`);
       case 'untold':
         return t(`shops.news.untold.${line.about}`);
       default:
