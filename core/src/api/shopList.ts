@@ -6,7 +6,12 @@ import {entryReply} from './entries';
 import {accountPaymentFields} from './payments';
 import {amount, day, id} from './replyFields';
 import {publicStoreReply} from './stores';
-import {NEWS_KINDS, PAY_MODES, QUESTION_OUTCOMES, UNTOLD_KINDS} from './vocabulary';
+import {
+  NEWS_KINDS,
+  PAY_MODES,
+  QUESTION_OUTCOMES,
+  UNTOLD_KINDS,
+} from './vocabulary';
 
 /** Clears an account's `news`, unless it has changed again since that revision. */
 export const seenRequest = z.object({revision: z.int32().min(0)});

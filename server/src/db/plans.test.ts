@@ -57,7 +57,7 @@ test.runIf(!ON_POSTGRES)(
     );
     for (const list of [
       '("createdAt", id) >',
-      '("occurredAt", "position") <',
+      '"occurredAt", "position") <',
       '"position", id) <',
     ]) {
       expect(planWith(list)).not.toContain('TEMP B-TREE');

@@ -1,6 +1,11 @@
 import {KINDS, toFils, type EntryChange, type Posting} from '@credit-book/core';
 import {permit, type Caller} from '../access/permit';
-import {currentView, revise, saveAccounts, type StoreAccount} from '../accounts/storeAccount';
+import {
+  currentView,
+  revise,
+  saveAccounts,
+  type StoreAccount,
+} from '../accounts/storeAccount';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow} from '../db/schema';

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
@@ -50,10 +51,12 @@ const sending = (body: unknown) => () => ({body});
 const account =
   (rest = '', body?: unknown) =>
   (s: Sample) => ({path: `/accounts/${s.account.id}${rest}`, body});
-const entry = (body?: unknown) => (s: Sample) => ({
-  path: `/entries/${s.entry.id}`,
-  body,
-});
+const entry =
+  (body?: unknown, rest = '') =>
+  (s: Sample) => ({
+    path: `/entries/${s.entry.id}${rest}`,
+    body,
+  });
 const payment =
   (rest = '') =>
   (s: Sample) => ({path: `/payments/${s.payment.paymentId}${rest}`});
@@ -102,6 +105,11 @@ const TABLE: Row[] = [
   {route: 'GET /entries/:id', statuses: bothSides, about: entry()},
   {route: 'PATCH /entries/:id', statuses: theCreator, about: entry({amount: '1'})},
   {route: 'DELETE /entries/:id', statuses: theCreator, about: entry()},
+  {route: 'POST /entries/:id/replace', statuses: [401, 404, 404, 403, 201], about: s => entry({replacement: entryFor(s.account, 'payment', '4')}, '/replace')(s)},
+  {route: 'POST /entries/:id/reverse', statuses: theOwner(201), about: entry({id: randomUUID()}, '/reverse')},
+  {route: 'POST /entries/:id/question', statuses: theCustomer(200), about: entry({text: 'Why?'}, '/question')},
+  {route: 'POST /entries/:id/answer', statuses: theOwner(409), about: entry({text: 'Rice'}, '/answer')},
+  {route: 'GET /questions', statuses: anyOwner(200)},
   {route: 'GET /history', statuses: anyOwner(200)},
 
   {route: 'POST /media', statuses: signedIn(201), about: () => ({body: formWith(image)})},
