@@ -4,6 +4,7 @@ export type Fils = number;
 /** An amount on the wire, such as `"12.500"` or `"-3.500"`. */
 export type Amount = string;
 
+export const FILS_IN_UNIT = 1000;
 export const MAX_FILS: Fils = 999_999_999_999;
 export const MIN_CARD_PAYMENT: Fils = 100;
 

@@ -33,6 +33,16 @@ describe('parseAmount', () => {
     ['5 دينار', 5000],
     ['１２', 12000],
     ['0', 0],
+    ['1.250+0.750', 2000],
+    ['3×0.350 + .1', 1150],
+    ['٣×٠٫٣٥٠+', 1050],
+    ['2 x 1.5 * 3', 9000],
+    ['0.1+0.2', 300],
+    ['250 fils', 250],
+    ['٧٥٠ فلس', 750],
+    ['KD 1 + 3×250 Fils', 1750],
+    ['500 بيسة', 500],
+    ['333333333.333×3', MAX_FILS],
     ['999999999.999', MAX_FILS],
   ])('reads %j', (text, value) => {
     expect(parseAmount(text)).toEqual({ok: true, value});
@@ -57,8 +67,42 @@ describe('parseAmount', () => {
     ['', 'empty'],
     ['  ', 'empty'],
     ['1000000000', 'too_large'],
+    ['0.333*0.5', 'too_many_decimals'],
+    ['1+1,250', 'ambiguous'],
+    ['5+-2', 'negative'],
+    ['3×', 'not_an_amount'],
+    ['1++2', 'not_an_amount'],
+    ['+96550000001', 'not_an_amount'],
+    ['2.5 fils', 'not_an_amount'],
+    ['KD 250 fils', 'not_an_amount'],
+    ['999999999+1', 'too_large'],
+    ['999999×999999', 'too_large'],
   ])('refuses %j as %s', (text, reason) => {
     expect(parseAmount(text)).toEqual({ok: false, reason});
+  });
+
+  test('a basket comes to its total, to the fils', () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.tuple(fc.nat(99), fc.nat(999_999)), {
+          minLength: 1,
+          maxLength: 20,
+        }),
+        basket => {
+          const sum = basket.map(
+            ([count, price]) => `${count}×${toAmount(price)}`,
+          );
+          expect(parseAmount(sum.join('+'))).toEqual({
+            ok: true,
+            value: basket.reduce(
+              (all, [count, price]) => all + count * price,
+              0,
+            ),
+          });
+        },
+      ),
+      {seed: 3},
+    );
   });
 
   test('a lone mark before three digits is a decimal only if it is the device’s own', () => {
