@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Question} from '@/context/Prompts';
 import {useDismissal} from '@/hooks/useDismissal';
+import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {DialogButtons} from './DialogButtons';
 import {Txt} from './Txt';
@@ -16,6 +17,7 @@ export function ConfirmDialog({
   confirm,
   cancel,
   danger,
+  instead,
   onAnswer,
 }: Props): ReactNode {
   const {dialog, stepAside} = useDismissal();
@@ -24,10 +26,21 @@ export function ConfirmDialog({
   return (
     <Dialog {...dialog} title={title} onClose={answer(false)}>
       {message ? <Txt>{message}</Txt> : null}
+      {instead && (
+        <Button
+          title={instead.title}
+          onPress={async () => {
+            await stepAside();
+            instead.onPress();
+            onAnswer(false);
+          }}
+        />
+      )}
       <DialogButtons
         cancel={cancel}
         onCancel={answer(false)}
         danger={danger}
+        look={instead && 'tinted'}
         title={confirm}
         onPress={answer(true)}
       />

@@ -10,17 +10,19 @@ import {
   AskContext,
   ToastContext,
   type Answer,
+  type Offer,
   type Question,
 } from '@/context/Prompts';
 import {ConfirmDialog} from './ConfirmDialog';
 import {Toast} from './Toast';
 
 const TOAST_MS = 4000;
+const OFFER_MS = 10_000;
 
 /** Questions that wait for a yes or no, and short confirmations that go by themselves. */
 export function PromptsProvider({children}: PropsWithChildren): ReactNode {
   const [asked, setAsked] = useState<{question: Question; answer: Answer}>();
-  const [toast, setToast] = useState<string>();
+  const [toast, setToast] = useState<{message: string; offer?: Offer}>();
   const latest = useRef<Answer>(null);
 
   const ask = useCallback((question: Question, onAnswer: Answer) => {
@@ -35,17 +37,26 @@ export function PromptsProvider({children}: PropsWithChildren): ReactNode {
     return answer;
   }, []);
 
+  const show = useCallback(
+    (message: string | null, offer?: Offer) =>
+      setToast(message ? {message, offer} : undefined),
+    [],
+  );
+
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(undefined), TOAST_MS);
+    const timer = setTimeout(
+      () => setToast(undefined),
+      toast.offer ? OFFER_MS : TOAST_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <AskContext value={ask}>
-      <ToastContext value={setToast}>
+      <ToastContext value={show}>
         {children}
-        {toast ? <Toast message={toast} /> : null}
+        {toast ? <Toast {...toast} onTaken={() => show(null)} /> : null}
         {asked && (
           <ConfirmDialog
             key={asked.question.title}

@@ -1,6 +1,11 @@
 import {useEffect, useRef} from 'react';
 import {requiredContext} from './requiredContext';
 
+export interface Offer {
+  title: string;
+  onPress(): void;
+}
+
 export interface Question {
   title: string;
   message?: string;
@@ -8,6 +13,8 @@ export interface Question {
   confirm: string;
   cancel?: string;
   danger?: boolean;
+  /** A likelier way out, shown first. It runs, and the answer is no. */
+  instead?: Offer;
 }
 
 export type Answer = (yes: boolean) => void;
@@ -16,8 +23,11 @@ const [AskContext, useAsk] =
   requiredContext<(question: Question, onAnswer: Answer) => Answer>(
     'PromptsProvider',
   );
+/** Null takes the toast away. */
 const [ToastContext, useToast] =
-  requiredContext<(message: string) => void>('PromptsProvider');
+  requiredContext<(message: string | null, offer?: Offer) => void>(
+    'PromptsProvider',
+  );
 export {AskContext, ToastContext, useToast};
 
 /** A question whose asker has gone, with its screen or its session, is answered no. */
