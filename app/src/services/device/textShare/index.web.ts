@@ -1,0 +1,17 @@
+import type {ShareText} from './types';
+
+export const shareText: ShareText = async text => {
+  try {
+    // Many desktop browsers have no share sheet.
+    if (!navigator.canShare?.({text})) {
+      await navigator.clipboard.writeText(text);
+      return 'copied';
+    }
+    await navigator.share({text});
+    return 'shared';
+  } catch (error) {
+    const cancelled =
+      error instanceof DOMException && error.name === 'AbortError';
+    return cancelled ? 'cancelled' : 'failed';
+  }
+};
