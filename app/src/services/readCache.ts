@@ -8,6 +8,7 @@ import {
   type Query,
   type QueryKey,
 } from '@tanstack/react-query';
+import {inTodaysShape, SHAPE} from './olderCopies';
 import {cacheShelf} from './shelves';
 
 export interface ReadCache {
@@ -17,9 +18,6 @@ export interface ReadCache {
   /** So that an answer still on its way cannot outlive a sign-out. */
   stopSaving(): void;
 }
-
-/** Raise this when a reply's shape changes: older copies are then dropped and fetched again. */
-const SHAPE = '1';
 
 const isSaved = (query: Query): boolean => query.meta?.saved !== false;
 
@@ -58,7 +56,10 @@ export function openReadCache(scope: string): ReadCache {
   let open = true;
   const persister = experimental_createQueryPersister<PersistedQuery>({
     storage: {
-      getItem: key => cacheShelf.read<PersistedQuery>(key),
+      getItem: key =>
+        cacheShelf
+          .read<PersistedQuery>(key)
+          .then(copy => copy && inTodaysShape(copy)),
       setItem: (key, copy) => open && cacheShelf.write(key, copy),
       removeItem: key => cacheShelf.remove(key),
     },

@@ -34,7 +34,10 @@ const filteredKey = (filter: HistoryFilter): QueryKey => [
   ...historyKey,
   filter,
 ];
-const entryKey = ({id, accountId}: Entry): QueryKey => [
+const entryKey = ({
+  id,
+  accountId,
+}: Pick<Entry, 'id' | 'accountId'>): QueryKey => [
   ...accountKey(accountId),
   'entry',
   id,
@@ -64,7 +67,7 @@ export function historySource(
 ): EntrySource<HistoryEntry> {
   return {
     queryKey: filteredKey(filter),
-    fetchPage: cursor => history(filter, cursor),
+    fetchPage: cursor => history({...filter, deleted: 'show'}, cursor),
     saved: !filter.from,
   };
 }
@@ -107,7 +110,7 @@ export async function loadPage<Item extends Entry>(
 
 export function entryQuery(
   repository: Repository,
-  entry: Entry,
+  entry: Pick<Entry, 'id' | 'accountId'>,
 ): UseQueryOptions<EntryDetail> {
   return {
     queryKey: entryKey(entry),

@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import {withEntry, withPage} from './entryPages';
 
 const SIZE = 3;
-const entryAt = time => ({id: `e${time}`, occurredAt: String(1000 + time)});
+const entryAt = time => ({
+  id: `e${time}`,
+  day: '2027-03-05',
+  occurredAt: String(1000 + time),
+});
 const idsOf = list =>
   list.pages.flatMap(page => page.items.map(item => item.id));
 
@@ -52,11 +56,17 @@ test('a new entry keeps every loaded page after one read', () => {
   expect(idsOf(list)).toHaveLength(9);
 });
 
-test('an entry of this device goes in by its time, once, and a deleted one leaves', () => {
+test('an entry of this device goes in by its time, once, and a deleted one stays', () => {
   const list = scrolled({pages: []}, [1, 3, 5, 7, 9], 1);
   const added = withEntry(withEntry(list, entryAt(2)), entryAt(2));
   expect(idsOf(added)).toEqual(['e9', 'e7', 'e5', 'e3', 'e2', 'e1']);
-  expect(idsOf(withEntry(added, {...entryAt(7), deleted: true}))).not.toContain(
-    'e7',
-  );
+  const deleted = withEntry(added, {...entryAt(7), deleted: true});
+  expect(idsOf(deleted)).toEqual(idsOf(added));
+  expect(deleted.pages[0].items[1].deleted).toBe(true);
+});
+
+test('an entry given an earlier day goes under that day', () => {
+  const list = scrolled({pages: []}, [1, 3], 1);
+  const added = withEntry(list, {...entryAt(9), day: '2027-03-01'});
+  expect(idsOf(added)).toEqual(['e3', 'e1', 'e9']);
 });

@@ -1,6 +1,8 @@
-import {ascending, type Entry, type Page} from '@credit-book/core';
+import {newestFirst, type Entry, type Page} from '@credit-book/core';
 
-type Dated = Pick<Entry, 'id' | 'occurredAt'>;
+type Dated = Pick<Entry, 'id' | 'day' | 'occurredAt'>;
+
+export {newestFirst};
 
 export interface LoadedPage<Item> extends Page<Item> {
   cursor: string | null;
@@ -37,7 +39,7 @@ export function withPage<Item extends Dated>(
 
   const ids = new Set(fresh.items.map(item => item.id));
   const isBelow = (item: Item): boolean =>
-    item.occurredAt <= last.occurredAt && !ids.has(item.id);
+    newestFirst(last, item) <= 0 && !ids.has(item.id);
   const items = [...replaced.items, ...next.items].filter(isBelow);
   const joins = next.cursor === fresh.nextCursor;
   const below = {
@@ -63,18 +65,14 @@ export function withEntry(
 ): EntryPages<Entry> {
   const home = pages.findIndex(
     ({items, nextCursor}) =>
-      !nextCursor || items.some(item => item.occurredAt <= entry.occurredAt),
+      !nextCursor || items.some(item => newestFirst(entry, item) <= 0),
   );
   return {
     pages: pages.map((page, index) => {
       const items = page.items.filter(item => item.id !== entry.id);
-      if (index === home && !entry.deleted)
+      if (index === home)
         return {...page, items: [entry, ...items].sort(newestFirst)};
       return items.length === page.items.length ? page : {...page, items};
     }),
   };
-}
-
-export function newestFirst(one: Dated, other: Dated): number {
-  return ascending(other.occurredAt, one.occurredAt);
 }
