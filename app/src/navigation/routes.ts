@@ -2,6 +2,7 @@ import type {Currency, Entry, EntryType} from '@credit-book/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {PostedLine} from '@/components/ledger/entryLine';
+import type {HalfMade} from '@/screens/owner/entry/movement';
 import type {
   PlaceAnswer,
   ShopAnswer,
@@ -32,8 +33,15 @@ export type BookRoutes = {
 
   Owner: NavigatorScreenParams<OwnerTabRoutes> | undefined;
   Ledger: {accountId: string};
-  RecordEntry: {accountId: string; type: EntryType};
+  /** A `quick` entry is followed by an Undo. `resumed` is the form that the app was ended on. */
+  RecordEntry: {
+    accountId: string;
+    type: EntryType;
+    quick?: boolean;
+    resumed?: HalfMade;
+  };
   EditEntry: {entry: Entry};
+  CorrectEntry: {entry: Entry};
   AddCustomer: undefined;
   CustomerSettings: {accountId: string};
   LinkCustomer: {accountId: string};
