@@ -44,6 +44,7 @@ export * from './standing/credit';
 export * from './standing/pending';
 export * from './standing/score';
 export * from './standing/standing';
+export * from './statement/statement';
 export * from './store/details';
 export * from './store/initials';
 export * from './store/merge';

@@ -1,4 +1,4 @@
-import type {Currency, Entry, EntryType} from '@credit-book/core';
+import type {Currency, Entry, EntryType, Fils} from '@credit-book/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {PostedLine} from '@/components/ledger/entryLine';
@@ -46,6 +46,7 @@ export type BookRoutes = {
   CustomerSettings: {accountId: string};
   LinkCustomer: {accountId: string};
   Outbox: undefined;
+  Questions: undefined;
   StoreAbout: undefined;
   StoreLogo: undefined;
   StoreLocation: undefined;
@@ -64,6 +65,8 @@ export type BookRoutes = {
   EntryDetail: {
     entry: PostedLine;
     fetchedAt?: number;
+    /** The balance after it, where the list knew that. */
+    balance?: Fils;
     currency: Currency;
     timeZone: string;
   };

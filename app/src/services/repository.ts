@@ -64,6 +64,10 @@ export interface Repository {
   postEntry(entry: EntryRequest): Promise<Posting>;
   changeEntry(id: string, change: EntryChange): Promise<Posting>;
   deleteEntry(id: string): Promise<Posting>;
+  askQuestion(entryId: string, text: string): Promise<Entry>;
+  answerQuestion(entryId: string, text: string): Promise<Entry>;
+  /** The store's entries with an open question. */
+  questions(): Promise<HistoryEntry[]>;
 
   shopAccounts(): Promise<ShopAccount[]>;
   markSeen(accountId: string, revision: number): Promise<void>;

@@ -1,6 +1,7 @@
 import {auth} from './auth';
 import {book} from './book';
 import {common} from './common';
+import {entry} from './entry';
 import {errors} from './errors';
 import {map} from './map';
 import {owner} from './owner';
@@ -15,6 +16,7 @@ export const en = {
   auth,
   book,
   common,
+  entry,
   errors,
   map,
   owner,

@@ -104,6 +104,10 @@ export function httpRepository(
     changeEntry: (id, change) =>
       writeOnLatest('PATCH', `/entries/${id}`, change),
     deleteEntry: id => remove(`/entries/${id}`),
+    askQuestion: (id, text) => write('POST', `/entries/${id}/question`, {text}),
+    answerQuestion: (id, text) =>
+      write('POST', `/entries/${id}/answer`, {text}),
+    questions: () => everyPage('/questions', {}),
 
     shopAccounts: () => everyPage('/me/accounts', {}),
     markSeen: (accountId, revision) =>
