@@ -97,9 +97,9 @@ export function httpRepository(
     unlink: accountId => remove(`/accounts/${accountId}/link`),
 
     ledger: (accountId, cursor) =>
-      get(`/accounts/${accountId}/entries`, {cursor}),
+      get(`/accounts/${accountId}/entries`, {cursor, deleted: 'show'}),
     history: (filter, cursor) => get('/history', {...filter, cursor}),
-    entry: id => get(`/entries/${id}`),
+    entry: id => get(`/entries/${id}`, {deleted: 'show'}),
     postEntry: entry => write('POST', '/entries', entry),
     changeEntry: (id, change) =>
       writeOnLatest('PATCH', `/entries/${id}`, change),
