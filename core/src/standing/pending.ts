@@ -52,8 +52,16 @@ export function applyPending(
   const due = nextDueDate(day, dueDay);
   const fellDue = due < standing.asOf;
   if (movement.type === 'payment') {
-    // A charge that had not fallen due takes no arrears with it.
-    return undo && !fellDue ? moved : applyMovement(standing, movement);
+    // A charge that had not fallen due takes arrears with it only where they would pass the balance.
+    const cleared =
+      undo && !fellDue
+        ? Math.min(amount, pastDueOf(standing) - moved.balance)
+        : amount;
+    const {arrears} = applyMovement(standing, {
+      type: 'payment',
+      amount: Math.max(0, cleared),
+    });
+    return {...moved, arrears};
   }
   // A payment that is taken out had gone to the oldest arrears, if there are any.
   const since = (undo && standing.arrears[0]?.since) || (fellDue && due);

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Entry} from '@credit-book/core';
 import {describe, expect, test} from 'vitest';
 import {checkBook} from '../operator/check';
@@ -234,4 +235,50 @@ test('check names an entry that a slow clock dated and nothing put right', async
   expect(await faults()).toEqual([
     expect.stringContaining(`${entry.id} (2027-04-02)`),
   ]);
+});
+
+describe('a chosen day and a reversal', () => {
+  test('come through a slow clock as they were', async () => {
+    const {owner, account, first, runOn, entries, days, faults} =
+      await oldShop();
+    await owner.record(account, 'charge', '7', {day: '2027-06-25'});
+    await owner.record(account, 'charge', '9', {
+      kind: 'opening',
+      day: '2026-12-01',
+    });
+    await owner.call('POST', `/entries/${first.id}/reverse`, {
+      id: randomUUID(),
+    });
+    const before = await entries();
+    await runOn('2027-04-01');
+    expect(await days()).toEqual([
+      ...Array(3).fill('2027-04-01'),
+      '2026-12-01',
+    ]);
+    await runOn('2027-07-01');
+    expect(await entries()).toEqual(before);
+    expect(await faults()).toEqual([]);
+  });
+
+  test('are not left in the future by a fast one', async () => {
+    const {owner, account, first, runOn, days, faults} = await oldShop();
+    await runOn('2027-10-01');
+    await owner.record(account, 'charge', '7', {day: '2027-09-25'});
+    await owner.record(account, 'charge', '9', {day: '2027-06-28'});
+    await owner.call('POST', `/entries/${first.id}/reverse`, {
+      id: randomUUID(),
+    });
+    await runOn('2027-07-01');
+    expect(await days()).toEqual([
+      '2027-07-01',
+      '2027-07-01',
+      '2027-06-28',
+      '2027-06-20',
+    ]);
+    expect(await owner.account(account)).toMatchObject({
+      ...ON_TIME,
+      balance: '16.000',
+    });
+    expect(await faults()).toEqual([]);
+  });
 });

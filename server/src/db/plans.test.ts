@@ -28,6 +28,8 @@ test.runIf(!ON_POSTGRES)(
       '/accounts',
       `/accounts/${account.id}/entries`,
       '/history?type=charge',
+      '/history?kind=write_off&deleted=show',
+      '/questions',
       `/entries/${entry.id}`,
       `/media/${photoKey}`,
       '/stores/nearby?lat=29.34&lng=48.08',
@@ -54,6 +56,10 @@ test.runIf(!ON_POSTGRES)(
     ).toEqual([]);
     expect(planWith('"reach"')).toContain(
       'COVERING INDEX stores_listed_lat_lng_id (listed=? AND lat>? AND lat<?)',
+    );
+    expect(planWith('kind not in')).toContain('entries_rareKinds');
+    expect(planWith('("openSince", entries.id) >')).toContain(
+      'entries_openQuestions',
     );
     for (const list of [
       '("createdAt", id) >',

@@ -100,7 +100,7 @@ test('a photo is for the shop and its linked customer, and a logo for any user',
     'photo_missing',
   );
   await owner.call('DELETE', `/entries/${entry.id}`);
-  expect(await statuses(photoKey)).toEqual([200, 404, 404, 404, 401]);
+  expect(await statuses(photoKey)).toEqual([200, 200, 404, 404, 401]);
 
   const logoKey = await owner.upload(await picture());
   await owner.saveStore({logoKey});

@@ -301,6 +301,6 @@ describe('a restore', () => {
       await expect(restore(settings, bad)).rejects.toThrow(message);
       expect(await findBook(settings)).toBeUndefined();
     }
-    expect((await restore(settings, file)).counts.entries).toBe(4);
+    expect((await restore(settings, file)).counts.entries).toBe(12);
   });
 });

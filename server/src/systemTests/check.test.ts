@@ -69,6 +69,31 @@ test.each<[string, Harm, RegExp]>([
     /balance -3.500.*balance 0.000/,
   ],
   [
+    'a wrong balance after an entry',
+    db =>
+      db
+        .updateTable('entries')
+        .set({balanceAfter: 1})
+        .where('kind', '=', 'return'),
+    /balance after entry .* should be 8.000/,
+  ],
+  [
+    'a wrong sum of write-offs',
+    db => owing(db).set({writtenOff: 1}),
+    /stores 0.001 written off.*give 0.000/,
+  ],
+  [
+    'a wrong count of questions',
+    db => owing(db).set({openQuestions: 0}),
+    /0 open questions.*and 1/,
+  ],
+  [
+    'a reversal for another amount',
+    db =>
+      db.updateTable('entries').set({amount: 1}).where('kind', '=', 'reversal'),
+    /reversal do not match/,
+  ],
+  [
     'a capture without its entry',
     db => db.updateTable('payments').set({state: 'captured'}),
     /5.000 was captured and 0.000 credited/,

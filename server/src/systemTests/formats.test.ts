@@ -54,6 +54,13 @@ describe.each(FORMATS)('the made-up book of format %i', format => {
       pastDue: '25.000',
       score: 92,
     });
+    expect(
+      await customer.list(`/accounts/${account!.id}/entries`),
+    ).toMatchObject([
+      {kind: 'purchase', method: null, balanceAfter: '115.125'},
+      {kind: 'payment', method: 'card', balanceAfter: '25.000'},
+      {kind: 'purchase', dayChosen: false, balanceAfter: '40.000'},
+    ]);
     const late = await owner.record(account!, 'payment', '25', {
       occurredAt: '2027-03-10T09:00:00Z',
     });

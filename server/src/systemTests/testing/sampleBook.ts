@@ -1,8 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import type {Account, Entry, PaymentStart, Store} from '@credit-book/core';
 import type {Database} from '../../db/database';
 import {DATA_TABLES} from '../../operator/tables';
 import type {RunningServer} from '../../server';
-import {Person} from '../../testing/client';
+import {entryFor, Person} from '../../testing/client';
 import {picture} from '../../testing/images';
 
 export const SAMPLE_KEYS = {
@@ -27,6 +28,24 @@ export async function personAt(
   name: string,
 ): Promise<Person> {
   return new Person(server.url, await server.signIn(`${name}@example.com`));
+}
+
+/** Every kind and correction, which leave the account 3.5 in credit. */
+async function fillWithKinds(owner: Person, account: Account): Promise<void> {
+  const old = {kind: 'opening', day: '2026-11-20'} as const;
+  const wrong = await owner.record(account, 'charge', '90', old);
+  await owner.call('POST', `/entries/${wrong.entry.id}/reverse`, {
+    id: randomUUID(),
+    replacement: entryFor(account, 'charge', '9', old),
+  });
+  const slip = await owner.record(account, 'payment', '1');
+  await owner.call('POST', `/entries/${slip.entry.id}/replace`, {
+    replacement: entryFor(account, 'charge', '1', {kind: 'refund'}),
+  });
+  await owner.record(account, 'payment', '2', {kind: 'return'});
+  await owner.record(account, 'payment', '3', {kind: 'discount'});
+  await owner.record(account, 'payment', '5', {kind: 'write_off'});
+  await owner.record(account, 'payment', '3.5', {method: 'bank'});
 }
 
 /**
@@ -55,8 +74,14 @@ export async function fillSample(server: RunningServer): Promise<Sample> {
   });
   await owner.call('PATCH', `/entries/${entry.id}`, {amount: '40'});
   const mistake = await owner.record(account, 'charge', '7');
+  const question = {text: 'private: لماذا؟'};
+  await customer.call(
+    'POST',
+    `/entries/${mistake.entry.id}/question`,
+    question,
+  );
   await owner.call('DELETE', `/entries/${mistake.entry.id}`);
-  await owner.record(await owner.addAccount(), 'payment', '3.5');
+  await fillWithKinds(owner, await owner.addAccount());
 
   const pay = (amount: string): Promise<PaymentStart> =>
     customer.call('POST', '/payments', {accountId: account.id, amount});
@@ -64,6 +89,8 @@ export async function fillSample(server: RunningServer): Promise<Sample> {
   const body = new URLSearchParams({outcome: 'captured'});
   await (await fetch(paid.formUrl, {method: 'POST', body})).text();
   await customer.get(`/payments/${paid.paymentId}`);
+  const [card] = await customer.list<Entry>(`/accounts/${account.id}/entries`);
+  await customer.call('POST', `/entries/${card!.id}/question`, question);
   return {owner, customer, store, account, entry, payment: await pay('5')};
 }
 
