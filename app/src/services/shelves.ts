@@ -4,8 +4,21 @@ export interface Shelf {
   read<Value>(key: string): Promise<Value | null>;
   write(key: string, value: unknown): Promise<void>;
   remove(key: string): Promise<void>;
+  readMany(keys: string[]): Promise<Record<string, unknown>>;
+  /** All or none. */
+  writeMany(values: Record<string, unknown>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
   keys(): Promise<string[]>;
   clear(): Promise<void>;
+}
+
+function mapValues<From, To>(
+  values: Record<string, From>,
+  change: (value: From) => To,
+): Record<string, To> {
+  return Object.fromEntries(
+    Object.entries(values).map(([key, value]) => [key, change(value)]),
+  );
 }
 
 /** JSON in a database of its own, so that clearing one shelf cannot touch another. */
@@ -15,6 +28,13 @@ function shelf(name: string): Shelf {
     read: async key => JSON.parse((await storage.getItem(key)) ?? 'null'),
     write: (key, value) => storage.setItem(key, JSON.stringify(value)),
     remove: key => storage.removeItem(key),
+    readMany: async keys =>
+      mapValues(await storage.getMany(keys), text =>
+        JSON.parse(text ?? 'null'),
+      ),
+    writeMany: values =>
+      storage.setMany(mapValues(values, value => JSON.stringify(value))),
+    removeMany: keys => storage.removeMany(keys),
     keys: () => storage.getAllKeys(),
     clear: () => storage.clear(),
   };
