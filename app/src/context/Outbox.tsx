@@ -5,15 +5,17 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import {v4 as uuid} from 'uuid';
 import {onWake} from '@/services/connectivity';
+import {reportCrash} from '@/services/device/crashReports';
+import {syncShelf} from '@/services/device/diskSync';
 import * as photos from '@/services/device/pictures/photoFiles';
 import {exclusive} from '@/services/device/tabs/exclusive';
 import * as tabs from '@/services/device/tabs/tabSignal';
 import type {OutboxItem} from '@/services/outbox/format';
 import {createOutbox, type Outbox} from '@/services/outbox/outbox';
 import type {Snapshot} from '@/services/outbox/storage';
-import {cachedAccount} from '@/services/queries/customers';
-import {keepPosting} from '@/services/queries/entries';
+import {outboxCache} from '@/services/queries/outboxCache';
 import {serverNow} from '@/services/serverClock';
 import type {Session} from '@/services/sessions';
 import {unsentShelf} from '@/services/shelves';
@@ -33,6 +35,9 @@ function outboxOf({scope, repository, cache: {queries}}: Session): Outbox {
   return createOutbox({
     scope,
     shelf: unsentShelf,
+    // The entry is stored and will be sent, so saying that it failed would have it recorded twice.
+    syncToDisk: () => syncShelf('unsent').catch(reportCrash),
+    newId: uuid,
     exclusive,
     tabs,
     photos,
@@ -44,10 +49,7 @@ function outboxOf({scope, repository, cache: {queries}}: Session): Outbox {
         return () => clearTimeout(timer);
       },
     },
-    cache: {
-      account: id => cachedAccount(queries, id),
-      takeIn: posting => keepPosting(queries, posting),
-    },
+    cache: outboxCache(queries),
   });
 }
 

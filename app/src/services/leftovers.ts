@@ -1,7 +1,8 @@
 import type {Backend} from './backend';
 import {dropKeptPhoto} from './device/pictures/photoFiles';
 import {exclusive} from './device/tabs/exclusive';
-import {readContents} from './outbox/format';
+import {photosIn} from './outbox/contents';
+import {headKey, readStored, removeStored} from './outbox/records';
 import {unsentShelf} from './shelves';
 import {dropStoreDrafts} from './storeDrafts';
 
@@ -11,13 +12,12 @@ const SCOPED_KEY = /^(([^@]+)@(.+))\/(?:outbox|store-draft\/\w+)$/;
 
 /** Removes one user's outbox and drafts, with their photos. */
 export async function dropUnsent(scope: string): Promise<void> {
-  const key = `${scope}/outbox`;
-  await exclusive(key, async () => {
+  await exclusive(headKey(scope), async () => {
     // Photos first, since only the outbox names them.
-    for (const {payload} of readContents(await unsentShelf.read(key)).items) {
-      if (payload.photo) await dropKeptPhoto(payload.photo.ref).catch(() => {});
-    }
-    await unsentShelf.remove(key);
+    const {contents} = await readStored(unsentShelf, scope);
+    for (const ref of photosIn(contents))
+      await dropKeptPhoto(ref).catch(() => {});
+    await removeStored(unsentShelf, scope);
   });
   await dropStoreDrafts(scope);
 }

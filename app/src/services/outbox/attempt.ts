@@ -1,82 +1,111 @@
 import {ApiError, failedWith} from '../http/ApiError';
-import {findItem, withChange, withPosting} from './contents';
-import type {OutboxItem} from './format';
+import {rebased, withBases, withoutOldBases} from './bases';
+import {entryIn, findItem, nextToSend, withInstead} from './contents';
+import type {Contents, OutboxItem} from './format';
 import type {OutboxPorts} from './ports';
+import {afterRefusal, asCorrection, isRefusal, withPhotoKey} from './refusals';
+import {carryOut} from './requests';
 import type {OutboxStorage} from './storage';
-
-/** Whether the server has said for certain that it does not hold the entry. A 401 says nothing of it. */
-function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && !error.retryable && error.status !== 401;
-}
-
-function withPhotoKey(
-  {payload}: OutboxItem,
-  key: string | null,
-): Pick<OutboxItem, 'payload'> {
-  return {
-    payload: {...payload, photo: payload.photo && {...payload.photo, key}},
-  };
-}
-
-/** The server sweeps uploads that wait too long. Only a second refusal in a row parks the item. */
-function uploadAgain(item: OutboxItem): Partial<OutboxItem> {
-  const state = item.lastError === 'photo_missing' ? 'parked' : 'queued';
-  return {...withPhotoKey(item, null), state};
-}
+import {cancelledOut} from './withdrawing';
 
 /**
- * Tries once to send an item, and stores how that went. Rejects if the queue
- * should wait: the item is then still first in line.
+ * Tries once to send an item, and stores how that went. Rejects if the queue should
+ * wait: the item is then still first in line. `reached` says that the server has just answered.
  */
 export async function attempt(
-  {id, payload: {photo}}: OutboxItem,
+  first: OutboxItem,
   storage: OutboxStorage,
-  {photos, repository, cache, clock}: OutboxPorts,
+  {photos, repository, cache, clock, newId}: OutboxPorts,
+  reached: boolean,
 ): Promise<void> {
-  /** The owner may replace the photo, or discard the item, while it is being uploaded. */
-  const change = async (
-    changeOf: (item: OutboxItem) => Partial<OutboxItem>,
-  ): Promise<OutboxItem | undefined> => {
-    const isSame = (item?: OutboxItem): boolean =>
-      item !== undefined && item.payload.photo?.ref === photo?.ref;
-    const stored = await storage.update(contents =>
-      isSame(findItem(contents, id))
-        ? withChange(contents, id, changeOf)
-        : contents,
-    );
-    const item = findItem(stored, id);
-    return isSame(item) ? item : undefined;
-  };
+  const {id} = first;
+  const photo = entryIn(first)?.photo;
+  const unanswered = first.state === 'in_doubt';
 
-  async function upload(ref: string): Promise<string> {
-    const kept = await photos.openKeptPhoto(ref);
+  /** Until the item is in doubt, the owner may replace its photo or discard it. */
+  const change = (
+    changeOf: (item: OutboxItem, contents: Contents) => Contents,
+  ): Promise<Contents> =>
+    storage.update(contents => {
+      const item = findItem(contents, id);
+      return item && entryIn(item)?.photo?.ref === photo?.ref
+        ? changeOf(item, contents)
+        : contents;
+    });
+
+  async function upload(ref: string | null): Promise<string> {
+    const kept = ref && (await photos.openKeptPhoto(ref));
     if (!kept) throw new ApiError('photo_missing', 409);
     return repository.uploadPicture(await photos.photoForm(kept));
   }
 
-  try {
-    const photoKey = photo && (photo.key ?? (await upload(photo.ref)));
-    const claimed = await change(item => ({
-      ...withPhotoKey(item, photoKey),
-      state: 'in_doubt',
-    }));
-    if (!claimed) return;
-    const {photo: _photo, ...entry} = claimed.payload;
-    const posting = await repository.postEntry({...entry, id, photoKey});
-    cache.takeIn(posting);
-    await storage.update(contents =>
-      withPosting(contents, posting, clock.now()),
+  async function claim(key: string | null): Promise<OutboxItem | undefined> {
+    if (unanswered && (!photo || photo.key)) return first;
+    let claimed: OutboxItem | undefined;
+    await change((item, contents) => {
+      const uploaded = withPhotoKey(item, key);
+      if (nextToSend(contents)?.id === id)
+        claimed = {...uploaded, state: 'in_doubt'};
+      const current = rebased(contents, cache.account, clock.now());
+      return withInstead(current, id, claimed ?? uploaded);
+    });
+    return claimed;
+  }
+
+  async function send(): Promise<void> {
+    const item = await claim(
+      photo ? (photo.key ?? (await upload(photo.ref))) : null,
     );
+    if (!item) return;
+    const answer = await carryOut(item, repository);
+    await cache.takeIn(answer);
+    // One write drops the item and takes the figures that hold it, so no moment has both or neither.
+    await change((_item, contents) =>
+      withoutOldBases(
+        withBases(withInstead(contents, id), answer.accounts, clock.now()),
+        clock.now(),
+      ),
+    );
+  }
+
+  async function takeRefusal(error: ApiError): Promise<void> {
+    const landed =
+      first.kind === 'entry' &&
+      first.stray &&
+      failedWith(error, 'id_reused') &&
+      (await repository.entry(id).catch(failure => {
+        if (!isRefusal(failure)) throw failure;
+      }));
+    await change((item, contents) => {
+      const refused = afterRefusal(item, error, unanswered);
+      const left = cancelledOut(
+        withInstead(contents, id, refused),
+        id,
+        cache.timeZone(),
+        newId,
+      );
+      return rebased(
+        landed && item.kind === 'entry'
+          ? withInstead(left, id, asCorrection(item, landed, newId))
+          : left,
+        cache.account,
+        clock.now(),
+      );
+    });
+  }
+
+  try {
+    // A read goes ahead, so that with no server in reach the item never leaves and can still be changed.
+    if (!reached && !unanswered) await repository.user();
+    await send().catch(error => {
+      if (!isRefusal(error)) throw error;
+      return takeRefusal(error);
+    });
   } catch (error) {
-    const refused = isRefusal(error);
-    await change(item => ({
-      state: refused ? 'parked' : item.state,
-      tries: item.tries + 1,
-      lastError: error instanceof ApiError ? error.code : 'internal',
-      ...(failedWith(error, 'photo_missing') && uploadAgain(item)),
-    }));
-    if (refused) return;
+    const lastError = error instanceof ApiError ? error.code : 'internal';
+    await change((item, contents) =>
+      withInstead(contents, id, {...item, tries: item.tries + 1, lastError}),
+    );
     throw error;
   }
-  if (photo) await photos.dropKeptPhoto(photo.ref).catch(() => {});
 }

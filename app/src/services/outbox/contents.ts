@@ -1,23 +1,85 @@
-import {
-  dayIn,
-  projectAccount,
-  toFils,
-  type Account,
-  type Day,
-  type Posting,
-} from '@credit-book/core';
-import {figuresOf, type Contents, type OutboxItem} from './format';
+import {dayIn} from '@credit-book/core';
+import type {
+  Contents,
+  CorrectionItem,
+  EntryPayload,
+  OutboxItem,
+} from './format';
 
-/** Long enough for every tab and the saved customer list to have caught up. */
-const BASIS_LIFE_MS = 3_600_000;
+export type Command = {
+  [Kind in OutboxItem['kind']]: Pick<
+    Extract<OutboxItem, {kind: Kind}>,
+    'id' | 'kind' | 'payload'
+  >;
+}[OutboxItem['kind']];
+
+export const FRESH = {
+  state: 'queued',
+  stray: false,
+  tries: 0,
+  lastError: null,
+} as const;
 
 export function isPending(item: OutboxItem): boolean {
   return item.state !== 'parked';
 }
 
+/** Any figures may already hold a stray, so it is not added to them. */
+export function isCounted(item: OutboxItem): boolean {
+  return isPending(item) && !item.stray;
+}
+
+/** The entry that a command records, if it records one. */
+export function entryIn(item: Command): (EntryPayload & {id: string}) | null {
+  if (item.kind === 'entry') return {...item.payload, id: item.id};
+  return item.kind === 'correction' ? item.payload.replacement : null;
+}
+
+export function withEntryChange(
+  item: OutboxItem,
+  change: (entry: EntryPayload) => EntryPayload,
+): OutboxItem {
+  if (item.kind === 'entry') return {...item, payload: change(item.payload)};
+  if (item.kind === 'customer' || !item.payload.replacement) return item;
+  const {replacement} = item.payload;
+  return {
+    ...item,
+    payload: {
+      ...item.payload,
+      replacement: {...change(replacement), id: replacement.id},
+    },
+  };
+}
+
+export function accountsOf({kind, payload}: Command): string[] {
+  const other = kind === 'correction' && payload.replacement?.accountId;
+  return other && other !== payload.accountId
+    ? [payload.accountId, other]
+    : [payload.accountId];
+}
+
+export function photosIn({items}: Contents): string[] {
+  return items.flatMap(item => entryIn(item)?.photo?.ref ?? []);
+}
+
+/** The ids of what must be on the server first: its customers, and the entry that it corrects. */
+export function needsOf(item: OutboxItem): string[] {
+  if (item.kind === 'customer') return [];
+  const accounts = accountsOf(item);
+  return item.kind === 'entry'
+    ? accounts
+    : [...accounts, item.payload.entry.id];
+}
+
 /** An item in doubt goes first: until it is answered, no reply could be known to leave it out. */
 export function nextToSend({items}: Contents): OutboxItem | undefined {
-  return items.find(item => item.state === 'in_doubt') ?? items.find(isPending);
+  const unsent = new Set(items.map(item => entryIn(item)?.id ?? item.id));
+  return (
+    items.find(item => item.state === 'in_doubt') ??
+    items.find(
+      item => isPending(item) && !needsOf(item).some(id => unsent.has(id)),
+    )
+  );
 }
 
 export function findItem(
@@ -27,95 +89,50 @@ export function findItem(
   return contents.items.find(item => item.id === id);
 }
 
-export function withChange(
+export function correctionOf(
+  {items}: Contents,
+  entryId: string,
+): CorrectionItem | undefined {
+  return items.find(
+    (item): item is CorrectionItem =>
+      item.kind === 'correction' && item.payload.entry.id === entryId,
+  );
+}
+
+/** Puts any number of items in the place of one. */
+export function withInstead(
   contents: Contents,
   id: string,
-  change: (item: OutboxItem) => Partial<OutboxItem>,
+  ...instead: OutboxItem[]
 ): Contents {
+  const items = contents.items.flatMap(item =>
+    item.id === id ? instead : item,
+  );
+  return {...contents, items};
+}
+
+/** Keeps a day's commands in the order of saving, though the clock has gone back. */
+export function timeOfNext(
+  {lastSavedAt}: Contents,
+  occurredAt: string,
+  timeZone: string,
+): string {
+  const at = Date.parse(occurredAt);
+  const last = lastSavedAt ? Date.parse(lastSavedAt) : -Infinity;
+  return at <= last && dayIn(at, timeZone) === dayIn(last + 1, timeZone)
+    ? new Date(last + 1).toISOString()
+    : occurredAt;
+}
+
+/** Adds a command, unless it is there already. */
+export function withCommand(contents: Contents, command: Command): Contents {
+  if (findItem(contents, command.id)) return contents;
+  const position = (contents.items.at(-1)?.position ?? -1) + 1;
   return {
     ...contents,
-    items: contents.items.map(item =>
-      item.id === id ? {...item, ...change(item)} : item,
-    ),
+    items: [...contents.items, {...command, ...FRESH, position}],
+    lastSavedAt: command.payload.occurredAt,
   };
 }
 
-export function without(contents: Contents, id: string): Contents {
-  return {...contents, items: contents.items.filter(item => item.id !== id)};
-}
-
-function withBasis(
-  contents: Contents,
-  account: Account,
-  now: number,
-): Contents {
-  const basis = {figures: figuresOf(account), notedAt: now};
-  return {...contents, bases: {...contents.bases, [account.id]: basis}};
-}
-
-/** Takes a newer copy of an account as its basis, unless the copy may hold an item in doubt. */
-export function rebased(
-  contents: Contents,
-  account: Account | undefined,
-  now: number,
-): Contents {
-  if (!account) return contents;
-  const inDoubt = contents.items.some(
-    item => item.state === 'in_doubt' && item.payload.accountId === account.id,
-  );
-  const revision = contents.bases[account.id]?.figures.revision ?? -1;
-  return inDoubt || account.revision < revision
-    ? contents
-    : withBasis(contents, account, now);
-}
-
-export function withoutOldBases(contents: Contents, now: number): Contents {
-  const inUse = new Set(contents.items.map(item => item.payload.accountId));
-  const all = Object.entries(contents.bases);
-  const kept = all.filter(
-    ([id, {notedAt}]) => inUse.has(id) || now - notedAt < BASIS_LIFE_MS,
-  );
-  return kept.length === all.length
-    ? contents
-    : {...contents, bases: Object.fromEntries(kept)};
-}
-
-/** One write drops the item and takes the figures that hold it, so no moment has both or neither. */
-export function withPosting(
-  contents: Contents,
-  {entry, account}: Posting,
-  now: number,
-): Contents {
-  if (!findItem(contents, entry.id)) return contents;
-  return withoutOldBases(
-    withBasis(without(contents, entry.id), account, now),
-    now,
-  );
-}
-
-/**
- * An account as a screen shows it, with each pending entry counted once. While it has
- * any, the fetched figures are set aside: they may or may not hold those entries.
- */
-export function shownAccount(
-  account: Account,
-  {items, bases}: Contents,
-  today: Day,
-  timeZone: string,
-): Account {
-  const pending = items
-    .filter(item => isPending(item) && item.payload.accountId === account.id)
-    .map(({payload}) => ({
-      type: payload.type,
-      amount: toFils(payload.amount),
-      day: dayIn(Date.parse(payload.occurredAt), timeZone),
-    }));
-  const basis = bases[account.id]?.figures;
-  const fromBasis =
-    basis && (pending.length > 0 || basis.revision > account.revision);
-  return projectAccount(
-    fromBasis ? {...account, ...basis} : account,
-    today,
-    pending,
-  );
-}
+export {shownAccount} from './shown';

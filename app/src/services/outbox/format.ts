@@ -1,27 +1,79 @@
-import {ENTRY_TYPES, type Account} from '@credit-book/core';
+import type {Account} from '@credit-book/core';
 import * as z from 'zod';
 
 // What is stored outlives upgrades, so it borrows no schema from the API. See docs/outbox.md.
 
-const item = z.object({
-  /** Also the entry's id on the server. */
+const movement = {
+  type: z.enum(['charge', 'payment']),
+  kind: z.enum([
+    'purchase',
+    'payment',
+    'opening',
+    'return',
+    'discount',
+    'write_off',
+    'refund',
+  ]),
+  method: z.enum(['cash', 'bank']).nullable(),
+  amount: z.string(),
+};
+
+export const entryPayload = z.object({
+  accountId: z.string(),
+  ...movement,
+  /** Null unless the shop chose one. */
+  day: z.string().nullable(),
+  note: z.string(),
+  occurredAt: z.string(),
+  overLimitConfirmed: z.boolean(),
+  /** `ref` names the copy on this device, and `key` its upload. */
+  photo: z
+    .object({ref: z.string().nullable(), key: z.string().nullable()})
+    .nullable(),
+});
+
+const correctionPayload = z.object({
+  /** Of the entry that is taken out. */
+  accountId: z.string(),
+  entry: z.object({id: z.string(), ...movement, day: z.string()}),
+  how: z.enum(['delete', 'reverse']),
+  note: z.string(),
+  occurredAt: z.string(),
+  replacement: entryPayload.extend({id: z.string()}).nullable(),
+});
+
+const customerPayload = z.object({
+  accountId: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  privateNote: z.string(),
+  creditLimit: z.string(),
+  dueDay: z.int(),
+  occurredAt: z.string(),
+  /** They are someone else, though a customer has the same name and phone. */
+  confirm: z.boolean(),
+  /** That customer, once the server has named them. */
+  existingId: z.string().nullable(),
+});
+
+export const progress = z.object({
+  /** Also the id of the account, entry or reversal that it makes. */
   id: z.string(),
-  kind: z.literal('entry'),
-  payload: z.object({
-    accountId: z.string(),
-    type: z.enum(ENTRY_TYPES),
-    amount: z.string(),
-    note: z.string(),
-    occurredAt: z.string(),
-    overLimitConfirmed: z.boolean(),
-    /** `ref` names the copy on this device, and `key` its upload. */
-    photo: z.object({ref: z.string(), key: z.string().nullable()}).nullable(),
-  }),
+  /** Rises in the order of saving. */
+  position: z.int(),
   /** `in_doubt` from just before a request leaves until the server answers it for certain. */
   state: z.enum(['queued', 'in_doubt', 'parked']),
+  /** It was refused after a request that had no answer. That one may still land, at any time. */
+  stray: z.boolean(),
   tries: z.int(),
   lastError: z.string().nullable(),
 });
+
+export const storedItem = z.discriminatedUnion('kind', [
+  progress.extend({kind: z.literal('entry'), payload: entryPayload}),
+  progress.extend({kind: z.literal('correction'), payload: correctionPayload}),
+  progress.extend({kind: z.literal('customer'), payload: customerPayload}),
+]);
 
 const figures = z.object({
   revision: z.int(),
@@ -33,28 +85,43 @@ const figures = z.object({
   penalty: z.int(),
   score: z.int(),
   nextDueDate: z.string(),
+  writtenOff: z.string().optional(),
+  lastEntryAt: z.string().nullable().optional(),
+  today: z
+    .object({day: z.string(), given: z.string(), collected: z.string()})
+    .optional(),
 });
 
-const contents = z.object({
-  format: z.literal(1),
-  /** In the order of saving. */
-  items: z.array(item),
-  /** By account: figures that hold every entry sent from here, and none of `items`. */
-  bases: z.record(z.string(), z.object({figures, notedAt: z.number()})),
+export const storedBasis = z.object({figures, notedAt: z.number()});
+
+export const storedHead = z.object({
+  format: z.literal(2),
+  /** Rises with each write, so a tab knows whether to read the rest again. */
+  writes: z.int(),
+  lastSavedAt: z.string().nullable(),
 });
 
-export type OutboxItem = z.infer<typeof item>;
+export type OutboxItem = z.infer<typeof storedItem>;
+export type EntryItem = Extract<OutboxItem, {kind: 'entry'}>;
+export type CorrectionItem = Extract<OutboxItem, {kind: 'correction'}>;
+export type CustomerItem = Extract<OutboxItem, {kind: 'customer'}>;
+export type EntryPayload = z.infer<typeof entryPayload>;
+export type Photo = EntryPayload['photo'];
 export type Figures = z.infer<typeof figures>;
-export type Contents = z.infer<typeof contents>;
+export type Basis = z.infer<typeof storedBasis>;
 
-export const EMPTY: Contents = {format: 1, items: [], bases: {}};
-
-/** Throws on anything else, such as a later version's outbox, so that it is never written over. */
-export function readContents(stored: unknown): Contents {
-  return stored === null ? EMPTY : contents.parse(stored);
+export interface Contents {
+  /** In the order of saving. */
+  items: OutboxItem[];
+  /** By account: figures that hold every command sent from here, and none that is counted on top. */
+  bases: Record<string, Basis>;
+  /** The `occurredAt` of the last command saved here. */
+  lastSavedAt: string | null;
 }
 
-/** Leaves out the name and phone, since the outbox stays on the device after sign-out. */
+export const EMPTY: Contents = {items: [], bases: {}, lastSavedAt: null};
+
+/** Leaves out the name and phone, since a basis stays on the device after sign-out. */
 export function figuresOf(account: Account): Figures {
   return figures.parse(account);
 }

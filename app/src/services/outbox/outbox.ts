@@ -1,136 +1,246 @@
 import type {LocalPhoto} from '../device/pictures/types';
+import {newerCopies, rebased, withoutOldBases} from './bases';
 import {
+  correctionOf,
+  entryIn,
   findItem,
-  rebased,
-  withChange,
-  without,
-  withoutOldBases,
+  photosIn,
+  timeOfNext,
+  withCommand,
+  withEntryChange,
+  withInstead,
 } from './contents';
-import type {Contents, OutboxItem} from './format';
+import type {Contents, EntryItem, OutboxItem, Photo} from './format';
+import {
+  changed,
+  movementOf,
+  payloadOf,
+  type Amendment,
+  type CorrectionInput,
+  type CustomerChange,
+  type CustomerInput,
+  type EntryInput,
+} from './inputs';
 import type {OutboxPorts} from './ports';
 import {createSender, type Sender} from './sender';
 import {openStorage, type OutboxStorage} from './storage';
+import {cancelledOut, targetOf, withdrawn} from './withdrawing';
 
-type Payload = OutboxItem['payload'];
-
-export interface EntryInput extends Omit<Payload, 'photo'> {
-  id: string;
-  photo: LocalPhoto | null;
-}
-
-/** What is left out stays as it is. */
-export type Amendment = Partial<
-  Pick<EntryInput, 'amount' | 'note' | 'photo' | 'overLimitConfirmed'>
->;
-
-/** Whatever writes rejects if the device cannot store the change. */
+/** Each call resolves once its change is stored, whatever the network does, and rejects if the device cannot store it. */
 export interface Outbox
   extends Sender, Pick<OutboxStorage, 'snapshot' | 'subscribe'> {
-  /** Resolves once the entry is stored, whatever the network does. */
   save(entry: EntryInput): Promise<void>;
-  /** Changes an item and queues it again, under the same id. False if the server has it, or may have. */
+  /** Takes back what `save` was given, wherever it is by now. */
+  undo(entry: EntryInput): Promise<void>;
+  /** False if another correction of that entry is waiting. */
+  correct(correction: CorrectionInput): Promise<boolean>;
+  addCustomer(customer: CustomerInput): Promise<void>;
+  /** Changes an item's entry and queues it again, under the same id. This and the next three are false if the server has the item, or may have. */
   amend(id: string, amendment: Amendment): Promise<boolean>;
-  /** False if the server has it, or may have. */
+  amendCustomer(id: string, change: CustomerChange): Promise<boolean>;
+  /** Drops a customer who was there already. What waited for them goes to the existing ledger. */
+  joinExisting(id: string): Promise<boolean>;
+  /** What waits for the item goes with it. */
   discard(id: string): Promise<boolean>;
   /** Forgets the figures of entries sent long ago. Call it once every account has been fetched. */
   tidy(): Promise<void>;
 }
 
+const REQUEUED = {state: 'queued', lastError: null} as const;
+
 export function createOutbox(ports: OutboxPorts): Outbox {
-  const {photos, cache, clock} = ports;
+  const {photos, cache, clock, newId} = ports;
   const storage = openStorage(ports);
   const sender = createSender(storage, ports);
+  const undone = new Set<string>();
 
-  async function keep(photo?: LocalPhoto | null): Promise<Payload['photo']> {
-    return photo ? {ref: await photos.keepPhoto(photo), key: null} : null;
-  }
+  const upToDate = (contents: Contents): Contents =>
+    rebased(contents, cache.account, clock.now());
+  const nextAt = (contents: Contents, occurredAt: string): string =>
+    timeOfNext(contents, occurredAt, cache.timeZone());
 
-  /** A photo left behind costs only space. */
-  async function drop(photo?: Payload['photo']): Promise<void> {
-    if (photo) await photos.dropKeptPhoto(photo.ref).catch(() => {});
-  }
-
-  async function updateWith(
-    photo: Payload['photo'],
-    change: (contents: Contents) => Contents,
-  ): Promise<void> {
+  /** False if `change` gave nothing. */
+  async function store(
+    change: (contents: Contents, photo: Photo) => Contents | undefined,
+    picked?: LocalPhoto | null,
+  ): Promise<boolean> {
+    const ref = picked && (await photos.keepPhoto(picked));
+    let done = false;
+    let stored: Contents | undefined;
     try {
-      await storage.update(change);
-    } catch (error) {
-      await drop(photo);
-      throw error;
+      stored = await storage.update(contents => {
+        const next = change(contents, ref ? {ref, key: null} : null);
+        done = next !== undefined;
+        return upToDate(next ?? contents);
+      });
+    } finally {
+      if (ref && !(stored && photosIn(stored).includes(ref)))
+        await photos.dropKeptPhoto(ref).catch(() => {});
     }
+    sender.sendNow();
+    return done;
   }
 
-  function upToDate(contents: Contents, accountId: string): Contents {
-    return rebased(contents, cache.account(accountId), clock.now());
-  }
-
-  /** Resolves to the item as it was, or to nothing if it is gone or in doubt. */
-  async function changeUnsent(
+  function changeUnsent(
     id: string,
-    photo: Payload['photo'],
-    change: (contents: Contents, item: OutboxItem) => Contents,
-  ): Promise<OutboxItem | undefined> {
-    let before: OutboxItem | undefined;
-    await updateWith(photo, contents => {
+    change: (
+      contents: Contents,
+      item: OutboxItem,
+      photo: Photo,
+    ) => Contents | undefined,
+    picked?: LocalPhoto | null,
+  ): Promise<boolean> {
+    return store((contents, photo) => {
       const item = findItem(contents, id);
-      if (!item || item.state === 'in_doubt') return contents;
-      before = item;
-      return change(contents, item);
+      if (!item || item.state === 'in_doubt') return undefined;
+      return change(contents, item, photo);
+    }, picked);
+  }
+
+  function withEntry(
+    contents: Contents,
+    {id, ...entry}: EntryInput,
+    photo: Photo,
+  ): Contents {
+    const occurredAt = nextAt(contents, entry.occurredAt);
+    const payload = payloadOf({...entry, occurredAt}, photo);
+    return withCommand(contents, {id, kind: 'entry', payload});
+  }
+
+  function withCorrection(
+    contents: Contents,
+    {id, entry, how, note = '', replacement, ...input}: CorrectionInput,
+    photo: Photo,
+  ): Contents | undefined {
+    const waiting = correctionOf(contents, entry.id);
+    if (waiting) return waiting.id === id ? contents : undefined;
+    const occurredAt = nextAt(contents, input.occurredAt);
+    const added = withCommand(contents, {
+      id,
+      kind: 'correction',
+      payload: {
+        accountId: entry.accountId,
+        entry: {id: entry.id, ...movementOf(entry), day: entry.day},
+        ...{how, note, occurredAt},
+        replacement: replacement
+          ? {
+              ...payloadOf({...replacement, occurredAt}, photo),
+              id: replacement.id,
+            }
+          : null,
+      },
     });
-    return before;
+    return cancelledOut(added, entry.id, cache.timeZone(), newId);
+  }
+
+  /** An edit, or another device's entry, shows at once under what is still waiting. */
+  function followAccounts(): void {
+    const contents = storage.snapshot()?.contents;
+    if (contents && newerCopies(contents, cache.account).length > 0)
+      storage.update(upToDate).catch(() => {});
   }
 
   return {
-    ...sender,
+    sendNow: sender.sendNow,
     snapshot: storage.snapshot,
     subscribe: storage.subscribe,
 
-    async save({id, ...entry}) {
-      const photo = await keep(entry.photo);
-      const item: OutboxItem = {
+    start() {
+      const stops = [sender.start(), cache.onAccountsChange(followAccounts)];
+      storage.read().then(followAccounts, () => {});
+      return () => stops.forEach(stop => stop());
+    },
+
+    async save(entry) {
+      await store(
+        (contents, photo) => withEntry(contents, entry, photo),
+        entry.photo,
+      );
+    },
+
+    async undo(saved) {
+      const {id} = saved;
+      if (undone.has(id)) return;
+      await store(contents => {
+        const item = findItem(contents, id) as EntryItem | undefined;
+        const payload = item?.payload ?? payloadOf(saved, null);
+        const {accountId} = payload;
+        const entry = {...targetOf({id, payload}, cache.timeZone()), accountId};
+        const occurredAt = new Date(clock.now()).toISOString();
+        const deletion = {id: newId(), entry, occurredAt};
+        return withCorrection(contents, {...deletion, how: 'delete'}, null);
+      });
+      undone.add(id);
+    },
+
+    correct: correction =>
+      store(
+        (contents, photo) => withCorrection(contents, correction, photo),
+        correction.replacement?.photo,
+      ),
+
+    async addCustomer({id, opening, ...customer}) {
+      await store(contents => {
+        const occurredAt = nextAt(contents, customer.occurredAt);
+        const added = withCommand(contents, {
+          id,
+          kind: 'customer',
+          payload: {
+            ...customer,
+            phone: customer.phone ?? null,
+            privateNote: customer.privateNote ?? '',
+            confirm: customer.confirm ?? false,
+            ...{accountId: id, occurredAt, existingId: null},
+          },
+        });
+        if (!opening) return added;
+        const blank = {note: '', photo: null, overLimitConfirmed: false};
+        return withEntry(
+          added,
+          {...opening, ...blank, kind: 'opening', accountId: id, occurredAt},
+          null,
+        );
+      });
+    },
+
+    amend: (id, {photo: picked, ...values}) =>
+      changeUnsent(
         id,
-        kind: 'entry',
-        payload: {...entry, photo},
-        state: 'queued',
-        tries: 0,
-        lastError: null,
-      };
-      await updateWith(photo, contents =>
-        findItem(contents, id)
-          ? contents
-          : upToDate(
-              {...contents, items: [...contents.items, item]},
-              entry.accountId,
+        (contents, item, photo) => {
+          const amended = withEntryChange(item, entry =>
+            payloadOf(
+              changed(entry, values),
+              picked === undefined ? entry.photo : photo,
             ),
-      );
-      sender.sendNow();
-    },
+          );
+          return withInstead(contents, id, {...amended, ...REQUEUED});
+        },
+        picked,
+      ),
 
-    async amend(id, {photo: picked, ...values}) {
-      const photo = await keep(picked);
-      const replacesPhoto = picked !== undefined;
-      const before = await changeUnsent(id, photo, (contents, {payload}) =>
-        withChange(upToDate(contents, payload.accountId), id, () => ({
-          payload: {...payload, ...values, ...(replacesPhoto && {photo})},
-          state: 'queued',
-          lastError: null,
-        })),
-      );
-      if (replacesPhoto) await drop(before ? before.payload.photo : photo);
-      sender.sendNow();
-      return before !== undefined;
-    },
+    amendCustomer: (id, change) =>
+      changeUnsent(id, (contents, item) => {
+        if (item.kind !== 'customer') return undefined;
+        const payload = {...changed(item.payload, change), existingId: null};
+        return withInstead(contents, id, {...item, ...REQUEUED, payload});
+      }),
 
-    async discard(id) {
-      const before = await changeUnsent(id, null, contents =>
-        without(contents, id),
-      );
-      await drop(before?.payload.photo);
-      sender.sendNow();
-      return before !== undefined;
-    },
+    joinExisting: id =>
+      changeUnsent(id, (contents, {kind, payload}) => {
+        const accountId = kind === 'customer' && payload.existingId;
+        if (!accountId) return undefined;
+        const items = withInstead(contents, id).items.map(item =>
+          entryIn(item)?.accountId === id
+            ? withEntryChange(item, entry => ({...entry, accountId}))
+            : item,
+        );
+        return {...contents, items};
+      }),
+
+    discard: id =>
+      changeUnsent(id, (contents, item) =>
+        withdrawn(contents, item, cache.timeZone(), newId),
+      ),
 
     async tidy() {
       await storage.update(contents => withoutOldBases(contents, clock.now()));

@@ -13,7 +13,9 @@ import type {Shelf} from '../shelves';
 export interface OutboxPorts {
   /** Names the user and the server. */
   scope: string;
-  shelf: Pick<Shelf, 'read' | 'write' | 'remove'>;
+  shelf: Pick<Shelf, 'read' | 'keys' | 'readMany' | 'writeMany' | 'removeMany'>;
+  /** Resolves once what the shelf holds would outlast a power cut. */
+  syncToDisk(): Promise<void>;
   exclusive: Exclusive;
   tabs: {announce: Announce; onAnnounce: OnAnnounce};
   photos: {
@@ -27,10 +29,30 @@ export interface OutboxPorts {
     /** Returns what cancels it. */
     after(ms: number, run: () => void): () => void;
   };
-  repository: Pick<Repository, 'postEntry' | 'uploadPicture'>;
+  newId(): string;
+  repository: Pick<
+    Repository,
+    | 'user'
+    | 'openAccount'
+    | 'entry'
+    | 'postEntry'
+    | 'deleteEntry'
+    | 'replaceEntry'
+    | 'reverseEntry'
+    | 'uploadPicture'
+  >;
   cache: {
+    timeZone(): string;
     account(id: string): Account | undefined;
-    /** Called before the item leaves the outbox. */
-    takeIn(posting: Posting): void;
+    /** Returns what stops it. */
+    onAccountsChange(listener: () => void): () => void;
+    /** The item leaves the outbox only once this has resolved. */
+    takeIn(answer: Answer): Promise<unknown>;
   };
+}
+
+/** What the server says that a command has made. */
+export interface Answer {
+  accounts: Account[];
+  postings: Posting[];
 }

@@ -27,10 +27,10 @@ export function createSender(
   }
 
   async function drain(): Promise<void> {
-    for (;;) {
+    for (let reached = false; ; reached = true) {
       const item = nextToSend(await storage.read());
       if (!item || !started) return;
-      await attempt(item, storage, ports);
+      await attempt(item, storage, ports, reached);
       failures = 0;
     }
   }

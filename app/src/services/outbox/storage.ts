@@ -1,5 +1,7 @@
-import {EMPTY, readContents, type Contents} from './format';
+import {photosIn} from './contents';
+import {EMPTY, type Contents} from './format';
 import type {OutboxPorts} from './ports';
+import {headKey, readStored, writeStored, type Stored} from './records';
 
 export interface Snapshot {
   contents: Contents;
@@ -12,46 +14,63 @@ export interface OutboxStorage {
   snapshot(): Snapshot | undefined;
   subscribe(listener: () => void): () => void;
   read(): Promise<Contents>;
-  /** Reads, changes and writes as one step across tabs. Resolves to what is then stored. */
+  /** Reads, changes and writes as one step across tabs. Resolves to what is then on the disk. Photos that it no longer names are removed. */
   update(change: (contents: Contents) => Contents): Promise<Contents>;
   onOtherTabsChange(listener: () => void): () => void;
 }
 
-/** The whole outbox is one value, so a write takes effect entirely or not at all. */
 export function openStorage({
   scope,
   shelf,
   exclusive,
   tabs,
+  photos,
+  syncToDisk,
 }: OutboxPorts): OutboxStorage {
-  const key = `${scope}/outbox`;
+  const key = headKey(scope);
   const listeners = new Set<() => void>();
   let snapshot: Snapshot | undefined;
+  let known: Stored | undefined;
 
   function publish(contents: Contents, unreadable = false): void {
+    if (snapshot?.contents === contents && snapshot.unreadable === unreadable)
+      return;
     snapshot = {contents, unreadable};
     listeners.forEach(listener => listener());
   }
 
-  async function load(): Promise<Contents> {
+  async function load(): Promise<Stored> {
     try {
-      return readContents(await shelf.read(key));
+      return (known = await readStored(shelf, scope, known));
     } catch (error) {
       publish(snapshot?.contents ?? EMPTY, true);
       throw error;
     }
   }
 
+  /** A photo left behind costs only space. */
+  function dropPhotos(before: Contents, after: Contents): void {
+    const inUse = new Set(photosIn(after));
+    for (const ref of photosIn(before))
+      if (!inUse.has(ref)) photos.dropKeptPhoto(ref).catch(() => {});
+  }
+
   const update: OutboxStorage['update'] = change =>
     exclusive(key, async () => {
       const stored = await load();
-      const changed = change(stored);
-      if (changed !== stored) {
-        await shelf.write(key, changed);
+      let changed = stored.contents;
+      try {
+        const next = change(stored.contents);
+        if (next === stored.contents) return next;
+        known = await writeStored(shelf, scope, stored, next);
+        changed = next;
         tabs.announce(key);
+        await syncToDisk();
+        dropPhotos(stored.contents, next);
+        return next;
+      } finally {
+        publish(changed);
       }
-      publish(changed);
-      return changed;
     });
 
   return {

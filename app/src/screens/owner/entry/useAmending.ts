@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {useOutbox} from '@/context/Outbox';
 import {useToast} from '@/context/Prompts';
 import {isPending} from '@/services/outbox/contents';
-import type {OutboxItem} from '@/services/outbox/format';
+import type {EntryItem} from '@/services/outbox/format';
 import type {EntryValues} from './useEntryForm';
 import {useOverLimitQuestion} from './useOverLimitQuestion';
 
 /** Saves a change to an entry in the outbox. False if the owner backed out, or the entry had left meanwhile. */
 export function useAmending(
   account: Account,
-  item: OutboxItem,
+  item: EntryItem,
 ): (values: EntryValues) => Promise<boolean> {
   const {t} = useTranslation();
   const toast = useToast();

@@ -4,24 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, ButtonRow} from '@/components/Button';
 import {Card} from '@/components/Card';
-import {kindOf, toneOf} from '@/components/ledger/entryLine';
-import {EntryMarks} from '@/components/ledger/EntryMarks';
 import {FailureNotice} from '@/components/Notice';
 import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
 import {useOwnStore} from '@/context/OwnStore';
 import {useConfirm, useToast} from '@/context/Prompts';
-import {useCustomers} from '@/hooks/data/useCustomers';
 import {useErrorText} from '@/hooks/useErrorText';
 import {ApiError, type FailureCode} from '@/services/http/ApiError';
 import type {OutboxItem} from '@/services/outbox/format';
-import {fixFor, useFix} from './useFixes';
-import {unsentLine} from './useUnsentLines';
+import {UnsentSummary} from './UnsentSummary';
+import {fixesFor, useFix, type Fix} from './useFixes';
+import {useLeaveLedger} from './useLeaveLedger';
 
 const FIX_TITLES = {
-  confirm: 'owner.entry.overLimitConfirm',
-  restore: 'owner.terms.restore',
+  confirm: 'owner.outbox.overLimit',
+  restore: 'owner.outbox.restore',
   withoutPhoto: 'owner.outbox.withoutPhoto',
+  join: 'owner.outbox.join',
+  keepApart: 'owner.outbox.keepApart',
+  withoutPhone: 'owner.outbox.withoutPhone',
   retry: 'common.retry',
 } as const;
 
@@ -32,51 +33,41 @@ export function UnsentCard({item}: {item: OutboxItem}): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
-  const {currency, timeZone} = useOwnStore();
-  const line = unsentLine(item, timeZone);
-  const account = useCustomers().data?.find(({id}) => id === line.accountId);
-  const amount = format.money(line.amount, currency);
-  const fix = fixFor(item);
+  const {currency} = useOwnStore();
   const action = useFix(item);
+  const leaveLedger = useLeaveLedger();
+  const parked = item.state === 'parked';
+
+  async function act(fix: Fix | 'discard'): Promise<void> {
+    // A failure shows on the card; if the item has left, so has the card.
+    const done = await action.mutateAsync(fix).catch(() => null);
+    if (done === false) toast(t('owner.outbox.movedOn'));
+    if (done && item.kind === 'customer' && ['join', 'discard'].includes(fix))
+      leaveLedger(item.id);
+  }
 
   async function discard(): Promise<void> {
     const sure = await confirm({
-      title: t('owner.outbox.discardTitle'),
-      message: t('owner.outbox.discardHelp', {amount}),
+      title: t(`owner.outbox.discarding.${item.kind}.title`),
+      message: t(`owner.outbox.discarding.${item.kind}.help`, {
+        amount:
+          item.kind === 'entry' && format.money(item.payload.amount, currency),
+      }),
       confirm: t('owner.outbox.discard'),
       danger: true,
     });
-    // A failure shows on the card; if the item has left, so has the card.
-    if (sure && !(await action.mutateAsync('discard').catch(() => true)))
-      toast(t('owner.outbox.movedOn'));
+    if (sure) await act('discard');
   }
 
   return (
     <Card testID="unsent">
-      <View>
-        {account && (
-          <Txt kind="title">
-            {format.customerName(account.name, account.customerDeleted)}
-          </Txt>
-        )}
-        <Txt kind="heading" tone={toneOf(line)}>
-          {amount}
-        </Txt>
-        <Txt kind="detail">
-          {t('owner.entry.kindAndTime', {
-            kind: kindOf(line, t),
-            time: format.moment(line.occurredAt, timeZone),
-          })}
-        </Txt>
-        {line.note ? <Txt kind="detail">{line.note}</Txt> : null}
-      </View>
-      <EntryMarks line={line} />
+      <UnsentSummary item={item} />
       {item.lastError ? (
         <View>
-          <Txt kind="detail" tone={fix ? 'danger' : 'warning'}>
+          <Txt kind="detail" tone={parked ? 'danger' : 'warning'}>
             {errorText.request(new ApiError(item.lastError as FailureCode))}
           </Txt>
-          {!fix && (
+          {!parked && (
             <Txt kind="detail">
               {t('owner.outbox.tries', {tries: item.tries})}
             </Txt>
@@ -84,13 +75,15 @@ export function UnsentCard({item}: {item: OutboxItem}): ReactNode {
         </View>
       ) : null}
       <FailureNotice error={action.error} />
-      {fix && (
+      {fixesFor(item).map((fix, index) => (
         <Button
+          key={fix}
+          look={index > 0 ? 'tinted' : undefined}
           title={t(FIX_TITLES[fix])}
-          busy={action.isPending}
-          onPress={() => action.mutate(fix)}
+          busy={action.isPending && action.variables === fix}
+          onPress={() => act(fix)}
         />
-      )}
+      ))}
       {item.state === 'in_doubt' ? (
         <Txt kind="detail">{t('owner.outbox.inDoubt')}</Txt>
       ) : (
@@ -102,12 +95,14 @@ export function UnsentCard({item}: {item: OutboxItem}): ReactNode {
             title={t('owner.outbox.discard')}
             onPress={discard}
           />
-          <Button
-            grow
-            look="tinted"
-            title={t('common.edit')}
-            onPress={() => navigation.navigate('FixEntry', {item})}
-          />
+          {item.kind === 'entry' && (
+            <Button
+              grow
+              look="tinted"
+              title={t('common.edit')}
+              onPress={() => navigation.navigate('FixEntry', {item})}
+            />
+          )}
         </ButtonRow>
       )}
     </Card>

@@ -1,48 +1,64 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useOutbox} from '@/context/Outbox';
 import {useAccountChange} from '@/hooks/data/useCustomers';
+import {entryIn} from '@/services/outbox/contents';
 import type {OutboxItem} from '@/services/outbox/format';
-import type {Amendment} from '@/services/outbox/outbox';
 
-export type Fix = 'confirm' | 'restore' | 'withoutPhoto' | 'retry';
+export type Fix =
+  | 'confirm'
+  | 'restore'
+  | 'withoutPhoto'
+  | 'join'
+  | 'keepApart'
+  | 'withoutPhone'
+  | 'retry';
 
-const AMENDMENTS: Record<Fix, Amendment> = {
-  confirm: {overLimitConfirmed: true},
-  withoutPhoto: {photo: null},
-  restore: {},
-  retry: {},
-};
-
-/** The one tap that answers what the server said against an item. */
-export function fixFor({state, lastError}: OutboxItem): Fix | undefined {
-  if (state !== 'parked') return undefined;
-  switch (lastError) {
+/** The taps that answer what the server said against an item, the likeliest first. */
+export function fixesFor(item: OutboxItem): Fix[] {
+  if (item.state !== 'parked') return [];
+  if (item.kind === 'customer') {
+    if (item.payload.existingId) return ['join', 'keepApart'];
+    const badPhone = item.lastError === 'invalid_request' && item.payload.phone;
+    return [badPhone ? 'withoutPhone' : 'retry'];
+  }
+  switch (item.lastError) {
     case 'over_limit':
-      return 'confirm';
+      return ['confirm'];
     case 'account_archived':
-      return 'restore';
+      return ['restore'];
     case 'photo_missing':
     case 'not_an_image':
     case 'too_large':
-      return 'withoutPhoto';
+      return ['withoutPhoto'];
+    case 'already_reversed':
+    case 'reversal_entry':
+    case 'card_entry':
+      return [];
     default:
-      return 'retry';
+      return ['retry'];
   }
 }
 
 /** Its result is false if the item had left meanwhile. */
-export function useFix({
-  id,
-  payload,
-}: OutboxItem): UseMutationResult<boolean, Error, Fix | 'discard'> {
+export function useFix(
+  item: OutboxItem,
+): UseMutationResult<boolean, Error, Fix | 'discard'> {
   const {outbox} = useOutbox();
   const change = useAccountChange();
-  return useMutation({
-    async mutationFn(fix) {
-      if (fix === 'discard') return outbox.discard(id);
-      if (fix === 'restore')
-        await change.mutateAsync({id: payload.accountId, status: 'active'});
-      return outbox.amend(id, AMENDMENTS[fix]);
+  const {id} = item;
+  const fixes: Record<Fix | 'discard', () => Promise<boolean>> = {
+    confirm: () => outbox.amend(id, {overLimitConfirmed: true}),
+    withoutPhoto: () => outbox.amend(id, {photo: null}),
+    async restore() {
+      const {accountId} = entryIn(item) ?? item.payload;
+      await change.mutateAsync({id: accountId, status: 'active'});
+      return outbox.amend(id, {});
     },
-  });
+    join: () => outbox.joinExisting(id),
+    keepApart: () => outbox.amendCustomer(id, {confirm: true}),
+    withoutPhone: () => outbox.amendCustomer(id, {phone: null}),
+    retry: () => outbox.amend(id, {}),
+    discard: () => outbox.discard(id),
+  };
+  return useMutation({mutationFn: fix => fixes[fix]()});
 }

@@ -1,38 +1,26 @@
-import {dayIn, type HistoryFilter} from '@credit-book/core';
+import {type HistoryFilter} from '@credit-book/core';
 import {useMemo} from 'react';
-import type {UnsentLine} from '@/components/ledger/entryLine';
 import {useOutbox} from '@/context/Outbox';
 import {useOwnStore} from '@/context/OwnStore';
 import {useCustomers} from '@/hooks/data/useCustomers';
-import {isPending} from '@/services/outbox/contents';
-import type {OutboxItem} from '@/services/outbox/format';
-
-export function unsentLine(item: OutboxItem, timeZone: string): UnsentLine {
-  const {photo, overLimitConfirmed, ...entry} = item.payload;
-  return {
-    ...entry,
-    id: item.id,
-    day: dayIn(Date.parse(entry.occurredAt), timeZone),
-    overLimit: overLimitConfirmed,
-    hasPhoto: photo !== null,
-    unsent: isPending(item) ? 'waiting' : 'parked',
-  };
-}
+import {unsentLines, type UnsentLine} from '@/services/outbox/lines';
+import {itemsOf} from '@/services/outbox/shown';
 
 export function useUnsentOf(accountId: string): UnsentLine[] {
   const {items} = useOutbox();
   const {timeZone} = useOwnStore();
   return useMemo(
     () =>
-      items
-        .filter(item => item.payload.accountId === accountId)
-        .map(item => unsentLine(item, timeZone)),
+      unsentLines(itemsOf(items, accountId), timeZone).filter(
+        line => line.accountId === accountId,
+      ),
     [items, accountId, timeZone],
   );
 }
 
 export function useUnsentHistory({
   type,
+  kind,
   from,
   to,
 }: HistoryFilter): UnsentLine[] {
@@ -41,11 +29,11 @@ export function useUnsentHistory({
   const accounts = useCustomers().data;
   return useMemo(
     () =>
-      items
-        .map(item => unsentLine(item, timeZone))
+      unsentLines(items, timeZone)
         .filter(
           line =>
             (!type || line.type === type) &&
+            (!kind || line.kind === kind) &&
             (!from || line.day >= from) &&
             (!to || line.day <= to),
         )
@@ -57,6 +45,6 @@ export function useUnsentHistory({
             customerDeleted: account?.customerDeleted,
           };
         }),
-    [items, timeZone, accounts, type, from, to],
+    [items, timeZone, accounts, type, kind, from, to],
   );
 }

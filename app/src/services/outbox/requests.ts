@@ -1,0 +1,66 @@
+import type {Correction, EntryRequest, Posting} from '@credit-book/core';
+import {failedWith} from '../http/ApiError';
+import type {CorrectionItem, EntryPayload, OutboxItem} from './format';
+import type {Answer, OutboxPorts} from './ports';
+
+type Repository = OutboxPorts['repository'];
+
+function requestOf({
+  photo,
+  ...entry
+}: EntryPayload & {id: string}): EntryRequest {
+  return {...entry, photoKey: photo?.key ?? null};
+}
+
+function answerOf(postings: Posting[]): Answer {
+  return {postings, accounts: postings.map(({account}) => account)};
+}
+
+function partsOf({entry, account, original, replacement}: Correction): Answer {
+  return answerOf([
+    {entry: original, account},
+    ...(entry.id === original.id ? [] : [{entry, account}]),
+    ...(replacement ? [replacement] : []),
+  ]);
+}
+
+async function correct(
+  {id, stray, payload}: CorrectionItem,
+  repository: Repository,
+): Promise<Answer> {
+  const {entry, how, note, occurredAt} = payload;
+  const replacement = payload.replacement && requestOf(payload.replacement);
+  if (how === 'reverse') {
+    const request = {id, note, occurredAt, replacement};
+    return partsOf(await repository.reverseEntry(entry.id, request));
+  }
+  if (replacement)
+    return partsOf(await repository.replaceEntry(entry.id, {replacement}));
+  try {
+    return answerOf([await repository.deleteEntry(entry.id)]);
+  } catch (error) {
+    // The stray that it was sent after has not landed.
+    if (stray && failedWith(error, 'not_found')) return answerOf([]);
+    throw error;
+  }
+}
+
+/** One request for each command, which the server carries out once however often it is sent. */
+export async function carryOut(
+  item: OutboxItem,
+  repository: Repository,
+): Promise<Answer> {
+  switch (item.kind) {
+    case 'entry':
+      return answerOf([
+        await repository.postEntry(requestOf({...item.payload, id: item.id})),
+      ]);
+    case 'correction':
+      return correct(item, repository);
+    case 'customer': {
+      const {accountId: id, existingId: _id, ...customer} = item.payload;
+      const account = await repository.openAccount({...customer, id});
+      return {accounts: [account], postings: []};
+    }
+  }
+}
