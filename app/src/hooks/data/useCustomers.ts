@@ -18,7 +18,7 @@ import {useFormat} from '@/context/Localisation';
 import {useOutbox} from '@/context/Outbox';
 import {useOwnStore} from '@/context/OwnStore';
 import {useRepository} from '@/context/Session';
-import {shownAccount} from '@/services/outbox/contents';
+import {shownAccount} from '@/services/outbox/shown';
 import {customersQuery, keepAccounts} from '@/services/queries/customers';
 import {useToday} from '../useNow';
 
