@@ -3,7 +3,7 @@ import {distanceMetres, type Point} from '../geo/point';
 import {MONDAY_FIRST, SATURDAY_FIRST, type Weekday} from '../hours/hours';
 import {currencyAt, type Currency} from '../money/currencies';
 import {MAX_FILS, toFils, type Amount, type Fils} from '../money/fils';
-import {matchesSearch} from '../text/search';
+import {foldText, searchFor} from '../text/search';
 
 interface Region {
   currency: Currency;
@@ -86,5 +86,5 @@ export function withAreaReplaced(
 
 /** Whether an address already names the area, in either language. */
 export function namesArea(address: string, area: Area): boolean {
-  return matchesSearch(address, area.ar) || matchesSearch(address, area.en);
+  return [area.ar, area.en].some(name => searchFor(name)(foldText(address)));
 }

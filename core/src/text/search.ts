@@ -26,7 +26,3 @@ export function searchFor(query: string): (foldedName: string) => boolean {
   const words = query.split(/\s+/).map(foldText);
   return foldedName => words.every(word => foldedName.includes(word));
 }
-
-export function matchesSearch(name: string, query: string): boolean {
-  return searchFor(query)(foldText(name));
-}
