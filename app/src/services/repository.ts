@@ -3,6 +3,7 @@ import type {
   AccountChange,
   AccountRequest,
   AccountStatus,
+  BookParts,
   CardPayment,
   Crop,
   Entry,
@@ -13,6 +14,7 @@ import type {
   HistoryFilter,
   LinkRequest,
   MediaSize,
+  NewestEntries,
   Page,
   PaymentRequest,
   PaymentSettingsChange,
@@ -49,6 +51,9 @@ export interface Repository {
   storesAround(position: Point): Promise<PublicStore[]>;
 
   accounts(status: AccountStatus): Promise<Account[]>;
+  /** The empty prefix, by itself, is the whole book. */
+  bookParts(prefixes: string[]): Promise<BookParts>;
+  newestEntries(accountIds: string[]): Promise<NewestEntries[]>;
   account(id: string): Promise<Account>;
   openAccount(account: AccountRequest): Promise<Account>;
   changeAccount(id: string, change: AccountChange): Promise<Account>;

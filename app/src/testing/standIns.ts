@@ -34,6 +34,7 @@ function memoryCalls(book) {
     ownStore: () => book.store,
     saveStore: store => (book.store = madeUpStore({...book.store, ...store})),
     accounts: status => book.accounts.filter(each => each.status === status),
+    bookParts: () => ({parts: [{prefix: '', accounts: book.accounts}]}),
     account,
     openAccount: opened => keep(madeUpAccount(opened)),
     ledger: accountId =>

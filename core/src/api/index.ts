@@ -1,6 +1,7 @@
 // In a change, a field left out stays as it is and null clears it.
 
 export * from './accounts';
+export * from './book';
 export * from './entries';
 export * from './errors';
 export * from './events';

@@ -3,6 +3,7 @@ import {
   NEARBY_KM,
   PAGE,
   type BookEvent,
+  type NewestEntries,
   type Page,
   type Store,
 } from '@credit-book/core';
@@ -89,6 +90,11 @@ export function httpRepository(
       everyPage('/stores/nearby', {...coarsePoint(position), km: NEARBY_KM}),
 
     accounts: status => everyPage('/accounts', {status}),
+    bookParts: prefixes => get('/book/parts', {prefixes: prefixes.join()}),
+    newestEntries: ids =>
+      get<{ledgers: NewestEntries[]}>('/book/ledgers', {ids: ids.join()}).then(
+        reply => reply.ledgers,
+      ),
     account: id => get(`/accounts/${id}`),
     openAccount: account => write('POST', '/accounts', account),
     changeAccount: (id, change) =>
