@@ -27,6 +27,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   confirm_link: 'Confirm that this person is that customer.',
   already_linked: 'This person or this customer already has another link.',
   customer_deleted: 'The customer has deleted their data.',
+  duplicate_customer: 'A customer with this name and phone is in the book.',
+  account_in_use: 'An account that has had an entry cannot be deleted.',
   stale_version: 'Something else was saved in the meantime.',
   currency_locked: 'The currency is fixed after the first entry.',
   keys_missing: 'Enter the key for that mode first.',

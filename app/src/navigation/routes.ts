@@ -42,7 +42,8 @@ export type BookRoutes = {
   };
   EditEntry: {entry: Entry};
   CorrectEntry: {entry: Entry};
-  AddCustomer: undefined;
+  /** With a name, it opens on the form. */
+  AddCustomer: {name: string} | undefined;
   CustomerSettings: {accountId: string};
   LinkCustomer: {accountId: string};
   Outbox: undefined;

@@ -1,4 +1,4 @@
-import type {Digits, Locale, Role} from '@credit-book/core';
+import type {CustomerOrder, Digits, Locale, Role} from '@credit-book/core';
 import {defaultServer} from './device/defaultServer';
 import {deviceShelf} from './shelves';
 
@@ -11,6 +11,9 @@ export interface Preferences {
   appearance: (typeof APPEARANCES)[number];
   /** The side of the book last opened, for a user who holds both roles. */
   role: Role;
+  customerOrder: CustomerOrder;
+  /** Add customer opens on the form rather than the camera. */
+  addsByHand: boolean;
   /** An address entered in place of the built-in one. */
   server: string | null;
 }
@@ -22,6 +25,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
   digits: null,
   appearance: 'system',
   role: 'owner',
+  customerOrder: 'recent',
+  addsByHand: false,
   server: null,
 };
 

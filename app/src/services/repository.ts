@@ -57,6 +57,7 @@ export interface Repository {
   account(id: string): Promise<Account>;
   openAccount(account: AccountRequest): Promise<Account>;
   changeAccount(id: string, change: AccountChange): Promise<Account>;
+  deleteAccount(id: string): Promise<void>;
   link(request: LinkRequest): Promise<Account>;
   unlink(accountId: string): Promise<void>;
 

@@ -28,6 +28,8 @@ export const ERROR_STATUS = {
   confirm_link: 409,
   already_linked: 409,
   customer_deleted: 409,
+  duplicate_customer: 409,
+  account_in_use: 409,
   stale_version: 409,
   currency_locked: 409,
   keys_missing: 409,
@@ -73,6 +75,8 @@ export interface ErrorBody {
     available?: string;
     /** With `stale_version`: the version or revision that is stored. */
     current?: number;
+    /** With `duplicate_customer`: the account that has this name and phone. */
+    existingId?: string;
     /** With `confirm_link`: the scanned person, and the customer that they may be. */
     link?: {displayName: string; accountId: string; accountName: string};
   };
@@ -86,6 +90,7 @@ export const errorReply = z.object({
     liveCode: z.enum(['short', 'long', 'none']).optional(),
     available: z.string().optional(),
     current: z.int().optional(),
+    existingId: z.string().optional(),
     link: z
       .object({
         displayName: z.string(),

@@ -27,6 +27,8 @@ export const errors = {
     question_open: 'اعتراضك على هذه العملية ينتظر الرد.',
     no_open_question: 'انتهى أمر هذا الاعتراض من قبل.',
     confirm_link: 'أكّد أنه الشخص نفسه.',
+    duplicate_customer: 'هذا الاسم والهاتف موجودان في دفترك.',
+    account_in_use: 'لهذا الزبون عمليات، فلا يُحذف. يمكنك نقله إلى الأرشيف.',
     already_linked: 'هذا الزبون مربوط من قبل.',
     customer_deleted: 'حذف هذا الزبون بياناته.',
     stale_version: 'عُدّلت بيانات المحل من جهاز آخر.',

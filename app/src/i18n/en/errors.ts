@@ -33,6 +33,8 @@ export const errors = {
     question_open: 'Your question about this entry is waiting for an answer.',
     no_open_question: 'This question has already been settled.',
     confirm_link: 'Confirm that this is the same person.',
+    duplicate_customer: 'This name and phone are in your book already.',
+    account_in_use: 'This customer has entries, so they can only be archived.',
     already_linked: 'This customer is already linked.',
     customer_deleted: 'This customer has deleted their data.',
     stale_version: 'The store was changed on another device.',

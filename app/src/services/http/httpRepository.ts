@@ -100,6 +100,7 @@ export function httpRepository(
     changeAccount: (id, change) =>
       writeOnLatest('PATCH', `/accounts/${id}`, change),
     link: request => write('POST', '/accounts/link', request),
+    deleteAccount: id => remove(`/accounts/${id}`),
     unlink: accountId => remove(`/accounts/${accountId}/link`),
 
     ledger: (accountId, cursor) =>

@@ -1,10 +1,12 @@
 import type {Transaction} from '../database';
+import {upgradeCustomers} from './customers';
 import {upgradeErasure} from './erasure';
 import {upgradeKinds} from './kinds';
 import {upgradeLedgers} from './ledgers';
 import {upgradePayments} from './payments';
 import {upgradePictures} from './pictures';
 import {upgradeSignIn} from './signIn';
+import {upgradeStamps} from './stamps';
 
 export async function upgradeToFormat2(tx: Transaction): Promise<void> {
   await upgradeSignIn(tx);
@@ -13,4 +15,6 @@ export async function upgradeToFormat2(tx: Transaction): Promise<void> {
   await upgradeErasure(tx);
   await upgradePictures(tx);
   await upgradeKinds(tx);
+  await upgradeCustomers(tx);
+  await upgradeStamps(tx);
 }
