@@ -7,7 +7,7 @@ import type {
   PlaceAnswer,
   ShopAnswer,
 } from '@/screens/owner/store/setup/answers';
-import type {OutboxItem} from '@/services/outbox/format';
+import type {EntryItem} from '@/services/outbox/format';
 
 export type OwnerTabRoutes = {
   Customers: undefined;
@@ -55,7 +55,7 @@ export type BookRoutes = {
   StoreTerms: undefined;
   StorePayments: undefined;
   StorePreview: undefined;
-  FixEntry: {item: OutboxItem};
+  FixEntry: {item: EntryItem};
 
   Customer: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopDetail: {accountId: string};

@@ -5,6 +5,7 @@ import type {
   AccountStatus,
   BookParts,
   CardPayment,
+  Correction,
   Crop,
   Entry,
   EntryChange,
@@ -22,6 +23,8 @@ import type {
   Point,
   Posting,
   PublicStore,
+  ReplaceRequest,
+  ReverseRequest,
   ShopAccount,
   Store,
   StoreRequest,
@@ -70,6 +73,8 @@ export interface Repository {
   postEntry(entry: EntryRequest): Promise<Posting>;
   changeEntry(id: string, change: EntryChange): Promise<Posting>;
   deleteEntry(id: string): Promise<Posting>;
+  replaceEntry(id: string, request: ReplaceRequest): Promise<Correction>;
+  reverseEntry(id: string, request: ReverseRequest): Promise<Correction>;
   askQuestion(entryId: string, text: string): Promise<Entry>;
   answerQuestion(entryId: string, text: string): Promise<Entry>;
   /** The store's entries with an open question. */

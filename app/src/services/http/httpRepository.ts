@@ -111,6 +111,8 @@ export function httpRepository(
     changeEntry: (id, change) =>
       writeOnLatest('PATCH', `/entries/${id}`, change),
     deleteEntry: id => remove(`/entries/${id}`),
+    replaceEntry: (id, body) => write('POST', `/entries/${id}/replace`, body),
+    reverseEntry: (id, body) => write('POST', `/entries/${id}/reverse`, body),
     askQuestion: (id, text) => write('POST', `/entries/${id}/question`, {text}),
     answerQuestion: (id, text) =>
       write('POST', `/entries/${id}/answer`, {text}),
