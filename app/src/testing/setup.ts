@@ -113,6 +113,3 @@ jest.mock('react-native-vision-camera', () => ({
   },
   useObjectOutput: jest.fn(options => options),
 }));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: jest.fn(options => options),
-}));
