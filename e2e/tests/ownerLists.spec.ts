@@ -86,3 +86,32 @@ test('long lists mount few rows, and one change fetches little', async ({
     fetched.filter(path => path.endsWith('/entries')).length,
   ).toBeLessThanOrEqual(3);
 });
+
+test('History draws every row after fast scrolling and a change of filter', async ({
+  world,
+  open,
+}) => {
+  const owner = await world.owner();
+  const account = await owner.addByHand({creditLimit: '9000'});
+  for (let n = 0; n < 180; n++)
+    await owner.record(account, n % 2 ? 'charge' : 'payment', '1', {
+      note: `No. ${n}.`,
+    });
+  const page = await open(owner);
+  const at = ownerAt(page);
+  await at.tap('History');
+  const list = at.shown('entries');
+  for (const [filter, newest, oldest] of [
+    ['All', 179, 0],
+    ['Payments', 178, 0],
+    ['All', 179, 0],
+    ['Charges', 179, 1],
+  ]) {
+    await page.getByRole('radio', {name: filter}).dispatchEvent('click');
+    await expect(at.text(`No. ${newest}.`)).toBeInViewport();
+    await expect(async () => {
+      await list.evaluate(view => (view.scrollTop = view.scrollHeight));
+      await expect(at.text(`No. ${oldest}.`)).toBeInViewport({timeout: 200});
+    }).toPass({intervals: [50], timeout: 30_000});
+  }
+});

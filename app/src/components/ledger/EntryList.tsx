@@ -1,4 +1,4 @@
-import type {Currency, Day, EntryNews} from '@credit-book/core';
+import type {Currency, Day, EntryNews, Fils} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import {memo, useCallback, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +6,6 @@ import {FlatList, StyleSheet, View, type ViewToken} from 'react-native';
 import {useFormat} from '@/context/Localisation';
 import type {PagedEntries} from '@/hooks/data/useLedger';
 import {useToday} from '@/hooks/useNow';
-import {newestFirst} from '@/services/queries/entryPages';
 import {space} from '@/theme/metrics';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
@@ -15,6 +14,7 @@ import {Placard, Unloaded, Waiting} from '../States';
 import {Txt} from '../Txt';
 import type {EntryLine, PostedLine, UnsentLine} from './entryLine';
 import {EntryRow} from './EntryRow';
+import {listRows, type ListRow} from './listRows';
 import {LONG_LIST} from './longList';
 import {usePull} from './usePull';
 
@@ -27,42 +27,23 @@ export interface EntryListProps {
   /** Scrolls with the list, which pads it and spaces its children. */
   header?: ReactNode;
   unsent?: readonly UnsentLine[];
+  /** Marks an entry that this device has corrected. */
+  amend?(entry: PostedLine): PostedLine;
+  /** For one account's entries, which then read as a statement. `balance` counts unsent work. */
+  ledger?: {side: 'shop' | 'customer'; balance: Fils; hasUnsent: boolean};
   /** What else a pull should refresh. */
   onRefresh?(): Promise<unknown>;
   /** The entries that the reader has not seen as they now are. */
   marked?: ReadonlyMap<string, EntryNews>;
 }
 
-type ListRow = EntryLine | Day;
-
 const keyOf = (row: ListRow): string =>
-  typeof row === 'string' ? row : row.id;
+  typeof row === 'string' ? row : row.line.id;
 
-/** Each day, then its entries. One that the server already lists is not shown again as unsent. */
-function byDay(
-  posted: readonly PostedLine[] = [],
-  unsent: readonly UnsentLine[] = [],
-): ListRow[] {
-  const lines = [
-    ...new Map(
-      [...[...unsent].reverse(), ...posted].map(line => [line.id, line]),
-    ).values(),
-  ].sort(newestFirst);
-  const days = new Set<Day>();
-  return lines.flatMap((line): ListRow[] => {
-    if (days.has(line.day)) return [line];
-    days.add(line.day);
-    return [line.day, line];
-  });
-}
-
-const DayHeading = memo(function Heading({
-  day,
-  today,
-}: Record<'day' | 'today', Day>): ReactNode {
+const Heading = memo(function GroupHeading({text}: {text: string}): ReactNode {
   return (
-    <Txt kind="label" tone="neutral" role="heading" style={styles.day}>
-      {useFormat().day(day, today)}
+    <Txt kind="label" tone="neutral" role="heading" style={styles.heading}>
+      {text}
     </Txt>
   );
 });
@@ -74,24 +55,41 @@ export function EntryList({
   emptyText,
   header,
   unsent,
+  amend,
+  ledger,
   onRefresh,
   marked,
 }: EntryListProps): ReactNode {
   const {t} = useTranslation();
+  const format = useFormat();
   const today = useToday(timeZone);
   const navigation = useNavigation();
   const {query, items, more, loadMore, lookAt, behind, fetchedAtOf} = entries;
-  const rows = useMemo(() => byDay(items, unsent), [items, unsent]);
+  const {side, balance, hasUnsent = false} = ledger ?? {};
+  const whole = items !== undefined && more === 'none';
+  const rows = useMemo(
+    () =>
+      listRows({
+        posted: items,
+        unsent,
+        amend,
+        ledger: balance === undefined ? undefined : {balance, hasUnsent, whole},
+      }),
+    [items, unsent, amend, balance, hasUnsent, whole],
+  );
+  const headingOf = (day: Day): string =>
+    side ? format.datePattern(day, 'MMMM YYYY') : format.day(day, today);
   const pull = usePull(() =>
     Promise.allSettled([query.refetch(), onRefresh?.()]),
   );
 
   const open = useCallback(
-    (line: EntryLine) =>
+    (line: EntryLine, after: Fils | null) =>
       'unsent' in line
         ? navigation.navigate('Outbox')
         : navigation.navigate('EntryDetail', {
             entry: line,
+            balance: after ?? undefined,
             fetchedAt: fetchedAtOf(line.id),
             currency,
             timeZone,
@@ -134,11 +132,12 @@ export function EntryList({
         keyExtractor={keyOf}
         renderItem={({item}) =>
           typeof item === 'string' ? (
-            <DayHeading day={item} today={today} />
+            <Heading text={headingOf(item)} />
           ) : (
             <EntryRow
-              line={item}
-              news={marked?.get(item.id)}
+              {...item}
+              side={side}
+              news={marked?.get(item.line.id)}
               currency={currency}
               timeZone={timeZone}
               onOpen={open}
@@ -185,9 +184,5 @@ const styles = StyleSheet.create({
     end: space.md,
   },
   padded: {gap: space.sm, padding: space.md, paddingBottom: space.sm},
-  day: {
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-  },
+  heading: {paddingHorizontal: space.xl, paddingBottom: space.xs},
 });

@@ -21,9 +21,9 @@ interface FigureProps {
 
 function Figure({label, value, tone, testID}: FigureProps): ReactNode {
   return (
-    <View accessible style={isLargeText() ? styles.whole : styles.half}>
+    <View accessible style={[styles.figure, isLargeText() && styles.whole]}>
       <Txt kind="detail">{label}</Txt>
-      <Txt kind="title" tone={tone} testID={testID}>
+      <Txt kind="label" tone={tone} testID={testID}>
         {value}
       </Txt>
     </View>
@@ -42,53 +42,65 @@ export function StandingCard({
     format.money(amount, account.currency);
   const inCredit = toFils(account.balance) < 0;
   return (
-    <Card testID="standing">
-      <View style={styles.top}>
-        <View accessible style={styles.balance}>
-          <Txt kind="detail" tone={inCredit ? 'success' : undefined}>
-            {t(inCredit ? 'book.inCredit' : 'book.balance')}
-          </Txt>
-          <MoneyFigure
-            amount={account.balance}
-            currency={account.currency}
-            tone={inCredit ? 'success' : undefined}
-            testID="balance"
+    <Card testID="standing" style={styles.card}>
+      <View style={styles.stack}>
+        <View style={styles.top}>
+          <View accessible style={styles.balance}>
+            <Txt kind="detail" tone={inCredit ? 'success' : undefined}>
+              {t(inCredit ? 'book.inCredit' : 'book.balance')}
+            </Txt>
+            <MoneyFigure
+              amount={account.balance}
+              currency={account.currency}
+              tone={inCredit ? 'success' : undefined}
+              testID="balance"
+            />
+          </View>
+          <View accessible testID="score" style={styles.score}>
+            <Txt kind="detail">{t('book.score')}</Txt>
+            <ScoreBadge score={account.score} />
+          </View>
+        </View>
+        <View style={[styles.figures, {borderColor: palette.line}]}>
+          <Figure
+            testID="limit"
+            label={t('book.creditLimit')}
+            value={money(account.creditLimit)}
           />
+          <Figure
+            testID="available"
+            label={t('book.available')}
+            value={money(account.available)}
+          />
+          <Figure
+            testID="next-due"
+            label={t('book.nextDue')}
+            value={format.day(account.nextDueDate, account.asOf)}
+          />
+          <Figure
+            testID="past-due"
+            label={t('book.pastDue')}
+            value={money(account.pastDue)}
+            tone={toFils(account.pastDue) > 0 ? 'danger' : undefined}
+          />
+          {toFils(account.writtenOff) > 0 && (
+            <Figure
+              testID="written-off"
+              label={t('book.writtenOff')}
+              value={money(account.writtenOff)}
+              tone="warning"
+            />
+          )}
         </View>
-        <View accessible testID="score" style={styles.score}>
-          <Txt kind="detail">{t('book.score')}</Txt>
-          <ScoreBadge score={account.score} />
-        </View>
+        {children}
       </View>
-      <View style={[styles.figures, {borderColor: palette.line}]}>
-        <Figure
-          testID="limit"
-          label={t('book.creditLimit')}
-          value={money(account.creditLimit)}
-        />
-        <Figure
-          testID="available"
-          label={t('book.available')}
-          value={money(account.available)}
-        />
-        <Figure
-          testID="next-due"
-          label={t('book.nextDue')}
-          value={format.day(account.nextDueDate, account.asOf)}
-        />
-        <Figure
-          testID="past-due"
-          label={t('book.pastDue')}
-          value={money(account.pastDue)}
-          tone={toFils(account.pastDue) > 0 ? 'danger' : undefined}
-        />
-      </View>
-      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: {paddingVertical: space.md, paddingHorizontal: space.md},
+  stack: {gap: space.sm},
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -100,10 +112,17 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: space.sm,
-    paddingTop: space.md,
+    justifyContent: 'space-between',
+    rowGap: space.xs,
+    paddingTop: space.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  half: {minWidth: '47%'},
+  figure: {
+    width: '48%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+  },
   whole: {width: '100%'},
 });

@@ -1,5 +1,6 @@
 import {
-  kindOf as kindOfEntry,
+  isStruck,
+  kindOf,
   methodOf,
   type Entry,
   type EntryKind,
@@ -7,47 +8,19 @@ import {
   type Kinded,
 } from '@credit-book/core';
 import type {TFunction} from 'i18next';
+import type {UnsentLine} from '@/services/outbox/lines';
 import type {Tone} from '@/theme/palette';
 
-/** An entry that is still on this device. */
-export interface UnsentLine extends Pick<
-  Entry,
-  | 'id'
-  | 'accountId'
-  | 'type'
-  | 'amount'
-  | 'note'
-  | 'overLimit'
-  | 'day'
-  | 'occurredAt'
-> {
-  unsent: 'waiting' | 'parked';
-  hasPhoto: boolean;
-  customerName?: string;
-  customerDeleted?: boolean;
-}
+export type {UnsentLine};
 
 export type PostedLine = Entry &
   Partial<Pick<HistoryEntry, 'customerName' | 'customerDeleted'>>;
 
 export type EntryLine = PostedLine | UnsentLine;
 
-export function kindOf(line: EntryLine, t: TFunction): string {
-  return 'source' in line && line.source === 'card'
-    ? t('book.cardPayment')
-    : t(`book.${line.type}`);
-}
-
-/** An entry that moves no balance is grey. */
-export function toneOf(line: EntryLine): Tone {
-  if ('unsent' in line ? line.unsent === 'parked' : line.isTest)
-    return 'neutral';
-  return line.type === 'charge' ? 'danger' : 'success';
-}
-
 /** One word for what happened: Charge, Old debt, Return. */
 export function kindName(entry: Kinded, t: TFunction): string {
-  const kind = kindOfEntry(entry);
+  const kind = kindOf(entry);
   if (kind === 'opening') return t(`book.opening.${entry.type}`);
   return kind === 'purchase' ? t('book.charge') : t(`book.kind.${kind}`);
 }
@@ -61,4 +34,15 @@ export function entryName(entry: Named, t: TFunction): string {
   return entry.reversedKind && entry.reversedKind !== 'reversal'
     ? t(`book.reversalOf.${entry.reversedKind}`)
     : kindName(entry, t);
+}
+
+/** Refused, or a test: it was never in the balance. */
+export function isUncounted(line: EntryLine): boolean {
+  return 'unsent' in line ? line.unsent === 'parked' : line.isTest;
+}
+
+/** An entry that leaves no mark on the balance is grey. */
+export function toneOf(line: EntryLine): Tone {
+  if (isUncounted(line) || isStruck(line) || line.reversesId) return 'neutral';
+  return line.type === 'charge' ? 'danger' : 'success';
 }

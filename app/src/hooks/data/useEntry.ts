@@ -1,17 +1,14 @@
-import type {Entry, EntryChange, EntryDetail, Posting} from '@credit-book/core';
+import type {Entry, EntryChange, EntryDetail} from '@credit-book/core';
 import {
-  useMutation,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useRef} from 'react';
 import {useRepository} from '@/context/Session';
 import {photoForm} from '@/services/device/pictures/photoFiles';
 import type {LocalPhoto} from '@/services/device/pictures/types';
-import type {} from '@/services/queries/customers';
-import {entryQuery, keepEdit, keepPosting} from '@/services/queries/entries';
+import {entryQuery, keepEdit} from '@/services/queries/entries';
 
 export function useEntry(entry: Entry): UseQueryResult<EntryDetail> {
   return useQuery(entryQuery(useRepository(), entry));
@@ -41,15 +38,4 @@ export function useEntryChange({
     const photoKey = photo && (await keyOf(photo));
     keepEdit(queries, await changeEntry(id, {...change, photoKey}));
   };
-}
-
-export function useEntryDelete(
-  id: string,
-): UseMutationResult<Posting, Error, void> {
-  const queries = useQueryClient();
-  const {deleteEntry} = useRepository();
-  return useMutation({
-    mutationFn: () => deleteEntry(id),
-    onSuccess: posting => keepPosting(queries, posting),
-  });
 }

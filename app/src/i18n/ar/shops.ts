@@ -102,6 +102,12 @@ export const shops = {
       payment_many: '{{count, digits}} تسديدًا جديدًا: {{amount}}',
       payment_other: '{{count, digits}} تسديد جديد: {{amount}}',
     },
+    recorded: 'سُجِّل {{kind}} بمبلغ {{amount}}',
+    recordedSeveral: '{{kind}} (العدد {{n, digits}}): {{amount}}',
+    reversed: {
+      removed: 'أُلغي {{kind}} بمبلغ {{to}}',
+      undone: 'سُجِّل {{kind}} بمبلغ {{to}} ثم أُلغي',
+    },
     changed: 'عُدِّل {{kind}} من {{from}} إلى {{to}}',
     edited: 'عُدِّل {{kind}} بمبلغ {{to}}',
     removed: 'حُذف {{kind}} بمبلغ {{to}}',

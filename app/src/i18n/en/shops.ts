@@ -83,6 +83,13 @@ export const shops = {
       payment_one: 'New payment of {{amount}}',
       payment_other: '{{count, digits}} new payments, {{amount}} in all',
     },
+    recorded: '{{kind}} of {{amount}} recorded',
+    recordedSeveral:
+      '{{kind}}, recorded {{n, digits}} times: {{amount}} in all',
+    reversed: {
+      removed: '{{kind}} of {{to}} reversed',
+      undone: '{{kind}} of {{to}} added, then reversed',
+    },
     changed: '{{kind}} changed from {{from}} to {{to}}',
     edited: '{{kind}} of {{to}} edited',
     removed: '{{kind}} of {{to}} removed',

@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/Button';
+import {LinkedEntry} from '@/components/ledger/LinkedEntry';
 import {Txt} from '@/components/Txt';
 import {usePalette} from '@/context/Look';
 import {RADIUS, space} from '@/theme/metrics';
@@ -16,8 +17,8 @@ export function NewsCard({account}: {account: ShopAccount}): ReactNode {
   const {t} = useTranslation();
   const palette = usePalette();
   const [whole, setWhole] = useState(false);
-  const {lines, total} = useChangeWords().full(account);
-  if (lines.length === 0) return null;
+  const {answers, lines, total} = useChangeWords().full(account);
+  if (lines.length + answers.length === 0) return null;
   const folded = !whole && lines.length > AT_FIRST;
   return (
     <View
@@ -26,6 +27,16 @@ export function NewsCard({account}: {account: ShopAccount}): ReactNode {
       <Txt kind="label" tone="accent" role="heading">
         {t('shops.news.title')}
       </Txt>
+      {answers.map(({entryId, text}) => (
+        <LinkedEntry
+          key={entryId}
+          id={entryId}
+          accountId={account.id}
+          title={text}
+          currency={account.currency}
+          timeZone={account.store.timeZone}
+        />
+      ))}
       {(folded ? lines.slice(0, 1) : lines).map((line, index) => (
         <Txt
           key={index}

@@ -127,6 +127,7 @@ function LinkedShop({
       <EntryList
         entries={entries}
         marked={marked}
+        ledger={{side: 'customer', balance: shop.balance, hasUnsent: false}}
         emptyText={t('book.noEntries')}
         currency={account.currency}
         timeZone={store.timeZone}

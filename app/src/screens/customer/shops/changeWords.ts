@@ -1,4 +1,5 @@
 import {
+  DEFAULT_KIND,
   moveWording,
   summariseChanges,
   toFils,
@@ -10,6 +11,7 @@ import {
 import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {kindName} from '@/components/ledger/entryLine';
 import {useFormat} from '@/context/Localisation';
 import type {Format} from '@/i18n/format';
 
@@ -17,11 +19,20 @@ type Changed = Pick<ShopAccount, 'changes' | 'balance' | 'currency' | 'asOf'>;
 
 const MOST_IN_A_ROW = 2;
 
+interface Answer {
+  entryId: string;
+  text: string;
+}
+
 export interface ChangeWords {
   /** For a row: the change, or how many and what they come to. */
   brief(account: Changed): string | null;
   /** A line for each change, and what several come to. */
-  full(account: Changed): {lines: string[]; total: string | null};
+  full(account: Changed): {
+    answers: Answer[];
+    lines: string[];
+    total: string | null;
+  };
 }
 
 export function changeWords(t: TFunction, format: Format): ChangeWords {
@@ -29,11 +40,16 @@ export function changeWords(t: TFunction, format: Format): ChangeWords {
     const money = (amount: string | Fils): string =>
       format.money(amount, currency);
     switch (line.kind) {
-      case 'added':
-        return t(`shops.news.added.${line.type}`, {
-          count: line.count,
-          amount: money(line.amount),
-        });
+      case 'added': {
+        const {type, entryKind, count} = line;
+        const amount = money(line.amount);
+        if (entryKind === DEFAULT_KIND[type])
+          return t(`shops.news.added.${type}`, {count, amount});
+        const kind = kindName({type, kind: entryKind}, t);
+        return count === 1
+          ? t('shops.news.recorded', {kind, amount})
+          : t('shops.news.recordedSeveral', {kind, amount, n: count});
+      }
       case 'limit':
         return t('shops.news.limit', {
           from: format.amount(line.from),
@@ -47,12 +63,17 @@ export function changeWords(t: TFunction, format: Format): ChangeWords {
         return t(`shops.news.answer.${line.outcome}`);
       case 'untold':
         return t(`shops.news.untold.${line.about}`);
-      default:
-        return t(`shops.news.${line.kind}`, {
-          kind: t(`book.${line.type}`),
+      default: {
+        const values = {
+          kind: kindName({type: line.type, kind: line.entryKind}, t),
           from: format.amount(line.from),
           to: money(line.to),
-        });
+        };
+        return line.reversed &&
+          (line.kind === 'removed' || line.kind === 'undone')
+          ? t(`shops.news.reversed.${line.kind}`, values)
+          : t(`shops.news.${line.kind}`, values);
+      }
     }
   }
 
@@ -68,16 +89,35 @@ export function changeWords(t: TFunction, format: Format): ChangeWords {
     });
   }
 
+  // The outcome of a question is what the customer waits for, so it leads and no sum hides it.
+  const answersOf = ({changes}: Changed): Answer[] =>
+    changes.flatMap(note =>
+      note.kind === 'answer'
+        ? [
+            {
+              entryId: note.entryId,
+              text: t(`shops.news.answer.${note.outcome}`),
+            },
+          ]
+        : [],
+    );
+  const summaryOf = ({changes}: Changed): ChangesSummary =>
+    summariseChanges(changes.filter(note => note.kind !== 'answer'));
+
   return {
     brief(account) {
-      const summary = summariseChanges(account.changes);
-      const lines = summary.lines.map(line => say(line, account));
-      const shown = lines.slice(0, MOST_IN_A_ROW).join('\n');
-      return total(summary, account) ?? (shown || null);
+      const summary = summaryOf(account);
+      const sum = total(summary, account);
+      const lines = [
+        ...new Set(answersOf(account).map(({text}) => text)),
+        ...(sum ? [sum] : summary.lines.map(line => say(line, account))),
+      ];
+      return lines.slice(0, MOST_IN_A_ROW).join('\n') || null;
     },
     full(account) {
-      const summary = summariseChanges(account.changes);
+      const summary = summaryOf(account);
       return {
+        answers: answersOf(account),
         lines: summary.lines.map(line =>
           'day' in line && line.day && line.day !== account.asOf
             ? `${say(line, account)} (${format.day(line.day, account.asOf)})`

@@ -1,27 +1,46 @@
-import type {EntryType} from '@credit-book/core';
+import type {EntryType, HistoryFilter} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Chip, Chips} from '@/components/Chips';
 import {EntryList} from '@/components/ledger/EntryList';
 import {Screen} from '@/components/Screen';
 import {useFormat} from '@/context/Localisation';
 import {useOwnStore} from '@/context/OwnStore';
 import {useHistory} from '@/hooks/data/useLedger';
+import {useCorrectedHere} from '@/hooks/data/useUnsent';
 import {useToday} from '@/hooks/useNow';
+import {space} from '@/theme/metrics';
 import {RangeDialog, type DayRange} from '../calendar/RangeDialog';
 import {useUnsentHistory} from '../outbox/useUnsentLines';
+
+function Filtered(filter: HistoryFilter): ReactNode {
+  const {t} = useTranslation();
+  const {currency, timeZone} = useOwnStore();
+  return (
+    <EntryList
+      entries={useHistory(filter)}
+      unsent={useUnsentHistory(filter)}
+      amend={useCorrectedHere()}
+      currency={currency}
+      timeZone={timeZone}
+      emptyText={t(
+        filter.type || filter.from
+          ? 'owner.history.noMatch'
+          : 'owner.history.empty',
+      )}
+    />
+  );
+}
 
 export function History(): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {currency, timeZone} = useOwnStore();
+  const {timeZone} = useOwnStore();
   const today = useToday(timeZone);
   const [type, setType] = useState<EntryType>();
   const [{from, to}, setRange] = useState<DayRange>({});
   const [choosing, setChoosing] = useState(false);
-  const entries = useHistory({type, from, to});
-  const unsent = useUnsentHistory({type, from, to});
 
   function dates(): string {
     if (!from || !to) return t('owner.history.anyDate');
@@ -35,36 +54,26 @@ export function History(): ReactNode {
 
   return (
     <Screen scroll={false}>
-      <EntryList
-        entries={entries}
-        unsent={unsent}
-        currency={currency}
-        timeZone={timeZone}
-        emptyText={t(
-          type || from ? 'owner.history.noMatch' : 'owner.history.empty',
-        )}
-        header={
-          <>
-            <Chips<EntryType | undefined>
-              label={t('owner.history.type')}
-              value={type}
-              onChange={setType}
-              options={[
-                {value: undefined, label: t('owner.history.all')},
-                {value: 'charge', label: t('owner.history.charge')},
-                {value: 'payment', label: t('owner.history.payment')},
-              ]}
-            />
-            <Chip
-              icon="date-range"
-              label={dates()}
-              chosen={Boolean(from)}
-              style={styles.dates}
-              onPress={() => setChoosing(true)}
-            />
-          </>
-        }
-      />
+      <View style={styles.filters}>
+        <Chips<EntryType | undefined>
+          label={t('owner.history.type')}
+          value={type}
+          onChange={setType}
+          options={[
+            {value: undefined, label: t('owner.history.all')},
+            {value: 'charge', label: t('owner.history.charge')},
+            {value: 'payment', label: t('owner.history.payment')},
+          ]}
+        />
+        <Chip
+          icon="date-range"
+          label={dates()}
+          chosen={Boolean(from)}
+          onPress={() => setChoosing(true)}
+        />
+      </View>
+      {/* A list remembers where its rows lay, and would leave blanks among another filter's. */}
+      <Filtered key={[type, from, to].join()} {...{type, from, to}} />
       {choosing && (
         <RangeDialog
           range={{from, to}}
@@ -80,4 +89,12 @@ export function History(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({dates: {alignSelf: 'flex-start'}});
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    padding: space.md,
+    paddingBottom: space.xs,
+  },
+});

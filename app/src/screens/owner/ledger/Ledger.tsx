@@ -1,10 +1,10 @@
-import type {Account, EntryType} from '@credit-book/core';
+import {toFils, type Account, type EntryType} from '@credit-book/core';
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
-import {LedgerList} from '@/components/ledger/LedgerList';
+import {EntryList} from '@/components/ledger/EntryList';
 import {StandingCard} from '@/components/ledger/StandingCard';
 import {FailureNotice, Notice, StaleNotice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
@@ -15,6 +15,8 @@ import {
   useAccountRefresh,
   useCustomers,
 } from '@/hooks/data/useCustomers';
+import {useLedger} from '@/hooks/data/useLedger';
+import {useCorrectedHere, useUnsentMark} from '@/hooks/data/useUnsent';
 import type {BookScreenProps} from '@/navigation/routes';
 import {isLargeText} from '@/theme/textStyles';
 import {UnsentNotice} from '../outbox/UnsentNotice';
@@ -44,6 +46,9 @@ function OpenLedger({account}: {account: Account}): ReactNode {
   const {timeZone} = useOwnStore();
   const {id: accountId} = account;
   const unsent = useUnsentOf(accountId);
+  const entries = useLedger(accountId);
+  const corrected = useCorrectedHere();
+  const hasUnsent = useUnsentMark(accountId).waiting;
   const change = useAccountChange();
   const refresh = useAccountRefresh(accountId);
   const customers = useCustomers();
@@ -82,8 +87,11 @@ function OpenLedger({account}: {account: Account}): ReactNode {
           />
         </ButtonRow>
       }>
-      <LedgerList
-        accountId={accountId}
+      <EntryList
+        entries={entries}
+        amend={corrected}
+        ledger={{side: 'shop', balance: toFils(account.balance), hasUnsent}}
+        emptyText={t('book.noEntries')}
         currency={account.currency}
         timeZone={timeZone}
         unsent={unsent}
