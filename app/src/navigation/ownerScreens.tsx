@@ -8,6 +8,7 @@ import {CustomerSettings} from '@/screens/owner/ledger/CustomerSettings';
 import {Ledger} from '@/screens/owner/ledger/Ledger';
 import {LinkCustomer} from '@/screens/owner/ledger/LinkCustomer';
 import {UnsentEntries} from '@/screens/owner/outbox/UnsentEntries';
+import {Questions} from '@/screens/owner/questions/Questions';
 import {Stack} from './Stack';
 import {storeScreens} from './storeScreens';
 import {OwnerTabs} from './Tabs';
@@ -57,6 +58,11 @@ export function ownerScreens(t: TFunction): ReactNode {
         name="FixEntry"
         component={FixEntry}
         options={{title: t('owner.entry.edit')}}
+      />
+      <Stack.Screen
+        name="Questions"
+        component={Questions}
+        options={{title: t('entry.queue.title')}}
       />
       {storeScreens(t)}
     </>
