@@ -5,6 +5,7 @@ const untranspiled = [
   '@rneui',
   '@dr.pogodin',
   '@maplibre',
+  'qr',
   'standard-navigation',
   'uuid',
 ];

@@ -12,8 +12,6 @@ module.exports = {
     // On Android it needs a Google Maps key, and calls Google even for local tiles.
     'react-native-maps': notOn('android'),
     '@maplibre/maplibre-react-native': notOn('ios'),
-    // iOS reads QR codes by itself.
-    'react-native-vision-camera-barcode-scanner': notOn('ios'),
     '@react-native-firebase/app': notOn(...withoutFirebase),
     '@react-native-firebase/crashlytics': notOn(...withoutFirebase),
   },

@@ -64,7 +64,7 @@ export default defineConfig(({mode}) => ({
           '**/*-{arabic,latin}-[47]00-*.woff2',
         ],
         // Maps and scanning are of no use without the server.
-        globIgnores: ['**/{maplibre,MapSurface,Picker,jsQR}*'],
+        globIgnores: ['**/{maplibre,MapSurface,Picker,readQr}*'],
         navigateFallbackDenylist: [/\/map\//],
         inlineWorkboxRuntime: true,
         clientsClaim: true,

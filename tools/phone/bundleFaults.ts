@@ -3,7 +3,7 @@ const NOT_FOR_PHONES = [
   /\.test\.\w+$/,
   /\.web\.\w+$/,
   /\/app\/web\//,
-  /\/node_modules\/(react-native-web|react-dom|maplibre-gl|idb-keyval|jsqr)\//,
+  /\/node_modules\/(react-native-web|react-dom|maplibre-gl|idb-keyval)\//,
 ];
 
 /** The innermost package that holds a file, if any. */

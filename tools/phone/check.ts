@@ -17,6 +17,7 @@ import {linkedLibraries, reactNativeCli, runInApp} from './nativeLibraries';
 import type {NativeLibrary} from './nativeLibraries';
 import {PLATFORMS, inApp, inPackages} from './paths';
 import type {Platform} from './paths';
+import {trackersIn} from './trackers';
 
 const HERMESC: Record<string, string | undefined> = {
   'linux-x64': 'linux64-bin/hermesc',
@@ -36,6 +37,18 @@ function hasNativeCode(name: string): boolean {
     readdirSync(root).some(file => /^android$|\.podspec$/.test(file)) &&
     name !== 'react-native'
   );
+}
+
+function checkTrackers(platform: Platform, libraries: NativeLibrary[]): string {
+  const found = trackersIn(platform, [
+    inApp(),
+    ...libraries.map(({root}) => root),
+  ]);
+  if (found.length > 0)
+    throw new Error(
+      `Only Crashlytics may report from a phone:\n${found.join('\n')}`,
+    );
+  return 'none';
 }
 
 /** Generates the native interface of each library that declares one. */
@@ -122,6 +135,7 @@ try {
     const bundle = path.join(out, 'main.bundle');
     const libraries = linkedLibraries(platform);
     console.log(`${platform} autolinking: ${libraries.length} libraries`);
+    console.log(`${platform} trackers: ${checkTrackers(platform, libraries)}`);
     console.log(
       `${platform} codegen: ${checkCodegen(platform, libraries, out)}`,
     );

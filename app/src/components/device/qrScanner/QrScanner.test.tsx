@@ -1,12 +1,10 @@
 import {afterEach, expect, jest, test} from '@jest/globals';
-import {act, render, renderHook, screen} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {request} from 'react-native-permissions';
 import {Camera, VisionCamera} from 'react-native-vision-camera';
-import type {BarcodeScannerOutputOptions} from 'react-native-vision-camera-barcode-scanner';
 import {backToIos, userAnswers} from '@/services/device/testing/phone';
 import {QrScanner} from './QrScanner';
-import {useQrOutput as useAndroidOutput} from './useQrOutput.android';
 
 const listeners = {onCode: jest.fn(), onUnavailable: jest.fn()};
 const camera = () => screen.UNSAFE_getByType(Camera).props;
@@ -78,13 +76,4 @@ test('says when there is no camera', async () => {
     .mockResolvedValueOnce({getDefaultCamera: () => undefined} as never);
   await show();
   expect(listeners.onUnavailable.mock.calls).toEqual([['no_camera']]);
-});
-
-test("on Android, passes on a barcode's text and ignores empty frames", () => {
-  const {result} = renderHook(() => useAndroidOutput(listeners.onCode));
-  const output = result.current as unknown as BarcodeScannerOutputOptions;
-  output.onBarcodeScanned([]);
-  output.onBarcodeScanned([{rawValue: 'token'}] as never);
-  expect(output.barcodeFormats).toEqual(['qr-code']);
-  expect(listeners.onCode.mock.calls).toEqual([['token']]);
 });

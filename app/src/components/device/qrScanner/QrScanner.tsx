@@ -6,7 +6,7 @@ import type {CameraDevice} from 'react-native-vision-camera';
 import {askForCamera} from '@/services/device/permissions/permission';
 import type {QrScannerProps, ScannerFault} from './types';
 import {useFreshCodes} from './useFreshCodes';
-import {useQrOutput} from './useQrOutput';
+import {useQrReader} from './useQrReader';
 
 async function findCamera(): Promise<CameraDevice | ScannerFault> {
   const answer = await askForCamera();
@@ -35,9 +35,8 @@ export function QrScanner({
     onAppStateChange,
     () => AppState.currentState !== 'background',
   );
-  const see = useFreshCodes(onCode);
-  // Frames already on their way still arrive after a pause.
-  const output = useQrOutput(text => active && see(text));
+  const running = active && onScreen && device !== undefined;
+  const reader = useQrReader(running, useFreshCodes(onCode));
   const giveUp = useEffectEvent(onUnavailable);
 
   useEffect(() => {
@@ -62,8 +61,8 @@ export function QrScanner({
         <Camera
           style={StyleSheet.absoluteFill}
           device={device}
-          outputs={[output]}
-          isActive={active && onScreen}
+          {...reader}
+          isActive={running}
           onError={() => onUnavailable('no_camera')}
         />
       )}

@@ -13,7 +13,7 @@ async function scan(
   onText: (text: string) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  const {default: readQr} = await import('jsqr');
+  const {readQr} = await import('./readQr');
   if (signal.aborted) return;
   const stream = await navigator.mediaDevices.getUserMedia({
     video: {facingMode: 'environment'},
@@ -36,14 +36,10 @@ async function scan(
         canvas.width = video.videoWidth * scale;
         canvas.height = video.videoHeight * scale;
         pen.drawImage(video, 0, 0, canvas.width, canvas.height);
-        const {data, width, height} = pen.getImageData(
-          0,
-          0,
-          canvas.width,
-          canvas.height,
+        const text = await readQr(
+          pen.getImageData(0, 0, canvas.width, canvas.height),
         );
-        const text = readQr(data, width, height)?.data;
-        if (text) onText(text);
+        if (text && !signal.aborted) onText(text);
       }
       await new Promise(resolve => setTimeout(resolve, FRAME_INTERVAL_MS));
     }

@@ -1,16 +1,19 @@
 import {isScannedCode, useObjectOutput} from 'react-native-vision-camera';
-import type {CameraOutput, ScannedObjectType} from 'react-native-vision-camera';
+import type {ScannedObjectType} from 'react-native-vision-camera';
+import type {UseQrReader} from './cameraReader';
 
 // A new array would rebuild the camera session at each render.
 const types: ScannedObjectType[] = ['qr'];
 
 /** iOS reads codes by itself. Android has its own file. */
-export function useQrOutput(onText: (text: string) => void): CameraOutput {
-  return useObjectOutput({
+export const useQrReader: UseQrReader = (running, onText) => {
+  const output = useObjectOutput({
     types,
     onObjectsScanned(objects) {
       const text = objects.find(isScannedCode)?.value;
-      if (text) onText(text);
+      // Frames already on their way still arrive after a pause.
+      if (text && running) onText(text);
     },
   });
-}
+  return {outputs: [output]};
+};
