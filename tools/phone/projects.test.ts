@@ -6,7 +6,7 @@ import {XMLParser, XMLValidator} from 'fast-xml-parser';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
 import {linkedLibraries} from './nativeLibraries';
-import {inApp} from './paths';
+import {inApp, inPackages} from './paths';
 
 const read = (file: string) => readFileSync(file, 'utf8');
 const captures = (text: string, pattern: RegExp) =>
@@ -27,13 +27,12 @@ const libraries = {
   ios: linkedLibraries('ios'),
 };
 
-test('each platform links its own map and scanner, and the same other libraries', () => {
+test('each platform links its own map, and the same other libraries', () => {
   const [android, ios] = [libraries.android, libraries.ios].map(list =>
     list.map(({name}) => name).filter(name => !name.includes('firebase')),
   ) as [string[], string[]];
   expect(android.filter(name => !ios.includes(name)).sort()).toEqual([
     '@maplibre/maplibre-react-native',
-    'react-native-vision-camera-barcode-scanner',
   ]);
   expect(ios.filter(name => !android.includes(name))).toEqual([
     'react-native-maps',
@@ -130,6 +129,25 @@ describe('Android', () => {
     ).toContain(`"${componentName}"`);
   });
 
+  test('meets the SDK levels of vision-camera, whose CameraX takes our Kotlin', () => {
+    const camera = (file: string) =>
+      read(inPackages('react-native-vision-camera/android', file));
+    const levels = (text: string) =>
+      ['min', 'compile'].map(level =>
+        Number(
+          captures(text, new RegExp(`${level}SdkVersion ?= ?(\\d+)`, 'g'))[0],
+        ),
+      );
+    const ours = levels(read(inApp('android/build.gradle')));
+    levels(camera('gradle.properties')).forEach((level, index) =>
+      expect(ours[index]).toBeGreaterThanOrEqual(level),
+    );
+    // With another CameraX, see again which Kotlin AndroidX compiles for.
+    expect(camera('build.gradle')).toContain(
+      'camerax_version = "1.7.0-alpha03"',
+    );
+  });
+
   test.each(['settings.gradle', 'app/build.gradle'])(
     '%s points at installed packages',
     script => {
@@ -219,6 +237,34 @@ describe('iOS', () => {
     expect(read(inApp('ios/CreditBook/AppDelegate.swift'))).toContain(
       `withModuleName: "${componentName}"`,
     );
+  });
+
+  test('starts in the scene that its manifest names, and shares the window', () => {
+    const [name] = captures(
+      info,
+      /UIApplicationSceneManifest<[^]*UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g,
+    );
+    const [app, scene] = read(inApp('ios/CreditBook/AppDelegate.swift')).split(
+      `class ${name}: UIResponder, UIWindowSceneDelegate`,
+    );
+    expect(XMLValidator.validate(info)).toBe(true);
+    expect(app).not.toMatch(/UIWindow\(|startReactNative/);
+    expect(scene).toMatch(
+      /UIWindow\(windowScene:[^]*app\.window = window[^]*startReactNative/,
+    );
+  });
+
+  test("raises every pod target, resource bundles too, to the app's oldest iOS", () => {
+    expect(read(inApp('ios/Podfile'))).toMatch(
+      /react_native_post_install[^]*pods_project\.targets[^]*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+    );
+    const [oldest] = captures(
+      read(inPackages('react-native/scripts/cocoapods/helpers.rb')),
+      /def self\.min_ios_version_supported\s+return '(.+)'/g,
+    );
+    expect(
+      new Set(captures(projectText, /IPHONEOS_DEPLOYMENT_TARGET = (.+);/g)),
+    ).toEqual(new Set([oldest]));
   });
 
   test('has an icon that the App Store takes', async () => {
