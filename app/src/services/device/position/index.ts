@@ -25,7 +25,8 @@ export const currentPosition: CurrentPosition = async () => {
   try {
     const answer = await askForLocation();
     if (answer !== 'granted') return {status: answer};
-    return await requestPosition(Geolocation);
+    // Without this, declining Google's accuracy prompt fails the request even with GPS on.
+    return await requestPosition(Geolocation, {forceRequestLocation: true});
   } catch {
     return {status: 'unavailable'};
   }

@@ -22,6 +22,15 @@ test('gives the position, and sets a limit on the wait', async () => {
   });
 });
 
+test("goes on with GPS when Google's accuracy prompt is declined", async () => {
+  locate.mockImplementationOnce((succeed, fail, options) =>
+    options?.forceRequestLocation
+      ? succeed(fix)
+      : fail?.({code: 5, message: ''}),
+  );
+  expect(await currentPosition()).toEqual(found);
+});
+
 test.each([
   ['blocked', 'denied'],
   ['unavailable', 'unavailable'],

@@ -14,7 +14,10 @@ interface Locator {
 const PERMISSION_DENIED = 1;
 const TIMEOUT = 3;
 
-export function requestPosition(locator: Locator): Promise<PositionResult> {
+export function requestPosition(
+  locator: Locator,
+  ownOptions?: object,
+): Promise<PositionResult> {
   return new Promise(resolve => {
     locator.getCurrentPosition(
       ({coords: {latitude, longitude, accuracy}}) =>
@@ -23,7 +26,12 @@ export function requestPosition(locator: Locator): Promise<PositionResult> {
         if (code === PERMISSION_DENIED) resolve({status: 'denied'});
         else resolve({status: code === TIMEOUT ? 'timeout' : 'unavailable'});
       },
-      {enableHighAccuracy: true, timeout: 15_000, maximumAge: 10_000},
+      {
+        enableHighAccuracy: true,
+        timeout: 15_000,
+        maximumAge: 10_000,
+        ...ownOptions,
+      },
     );
   });
 }
