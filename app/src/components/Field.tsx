@@ -13,7 +13,12 @@ import {
   type Path,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, type TextInput, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 import {useLocalisation} from '@/context/Localisation';
 import {usePalette} from '@/context/Look';
 import {useErrorText} from '@/hooks/useErrorText';
@@ -98,7 +103,10 @@ export function TextField({
           styles.input,
           !input.multiline && styles.oneLine,
           rtl ? styles.right : styles.left,
-          kind !== 'text' && styles.unmirrored,
+          kind !== 'text' &&
+            (Platform.OS === 'android'
+              ? styles.unmirroredBox
+              : styles.unmirrored),
         ]}
       />
     </FieldFrame>
@@ -147,4 +155,6 @@ const styles = StyleSheet.create({
   left: {textAlign: 'left'},
   right: {textAlign: 'right'},
   unmirrored: {writingDirection: 'ltr'},
+  // Android ignores writingDirection. Text with no letter follows its box, so `12.` would show as `.12`.
+  unmirroredBox: {direction: 'ltr'},
 });
