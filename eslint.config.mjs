@@ -36,6 +36,43 @@ function importsOf(layer, ...more) {
   return {'@typescript-eslint/no-restricted-imports': ['error', {patterns}]};
 }
 
+const notInHermes = 'Hermes, the engine of the phone apps, lacks this.';
+const lacking = (object, ...names) =>
+  names.map(property => ({object, property, message: notInHermes}));
+
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['structuredClone', 'TextDecoder', 'TextDecoderStream'].map(name => ({
+      name,
+      message: notInHermes,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    {property: 'toSorted', message: notInHermes},
+    ...lacking('globalThis', 'structuredClone', 'TextDecoder'),
+    ...lacking('Object', 'groupBy'),
+    ...lacking('Map', 'groupBy'),
+    ...lacking(
+      'Intl',
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ),
+    {
+      object: 'Intl',
+      property: 'NumberFormat',
+      message: 'On iOS, Hermes has only part of this. `core` formats numbers.',
+    },
+  ],
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -69,6 +106,15 @@ export default defineConfig(
     ignores: tests,
     plugins: {i18next},
     rules: {'i18next/no-literal-string': 'error'},
+  },
+  {
+    files: [
+      'core/src/**/*.ts',
+      'app/src/**/*.{ts,tsx}',
+      'app/{App.tsx,index.js}',
+    ],
+    ignores: [...tests, '**/*.web.*'],
+    rules: hermesRules,
   },
   layers.map(layer => ({
     files: [`app/src/${layer}/**/*.{ts,tsx}`],
