@@ -22,4 +22,6 @@ jobs:
         with:
           node-version: 20
           cache: npm
+      - name: Install micromamba, with which .ci/run gets actionlint
+        uses: mamba-org/setup-micromamba@v2
       - run: .ci/run
