@@ -32,7 +32,8 @@ export type BookRoutes = {
   StoreSetup: {shop: ShopAnswer; place?: PlaceAnswer} | undefined;
 
   Owner: NavigatorScreenParams<OwnerTabRoutes> | undefined;
-  Ledger: {accountId: string};
+  /** With `quick`, an entry recorded from it leads back to the list. */
+  Ledger: {accountId: string; quick?: boolean};
   /** A `quick` entry is followed by an Undo. `resumed` is the form that the app was ended on. */
   RecordEntry: {
     accountId: string;
