@@ -73,6 +73,8 @@ const TABLE = {
   'account.unlink':    ['record', YES,   YES,      NO,              NO],
   'account.read':      ['record', YES,   YES,      NO,              NO],
   'account.change':    ['record', YES,   NO,       NO,              NO],
+  'account.delete':    ['record', YES,   NO,       NO,              NO],
+  'account.readNote':  ['record', YES,   NO,       NO,              NO],
   'account.markSeen':  ['record', NO,    YES,      NO,              NO],
 
   'entry.record':      ['record', YES,   NO,       NO,              YES],

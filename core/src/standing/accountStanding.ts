@@ -1,6 +1,7 @@
 import type {Account} from '../api/accounts';
 import {ascending} from '../ascending';
 import {toAmount, toFils, type Fils} from '../money/fils';
+import {takingsOn, withTaken, type Takings} from '../reports/takings';
 import {nextDueDate, type Day} from '../time/days';
 import {availableCredit} from './credit';
 import {applyPending, writtenOffBy, type PendingMovement} from './pending';
@@ -40,6 +41,36 @@ export function accountFigures(
   };
 }
 
+export function takingsFigures(
+  takings: Takings,
+  asOf: Day,
+): Pick<Account, 'givenToday' | 'collectedToday'> {
+  const {given, collected} = takingsOn(takings, asOf);
+  return {givenToday: toAmount(given), collectedToday: toAmount(collected)};
+}
+
+function projectTakings(
+  {asOf, givenToday, collectedToday}: Account,
+  day: Day,
+  pending: readonly PendingMovement[],
+): Partial<Account> {
+  // A copy that a device saved may lack them, and they are then unknown for its day.
+  if (givenToday === undefined && day === asOf) return {};
+  let takings = {
+    day: asOf,
+    given: toFils(givenToday ?? '0'),
+    collected: toFils(collectedToday ?? '0'),
+  };
+  for (const {undo, reversedOn, ...entry} of pending) {
+    takings = withTaken(takings, {
+      ...entry,
+      day: reversedOn ?? entry.day,
+      amount: undo ? -entry.amount : entry.amount,
+    });
+  }
+  return takingsFigures(takings, day);
+}
+
 /** A saved account as it stands on a later day, with any entries that the server lacks. */
 export function projectAccount<Saved extends Account>(
   account: Saved,
@@ -65,6 +96,7 @@ export function projectAccount<Saved extends Account>(
   standing = rollStanding(standing, account.dueDay, today);
   return {
     ...account,
+    ...projectTakings(account, standing.asOf, pending),
     writtenOff: toAmount(writtenOff),
     ...accountFigures(standing, toFils(account.creditLimit), account.dueDay),
   };

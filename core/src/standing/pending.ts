@@ -20,6 +20,8 @@ export interface PendingMovement extends Movement, Kinded {
   day: Day;
   /** For a reversal or a deletion: the entry, given with its own type, kind and day, is taken out. */
   undo?: boolean;
+  /** For a reversal: its own day, on which a day's totals count it. */
+  reversedOn?: Day;
 }
 
 function addArrear(standing: Standing, since: Day, most: Fils): Standing {
