@@ -59,9 +59,34 @@ export function ownerAt(page: Page, language = 'en') {
       if (photo) await steps.addPhoto();
     },
 
+    /** Presses the app's own keys. */
+    async key(keys: string) {
+      for (const key of keys) await shown(`key-${key}`).click();
+    },
+
+    choose: (name: string) => page.getByRole('radio', {name}).click(),
+
+    async chooseKind(choice: string) {
+      await shown('kind').click();
+      await steps.choose(t(`owner.entry.choices.${choice}.title`));
+    },
+
+    /** Agrees if a payment is more than is owed. */
     async record(type, amount: string, more?) {
       await steps.fillEntry(type, amount, more);
       await steps.tap(t('common.save'));
+      const asked = page.getByRole('dialog', {
+        name: t('owner.entry.overDebt.title'),
+      });
+      await expect
+        .poll(
+          async () =>
+            (await asked.isVisible()) ||
+            (await field(t('owner.entry.amount')).isHidden()),
+        )
+        .toBe(true);
+      if (await asked.isVisible())
+        await asked.getByRole('button').last().click();
       await expect(field(t('owner.entry.amount'))).toBeHidden();
     },
   };

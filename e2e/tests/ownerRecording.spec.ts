@@ -45,10 +45,7 @@ test('acceptance 3: a charge over the limit asks, and is marked', async ({
   await expect(at.shown('entry').first()).toContainText('Over limit');
 });
 
-test('a charge takes three taps and the digits; Save tapped twice, or Enter, makes one entry', async ({
-  world,
-  open,
-}) => {
+test('Save tapped twice, or Enter, makes one entry', async ({world, open}) => {
   const {page, at, entries} = await atLedger({world, open});
   await at.tap('Charge');
   await expect(at.field('Amount')).toBeFocused();
@@ -63,6 +60,8 @@ test('a charge takes three taps and the digits; Save tapped twice, or Enter, mak
   await expect(page.getByRole('alert')).toContainText('thousands or decimals');
   await at.field('Amount').fill('16');
   await page.keyboard.press('Enter');
+  await expect(at.text(/they will be KD\s3\.500 in credit/)).toBeVisible();
+  await page.getByRole('button', {name: /^Record KD\s16/}).click();
   await expect(at.shown('standing')).toContainText('In credit');
   await expect
     .poll(entries)

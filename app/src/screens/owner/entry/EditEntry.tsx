@@ -1,30 +1,39 @@
-import type {Account, Entry} from '@credit-book/core';
+import {toFils, type Account, type Entry} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {SaveNotice} from '@/components/SaveNotice';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
 import {useEntry, useEntryChange} from '@/hooks/data/useEntry';
 import {usePicture} from '@/hooks/data/usePicture';
 import {useFieldEditor} from '@/hooks/forms/useEditor';
 import type {BookScreenProps} from '@/navigation/routes';
 import {failedWith} from '@/services/http/ApiError';
 import {WithCustomer} from '../WithCustomer';
-import {EntryScreen} from './EntryForm';
+import {EntryScreen} from './form/EntryScreen';
+import {effectOf, movementOf} from './movement';
+import {useAmountQuestions} from './useAmountQuestions';
 import {useEntryForm, type EntryValues} from './useEntryForm';
-import {useOverLimitQuestion} from './useOverLimitQuestion';
 
-function Correction({
+function Editing({
   account,
   listed,
 }: {
   account: Account;
   listed: Entry;
 }): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
   // A browser's Forward button brings back the entry as it was before an edit.
-  const [entry] = useState<Entry>(useEntry(listed).data ?? listed);
+  const latest = useEntry(listed).data ?? listed;
+  const [entry] = useState<Entry>(latest);
+  const movement = movementOf(entry);
+  const balance = toFils(account.balance) - effectOf(latest);
   const change = useEntryChange(entry);
-  const limit = useOverLimitQuestion(account);
-  const photoUri = usePicture(entry.photoKey, 'full').data;
+  const uri = usePicture(entry.photoKey, 'full').data;
   const stored = {amount: entry.amount, note: entry.note};
   const form = useEntryForm(stored);
+  const questions = useAmountQuestions(form, account, balance);
   const editor = useFieldEditor(form, {
     subject: `entry/${entry.id}`,
     stored,
@@ -32,28 +41,37 @@ function Correction({
   });
 
   async function send(fields: Partial<EntryValues>): Promise<boolean> {
-    const values = {...fields, ifCurrent: account.revision};
+    // Whether a charge is over the limit is for the server to say.
+    const agreed =
+      fields.amount && entry.type === 'payment'
+        ? await questions.settle(movement, fields.amount)
+        : undefined;
+    if (agreed === null) return false;
+    const values = {...fields, ...agreed, ifCurrent: account.revision};
     try {
       await change(values);
     } catch (error) {
       if (!failedWith(error, 'over_limit')) throw error;
-      if (
-        !(await limit.ask(
-          values.amount ?? entry.amount,
-          error.details.available,
-        ))
-      )
-        return false;
-      await change({...values, overLimitConfirmed: true});
+      const confirmed = await questions.overLimit(
+        values.amount ?? entry.amount,
+        error.details.available,
+      );
+      if (!confirmed) return false;
+      await change({...values, ...confirmed});
     }
     return true;
   }
 
   return (
     <EntryScreen
-      account={account}
-      from={{...entry, hasPhoto: entry.photoKey !== null, photoUri}}
-      form={form}
+      {...{account, balance, form, movement}}
+      title={t(`owner.entry.editing.${movement.kind}`)}
+      heading={
+        <Txt kind="title" align="center">
+          {format.customerName(account.name, account.customerDeleted)}
+        </Txt>
+      }
+      heldPhoto={entry.photoKey ? {uri} : undefined}
       notice={<SaveNotice of={editor} />}
       save={editor.save}
     />
@@ -68,7 +86,7 @@ export function EditEntry({
 }: BookScreenProps<'EditEntry'>): ReactNode {
   return (
     <WithCustomer accountId={entry.accountId}>
-      {account => <Correction account={account} listed={entry} />}
+      {account => <Editing account={account} listed={entry} />}
     </WithCustomer>
   );
 }

@@ -1,23 +1,90 @@
-import type {Account, EntryType} from '@credit-book/core';
-import type {ReactNode} from 'react';
-import type {BookScreenProps} from '@/navigation/routes';
+import {toFils, type Account} from '@credit-book/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
+import {Notice} from '@/components/Notice';
+import {useFormat} from '@/context/Localisation';
+import {useOutbox} from '@/context/Outbox';
+import {useOwnStore} from '@/context/OwnStore';
+import type {BookRoutes, BookScreenProps} from '@/navigation/routes';
 import {TodayDialog} from '../calendar/TodayDialog';
 import {WithCustomer} from '../WithCustomer';
-import {EntryForm} from './EntryForm';
-import {useRecording} from './useRecording';
+import {DayChip} from './form/DayChip';
+import {EntryScreen} from './form/EntryScreen';
+import {useHalfMadeKeeper} from './halfMade';
+import {turned} from './movement';
+import {useAfterRecording} from './useAfterRecording';
+import {useAmountQuestions} from './useAmountQuestions';
+import {useEntryForm} from './useEntryForm';
+import {useEntryTime} from './useEntryTime';
+import {useOutboxSave} from './useOutboxSave';
 
 function NewEntry({
-  account,
+  current,
   type,
-}: {
-  account: Account;
-  type: EntryType;
-}): ReactNode {
-  const {save, dayQuestion} = useRecording(account, type);
+  quick,
+  resumed,
+}: BookRoutes['RecordEntry'] & {current: Account}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {outbox} = useOutbox();
+  const time = useEntryTime(useOwnStore().timeZone);
+  const form = useEntryForm(resumed);
+  const [movement, setMovement] = useState(
+    resumed?.movement ?? turned({}, type),
+  );
+  // The same however often it is tried.
+  const [id] = useState(() => uuid());
+  const saving = useOutboxSave(
+    form.formState.isDirty || Boolean(resumed),
+    current,
+  );
+  const account = saving.figures;
+  const accountId = account.id;
+  const balance = toFils(account.balance);
+  const questions = useAmountQuestions(form, account, balance);
+  const finish = useAfterRecording(account, quick);
+  const keep = useHalfMadeKeeper();
+
+  const save = form.submit(({amount, note, photo = null}) =>
+    saving.run(async () => {
+      const agreed = await questions.settle(movement, amount);
+      const occurredAt = agreed && (await time.occurredAt());
+      if (!agreed || !occurredAt) return null;
+      const entry = {
+        id,
+        accountId,
+        ...movement,
+        ...agreed,
+        note,
+        photo,
+        occurredAt,
+      };
+      await outbox.save(entry);
+      return () => finish(entry);
+    }),
+  );
+
+  function keepBehindCamera(open: boolean): void {
+    const {amount: typed, note} = form.getValues();
+    keep(open ? {accountId, quick, movement, typed, note} : null);
+  }
+
   return (
     <>
-      <EntryForm account={account} onSave={save} />
-      {dayQuestion && <TodayDialog {...dayQuestion} />}
+      <EntryScreen
+        fresh
+        {...{account, balance, form, movement, save}}
+        title={format.customerName(account.name, account.customerDeleted)}
+        heading={
+          resumed && <Notice tone="warning" text={t('owner.entry.resumed')} />
+        }
+        choice={<DayChip movement={movement} onChange={setMovement} />}
+        notice={saving.notice}
+        onMove={setMovement}
+        onChoosingPhoto={keepBehindCamera}
+      />
+      {time.question && <TodayDialog {...time.question} />}
     </>
   );
 }
@@ -27,7 +94,7 @@ export function RecordEntry({
 }: BookScreenProps<'RecordEntry'>): ReactNode {
   return (
     <WithCustomer accountId={params.accountId}>
-      {account => <NewEntry account={account} type={params.type} />}
+      {account => <NewEntry key={account.id} current={account} {...params} />}
     </WithCustomer>
   );
 }

@@ -1,6 +1,8 @@
 import {
   aboveZero,
+  asKeyed,
   noteField,
+  toFils,
   typedAmount,
   type Amount,
 } from '@credit-book/core';
@@ -18,14 +20,23 @@ export interface EntryValues {
 
 export type EntryFields = CheckedForm<EntryValues, EntryValues>;
 
-export function useEntryForm(from?: EntryValues): EntryFields {
-  const {format, decimalMark} = useLocalisation();
+/** Opens on a stored entry's values, or on what had been `typed` into a new one. */
+export function useEntryForm(
+  from?: EntryValues | {typed: string; note: string},
+): EntryFields {
+  const style = useLocalisation();
   return useCheckedForm(
     z.object({
-      amount: aboveZero(typedAmount(decimalMark)),
+      amount: aboveZero(typedAmount(style.decimalMark)),
       note: noteField,
       photo: z.custom<LocalPhoto | null>().optional(),
     }),
-    {amount: from ? format.amount(from.amount) : '', note: from?.note ?? ''},
+    {
+      amount:
+        from && 'amount' in from
+          ? asKeyed(toFils(from.amount), style)
+          : (from?.typed ?? ''),
+      note: from?.note ?? '',
+    },
   );
 }

@@ -1,0 +1,139 @@
+import {
+  availableCredit,
+  exceedsLimit,
+  filsReading,
+  KINDS,
+  toAmount,
+  toFils,
+  writesOffTooMuch,
+  type Account,
+  type Amount,
+  type Fils,
+} from '@credit-book/core';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '@/context/Localisation';
+import {useConfirm, type Question} from '@/context/Prompts';
+import type {Movement} from './movement';
+import type {EntryFields} from './useEntryForm';
+
+export interface AgreedAmount {
+  amount: Amount;
+  overLimitConfirmed: boolean;
+}
+
+/** Each resolves to null if nothing is to be saved. */
+interface AmountQuestions {
+  /** Asks about an amount that is over the credit or the debt. */
+  settle(movement: Movement, amount: Amount): Promise<AgreedAmount | null>;
+  /** An edit is judged by the credit that there was when its charge was made, which the server tells. */
+  overLimit(
+    amount: Amount,
+    availableThen?: Amount,
+  ): Promise<AgreedAmount | null>;
+}
+
+/** `balance` is the customer's without the entry in the form. */
+export function useAmountQuestions(
+  form: EntryFields,
+  account: Account,
+  balance: Fils,
+): AmountQuestions {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const limit = toFils(account.creditLimit);
+  const name = format.customerName(account.name, account.customerDeleted);
+  const money = (amount: Amount | Fils): string =>
+    format.money(amount, account.currency);
+
+  /** Offers the amount as fils first, if it would then fit in `room`. */
+  async function ask(
+    question: Question,
+    asTyped: AgreedAmount,
+    room: Fils,
+  ): Promise<AgreedAmount | null> {
+    const fils = filsReading(
+      form.getValues('amount'),
+      toFils(asTyped.amount),
+      room,
+    );
+    let meant: AgreedAmount | null = null;
+    const yes = await confirm({
+      ...question,
+      instead:
+        fils === null
+          ? undefined
+          : {
+              title: t('owner.entry.meantFils', {
+                fils,
+                unit: t(`owner.entry.smallUnit.${account.currency}`),
+                amount: money(fils),
+              }),
+              onPress() {
+                meant = {amount: toAmount(fils), overLimitConfirmed: false};
+              },
+            },
+    });
+    return yes ? asTyped : meant;
+  }
+
+  const overLimit: AmountQuestions['overLimit'] = (amount, availableThen) => {
+    const available = availableThen
+      ? toFils(availableThen)
+      : availableCredit(limit, balance);
+    return ask(
+      {
+        title: t('owner.entry.overLimitTitle'),
+        message: t(
+          availableThen
+            ? 'owner.entry.overLimitEditHelp'
+            : 'owner.entry.overLimitHelp',
+          {
+            name,
+            available: money(available),
+            amount: money(amount),
+          },
+        ),
+        confirm: t('owner.entry.overLimitConfirm'),
+        danger: true,
+      },
+      {amount, overLimitConfirmed: true},
+      available,
+    );
+  };
+
+  return {
+    overLimit,
+    async settle({type, kind}, amount) {
+      const fils = toFils(amount);
+      const asTyped = {amount, overLimitConfirmed: false};
+      if (KINDS[kind].asksAboutLimit && exceedsLimit(fils, limit, balance))
+        return overLimit(amount);
+      if (type === 'charge' || kind === 'opening' || fils <= balance)
+        return asTyped;
+      if (writesOffTooMuch({type, kind, amount: fils}, balance)) {
+        form.setError('amount', {message: 'above_balance'});
+        return null;
+      }
+      return ask(
+        {
+          title: t('owner.entry.overDebt.title'),
+          message: t(
+            balance > 0
+              ? 'owner.entry.overDebt.owes'
+              : 'owner.entry.overDebt.owesNothing',
+            {
+              name,
+              owed: money(balance),
+              amount: money(amount),
+              credit: money(fils - balance),
+            },
+          ),
+          confirm: t('owner.entry.overDebt.confirm', {amount: money(amount)}),
+        },
+        asTyped,
+        balance,
+      );
+    },
+  };
+}
