@@ -34,7 +34,7 @@ test.runIf(ON_POSTGRES)(
       }
       return found.join('\n');
     });
-    expect(plans).toContain('entries_accountId_occurredAt_position');
+    expect(plans).toContain('entries_accountId_day');
     expect(plans).not.toMatch(/Seq Scan|Bitmap|Hash Join|Merge Join/);
 
     const report =

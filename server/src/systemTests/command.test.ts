@@ -50,7 +50,7 @@ test('backup, restore and check run beside the server, and say how they ended', 
   // Settings that only the server needs are not looked at.
   expect(
     await runCommand(['backup', file], {...server.env, HOST: '0.0.0.0'}),
-  ).toEqual(ending(0, 'entries: 4, photos: 2'));
+  ).toEqual(ending(0, 'entries: 12, photos: 2'));
   expect(await runCommand(['restore', file], copy)).toEqual(
     ending(0, '^Restored.*\nEvery device must sign in again'),
   );
