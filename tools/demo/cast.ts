@@ -15,12 +15,22 @@ const AREAS = {
 
 /** The last thing to happen to an account, after its customer last looked. */
 export type Ending =
-  'charge' | 'edit' | 'limit' | 'overLimit' | 'paying' | 'archive' | 'close';
+  | 'oldDebt'
+  | 'writeOff'
+  | 'questions'
+  | 'edit'
+  | 'limit'
+  | 'overLimit'
+  | 'paying'
+  | 'archive'
+  | 'close';
 
 export interface Terms {
   limit: string;
-  /** Without one, the account is opened today and has no entries. */
+  /** Without one, the account is opened today and has only the entries of its ending. */
   habit?: Habit;
+  /** A charge of last week was typed ten times too high, questioned and corrected. */
+  mistake?: boolean;
   ending?: Ending;
 }
 
@@ -59,7 +69,8 @@ export const GROCERY: DemoShop = {
   terms: {
     limit: '60',
     habit: {dueIn: 5, basket: 3500, missed: 1},
-    ending: 'charge',
+    mistake: true,
+    ending: 'questions',
   },
 };
 
@@ -232,4 +243,6 @@ export const REGULARS: (Terms & {name: string})[] = [
     ending: 'archive',
   },
   {name: 'نورة', limit: '50'},
+  {name: 'بو سالم', limit: '60', ending: 'oldDebt'},
+  {name: 'Sami (moved away)', limit: '30', ending: 'writeOff'},
 ];

@@ -1,7 +1,7 @@
 import {DAY_MS, HOMELANDS, type Account} from '@credit-book/core';
 import {GROCERY, REGULARS, SHOPS, type DemoShop, type Terms} from './cast';
 import {dice, dueDayOf, HISTORY_DAYS, planHistory} from './history';
-import {finish, payByCard, record, type Ledger} from './ledgers';
+import {finish, mistakeIn, payByCard, record, type Ledger} from './ledgers';
 import {logoForm} from './logos';
 import type {Person, Stage} from './stage';
 
@@ -91,12 +91,16 @@ export async function fillBook(stage: Stage, now: number): Promise<DemoBook> {
     shop: DemoShop,
     owner: Person,
     who: Person | string,
-    {limit, habit, ending}: Terms,
+    {limit, habit, mistake, ending}: Terms,
   ): Promise<void> {
     if (!habit) {
       steps.push({
         at: now,
-        run: () => openLedger(owner, who, {creditLimit: limit, dueDay: 25}),
+        async run() {
+          const terms = {creditLimit: limit, dueDay: 25};
+          const ledger = await openLedger(owner, who, terms);
+          if (ending) await finish(ledger, ending);
+        },
       });
       return;
     }
@@ -119,6 +123,13 @@ export async function fillBook(stage: Stage, now: number): Promise<DemoBook> {
             ? payByCard(customer, accountId, amount)
             : record(ledger, type, amount, note),
       });
+    }
+    if (mistake) {
+      const {make, correct} = mistakeIn(ledger);
+      steps.push(
+        {at: now - 6 * DAY_MS, run: make},
+        {at: now - 3 * DAY_MS, run: correct},
+      );
     }
     steps.push({at: now, run: () => finish(ledger, ending)});
   }

@@ -1,8 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {
+  addDays,
   toAmount,
   toFils,
   type Account,
+  type Entry,
+  type EntryRequest,
   type EntryType,
   type Fils,
   type PaymentStart,
@@ -23,6 +26,7 @@ export function record(
   type: EntryType,
   amount: Fils,
   note = '',
+  rest: Pick<EntryRequest, 'kind' | 'day'> = {},
 ): Promise<Posting> {
   return owner.call('POST', '/entries', {
     id: randomUUID(),
@@ -31,7 +35,58 @@ export function record(
     amount: toAmount(amount),
     note,
     overLimitConfirmed: true,
+    ...rest,
   });
+}
+
+async function question(
+  {customer}: Ledger,
+  {id}: Entry,
+  text: string,
+): Promise<void> {
+  await customer?.call('POST', `/entries/${id}/question`, {text});
+}
+
+/** A mistake and its correction, to be run days apart. */
+export function mistakeIn(
+  ledger: Ledger,
+): Record<'make' | 'correct', () => Promise<void>> {
+  const note = 'Gas cylinder';
+  let wrong: Entry;
+  return {
+    async make() {
+      wrong = (await record(ledger, 'charge', 12_500, note)).entry;
+    },
+    async correct() {
+      await question(ledger, wrong, 'A cylinder is 1.250, not 12.500');
+      await ledger.owner.call('POST', `/entries/${wrong.id}/reverse`, {
+        id: randomUUID(),
+        note: 'Typed wrongly',
+        replacement: {
+          id: randomUUID(),
+          accountId: ledger.accountId,
+          type: 'charge',
+          amount: '1.250',
+          note,
+          overLimitConfirmed: true,
+        },
+      });
+    },
+  };
+}
+
+/** A return, a question that the shop has answered, and one that is still open. */
+async function raiseQuestions(ledger: Ledger): Promise<void> {
+  await record(ledger, 'payment', 750, 'Yoghurt, out of date', {
+    kind: 'return',
+  });
+  const juice = await record(ledger, 'charge', 750, 'عصير وبسكويت');
+  await question(ledger, juice.entry, 'لم أشترِ هذا');
+  await ledger.owner.call('POST', `/entries/${juice.entry.id}/answer`, {
+    text: 'أخذه ابنك بعد المدرسة',
+  });
+  const milk = await record(ledger, 'charge', 1750, 'Milk, eggs, bread');
+  await question(ledger, milk.entry, 'I think I paid cash for this');
 }
 
 function startPayment(
@@ -71,8 +126,22 @@ export async function finish(
   const account = await owner.call<Account>('GET', path);
   await customer?.call('POST', `${path}/seen`, {revision: account.revision});
 
+  const oldDebt = (amount: Fils, daysAgo: number): Promise<Posting> =>
+    record(ledger, 'charge', amount, 'من الدفتر القديم', {
+      kind: 'opening',
+      day: addDays(account.asOf, -daysAgo),
+    });
+
   const endings: Record<Ending, () => Promise<unknown> | undefined> = {
-    charge: () => record(ledger, 'charge', 1750, 'Milk, eggs, bread'),
+    questions: () => raiseQuestions(ledger),
+    oldDebt: () => oldDebt(37_250, 40),
+    async writeOff() {
+      await oldDebt(18_500, 400);
+      await record(ledger, 'payment', 18_500, 'Left the country', {
+        kind: 'write_off',
+      });
+      await owner.call('PATCH', path, {creditLimit: '0'});
+    },
     overLimit: () =>
       record(ledger, 'charge', toFils(account.available) + 4500, 'ذبيحة'),
     async edit() {

@@ -2,6 +2,7 @@ import {
   creditUse,
   shopPosition,
   URGENCIES,
+  type Entry,
   type Page,
   type ShopAccount,
 } from '@credit-book/core';
@@ -46,7 +47,7 @@ test.each([
         new Set(items.map(shop => shopPosition(shop, now).urgency)),
       ).toEqual(new Set(urgencies));
       expect(new Set(items.flatMap(shop => shop.news))).toEqual(
-        new Set(['entry', 'edit', 'limit', 'dueDay']),
+        new Set(['entry', 'edit', 'limit', 'answer', 'dueDay']),
       );
       expect(new Set(items.map(shop => shop.currency))).toEqual(
         new Set(['KWD', 'BHD']),
@@ -56,6 +57,22 @@ test.each([
       );
       expect(items.filter(shop => shop.openPayment)).toHaveLength(1);
       expect(items.flatMap(shop => shop.payments)).toHaveLength(1);
+
+      const {items: history} = await demo.owner.call<Page<Entry>>(
+        'GET',
+        '/history?limit=200',
+      );
+      expect(history.map(entry => entry.kind)).toEqual(
+        expect.arrayContaining(['return', 'write_off', 'reversal']),
+      );
+      expect(
+        history.flatMap(entry => entry.question?.state ?? []).sort(),
+      ).toEqual(['answered', 'corrected', 'open']);
+      const old = await demo.owner.call<Page<Entry>>(
+        'GET',
+        '/history?kind=opening',
+      );
+      expect(old.items.map(entry => entry.dayChosen)).toEqual([true, true]);
     } finally {
       await demo.close();
     }
