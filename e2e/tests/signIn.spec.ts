@@ -141,6 +141,7 @@ test('a second device opens on the side in use, and not on an abandoned set-up',
 });
 
 test('Settings opens from Role choice and store set-up, and keeps what was typed', async ({
+  world,
   open,
 }) => {
   const page = await open();
