@@ -3,6 +3,7 @@ import {
   amountField,
   dueDayField,
   idField,
+  line,
   nameField,
   localPhone,
   versionField,
@@ -11,17 +12,27 @@ import {pageQuery} from './paging';
 import {amount, currency, day, id, instant} from './replyFields';
 import {ACCOUNT_STATUSES} from './vocabulary';
 
-export const accountRequest = z.object({
-  id: idField.optional(),
+/** A page or flat number, say. Only the shop reads it. */
+export const privateNoteField = line(200);
+
+const accountDetails = z.object({
   name: nameField,
   phone: localPhone.nullish(),
   creditLimit: amountField,
   dueDay: dueDayField,
+  privateNote: privateNoteField.nullish(),
+});
+
+export const accountRequest = accountDetails.extend({
+  id: idField.optional(),
+  /** When a device that was offline saved it. */
+  occurredAt: z.iso.datetime({offset: true, error: 'invalid'}).optional(),
+  /** After `duplicate_customer`: this is someone else. */
+  confirm: z.boolean().optional(),
 });
 export type AccountRequest = z.input<typeof accountRequest>;
 
-export const accountChange = accountRequest
-  .omit({id: true})
+export const accountChange = accountDetails
   .extend({status: z.enum(ACCOUNT_STATUSES), ifCurrent: versionField})
   .partial();
 export type AccountChange = z.input<typeof accountChange>;
@@ -49,6 +60,8 @@ export const accountReply = z.object({
   customerDeleted: z.boolean(),
   name: z.string(),
   phone: z.string().nullable(),
+  /** Never in a reply to the customer. */
+  privateNote: z.string().optional(),
   currency,
   creditLimit: amount,
   dueDay: z.int(),
@@ -65,9 +78,16 @@ export const accountReply = z.object({
   /** The sum of the write-offs that are neither deleted nor reversed. */
   writtenOff: amount,
   openQuestions: z.int(),
+  /** Purchases and payments on `asOf`, less the reversals made on it. */
+  givenToday: amount,
+  collectedToday: amount,
+  /** When an entry was last saved, whatever became of it. */
+  lastEntryAt: instant.nullable(),
   status: z.enum(ACCOUNT_STATUSES),
   /** Rises with every entry, edit and change of settings, so the newer of two copies is known. */
   revision: z.int(),
+  /** Random, and new with each revision. A copy that was not read from the server has none. */
+  stamp: z.int().optional(),
   createdAt: instant,
 });
 export type Account = z.infer<typeof accountReply>;

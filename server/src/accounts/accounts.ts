@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {
+  choosableDays,
   HOMELANDS,
   orBlank,
   phoneField,
+  resemblance,
   toFils,
   type Account,
   type AccountChange,
@@ -15,26 +17,30 @@ import {
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {ownStoreId, permit, type Caller} from '../access/permit';
+import {newStamp} from '../book/stamp';
 import {toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, StoreRow} from '../db/schema';
+import {timeOfSaving} from '../entries/newRow';
+import {deleteLedgers} from '../erasure/ledgers';
 import {Refusal, requireCurrent} from '../errors';
 import {pageFrom, readCursor} from '../http/paging';
 import {readField} from '../http/validation';
 import {holdStore, readStore} from '../stores/stores';
 import {shareSetback} from './clockJumps';
 import {
-  accountView,
   currentView,
   lockAccount,
   readStoreAccount,
   revise,
   saveAccounts,
+  shopView,
 } from './storeAccount';
 import {termsNews} from './news';
 import {changeDueDay, dayAt, openingFigures} from './standing';
+import {noTakings} from './takings';
 
 export interface Outcome {
   account: Account;
@@ -65,6 +71,22 @@ const accountsAfter = query(
       .limit(p.limit),
 );
 
+const accountsWithPhone = query((db, p: {storeId: string; phone: string}) =>
+  db
+    .selectFrom('accounts')
+    .select(['id', 'name', 'phone', 'status'])
+    .where('storeId', '=', p.storeId)
+    .where('phone', '=', p.phone),
+);
+
+const anyEntryOf = query((db, p: {id: string}) =>
+  db
+    .selectFrom('entries')
+    .select('id')
+    .where('accountId', '=', p.id)
+    .limit(sql.lit(1)),
+);
+
 function customerPhone(
   typed: string | null | undefined,
   currency: Currency,
@@ -91,7 +113,7 @@ export async function listAccounts(
   return pageFrom(
     rows,
     limit,
-    row => accountView(row, store, now),
+    row => shopView(row, store, now),
     row => [row.createdAt, row.id],
   );
 }
@@ -112,6 +134,7 @@ export async function openAccount(
     phone: null,
     nameFromUserId: null,
     phoneFromUserId: null,
+    privateNote: '',
     creditLimit: store.defaultCreditLimit,
     status: 'active',
     archivedAt: null,
@@ -119,7 +142,9 @@ export async function openAccount(
     writtenOff: 0,
     openQuestions: 0,
     latestAt: 0,
+    takings: noTakings(dayAt(store, now)),
     revision: 1,
+    stamp: newStamp(),
     createdAt: now,
     ...openingFigures(given.dueDay ?? store.defaultDueDay, dayAt(store, now)),
     ...given,
@@ -127,27 +152,48 @@ export async function openAccount(
   await tx.insertAll('accounts', [account]);
   await shareSetback(tx, account);
   runtime.events.accountChanged(tx, {...account, ownerId: store.ownerId});
-  return accountView(account, store, now);
+  return shopView(account, store, now);
+}
+
+async function refuseDuplicate(
+  tx: Transaction,
+  wanted: {storeId: string; name: string; phone: string},
+): Promise<void> {
+  const same = (await tx.all(accountsWithPhone, wanted)).filter(
+    known => resemblance(wanted, known) === 'both',
+  );
+  const existing = same.find(({status}) => status === 'active') ?? same[0];
+  if (existing)
+    throw new Refusal('duplicate_customer', {existingId: existing.id});
 }
 
 export function addAccount(
   runtime: Runtime,
   caller: Caller,
-  {id = randomUUID(), name, phone, creditLimit, dueDay}: AccountRequest,
+  {id = randomUUID(), name, ...request}: AccountRequest,
 ): Promise<Outcome> {
   return runtime.db.transaction(async tx => {
     const store = permit(caller, await holdStore(tx, ownStoreId(caller)));
+    const phone = customerPhone(request.phone, store.currency);
+    // Requests with one phone take turns, so that the second finds the first.
+    if (phone) await tx.lock(`phone:${store.id}:${phone}`);
     const known = await readStoreAccount(tx, id);
     if (known?.storeId === store.id) {
       return {account: currentView(runtime, known), created: false};
     }
     if (known) throw new Refusal('id_reused');
+    if (phone && !request.confirm)
+      await refuseDuplicate(tx, {storeId: store.id, name, phone});
+    const now = runtime.now();
+    const earliest = Date.parse(choosableDays(dayAt(store, now)).from);
     const account = await openAccount(runtime, tx, store, {
       id,
       name,
-      phone: customerPhone(phone, store.currency),
-      creditLimit: toFils(creditLimit),
-      dueDay,
+      phone,
+      privateNote: request.privateNote ?? '',
+      creditLimit: toFils(request.creditLimit),
+      dueDay: request.dueDay,
+      createdAt: Math.max(earliest, timeOfSaving(request, now)),
     });
     return {account, created: true};
   });
@@ -158,6 +204,7 @@ const SETTINGS_COLUMNS = [
   'nameFromUserId',
   'phone',
   'phoneFromUserId',
+  'privateNote',
   'creditLimit',
   'dueDay',
   'dueTerms',
@@ -178,16 +225,21 @@ export function changeAccount(
       name = before.name,
       dueDay = before.dueDay,
       status = before.status,
+      privateNote = before.privateNote,
     } = change;
     const phone =
       change.phone === undefined
         ? before.phone
         : customerPhone(change.phone, before.currency);
-    if (before.customerDeleted && (name !== before.name || phone)) {
+    if (
+      before.customerDeleted &&
+      (name !== before.name || phone || privateNote)
+    ) {
       throw new Refusal('customer_deleted');
     }
 
     const account = {...before, name, phone, status};
+    account.privateNote = privateNote ?? '';
     if (name !== before.name) account.nameFromUserId = null;
     if (phone !== before.phone) account.phoneFromUserId = null;
     if (change.creditLimit) account.creditLimit = toFils(change.creditLimit);
@@ -204,5 +256,19 @@ export function changeAccount(
       await saveAccounts(runtime, tx, [account], SETTINGS_COLUMNS);
     }
     return currentView(runtime, account);
+  });
+}
+
+export function deleteAccount(
+  runtime: Runtime,
+  caller: Caller,
+  id: string,
+): Promise<void> {
+  return runtime.db.transaction(async tx => {
+    const account = permit(caller, await lockAccount(runtime, tx, id));
+    if (await tx.first(anyEntryOf, account))
+      throw new Refusal('account_in_use');
+    await deleteLedgers(tx, [account]);
+    runtime.events.accountChanged(tx, account);
   });
 }

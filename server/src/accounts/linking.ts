@@ -22,6 +22,7 @@ import {
   readStoreAccount,
   revise,
   saveAccounts,
+  viewFor,
   type StoreAccount,
 } from './storeAccount';
 
@@ -106,7 +107,7 @@ async function setCustomer(
   tx: Transaction,
   account: StoreAccount,
   customerUserId: string | null,
-): Promise<Account> {
+): Promise<StoreAccount> {
   runtime.events.accountChanged(tx, account);
   if (account.customerUserId) {
     await tx.insertAll('formerLinks', [
@@ -116,7 +117,7 @@ async function setCustomer(
   const changed = {...account, customerUserId, news: toJson([])};
   revise(changed);
   await saveAccounts(runtime, tx, [changed], ['customerUserId']);
-  return currentView(runtime, changed);
+  return changed;
 }
 
 export function linkAccount(
@@ -171,10 +172,8 @@ export function linkAccount(
         },
       });
     }
-    return {
-      account: await setCustomer(runtime, tx, target, user.id),
-      created: false,
-    };
+    const joined = await setCustomer(runtime, tx, target, user.id);
+    return {account: currentView(runtime, joined), created: false};
   });
 }
 
@@ -196,8 +195,9 @@ export function unlinkAccount(
       );
       runtime.events.qrChanged(tx, user.id);
     }
-    return account.customerUserId
-      ? setCustomer(runtime, tx, account, null)
-      : currentView(runtime, account);
+    const unlinked = account.customerUserId
+      ? await setCustomer(runtime, tx, account, null)
+      : account;
+    return viewFor(runtime, caller, unlinked);
   });
 }

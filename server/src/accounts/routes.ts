@@ -11,8 +11,13 @@ import {
 import {permit} from '../access/permit';
 import type {Runtime} from '../runtime';
 import {idParams as params, NO_CONTENT, type Api} from '../http/api';
-import {addAccount, changeAccount, listAccounts} from './accounts';
-import {currentView, readStoreAccount} from './storeAccount';
+import {
+  addAccount,
+  changeAccount,
+  deleteAccount,
+  listAccounts,
+} from './accounts';
+import {readStoreAccount, viewFor} from './storeAccount';
 import {linkAccount, unlinkAccount} from './linking';
 import {listShops, markSeen} from './shopList';
 
@@ -74,8 +79,9 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
       schema: {summary: 'One account', params, response},
     },
     async ({caller, params: {id}}) =>
-      currentView(
+      viewFor(
         runtime,
+        caller,
         permit(caller, await readStoreAccount(runtime.db, id)),
       ),
   );
@@ -92,6 +98,22 @@ export function accountRoutes(api: Api, runtime: Runtime): void {
       },
     },
     ({caller, params: {id}, body}) => changeAccount(runtime, caller, id, body),
+  );
+
+  api.delete(
+    '/accounts/:id',
+    {
+      config: {action: 'account.delete'},
+      schema: {
+        summary: 'Delete a customer who has never had an entry',
+        params,
+        response: NO_CONTENT,
+      },
+    },
+    async ({caller, params: {id}}, reply) => {
+      await deleteAccount(runtime, caller, id);
+      return reply.code(204).send();
+    },
   );
 
   api.delete(

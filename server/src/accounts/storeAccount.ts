@@ -1,13 +1,18 @@
 import {
   accountFigures,
+  denialOf,
+  relationTo,
+  takingsFigures,
   toAmount,
   type Account,
   type Parties,
 } from '@credit-book/core';
 import type {Kysely} from 'kysely';
 import {batchedLookup} from '../batched';
+import {newStamp} from '../book/stamp';
 import type {Runtime} from '../runtime';
 import type {Queryable, Transaction} from '../db/database';
+import {fromJson} from '../db/json';
 import {memoized, query} from '../db/query';
 import type {AccountRow, Instant, StoreRow, Tables} from '../db/schema';
 import {isoOf} from '../iso';
@@ -21,6 +26,7 @@ import {
   standingOn,
   type Calendar,
 } from './standing';
+import {recountTakings} from './takings';
 
 /** An account with what it needs of its store. */
 export type StoreAccount = AccountRow &
@@ -87,6 +93,8 @@ export async function lockAccounts(
     const today = dayAt(account, now);
     if (isJump(account.asOf, today)) {
       if (await followClock(tx, account, now)) {
+        account.takings = await recountTakings(tx, account);
+        account.stamp = newStamp();
         // At once, since its entries have moved and the caller may save nothing.
         await saveAccounts(runtime, tx, [account], DATED_COLUMNS);
         continue;
@@ -114,6 +122,7 @@ export function revise(
   news: readonly News[] = [],
 ): void {
   account.revision++;
+  account.stamp = newStamp();
   addNews(account, news);
 }
 
@@ -121,8 +130,10 @@ const LEDGER_COLUMNS = [
   'writtenOff',
   'openQuestions',
   'latestAt',
+  'takings',
   'news',
   'revision',
+  'stamp',
 ] as const;
 
 /** Writes the figures and any other `columns`, and tells both sides after the commit. */
@@ -140,7 +151,7 @@ export async function saveAccounts(
   for (const account of changed) runtime.events.accountChanged(tx, account);
 }
 
-/** As it stands now, whether or not the daily job has reached it. */
+/** As it stands now, whether or not the daily job has reached it. Its customer may see all of this. */
 export function accountView(
   account: AccountRow,
   store: Calendar & Pick<StoreRow, 'currency'>,
@@ -160,12 +171,30 @@ export function accountView(
     ...accountFigures(standing, account.creditLimit, account.dueDay),
     writtenOff: toAmount(account.writtenOff),
     openQuestions: account.openQuestions,
+    ...takingsFigures(fromJson(account.takings), standing.asOf),
+    lastEntryAt: account.latestAt ? isoOf(account.latestAt) : null,
     status: account.status,
     revision: account.revision,
+    stamp: account.stamp,
     createdAt: isoOf(account.createdAt),
   };
 }
 
+export const shopView: typeof accountView = (account, store, now) =>
+  Object.assign(accountView(account, store, now), {
+    privateNote: account.privateNote,
+  });
+
+/** For the shop. A reply that a customer can get goes through `viewFor`. */
 export function currentView(runtime: Runtime, account: StoreAccount): Account {
-  return accountView(account, account, runtime.now());
+  return shopView(account, account, runtime.now());
+}
+
+export function viewFor(
+  runtime: Runtime,
+  {userId}: {userId: string},
+  account: StoreAccount,
+): Account {
+  const denied = denialOf('account.readNote', relationTo(account, userId));
+  return (denied ? accountView : shopView)(account, account, runtime.now());
 }

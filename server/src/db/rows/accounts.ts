@@ -5,6 +5,7 @@ import type {
   DueTerm,
   Fils,
   Standing,
+  Takings,
   UntoldKind,
 } from '@credit-book/core';
 import type {Tally} from '../../accounts/tally';
@@ -21,6 +22,7 @@ export interface AccountRow {
   /** The user whose profile gave the name, for as long as it is unchanged. */
   nameFromUserId: string | null;
   phoneFromUserId: string | null;
+  privateNote: string;
   creditLimit: Fils;
   dueDay: number;
   dueTerms: Json<DueTerm[]>;
@@ -31,6 +33,7 @@ export interface AccountRow {
   arrears: Json<Standing['arrears']>;
   penalty: number;
   tally: Json<Tally>;
+  takings: Json<Takings>;
   writtenOff: Fils;
   openQuestions: number;
   /** No entry's `occurredAt` is later, so one of today from then on is the ledger's last. */
@@ -38,5 +41,6 @@ export interface AccountRow {
   /** Format 1 stored each kind's name and no more. */
   news: Json<(AccountChangeNote | UntoldKind)[]>;
   revision: number;
+  stamp: number;
   createdAt: Instant;
 }
