@@ -52,7 +52,7 @@ export const accountChangeNote = z.discriminatedUnion('kind', [
 export type AccountChangeNote = z.infer<typeof accountChangeNote>;
 
 /** One row of a customer's list. */
-export const shopAccountReply = accountReply.extend({
+export const shopAccountReply = accountReply.omit({privateNote: true}).extend({
   /** A closed store has its currency and zone; the rest is blank. */
   store: publicStoreReply.extend({
     payMode: z.enum(PAY_MODES),

@@ -14,6 +14,7 @@ import {
   readStoreAccount,
   type StoreAccount,
 } from '../accounts/storeAccount';
+import {addTakings} from '../accounts/takings';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow} from '../db/schema';
 import {Refusal} from '../errors';
@@ -188,7 +189,8 @@ export function reverseEntry(
     const reversal = reversalOf(entry, account, request, caller, runtime.now());
     await tx.insertAll('entries', [reversal]);
     await placeEntries(tx, account, [reversal]);
-    await tx.updateAll('accounts', ['latestAt'], [account]);
+    addTakings(account, reversal);
+    await tx.updateAll('accounts', ['latestAt', 'takings'], [account]);
     if (replacement)
       await postReplacement(runtime, tx, caller, entry, replacement);
     return correctionOf(runtime, tx, reversed, true);

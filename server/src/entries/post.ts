@@ -22,6 +22,7 @@ import {
 } from '../accounts/storeAccount';
 import {addNews, entryNews} from '../accounts/news';
 import {dayAt, takeIn} from '../accounts/standing';
+import {addTakings} from '../accounts/takings';
 import type {Runtime} from '../runtime';
 import type {Transaction} from '../db/database';
 import {flag, type EntryRow, type Instant} from '../db/schema';
@@ -142,6 +143,7 @@ function admit(
   } satisfies Partial<EntryRow>);
   account.runningBalance = balance;
   account.writtenOff += writtenOffBy(entry);
+  if (!entry.isTest) addTakings(account, entry);
   account.added.push(entry);
   addNews(account, entryNews(entry));
   return entry;

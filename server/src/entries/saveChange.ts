@@ -8,6 +8,7 @@ import {
   saveAccounts,
   type StoreAccount,
 } from '../accounts/storeAccount';
+import {addTakings} from '../accounts/takings';
 import type {Transaction} from '../db/database';
 import type {EntryRow} from '../db/schema';
 import {Refusal} from '../errors';
@@ -74,8 +75,10 @@ export async function saveChange(
     await takeIn(tx, account, [change]);
     account.writtenOff += writtenOffBy({...change, kind: entry.kind});
     // A reversed entry still stands on its own day, so no earlier balance changes.
-    if (entry.reversedById === null)
+    if (entry.reversedById === null) {
+      addTakings(account, {...change, kind: entry.kind});
       await rebalance(tx, account, entry.day, [entry]);
+    }
   }
   revise(account, [...entryNews(entry, before), ...outcome]);
   await saveAccounts(runtime, tx, [account]);

@@ -20,6 +20,7 @@ export const PERSON_COLUMNS = [
   'nameFromUserId',
   'phone',
   'phoneFromUserId',
+  'privateNote',
 ] as const;
 
 // A union, so that each column's own index is used.
@@ -97,6 +98,7 @@ function anonymise(account: StoreAccount): void {
     nameFromUserId: null,
     phone: null,
     phoneFromUserId: null,
+    privateNote: '',
     news: toJson([]),
   } satisfies Partial<StoreAccount>);
 }

@@ -138,6 +138,7 @@ export async function clearAccounts(
       nameFromUserId: null,
       phone: null,
       phoneFromUserId: null,
+      privateNote: '',
       news: toJson([]),
     } satisfies Partial<typeof account>);
     revise(account);

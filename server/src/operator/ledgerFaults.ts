@@ -1,5 +1,7 @@
-import {OPPOSITE, toAmount, writtenOffBy} from '@credit-book/core';
+import {OPPOSITE, takingsOn, toAmount, writtenOffBy} from '@credit-book/core';
+import {recountTakings} from '../accounts/takings';
 import type {Queryable} from '../db/database';
+import {fromJson, toJson} from '../db/json';
 import {query} from '../db/query';
 import type {AccountRow} from '../db/schema';
 import {wrongBalances} from '../entries/runningBalance';
@@ -47,6 +49,11 @@ export async function ledgerFault(
   const open = entries.filter(entry => entry.openSince !== null).length;
   if (writtenOff !== account.writtenOff || open !== account.openQuestions) {
     return `Account ${account.id}: it stores ${toAmount(account.writtenOff)} written off and ${account.openQuestions} open questions; its entries give ${toAmount(writtenOff)} and ${open}.`;
+  }
+
+  const takings = takingsOn(fromJson(account.takings), account.asOf);
+  if (toJson(takings) !== (await recountTakings(db, account))) {
+    return `Account ${account.id}: what it stores as given and collected on ${account.asOf} is not what its entries give.`;
   }
 
   const [wrong] = await wrongBalances(db, account, '');

@@ -96,6 +96,7 @@ const TABLE: Row[] = [
   {route: 'POST /accounts/link', statuses: theOwner(200), about: s => ({body: {qrToken: s.customer.user.qrToken, accountId: s.account.id, confirm: true}})},
   {route: 'GET /accounts/:id', statuses: bothSides, about: account()},
   {route: 'PATCH /accounts/:id', statuses: theOwner(200), about: account('', {creditLimit: '900'})},
+  {route: 'DELETE /accounts/:id', statuses: theOwner(409), about: account()},
   {route: 'DELETE /accounts/:id/link', statuses: bothSides, about: account('/link')},
   {route: 'POST /accounts/:id/seen', statuses: theCustomer(204), about: account('/seen', {revision: 99})},
   {route: 'GET /accounts/:id/entries', statuses: bothSides, about: account('/entries')},
