@@ -6,15 +6,15 @@ import {vi} from 'vitest';
 import {ApiError} from '@/services/http/ApiError';
 import {authorised} from '@/services/http/authorised';
 import {httpRepository} from '@/services/http/httpRepository';
-import {shownAccount} from '@/services/outbox/contents';
 import {createOutbox, type Outbox} from '@/services/outbox/outbox';
+import {shownAccount, withUnsentCustomers} from '@/services/outbox/shown';
 import {
-  cachedAccount,
   customersKey,
   fetchCustomers,
   followCustomers,
 } from '@/services/queries/customers';
-import {keepPosting} from '@/services/queries/entries';
+import {keepEdit} from '@/services/queries/entries';
+import {outboxCache} from '@/services/queries/outboxCache';
 import {storeKey} from '@/services/queries/store';
 import {memoryCache} from '@/testing/memoryCache';
 import type {Scheduler} from './scheduler';
@@ -46,6 +46,8 @@ export interface Conditions {
 /** A phone or a browser: what its tabs share, and what outlives them. */
 export class Device {
   shelf = new Map<string, string>();
+  /** As much of the shelf as a power cut leaves. */
+  synced = new Map<string, string>();
   photos = new Map<string, {uri: string}>();
   /** Each customer list that it has cached. After a crash, any of them may be the one on disk. */
   savedLists: Account[][] = [];
@@ -89,9 +91,15 @@ export class Device {
     return reply;
   }
 
-  async deliverLateRequests() {
-    for (const request of this.lateRequests.splice(0))
-      await this.serve(request);
+  async deliverLateRequests(isDue = _request => true) {
+    const due = this.lateRequests.filter(isDue);
+    this.lateRequests = this.lateRequests.filter(each => !due.includes(each));
+    for (const request of due) await this.serve(request);
+  }
+
+  cutPower() {
+    this.tabs.forEach(tab => tab.crash());
+    this.shelf = new Map(this.synced);
   }
 }
 
@@ -136,10 +144,24 @@ export class Tab {
       exclusive: this.exclusive,
       shelf: {
         read: key => this.disk(() => JSON.parse(shelf.get(key) ?? 'null')),
-        write: (key, value) =>
-          this.disk(() => void shelf.set(key, JSON.stringify(value))),
-        remove: key => this.disk(() => void shelf.delete(key)),
+        keys: () => this.disk(() => [...shelf.keys()]),
+        readMany: keys =>
+          this.disk(() =>
+            Object.fromEntries(
+              keys.map(key => [key, JSON.parse(shelf.get(key) ?? 'null')]),
+            ),
+          ),
+        writeMany: values =>
+          this.disk(() => {
+            for (const [key, value] of Object.entries(values))
+              shelf.set(key, JSON.stringify(value));
+          }),
+        removeMany: keys =>
+          this.disk(() => keys.forEach(key => shelf.delete(key))),
       },
+      syncToDisk: () =>
+        scheduler.turn(this, () => void (device.synced = new Map(shelf))),
+      newId: randomUUID,
       photos: {
         keepPhoto: photo =>
           this.disk(() => {
@@ -170,10 +192,7 @@ export class Tab {
         now: () => device.now,
         after: (_ms, run) => scheduler.later(this, () => void run()),
       },
-      cache: {
-        account: id => cachedAccount(this.queries, id),
-        takeIn: posting => keepPosting(this.queries, posting),
-      },
+      cache: outboxCache(this.queries),
     });
     this.stop = this.outbox.start();
   }
@@ -185,13 +204,23 @@ export class Tab {
   /** What its screens show of an account. Nothing until it has read the outbox and a list. */
   shown(accountId: string) {
     const snapshot = this.outbox.snapshot();
-    const account = cachedAccount(this.queries, accountId);
-    if (!snapshot || snapshot.unreadable || !account) return undefined;
-    return shownAccount(
-      account,
-      snapshot.contents,
-      account.asOf,
-      this.device.store.timeZone,
+    const list = this.queries.getQueryData<Account[]>(customersKey);
+    if (!snapshot || snapshot.unreadable || !list) return undefined;
+    const {store} = this.device;
+    const account = withUnsentCustomers(list, this.items, store).find(
+      ({id}) => id === accountId,
+    );
+    return (
+      account &&
+      shownAccount(account, snapshot.contents, account.asOf, store.timeZone)
+    );
+  }
+
+  /** Edits go straight to the server, as on the Edit screen. */
+  async edit(entryId: string, change) {
+    await keepEdit(
+      this.queries,
+      await this.repository.changeEntry(entryId, change),
     );
   }
 
@@ -245,13 +274,14 @@ export class Tab {
       if (fault === 'late' || fault === 'dropped')
         return new ApiError('network');
       if (typeof fault === 'number') return new ApiError('unavailable', fault);
-      // A late request may be overtaken by anything but a later write of its own device.
-      if (request.method) await device.deliverLateRequests();
+      // Any late request may be overtaken, but for a token's refresh.
+      if (request.method)
+        await device.deliverLateRequests(({url}) => url === '/auth/refresh');
       const reply = await device.serve(request);
       if (fault === 'reply lost') return new ApiError('network');
       if (fault) return new ApiError('internal', 502);
       return reply.error
-        ? new ApiError(reply.error.code, reply.status)
+        ? new ApiError(reply.error.code, reply.status, reply.error)
         : reply.body;
     });
     await device.scheduler.turn(this, () => {});

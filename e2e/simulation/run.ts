@@ -1,22 +1,25 @@
 import {signedAmount, toAmount, toFils, type Entry} from '@credit-book/core';
 import type {TestServer} from '@credit-book/server/testing/testServer';
 import {expect} from 'vitest';
-import type {Fault, Tab} from './device';
+import {entryIn} from '@/services/outbox/contents';
+import type {Device, Fault, Tab} from './device';
+import {ownerActions} from './owner';
 import {randomFrom, Scheduler} from './scheduler';
-import {NOT_A_PHOTO, openShop, PHOTO} from './shop';
-import {checkEnd, checkScreen, POWERS, type Saved} from './truth';
+import {openShop} from './shop';
+import {checkEnd, checkRest, checkScreen, isOf, type Saved} from './truth';
 
 const FAULTS: Fault[] = [
   'dropped',
   'reply lost',
   'reply lost',
   'late',
+  'late',
   'done, then 502',
   408,
   429,
   503,
 ];
-const STEPS = 700;
+const STEPS = 900;
 /** About one charge in five is over it. */
 const LIMIT = toAmount(2 * 5 ** 12);
 
@@ -28,13 +31,40 @@ export async function simulate(
 ) {
   const random = randomFrom(seed);
   const scheduler = new Scheduler(random);
-  let faultOdds = random.pick([0.1, 0.3, 0.6]);
-  let diskOdds = random.pick([0, 0.01, 0.05]);
-  const saved: Saved[] = [];
-  const stored: string[] = [];
-  const posted: string[] = [];
+  let faultOdds = random.pick([0.1, 0.3, 0.5]);
+  let diskOdds = random.pick([0, 0.01, 0.03]);
+  const stored: Saved[] = [];
+  const posted: Saved[] = [];
+
+  /** Notes what a request has done to the book, and tells some of the tabs. */
+  function onServed({method, url, data}, status: number) {
+    if (status === 401) count('401s');
+    const [, subject, id, verb] = url.split('/');
+    if (!method || status >= 300 || !['entries', 'accounts'].includes(subject))
+      return;
+    if (status === 200 && method === 'POST') count('repeats answered');
+    const target = owner.saved.find(({input}) => input.id === id);
+    if (target && (verb || method === 'DELETE')) target.removed = true;
+    const made = subject === 'entries' && (id ? data?.replacement : data);
+    if (made && status === 201) {
+      const entry = owner.saved.find(each => isOf(each, made));
+      entry.postedTo = made.accountId;
+      posted.push(entry);
+      count('entries posted');
+    }
+    const changed =
+      subject === 'accounts' ? [data.id] : [made?.accountId, target?.postedTo];
+    for (const accountId of changed.filter(Boolean))
+      for (const tab of tabs())
+        if (random.chance(0.6))
+          scheduler.later(
+            tab,
+            () => void tab.follow({storeId: shop.store.id, accountId}),
+          );
+  }
 
   const shop = await openShop(server, scheduler, {
+    onServed,
     fault() {
       if (!random.chance(faultOdds)) return undefined;
       count('network faults');
@@ -45,114 +75,34 @@ export async function simulate(
       if (fails) count('storage faults');
       return fails;
     },
-    onServed({url, data}, status) {
-      if (status === 401) count('401s');
-      if (url !== '/entries') return;
-      if (status === 200) count('repeats answered');
-      if (status !== 201) return;
-      posted.push(data.id);
-      const event = {storeId: shop.store.id, accountId: data.accountId};
-      for (const tab of tabs())
-        if (random.chance(0.6))
-          scheduler.later(tab, () => void tab.follow(event));
-    },
   });
   const accounts = [
-    await shop.owner.addAccount({creditLimit: LIMIT}),
-    await shop.owner.addAccount({creditLimit: LIMIT}),
+    await shop.owner.addAccount({creditLimit: LIMIT, phone: '5000 0002'}),
+    await shop.owner.addAccount({creditLimit: LIMIT, name: 'Another'}),
   ];
-  const unused = new Map(accounts.map(({id}) => [id, [...POWERS]]));
+  const owner = ownerActions(shop, accounts, random, count);
   const devices = [await shop.newDevice(), await shop.newDevice()];
   const tabs = () => devices.flatMap(device => device.tabs);
   for (const device of devices) device.savedLists.push(accounts);
   [devices[0], devices[1], devices[1]].forEach(device => device.open(accounts));
 
-  function freshAmount(accountId: string) {
-    const amounts = unused.get(accountId);
-    return amounts.splice(random.below(amounts.length), 1)[0];
-  }
-
-  /** While a call is under way it may or may not take effect. Its answer settles which. */
-  function attempt(
-    entry: Saved,
-    outcomes: number[],
-    call: Promise<boolean | void>,
-  ) {
-    const before = entry.outcomes;
-    Object.assign(entry, {outcomes: [...before, ...outcomes], busy: true});
-    void call
-      .catch(() => false)
-      .then(done =>
-        Object.assign(entry, {
-          outcomes: done === false ? before : outcomes,
-          busy: false,
-        }),
-      );
-  }
-
-  function save(tab: Tab) {
-    const account = random.pick(accounts);
-    const amount = tab.shown(account.id) && freshAmount(account.id);
-    if (!amount) return;
-    const photo = random.pick([
-      null,
-      null,
-      null,
-      null,
-      null,
-      null,
-      PHOTO,
-      PHOTO,
-      NOT_A_PHOTO,
-    ]);
-    const type = random.chance(0.7) ? 'charge' : 'payment';
-    const input = shop.input(account, type, toAmount(amount), {photo});
-    const entry: Saved = {
-      id: input.id,
-      accountId: account.id,
-      type,
-      device: tab.device,
-      amounts: [amount],
-      outcomes: [0],
-      needsPhoto: photo === PHOTO,
-      knownTo: new WeakSet(),
-      mayBeLate: false,
-      busy: false,
-    };
-    saved.push(entry);
-    attempt(entry, [amount], tab.outbox.save(input));
-  }
-
-  /** Tries any item that the tab shows, also one that the screen would not offer. */
-  function fix(tab: Tab) {
-    const item = random.pick(tab.items);
-    const entry = saved.find(({id}) => id === item?.id);
-    if (!entry || entry.busy) return;
-    entry.mayBeLate = true;
-    count('fixes and discards');
-    if (random.chance(0.25))
-      return attempt(entry, [0], tab.outbox.discard(entry.id));
-    const amount = random.chance(0.4) && freshAmount(entry.accountId);
-    if (amount) entry.amounts.push(amount);
-    const change = amount
-      ? {amount: toAmount(amount)}
-      : {overLimitConfirmed: true, photo: entry.needsPhoto ? PHOTO : null};
-    attempt(
-      entry,
-      amount ? [amount] : entry.outcomes,
-      tab.outbox.amend(entry.id, change),
-    );
+  function reopen(device: Device) {
+    const next = device.open(random.pick([...device.savedLists, undefined]));
+    for (const entry of stored)
+      if (entry.device === device) entry.knownTo.add(next);
+    void next.refetch();
   }
 
   function restart(tab: Tab) {
     count('restarts');
     tab.crash();
-    const {device} = tab;
-    const next = device.open(random.pick([...device.savedLists, undefined]));
-    for (const entry of saved)
-      if (entry.device === device && stored.includes(entry.id))
-        entry.knownTo.add(next);
-    void next.refetch();
+    reopen(tab.device);
+  }
+
+  function cutPower() {
+    count('power cuts');
+    devices[0].cutPower();
+    reopen(devices[0]);
   }
 
   const archiveOrRestore = () =>
@@ -163,27 +113,41 @@ export async function simulate(
   /** Not within a request, where a 401 straight after a refresh rightly ends the session. */
   function expireTokens() {
     if (tabs().every(tab => tab.requestsUnderWay === 0))
-      server.clock.advance({minutes: 61});
+      server.clock.advance({minutes: random.pick([61, 61, 61, 600])});
   }
 
   const ACTIONS: [number, (tab: Tab) => unknown][] = [
-    [0.035, save],
-    [0.02, fix],
-    [0.01, restart],
-    [0.01, tab => void tab.refetch()],
-    [0.01, tab => void tab.outbox.sendNow()],
-    [0.02, tab => tab.device.deliverLateRequests()],
-    [0.02, expireTokens],
+    [0.025, owner.save],
+    [0.003, owner.addCustomer],
+    [0.01, owner.correct],
+    [0.003, owner.edit],
+    [0.02, owner.fix],
+    [0.006, restart],
+    [0.002, cutPower],
+    [0.008, tab => void tab.refetch()],
+    [0.008, tab => void tab.outbox.sendNow()],
+    [0.008, tab => tab.device.deliverLateRequests()],
+    [0.015, expireTokens],
     [0.003, archiveOrRestore],
   ];
 
+  const seen = new WeakSet();
   function look() {
-    for (const device of devices)
-      for (const text of device.shelf.values())
-        for (const {id} of saved)
-          if (!stored.includes(id) && text.includes(id)) stored.push(id);
+    for (const {items} of tabs().filter(tab => !seen.has(tab.items))) {
+      seen.add(items);
+      for (const item of items) {
+        const entry = owner.saved.find(each => isOf(each, entryIn(item)));
+        if (entry && !stored.includes(entry)) stored.push(entry);
+        if (entry && item.state === 'parked') entry.mayBeLate = true;
+        if (!item.stray) continue;
+        const target = owner.saved.find(
+          ({input}) => input.id === item.payload.entry?.id,
+        );
+        for (const each of [entry, target]) if (each) each.strayed = true;
+      }
+    }
     for (const tab of tabs())
-      for (const {id} of accounts) checkScreen(tab, id, saved, posted);
+      for (const customer of owner.customers) checkScreen(tab, customer);
   }
 
   for (let step = 0; step < STEPS; step++) {
@@ -196,6 +160,7 @@ export async function simulate(
   // Once the faults stop, everything must go by itself.
   faultOdds = diskOdds = 0;
   await scheduler.runUntil(() => false, look);
+  for (const device of devices) await device.deliverLateRequests();
   for (const tab of tabs()) {
     void tab.refetch();
     void tab.outbox.tidy();
@@ -203,15 +168,24 @@ export async function simulate(
   await scheduler.runUntil(() => false, look);
 
   const history = await shop.owner.list<Entry>('/history');
-  saved.forEach(entry => checkEnd(entry, history));
-  expect(history.map(({id}) => id).sort()).toEqual([...posted].sort());
+  const standing = history.filter(
+    entry => !entry.reversedById && !entry.reversesId,
+  );
+  owner.allowForDiscards();
+  owner.saved.forEach(entry => checkEnd(entry, standing));
+  expect(
+    standing.filter(entry => !posted.some(each => isOf(each, entry))),
+  ).toEqual([]);
   for (const device of devices) {
-    const inTurn = id =>
-      posted.includes(id) &&
-      saved.some(
-        entry => entry.id === id && entry.device === device && !entry.mayBeLate,
-      );
-    expect(posted.filter(inTurn)).toEqual(stored.filter(inTurn));
+    checkRest(device);
+    const inTurn = (entries: Saved[]) =>
+      entries
+        .filter(each => each.postedTo && each.device === device)
+        .filter(each => !each.mayBeLate)
+        .map(({input}) => input.id);
+    expect(inTurn(posted)).toEqual(inTurn(stored));
+    for (const item of device.tabs[0].items)
+      if (item.state === 'parked') count('commands left parked');
   }
   for (const {id} of accounts) {
     const sum = history
@@ -221,16 +195,16 @@ export async function simulate(
           total + signedAmount({type, amount: toFils(amount)}),
         0,
       );
-    const balances = [
+    // A correction that waits for a refused customer still counts on its own device.
+    const atRest = tabs().filter(
+      tab => !tab.items.some(item => item.kind === 'correction' && item.state === 'queued'),
+    );
+    for (const account of [
       await shop.owner.account({id}),
-      ...tabs().map(tab => tab.shown(id)),
-    ].map(account => account.balance);
-    expect(balances).toEqual(Array(4).fill(toAmount(sum)));
+      ...atRest.map(tab => tab.shown(id)),
+    ])
+      expect(account.balance).toBe(toAmount(sum));
   }
   expect(tabs().filter(tab => tab.signedOut)).toHaveLength(0);
-
-  posted.forEach(() => count('entries posted'));
-  devices.forEach(device =>
-    device.tabs[0].items.forEach(() => count('entries left parked')),
-  );
+  for (const entry of owner.saved) if (entry.strayed) count('strays');
 }

@@ -25,9 +25,11 @@ export async function openShop(
   const email = `${randomUUID()}@example.com`;
   const owner = new Person(server.url, await server.signIn(email));
   const store = await owner.saveStore();
+  const now = () => new Date(server.clock.now()).toISOString();
   return {
     owner,
     store,
+    now,
     async newDevice() {
       const {user, ...tokens} = await server.signIn(email);
       return new Device(
@@ -44,7 +46,7 @@ export async function openShop(
       amount,
       note: '',
       photo: null,
-      occurredAt: new Date(server.clock.now()).toISOString(),
+      occurredAt: now(),
       overLimitConfirmed: false,
       ...more,
     }),

@@ -1,8 +1,11 @@
 import {toFils, type Entry} from '@credit-book/core';
+import {entryIn, isCounted, needsOf} from '@/services/outbox/contents';
+import type {OutboxItem} from '@/services/outbox/format';
+import type {EntryInput} from '@/services/outbox/inputs';
 import type {Device, Tab} from './device';
 
 /**
- * Each amount on an account is a different power of five. A balance written in base five
+ * Each amount of a customer is a different power of five. A balance written in base five
  * with the digits -2 to 2 then says how many times it counts each one.
  */
 export const POWERS = Array.from({length: 16}, (_, power) => 5 ** power);
@@ -18,78 +21,136 @@ function timesCounted(balance: number) {
   );
 }
 
-/** What the owner did with one entry, known from the outbox's answers alone. */
+/** One person. They have a second account if they were added again. */
+export interface Customer {
+  accountIds: string[];
+  unused: number[];
+  saved: Saved[];
+}
+
+/** What the owner did with one entry, known from the outbox's answers and the server's statuses. */
 export interface Saved {
-  id: string;
-  accountId: string;
-  type: 'charge' | 'payment';
+  input: EntryInput;
+  customer: Customer;
   device: Device;
   /** Every amount that it has had. */
   amounts: number[];
   /** How it may end: with an amount, or as 0 for gone. More than one only if a crash cut a call short. */
   outcomes: number[];
   needsPhoto: boolean;
-  /** Tabs that have read the outbox since it was stored. */
+  /** Tabs that have seen it in the outbox, and that have seen its correction there. */
   knownTo: WeakSet<Tab>;
-  /** Set once it was refused or changed, after which it may be overtaken. */
-  mayBeLate: boolean;
-  busy: boolean;
+  correctionKnownTo: WeakSet<Tab>;
+  /** The account that the server put it in. */
+  postedTo?: string;
+  /** The server has deleted or reversed it. */
+  removed?: boolean;
+  /** The owner has tried to take it out. */
+  unwanted?: boolean;
+  replaces?: Saved;
+  /** It was refused while a request of it could still land. */
+  strayed?: boolean;
+  /** Set once it was refused, changed or held up, after which it may be overtaken. */
+  mayBeLate?: boolean;
+  busy?: boolean;
 }
 
 function check(holds: boolean, fault: string, entry?: Saved) {
-  if (!holds)
-    throw new Error(
-      `${fault} ${entry ? JSON.stringify({...entry, device: undefined}) : ''}`,
-    );
+  if (holds) return;
+  const {customer: _c, device, replaces: _r, ...told} = entry ?? {};
+  const items = device?.tabs[0].items;
+  throw new Error(`${fault} ${JSON.stringify({...told, items})}`);
 }
 
-export function checkScreen(
-  tab: Tab,
-  accountId: string,
-  saved: Saved[],
-  posted: string[],
+/** By amount, since the outbox may give an entry a new id. */
+export function isOf(
+  saved: Saved,
+  entry: Pick<Entry, 'accountId' | 'amount'> | null,
 ) {
-  const shown = tab.shown(accountId);
-  if (!shown) return;
-  const times = timesCounted(toFils(shown.balance));
-  for (const entry of saved.filter(each => each.accountId === accountId)) {
-    const sign = entry.type === 'charge' ? 1 : -1;
+  return (
+    entry !== null &&
+    saved.customer.accountIds.includes(entry.accountId) &&
+    saved.amounts.includes(toFils(entry.amount))
+  );
+}
+
+const corrects = (item: OutboxItem, {input}: Saved) =>
+  item.kind === 'correction' && item.payload.entry.id === input.id;
+
+export function checkScreen(tab: Tab, {accountIds, saved}: Customer) {
+  const shown = accountIds.flatMap(id => tab.shown(id) ?? []);
+  if (shown.length === 0) return;
+  const times = timesCounted(
+    shown.reduce((sum, {balance}) => sum + toFils(balance), 0),
+  );
+  for (const entry of saved) {
+    const sign = entry.input.type === 'charge' ? 1 : -1;
     const counts = entry.amounts.map(amount => sign * times.get(amount));
     const count = counts.reduce((sum, each) => sum + each);
     entry.amounts.forEach(amount => times.delete(amount));
     check(
       counts.every(each => each >= 0) && count <= 1,
-      'Counted twice:',
+      `Counted ${counts} times:`,
       entry,
     );
 
-    const item = tab.items.find(({id}) => id === entry.id);
+    const item = tab.items.find(each => isOf(entry, entryIn(each)));
+    const correction = tab.items.find(each => corrects(each, entry));
     if (item) entry.knownTo.add(tab);
-    if (item?.state === 'parked') entry.mayBeLate = true;
-    const pending = item && item.state !== 'parked';
-    const isPosted = posted.includes(entry.id);
-    if (pending || (!item && isPosted && entry.knownTo.has(tab)))
+    if (correction) entry.correctionKnownTo.add(tab);
+    const counted = item && isCounted(item);
+    const home = item ? entryIn(item).accountId : entry.postedTo;
+    const sent = !item && entry.postedTo && entry.knownTo.has(tab);
+    const takenOut = correction
+      ? isCounted(correction)
+      : entry.removed && !entry.strayed && entry.correctionKnownTo.has(tab);
+    if (takenOut) check(count === 0, 'Counted though taken out:', entry);
+    else if (
+      (counted || (sent && !entry.unwanted)) &&
+      shown.some(({id}) => id === home)
+    )
       check(count === 1, 'Left out of a balance:', entry);
-    if (!pending && !isPosted)
+    if (!counted && !entry.postedTo)
       check(count === 0, 'Counted though neither pending nor posted:', entry);
   }
   check(
     [...times.values()].every(count => count === 0),
-    `Nobody saved part of ${shown.balance}`,
+    `Nobody saved part of ${shown.map(({balance}) => balance)}`,
   );
 }
 
-export function checkEnd(entry: Saved, ledger: Entry[]) {
-  const posted = ledger.filter(({id}) => id === entry.id);
-  const items = entry.device.tabs[0].items.filter(({id}) => id === entry.id);
-  check(posted.length + items.length <= 1, 'In two places:', entry);
+/** `standing` is every entry that is neither deleted, reversed nor a reversal. */
+export function checkEnd(entry: Saved, standing: Entry[]) {
+  const posted = standing.filter(each => isOf(entry, each));
+  const {items} = entry.device.tabs[0];
+  const left = items.filter(item => isOf(entry, entryIn(item)));
   check(
-    items.every(item => item.state === 'parked' && item.lastError),
-    'Neither sent nor parked:',
+    posted.length + left.filter(item => !item.stray).length <= 1,
+    'In two places:',
     entry,
   );
-  const amount = toFils(posted[0]?.amount ?? items[0]?.payload.amount ?? '0');
-  check(entry.outcomes.includes(amount), `Ended as ${amount}:`, entry);
+  const amount = toFils(
+    (left[0] ? entryIn(left[0]) : posted[0])?.amount ?? '0',
+  );
+  const stays =
+    items.some(item => corrects(item, entry)) ||
+    // A stray can land after even its deletion was answered.
+    (entry.unwanted && entry.strayed);
+  check(stays || entry.outcomes.includes(amount), `Ended as ${amount}:`, entry);
   if (posted[0] && entry.needsPhoto)
     check(posted[0].photoKey !== null, 'Lost its photo:', entry);
+  const {replaces} = entry;
+  if (replaces?.postedTo && !replaces.strayed)
+    check(!entry.postedTo || replaces.removed, 'Half a correction:', entry);
+}
+
+/** All that is left has been refused, or waits for something that is left. */
+export function checkRest({tabs: [{items}]}: Device) {
+  for (const item of items)
+    check(
+      item.state === 'parked'
+        ? Boolean(item.lastError)
+        : items.some(other => needsOf(item).includes(other.id)),
+      `Neither sent nor parked: ${JSON.stringify(item)}`,
+    );
 }

@@ -69,6 +69,12 @@ export async function attempt(
   }
 
   async function takeRefusal(error: ApiError): Promise<void> {
+    // The waiting entries may join that ledger, which then needs a basis.
+    const existing = (error.details as {existing?: {id: string}}).existing;
+    if (existing) {
+      const accounts = [await repository.account(existing.id)];
+      await cache.takeIn({accounts, postings: []});
+    }
     const landed =
       first.kind === 'entry' &&
       first.stray &&

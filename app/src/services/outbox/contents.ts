@@ -128,9 +128,15 @@ export function timeOfNext(
 export function withCommand(contents: Contents, command: Command): Contents {
   if (findItem(contents, command.id)) return contents;
   const position = (contents.items.at(-1)?.position ?? -1) + 1;
+  // Figures that may not hold an entry cannot have it taken out.
+  const stray =
+    command.kind === 'correction' &&
+    contents.items.some(
+      item => item.stray && entryIn(item)?.id === command.payload.entry.id,
+    );
   return {
     ...contents,
-    items: [...contents.items, {...command, ...FRESH, position}],
+    items: [...contents.items, {...command, ...FRESH, position, stray}],
     lastSavedAt: command.payload.occurredAt,
   };
 }

@@ -33,6 +33,7 @@ export interface OutboxPorts {
   repository: Pick<
     Repository,
     | 'user'
+    | 'account'
     | 'openAccount'
     | 'entry'
     | 'postEntry'
