@@ -40,7 +40,6 @@ export async function attempt(
   }
 
   async function claim(key: string | null): Promise<OutboxItem | undefined> {
-    if (unanswered && (!photo || photo.key)) return first;
     let claimed: OutboxItem | undefined;
     await change((item, contents) => {
       const uploaded = withPhotoKey(item, key);
@@ -70,9 +69,9 @@ export async function attempt(
 
   async function takeRefusal(error: ApiError): Promise<void> {
     // The waiting entries may join that ledger, which then needs a basis.
-    const existing = (error.details as {existing?: {id: string}}).existing;
-    if (existing) {
-      const accounts = [await repository.account(existing.id)];
+    const {existingId} = error.details;
+    if (existingId) {
+      const accounts = [await repository.account(existingId)];
       await cache.takeIn({accounts, postings: []});
     }
     const landed =

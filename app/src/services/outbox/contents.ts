@@ -140,5 +140,3 @@ export function withCommand(contents: Contents, command: Command): Contents {
     lastSavedAt: command.payload.occurredAt,
   };
 }
-
-export {shownAccount} from './shown';

@@ -87,9 +87,8 @@ const figures = z.object({
   nextDueDate: z.string(),
   writtenOff: z.string().optional(),
   lastEntryAt: z.string().nullable().optional(),
-  today: z
-    .object({day: z.string(), given: z.string(), collected: z.string()})
-    .optional(),
+  givenToday: z.string().optional(),
+  collectedToday: z.string().optional(),
 });
 
 export const storedBasis = z.object({figures, notedAt: z.number()});

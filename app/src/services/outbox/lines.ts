@@ -1,7 +1,7 @@
-import {dayIn, laterDay, OPPOSITE, type Entry} from '@credit-book/core';
+import {dayIn, OPPOSITE, type Entry} from '@credit-book/core';
 import {accountsOf, entryIn, isCounted} from './contents';
 import type {CorrectionItem, OutboxItem} from './format';
-import {dayOfEntry} from './shown';
+import {dayOfEntry, dayOfReversal} from './shown';
 
 type Links = Pick<Entry, 'deleted' | 'reversedById' | 'replacedById' | 'moved'>;
 
@@ -78,7 +78,7 @@ function linesOf(item: OutboxItem, timeZone: string): UnsentLine[] {
       kind: 'reversal',
       method: null,
       amount: entry.amount,
-      day: laterDay(dayIn(Date.parse(occurredAt), timeZone), entry.day),
+      day: dayOfReversal(item, timeZone),
       dayChosen: false,
       overLimit: false,
       hasPhoto: false,

@@ -33,8 +33,7 @@ export function afterRefusal(
   if (item.kind === 'correction' && code === 'edit_window_closed')
     return {...item, state: again, payload: {...item.payload, how: 'reverse'}};
   if (item.kind === 'customer') {
-    const existingId =
-      (details as {existing?: {id: string}}).existing?.id ?? null;
+    const existingId = details.existingId ?? null;
     return {...item, ...parked, payload: {...item.payload, existingId}};
   }
   return {...item, ...parked};

@@ -1,6 +1,7 @@
 import {
   accountFigures,
   dayIn,
+  laterDay,
   openStanding,
   projectAccount,
   toAmount,
@@ -11,20 +12,7 @@ import {
   type Store,
 } from '@credit-book/core';
 import {accountsOf, entryIn, isCounted} from './contents';
-import type {Contents, CustomerItem, EntryPayload, OutboxItem} from './format';
-
-export interface UnsentMovement extends PendingMovement {
-  /** Of the entry that is recorded or, with `undo`, taken out. */
-  id: string;
-  accountId: string;
-  kind: EntryPayload['kind'];
-  method: EntryPayload['method'];
-  undo: boolean;
-  /** It is taken out by a reversal. */
-  reversed: boolean;
-  /** When the command was saved. */
-  occurredAt: string;
-}
+import type {Contents, CustomerItem, CorrectionItem, Figures, OutboxItem} from './format';
 
 /** The day of the entry that an item records. */
 export function dayOfEntry(item: OutboxItem, timeZone: string): Day {
@@ -36,26 +24,33 @@ export function dayOfEntry(item: OutboxItem, timeZone: string): Day {
   );
 }
 
-/** What the items add to the figures. */
-export function movementsOf(
-  items: readonly OutboxItem[],
+export function dayOfReversal({payload}: CorrectionItem, timeZone: string): Day {
+  const saved = dayIn(Date.parse(payload.occurredAt), timeZone);
+  return laterDay(saved, payload.entry.day);
+}
+
+/** What an item adds to one account's figures. */
+function movementsOf(
+  item: OutboxItem,
+  accountId: string,
   timeZone: string,
-): UnsentMovement[] {
-  return items.filter(isCounted).flatMap(item => {
-    const entry = entryIn(item);
-    const out = item.kind === 'correction' && item.payload;
-    return [
-      out && {...out.entry, accountId: out.accountId, undo: true},
-      entry && {...entry, day: dayOfEntry(item, timeZone), undo: false},
-    ]
-      .filter(part => !!part)
-      .map(({id, accountId, type, kind, method, amount, day, undo}) => ({
-        ...{id, accountId, type, kind, method, day, undo},
-        amount: toFils(amount),
-        reversed: undo && out && out.how === 'reverse',
-        occurredAt: item.payload.occurredAt,
-      }));
-  });
+): PendingMovement[] {
+  const movements: PendingMovement[] = [];
+  if (item.kind === 'correction' && item.payload.accountId === accountId) {
+    const {entry, how} = item.payload;
+    movements.push({
+      ...entry,
+      amount: toFils(entry.amount),
+      undo: true,
+      ...(how === 'reverse' && {reversedOn: dayOfReversal(item, timeZone)}),
+    });
+  }
+  const entry = entryIn(item);
+  if (entry?.accountId === accountId) {
+    const day = dayOfEntry(item, timeZone);
+    movements.push({...entry, amount: toFils(entry.amount), day});
+  }
+  return movements;
 }
 
 const indexes = new WeakMap<OutboxItem[], Map<string, OutboxItem[]>>();
@@ -75,33 +70,35 @@ export function itemsOf(items: OutboxItem[], accountId: string): OutboxItem[] {
 function firstFigures(
   {payload}: CustomerItem,
   timeZone: string,
-): ReturnType<typeof accountFigures> & Pick<Account, 'writtenOff'> {
+): Required<Figures> {
   const day = dayIn(Date.parse(payload.occurredAt), timeZone);
   const limit = toFils(payload.creditLimit);
   return {
     ...accountFigures(openStanding(day), limit, payload.dueDay),
     writtenOff: toAmount(0),
+    givenToday: toAmount(0),
+    collectedToday: toAmount(0),
+    lastEntryAt: null,
+    revision: 0,
   };
 }
 
 type Shop = Pick<Store, 'id' | 'currency' | 'timeZone'>;
 
 function unsentAccount(item: CustomerItem, shop: Shop): Account {
-  const {name, phone, creditLimit, dueDay, occurredAt} = item.payload;
+  const {name, phone, privateNote, creditLimit, dueDay, occurredAt} = item.payload;
   return {
     id: item.id,
     storeId: shop.id,
     customerUserId: null,
     customerDeleted: false,
-    name,
-    phone,
+    ...{name, phone, privateNote},
     currency: shop.currency,
     creditLimit: toAmount(toFils(creditLimit)),
     dueDay,
     ...firstFigures(item, shop.timeZone),
     openQuestions: 0,
     status: 'active',
-    revision: 0,
     createdAt: occurredAt,
   };
 }
@@ -133,18 +130,17 @@ export function shownAccount(
   timeZone: string,
 ): Account {
   const own = itemsOf(items, account.id);
-  const pending = movementsOf(own, timeZone).filter(
-    ({accountId}) => accountId === account.id,
+  const counted = own.filter(isCounted);
+  const pending = counted.flatMap(item =>
+    movementsOf(item, account.id, timeZone),
   );
   const added = own.find(item => item.kind === 'customer');
   const basis =
-    bases[account.id]?.figures ??
-    (added && {...firstFigures(added, timeZone), revision: 0});
-  const fromBasis =
-    basis && (pending.length > 0 || basis.revision > account.revision);
-  return projectAccount(
-    fromBasis ? {...account, ...basis} : account,
-    today,
-    pending,
-  );
+    bases[account.id]?.figures ?? (added && firstFigures(added, timeZone));
+  if (pending.length === 0) {
+    const isNewer = basis && basis.revision > account.revision;
+    return projectAccount(isNewer ? {...account, ...basis} : account, today);
+  }
+  const lastEntryAt = counted.at(-1)?.payload.occurredAt ?? null;
+  return projectAccount({...account, ...basis, lastEntryAt}, today, pending);
 }
