@@ -37,7 +37,11 @@ test('a duplicate holds back only its own entries, which follow it to the existi
   await save('charge', '2', {accountId: again.id});
   await save('charge', '1');
   await rest();
-  expect(tab.items.map(({state}) => state)).toEqual(['parked', 'queued', 'queued']);
+  expect(tab.items.map(({state}) => state)).toEqual([
+    'parked',
+    'queued',
+    'queued',
+  ]);
   expect(await ledger()).toHaveLength(1);
   await finish(tab.outbox.joinExisting(again.id));
   expect(tab.shown(again.id)).toBeUndefined();
@@ -66,21 +70,24 @@ test.each([
   ['in doubt and then refused', DROP, '700'],
   ['posted', online, '7'],
   ['parked', online, '700'],
-])('Undo takes back, offline, an entry that is %s', async (_is, fault, amount) => {
-  const {scheduler, conditions, tab, account, record, finish, rest, ledger} =
-    await counter();
-  conditions.fault = fault;
-  const entry = await record('charge', amount);
-  await scheduler.runUntil(() => tab.items[0]?.tries === 2);
-  conditions.fault = offline;
-  await finish(tab.outbox.undo(entry));
-  await finish(tab.outbox.undo(entry));
-  expect(tab.shown(account.id).balance).toBe('0.000');
-  conditions.fault = online;
-  await rest();
-  expect([tab.items, await ledger()]).toEqual([[], []]);
-  expect(tab.shown(account.id).balance).toBe('0.000');
-});
+])(
+  'Undo takes back, offline, an entry that is %s',
+  async (_is, fault, amount) => {
+    const {scheduler, conditions, tab, account, record, finish, rest, ledger} =
+      await counter();
+    conditions.fault = fault;
+    const entry = await record('charge', amount);
+    await scheduler.runUntil(() => tab.items[0]?.tries === 2);
+    conditions.fault = offline;
+    await finish(tab.outbox.undo(entry));
+    await finish(tab.outbox.undo(entry));
+    expect(tab.shown(account.id).balance).toBe('0.000');
+    conditions.fault = online;
+    await rest();
+    expect([tab.items, await ledger()]).toEqual([[], []]);
+    expect(tab.shown(account.id).balance).toBe('0.000');
+  },
+);
 
 test('an Undo that arrives after the 24 hours reverses the entry', async () => {
   const {server, conditions, tab, record, finish, rest, ledger} =
@@ -92,7 +99,10 @@ test('an Undo that arrives after the 24 hours reverses the entry', async () => {
   server.clock.advance({days: 2});
   conditions.fault = online;
   await rest();
-  expect((await ledger()).map(({kind}) => kind)).toEqual(['purchase', 'reversal']);
+  expect((await ledger()).map(({kind}) => kind)).toEqual([
+    'purchase',
+    'reversal',
+  ]);
 });
 
 test('charge 80, charge 5 while uploads fail, delete the 80: 5 is owed', async () => {
@@ -102,7 +112,10 @@ test('charge 80, charge 5 while uploads fail, delete the 80: 5 is owed', async (
   conditions.fault = ({url}) => (url === '/media' ? 503 : undefined);
   await record('charge', '5', {photo: PHOTO});
   await finish(tab.outbox.undo(eighty));
-  expect(tab.shown(account.id)).toMatchObject({balance: '5.000', available: '95.000'});
+  expect(tab.shown(account.id)).toMatchObject({
+    balance: '5.000',
+    available: '95.000',
+  });
 });
 
 test.each(['delete', 'reverse'])(
@@ -110,7 +123,10 @@ test.each(['delete', 'reverse'])(
   async how => {
     const {shop, conditions, tab, account, save, finish, rest, ledger} =
       await counter();
-    const other = await shop.owner.addAccount({name: 'Other', creditLimit: '5'});
+    const other = await shop.owner.addAccount({
+      name: 'Other',
+      creditLimit: '5',
+    });
     await save('charge', '9');
     await rest();
     await finish(tab.refetch());

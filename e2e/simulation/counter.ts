@@ -15,7 +15,8 @@ export async function counter() {
   const conditions: Conditions = {
     fault: online,
     storageFails: () => false,
-    onServed: ({method, url}, status) => void (method && served.push(`${url} ${status}`)),
+    onServed: ({method, url}, status) =>
+      void (method && served.push(`${url} ${status}`)),
   };
   const shop = await openShop(server, scheduler, conditions);
   const account = await shop.owner.addAccount({phone: '5000 0002'});
@@ -57,4 +58,3 @@ export async function counter() {
       ).reverse(),
   };
 }
-

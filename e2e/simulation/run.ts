@@ -197,7 +197,10 @@ export async function simulate(
       );
     // A correction that waits for a refused customer still counts on its own device.
     const atRest = tabs().filter(
-      tab => !tab.items.some(item => item.kind === 'correction' && item.state === 'queued'),
+      tab =>
+        !tab.items.some(
+          item => item.kind === 'correction' && item.state === 'queued',
+        ),
     );
     for (const account of [
       await shop.owner.account({id}),

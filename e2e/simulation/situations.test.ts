@@ -196,7 +196,10 @@ test('an entry saved after the clock went back is listed after the earlier ones'
   server.clock.advance({days: 1});
   conditions.fault = online;
   await rest();
-  expect((await ledger()).map(({amount}) => amount)).toEqual(['1.000', '2.000']);
+  expect((await ledger()).map(({amount}) => amount)).toEqual([
+    '1.000',
+    '2.000',
+  ]);
 });
 
 /** A charge of 60 is parked over the limit, and its first request lands once there is room. */

@@ -48,13 +48,20 @@ test('an outbox stored in format 2 is shown and sent', async () => {
     id: '0b9f6a52-7c3d-4e1f-8a20-000000000000',
     ...{accountId: known.id, type: 'charge', amount: '40'},
   });
-  for (const [key, value] of Object.entries(JSON.parse(fixture('format-2.json'))))
-    device.shelf.set(`${device.credentials.userId}/${key}`, JSON.stringify(value));
+  for (const [key, value] of Object.entries(
+    JSON.parse(fixture('format-2.json')),
+  ))
+    device.shelf.set(
+      `${device.credentials.userId}/${key}`,
+      JSON.stringify(value),
+    );
   device.photos.set('receipt.jpeg', PHOTO);
   const later = device.open([await shop.owner.account(known)]);
   await finish(later.outbox.tidy());
   const balances = ['-10.000', '16.500'];
-  expect([known, added].map(({id}) => later.shown(id).balance)).toEqual(balances);
+  expect([known, added].map(({id}) => later.shown(id).balance)).toEqual(
+    balances,
+  );
   await rest();
   expect(later.items).toEqual([]);
   for (const [index, account] of [known, added].entries())

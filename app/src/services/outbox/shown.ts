@@ -12,7 +12,13 @@ import {
   type Store,
 } from '@credit-book/core';
 import {accountsOf, entryIn, isCounted} from './contents';
-import type {Contents, CustomerItem, CorrectionItem, Figures, OutboxItem} from './format';
+import type {
+  Contents,
+  CustomerItem,
+  CorrectionItem,
+  Figures,
+  OutboxItem,
+} from './format';
 
 /** The day of the entry that an item records. */
 export function dayOfEntry(item: OutboxItem, timeZone: string): Day {
@@ -24,7 +30,10 @@ export function dayOfEntry(item: OutboxItem, timeZone: string): Day {
   );
 }
 
-export function dayOfReversal({payload}: CorrectionItem, timeZone: string): Day {
+export function dayOfReversal(
+  {payload}: CorrectionItem,
+  timeZone: string,
+): Day {
   const saved = dayIn(Date.parse(payload.occurredAt), timeZone);
   return laterDay(saved, payload.entry.day);
 }
@@ -86,7 +95,8 @@ function firstFigures(
 type Shop = Pick<Store, 'id' | 'currency' | 'timeZone'>;
 
 function unsentAccount(item: CustomerItem, shop: Shop): Account {
-  const {name, phone, privateNote, creditLimit, dueDay, occurredAt} = item.payload;
+  const {name, phone, privateNote, creditLimit, dueDay, occurredAt} =
+    item.payload;
   return {
     id: item.id,
     storeId: shop.id,
