@@ -1,0 +1,40 @@
+import {
+  bookLedgersQuery,
+  bookLedgersReply,
+  bookPartsQuery,
+  bookPartsReply,
+} from '@credit-book/core';
+import type {Api} from '../http/api';
+import type {Runtime} from '../runtime';
+import {readNewestEntries} from './ledgers';
+import {readParts} from './parts';
+
+export function bookRoutes(api: Api, runtime: Runtime): void {
+  api.get(
+    '/book/parts',
+    {
+      config: {action: 'account.list'},
+      schema: {
+        summary: 'The store’s accounts in parts, to find those that changed',
+        querystring: bookPartsQuery,
+        response: {200: bookPartsReply},
+      },
+    },
+    ({caller, query}) => readParts(runtime, caller, query.prefixes),
+  );
+
+  api.get(
+    '/book/ledgers',
+    {
+      config: {action: 'store.readLedgers'},
+      schema: {
+        summary: 'The newest entries of several ledgers',
+        querystring: bookLedgersQuery,
+        response: {200: bookLedgersReply},
+      },
+    },
+    async ({caller, query}) => ({
+      ledgers: await readNewestEntries(runtime, caller, query.ids),
+    }),
+  );
+}
