@@ -12,6 +12,7 @@ import {NearbyShops} from '@/screens/customer/nearby/NearbyShops';
 import {MyQr} from '@/screens/customer/qr/MyQr';
 import {MyShops} from '@/screens/customer/shops/MyShops';
 import {Customers} from '@/screens/owner/customers/Customers';
+import {useHalfMadeResumed} from '@/screens/owner/entry/halfMade';
 import {History} from '@/screens/owner/history/History';
 import {StoreProfile} from '@/screens/owner/store/StoreProfile';
 import {Settings} from '@/screens/settings/Settings';
@@ -54,6 +55,7 @@ function useBarLook(): BottomTabNavigationOptions {
 
 export function OwnerTabs(): ReactNode {
   const {t} = useTranslation();
+  useHalfMadeResumed();
   return (
     <Tab.Navigator screenOptions={useBarLook()}>
       <Tab.Screen

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {AddCustomer} from '@/screens/owner/customers/AddCustomer';
+import {CorrectEntry} from '@/screens/owner/entry/CorrectEntry';
 import {EditEntry} from '@/screens/owner/entry/EditEntry';
 import {FixEntry} from '@/screens/owner/entry/FixEntry';
 import {RecordEntry} from '@/screens/owner/entry/RecordEntry';
@@ -40,14 +41,17 @@ export function ownerScreens(t: TFunction): ReactNode {
       <Stack.Screen
         name="RecordEntry"
         component={RecordEntry}
-        options={({route}) => ({
-          title: t(`owner.entry.new.${route.params.type}`),
-        })}
+        options={{title: ''}}
       />
       <Stack.Screen
         name="EditEntry"
         component={EditEntry}
-        options={{title: t('owner.entry.edit')}}
+        options={{title: ''}}
+      />
+      <Stack.Screen
+        name="CorrectEntry"
+        component={CorrectEntry}
+        options={{title: ''}}
       />
       <Stack.Screen
         name="Outbox"
@@ -57,7 +61,7 @@ export function ownerScreens(t: TFunction): ReactNode {
       <Stack.Screen
         name="FixEntry"
         component={FixEntry}
-        options={{title: t('owner.entry.edit')}}
+        options={{title: ''}}
       />
       <Stack.Screen
         name="Questions"
