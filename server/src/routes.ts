@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {accountRoutes} from './accounts/routes';
 import type {CodePost} from './auth/codes';
 import {authRoutes} from './auth/routes';
+import {bookRoutes} from './book/routes';
 import type {Runtime} from './runtime';
 import {healthCheck} from './db/health';
 import {entryRoutes} from './entries/routes';
@@ -43,6 +44,7 @@ export async function apiRoutes(
   accountRoutes(api, runtime);
   entryRoutes(api, runtime);
   questionRoutes(api, runtime);
+  bookRoutes(api, runtime);
   paymentRoutes(api, runtime);
   mediaRoutes(api, runtime);
   eventRoutes(api, runtime);
