@@ -12,14 +12,14 @@ scenes('statement', async ({world, open, snap, t, language}) => {
           'Rice, oil and baby milk',
           'I bought nothing that day',
         ];
-  const form = new FormData();
-  form.set('file', new Blob([await receipt()]), 'receipt.jpg');
-  const {key} = await pair.owner.call('POST', '/media', form);
   await pair.enter('charge', '40', {kind: 'opening', day: '2027-01-15'});
   const wrong = await pair.enter('charge', '50', {note: notes[0]});
   await world.passDays(3);
   await pair.reverse(wrong, {amount: '5', note: notes[0]});
   await pair.enter('payment', '0.5', {kind: 'write_off'});
+  const form = new FormData();
+  form.set('file', new Blob([await receipt()]), 'receipt.jpg');
+  const {key} = await pair.owner.call('POST', '/media', form);
   const asked = await pair.enter('charge', '12.75', {
     note: notes[1],
     photoKey: key,

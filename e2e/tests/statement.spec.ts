@@ -28,7 +28,7 @@ test('both sides read the same statement, with six entries on the first screen',
       /^7Payment by bank.*−10\.000Balance 40\.500$/,
       /^6Return.*−2\.000Balance 50\.500$/,
       /^5Rice and oilCharge.*\+12\.500Balance 52\.500$/,
-      /^15Old debtRecorded 5\sMarch.*\+40\.000Balance 40\.000$/,
+      /^15Old debtrecorded 5\sMarch.*\+40\.000Balance 40\.000$/,
     ]);
     await expect(side.shown('entry').last()).toBeInViewport({ratio: 1});
   }

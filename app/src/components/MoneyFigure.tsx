@@ -1,6 +1,6 @@
 import type {Amount, Currency, Fils} from '@credit-book/core';
 import type {ReactNode} from 'react';
-import {Text, type StyleProp, type TextStyle} from 'react-native';
+import {Text} from 'react-native';
 import {useFormat} from '@/context/Localisation';
 import type {Tone} from '@/theme/palette';
 import {isLargeText, textStyles, type TextKind} from '@/theme/textStyles';
@@ -13,7 +13,6 @@ interface Props {
   /** A card's headline, or the end of a row. */
   size?: 'headline' | 'row';
   tone?: Tone;
-  style?: StyleProp<TextStyle>;
   testID?: string;
 }
 
@@ -37,7 +36,6 @@ export function MoneyFigure({
   currency,
   size = 'headline',
   tone,
-  style,
   testID,
 }: Props): ReactNode {
   const format = useFormat();
@@ -52,13 +50,10 @@ export function MoneyFigure({
       kind={kind}
       tone={tone}
       testID={testID}
-      style={[
-        {
-          writingDirection: directionOf(text),
-          lineHeight: fontSize * 1.25,
-        },
-        style,
-      ]}>
+      style={{
+        writingDirection: directionOf(text),
+        lineHeight: fontSize * 1.25,
+      }}>
       <Text style={small}>{text.slice(0, at)}</Text>
       {dinars}
       <Text style={small}>{text.slice(at + dinars.length)}</Text>

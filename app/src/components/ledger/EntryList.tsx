@@ -145,7 +145,7 @@ export function EntryList({
           )
         }
         ListHeaderComponent={
-          <View style={styles.padded}>
+          <View style={[styles.padded, !header && styles.bare]}>
             {header}
             <StaleNotice query={query} of="entries" />
           </View>
@@ -184,5 +184,6 @@ const styles = StyleSheet.create({
     end: space.md,
   },
   padded: {gap: space.sm, padding: space.md, paddingBottom: space.sm},
+  bare: {paddingTop: 0},
   heading: {paddingHorizontal: space.xl, paddingBottom: space.xs},
 });

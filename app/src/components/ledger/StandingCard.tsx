@@ -64,7 +64,7 @@ export function StandingCard({
         <View style={[styles.figures, {borderColor: palette.line}]}>
           <Figure
             testID="limit"
-            label={t('book.creditLimit')}
+            label={t('book.short.limit')}
             value={money(account.creditLimit)}
           />
           <Figure
@@ -74,7 +74,7 @@ export function StandingCard({
           />
           <Figure
             testID="next-due"
-            label={t('book.nextDue')}
+            label={t('book.short.nextDue')}
             value={format.day(account.nextDueDate, account.asOf)}
           />
           <Figure

@@ -36,6 +36,7 @@ export const book = {
   available: 'المتاح',
   dueDay: 'يوم السداد',
   nextDue: 'موعد السداد القادم',
+  short: {limit: 'السقف', nextDue: 'موعد السداد'},
   pastDue: 'المتأخر',
   overdue: 'متأخر',
   score: 'التقييم',

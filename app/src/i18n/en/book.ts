@@ -46,6 +46,7 @@ export const book = {
   available: 'Available',
   dueDay: 'Due day',
   nextDue: 'Next due date',
+  short: {limit: 'Limit', nextDue: 'Next due'},
   pastDue: 'Past due',
   overdue: 'Overdue',
   score: 'Score',

@@ -2,7 +2,7 @@ export const entry = {
   comma: ', ',
   labelled: '{{label}} {{value}}',
   signed: {charge: '+{{amount}}', payment: '−{{amount}}'},
-  recordedOn: 'Recorded {{date}}',
+  recordedOn: 'recorded {{date}}',
   recorded: 'Recorded: {{when}}',
   noPhoto: 'No photo',
   link: {

@@ -103,12 +103,17 @@ export function EntryPage({
       <Card testID="entry-detail">
         <View>
           <Txt kind="detail">{entryName(entry, t)}</Txt>
-          <MoneyFigure
-            amount={entry.amount}
-            currency={currency}
-            tone={toneOf(entry)}
-            style={isStruck(entry) && STRUCK}
-          />
+          {isStruck(entry) ? (
+            <Txt kind="heading" tone="neutral" style={STRUCK}>
+              {format.money(entry.amount, currency)}
+            </Txt>
+          ) : (
+            <MoneyFigure
+              amount={entry.amount}
+              currency={currency}
+              tone={toneOf(entry)}
+            />
+          )}
         </View>
         <EntryMarks line={entry} />
         <View>
@@ -123,8 +128,8 @@ export function EntryPage({
             }
           />
           {entry.note ? <Row icon="notes" title={entry.note} /> : null}
-          {links}
         </View>
+        {links}
         {entry.moved && !entry.replacedById && (
           <Notice tone="neutral" text={t('entry.moved')} />
         )}

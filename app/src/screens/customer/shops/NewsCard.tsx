@@ -24,9 +24,19 @@ export function NewsCard({account}: {account: ShopAccount}): ReactNode {
     <View
       testID="news"
       style={[styles.card, {backgroundColor: palette.wash.accent}]}>
-      <Txt kind="label" tone="accent" role="heading">
-        {t('shops.news.title')}
-      </Txt>
+      <View style={styles.head}>
+        <Txt kind="label" tone="accent" role="heading">
+          {t('shops.news.title')}
+        </Txt>{' '}
+        {folded && (
+          <Button
+            look="plain"
+            title={t('shops.news.showAll')}
+            style={styles.more}
+            onPress={() => setWhole(true)}
+          />
+        )}
+      </View>
       {answers.map(({entryId, text}) => (
         <LinkedEntry
           key={entryId}
@@ -47,14 +57,6 @@ export function NewsCard({account}: {account: ShopAccount}): ReactNode {
         </Txt>
       ))}
       {total && <Txt kind="label">{total}</Txt>}
-      {folded && (
-        <Button
-          look="plain"
-          title={t('shops.news.showAll')}
-          style={styles.more}
-          onPress={() => setWhole(true)}
-        />
-      )}
     </View>
   );
 }
@@ -65,5 +67,11 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: RADIUS,
   },
-  more: {marginBottom: -space.sm},
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  more: {marginVertical: -space.sm, marginEnd: -space.md},
 });

@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, Chips} from '@/components/Chips';
+import {IconButton} from '@/components/IconButton';
 import {EntryList} from '@/components/ledger/EntryList';
 import {Screen} from '@/components/Screen';
 import {useFormat} from '@/context/Localisation';
@@ -55,22 +56,32 @@ export function History(): ReactNode {
   return (
     <Screen scroll={false}>
       <View style={styles.filters}>
-        <Chips<EntryType | undefined>
-          label={t('owner.history.type')}
-          value={type}
-          onChange={setType}
-          options={[
-            {value: undefined, label: t('owner.history.all')},
-            {value: 'charge', label: t('owner.history.charge')},
-            {value: 'payment', label: t('owner.history.payment')},
-          ]}
-        />
-        <Chip
-          icon="date-range"
-          label={dates()}
-          chosen={Boolean(from)}
-          onPress={() => setChoosing(true)}
-        />
+        <View style={styles.types}>
+          <Chips<EntryType | undefined>
+            label={t('owner.history.type')}
+            value={type}
+            onChange={setType}
+            options={[
+              {value: undefined, label: t('owner.history.all')},
+              {value: 'charge', label: t('owner.history.charge')},
+              {value: 'payment', label: t('owner.history.payment')},
+            ]}
+          />
+        </View>
+        {from ? (
+          <Chip
+            chosen
+            icon="date-range"
+            label={dates()}
+            onPress={() => setChoosing(true)}
+          />
+        ) : (
+          <IconButton
+            icon="date-range"
+            label={dates()}
+            onPress={() => setChoosing(true)}
+          />
+        )}
       </View>
       {/* A list remembers where its rows lay, and would leave blanks among another filter's. */}
       <Filtered key={[type, from, to].join()} {...{type, from, to}} />
@@ -97,4 +108,5 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingBottom: space.xs,
   },
+  types: {flexGrow: 1, maxWidth: '100%'},
 });
