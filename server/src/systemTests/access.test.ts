@@ -112,6 +112,8 @@ const TABLE: Row[] = [
   {route: 'POST /entries/:id/answer', statuses: theOwner(409), about: entry({text: 'Rice'}, '/answer')},
   {route: 'GET /questions', statuses: anyOwner(200)},
   {route: 'GET /history', statuses: anyOwner(200)},
+  {route: 'GET /book/parts', statuses: anyOwner(200)},
+  {route: 'GET /book/ledgers', statuses: anyOwner(200), about: s => ({path: `/book/ledgers?ids=${s.account.id}`})},
 
   {route: 'POST /media', statuses: signedIn(201), about: () => ({body: formWith(image)})},
   {route: 'GET /media/:key', of: 'a photo', statuses: bothSides, about: s => ({path: `/media/${s.entry.photoKey}`})},
