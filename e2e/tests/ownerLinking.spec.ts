@@ -26,6 +26,9 @@ test('acceptance 6: a scan links a new account, and the shop appears in the cust
   await at.back();
   await at.tap('Add customer');
   await expect(at.shown('balance')).toHaveText('KD 4.000');
+  await at.record('charge', '1');
+  await expect(at.shown('customer')).toContainText('KD 5.000');
+  await expect(at.button('Undo')).toBeVisible();
   expect(await accountsOf(owner)).toMatchObject([
     {customerUserId: customer.user.id},
   ]);

@@ -5,6 +5,8 @@ import {IconButton} from './IconButton';
 
 interface Props {
   label: string;
+  /** For a label too long for the box. */
+  placeholder?: string;
   value: string;
   onChange(query: string): void;
   autoFocus?: boolean;
@@ -13,6 +15,7 @@ interface Props {
 
 export function SearchBox({
   label,
+  placeholder = label,
   value,
   onChange,
   autoFocus,
@@ -24,7 +27,7 @@ export function SearchBox({
       label={label}
       hideLabel
       icon="search"
-      placeholder={label}
+      placeholder={placeholder}
       inputMode="search"
       autoCorrect={false}
       autoFocus={autoFocus}

@@ -103,7 +103,6 @@ export interface BookSummary extends Pick<CustomerPosition, 'today'> {
   owed: Fils;
   overdue: Fils;
   counts: Record<CustomerFilter, number>;
-  openQuestions: number;
 }
 
 export function summariseBook(
@@ -125,7 +124,6 @@ export function summariseBook(
         }
       : null,
     counts: Object.fromEntries(counts),
-    openQuestions: sum(({account}) => account.openQuestions ?? 0),
   };
 }
 

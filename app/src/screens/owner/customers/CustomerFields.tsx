@@ -1,5 +1,5 @@
 import {nextDueDate, typedDueDay} from '@credit-book/core';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@/components/Card';
@@ -10,17 +10,21 @@ import {useOwnStore} from '@/context/OwnStore';
 import {useToday} from '@/hooks/useNow';
 import type {CustomerForm} from './useCustomerForm';
 
-interface Props {
+interface Props extends PropsWithChildren {
   form: CustomerForm;
   onSubmit(): void;
   /** For a customer who has deleted their data. */
   anonymous?: boolean;
+  autoFocus?: boolean;
 }
 
+/** Its children come after who the customer is, and before their terms. */
 export function CustomerFields({
   form: {control},
   onSubmit,
   anonymous,
+  autoFocus,
+  children,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
@@ -45,6 +49,7 @@ export function CustomerFields({
             label={t('owner.add.name')}
             autoCapitalize="words"
             autoComplete="off"
+            autoFocus={autoFocus}
           />
           <FormField
             {...field}
@@ -53,8 +58,17 @@ export function CustomerFields({
             icon="phone"
             label={t('common.optional', {label: t('owner.add.phone')})}
           />
+          <FormField
+            {...field}
+            name="privateNote"
+            icon="lock-outline"
+            label={t('common.optional', {label: t('owner.add.note')})}
+            help={t('owner.add.noteHelp')}
+            autoComplete="off"
+          />
         </>
       )}
+      {children}
       <FormField
         {...field}
         name="creditLimit"

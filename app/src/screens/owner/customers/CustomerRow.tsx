@@ -1,76 +1,158 @@
-import {toFils, type Account} from '@credit-book/core';
-import {useNavigation} from '@react-navigation/native';
+import type {Account, CustomerPosition, Distinction} from '@credit-book/core';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Icon} from '@/components/Icon';
+import {MoneyFigure} from '@/components/MoneyFigure';
 import {ScoreBadge, Tag, TagRow} from '@/components/Tag';
 import {Touch} from '@/components/Touch';
 import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
 import {usePalette} from '@/context/Look';
-import {useOutbox} from '@/context/Outbox';
-import {isPending} from '@/services/outbox/contents';
-import {CARD_SHADOW, RADIUS, space} from '@/theme/metrics';
+import {useOwnStore} from '@/context/OwnStore';
+import {useUnsentMark} from '@/hooks/data/useUnsent';
+import {PILL, RADIUS, space} from '@/theme/metrics';
 import {isLargeText} from '@/theme/textStyles';
 
 interface Props {
-  account: Account;
-  show(account: Account): Account;
+  customer: CustomerPosition;
+  /** What to show beside a name that is not enough. */
+  detail: Distinction | undefined;
+  /** Its place in the list, whose rows make up one card. */
+  first: boolean;
+  last: boolean;
+  onOpen(account: Account): void;
+  onRecord(account: Account): void;
+}
+
+function Status({customer}: Pick<Props, 'customer'>): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {account, balance, overdue, overdueSince, dueSoon} = customer;
+  const {waiting, parked} = useUnsentMark(account.id);
+  return (
+    <TagRow>
+      <ScoreBadge score={account.score} />
+      {overdueSince && (
+        <View style={styles.overdue}>
+          <Icon name="flag" size={14} tone="danger" />
+          <Txt kind="tag" tone="danger" style={styles.shrink}>
+            {t('owner.customers.overdueSince', {
+              amount: format.amount(overdue),
+              date: format.date(overdueSince),
+            })}
+          </Txt>
+        </View>
+      )}
+      {dueSoon && !overdueSince && (
+        <Txt kind="tag" tone={dueSoon === account.asOf ? 'warning' : 'neutral'}>
+          {dueSoon === account.asOf
+            ? t('owner.customers.dueToday')
+            : t('owner.customers.dueOn', {date: format.date(dueSoon)})}
+        </Txt>
+      )}
+      {balance < 0 && <Tag tone="success" text={t('book.inCredit')} />}
+      {account.status === 'archived' && (
+        <Tag icon="archive" text={t('owner.customers.isArchived')} />
+      )}
+      {waiting && (
+        <Tag tone="warning" icon="schedule" text={t('book.pending')} />
+      )}
+      {parked && (
+        <Tag tone="danger" icon="block" text={t('owner.outbox.hasRefused')} />
+      )}
+    </TagRow>
+  );
+}
+
+function Detail({account, of}: {account: Account; of: Distinction}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {timeZone} = useOwnStore();
+  const words = {
+    note: () => account.privateNote,
+    phone: () => account.phone && format.phone(account.phone),
+    added: () =>
+      t('owner.customers.added', {
+        when: format.moment(account.createdAt, timeZone),
+      }),
+  };
+  return (
+    <Txt kind="detail" numberOfLines={2}>
+      {words[of]()}
+    </Txt>
+  );
 }
 
 export const CustomerRow = memo(function Row({
-  account,
-  show,
+  customer,
+  detail,
+  first,
+  last,
+  onOpen,
+  onRecord,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const palette = usePalette();
-  const navigation = useNavigation();
-  const unsent = useOutbox().items.filter(
-    item => item.payload.accountId === account.id,
-  );
-  const {balance, pastDue, score} = show(account);
-  const overdue = toFils(pastDue) > 0;
-  const inCredit = toFils(balance) < 0;
+  const {account, balance, overdue} = customer;
+  const name = format.customerName(account.name, account.customerDeleted);
+  const large = isLargeText();
+  const quiet = balance === 0 ? 'neutral' : undefined;
   return (
-    <Touch
-      testID="customer"
-      onPress={() => navigation.navigate('Ledger', {accountId: account.id})}
-      style={[styles.row, {backgroundColor: palette.card}]}>
-      <View style={!isLargeText() && styles.headline}>
-        <Txt kind="title" style={styles.name}>
-          {format.customerName(account.name, account.customerDeleted)}
-        </Txt>
-        <Txt
-          kind="title"
-          tone={overdue ? 'danger' : inCredit ? 'success' : undefined}>
-          {format.money(balance, account.currency)}
-        </Txt>
-      </View>
-      <TagRow>
-        <ScoreBadge score={score} />
-        {overdue && <Tag tone="danger" icon="flag" text={t('book.overdue')} />}
-        {inCredit && <Tag tone="success" text={t('book.inCredit')} />}
-        {unsent.some(isPending) && (
-          <Tag tone="warning" icon="schedule" text={t('book.pending')} />
-        )}
-        {!unsent.every(isPending) && (
-          <Tag tone="danger" icon="block" text={t('owner.outbox.hasRefused')} />
-        )}
-      </TagRow>
-    </Touch>
+    <View
+      style={[
+        styles.row,
+        first ? styles.first : styles.ruled,
+        last && styles.last,
+        {backgroundColor: palette.card, borderColor: palette.line},
+      ]}>
+      <Touch
+        testID="customer"
+        style={styles.body}
+        onPress={() => onOpen(account)}>
+        <View style={!large && styles.headline}>
+          <Txt
+            kind="title"
+            testID="customer-name"
+            numberOfLines={large ? 4 : 2}
+            style={!large && styles.name}>
+            {name}
+          </Txt>
+          <MoneyFigure
+            size="row"
+            testID="customer-balance"
+            amount={balance}
+            currency={account.currency}
+            tone={overdue > 0 ? 'danger' : balance < 0 ? 'success' : quiet}
+          />
+        </View>
+        {detail && <Detail account={account} of={detail} />}
+        <Status customer={customer} />
+      </Touch>
+      <Touch
+        testID="quick-entry"
+        aria-label={t('owner.customers.record', {name})}
+        style={styles.record}
+        onPress={() => onRecord(account)}>
+        <View style={[styles.disc, {backgroundColor: palette.wash.accent}]}>
+          <Icon name="add" size={22} />
+        </View>
+      </Touch>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    gap: space.xs,
-    marginHorizontal: space.md,
-    marginBottom: space.sm,
-    padding: space.md,
-    borderRadius: RADIUS,
-    boxShadow: CARD_SHADOW,
-  },
-  headline: {flexDirection: 'row', gap: space.sm},
-  name: {flexGrow: 1, flexShrink: 1},
+  row: {flexDirection: 'row', marginHorizontal: space.md},
+  ruled: {borderTopWidth: StyleSheet.hairlineWidth},
+  first: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},
+  last: {borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS},
+  body: {flex: 1, paddingStart: space.md, paddingVertical: 5},
+  headline: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
+  name: {flex: 1},
+  overdue: {flexDirection: 'row', alignItems: 'center', flexShrink: 1},
+  shrink: {flexShrink: 1},
+  record: {alignItems: 'center', width: 50},
+  disc: {padding: 5, borderRadius: PILL},
 });

@@ -1,6 +1,13 @@
-import type {Account, AccountStatus} from '@credit-book/core';
-import {useNavigation} from '@react-navigation/native';
 import {
+  DUE_SOON_DAYS,
+  type Account,
+  type CustomerFilter,
+  type CustomerPosition,
+  type Distinction,
+} from '@credit-book/core';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {
+  useCallback,
   useDeferredValue,
   useEffect,
   useLayoutEffect,
@@ -10,114 +17,200 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {Chips} from '@/components/Chips';
+import {Button} from '@/components/Button';
 import {LONG_LIST} from '@/components/ledger/longList';
 import {usePull} from '@/components/ledger/usePull';
 import {StaleNotice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {SearchBox} from '@/components/SearchBox';
 import {Placard, Unloaded} from '@/components/States';
-import {
-  useCustomers,
-  useCustomerSearch,
-  useShownAccount,
-} from '@/hooks/data/useCustomers';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
+import {usePreferences} from '@/context/Preferences';
+import {useCustomers} from '@/hooks/data/useCustomers';
+import {useWithUnsentCustomers} from '@/hooks/data/useUnsent';
 import {space} from '@/theme/metrics';
 import {UnsentNotice} from '../outbox/UnsentNotice';
+import {QuestionsNotice} from '../questions/QuestionsNotice';
+import {BookSummaryCard} from './BookSummaryCard';
 import {CustomerRow} from './CustomerRow';
-import {AddButton, CLEAR_OF_ADD, HistoryButton} from './Shortcuts';
+import {Filters, OrderButton} from './ListControls';
+import {HistoryButton, RoundAddButton} from './Shortcuts';
+import {useCustomerList} from './useCustomerList';
 
+const NOBODY: Account[] = [];
 const historyButton = (): ReactNode => <HistoryButton />;
+const keyOf = ({account}: CustomerPosition): string => account.id;
+
+/** A row that a search may have found by its note or phone shows that. */
+function foundBy(account: Account, query: string): Distinction | undefined {
+  if (!query) return undefined;
+  if (account.privateNote) return 'note';
+  return account.phone && /[\d٠-٩]/.test(query) ? 'phone' : undefined;
+}
 
 export function Customers(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const title = useFormat().storeName(useOwnStore());
   const customers = useCustomers(true);
-  const show = useShownAccount();
+  const all = useWithUnsentCustomers(customers.data);
   const pull = usePull(customers.refetch);
+  const order = usePreferences().preferences.customerOrder;
   const [query, setQuery] = useState('');
-  const [chosen, setChosen] = useState<AccountStatus>('active');
-  const all = customers.data;
-  const anyArchived = all?.some(account => account.status === 'archived');
-  const status = anyArchived ? chosen : 'active';
+  const [chosen, setChosen] = useState<CustomerFilter>('all');
   // The field shows each letter first. Rows that still match then stay mounted.
-  const sought = useDeferredValue(query);
-  const found = useCustomerSearch(all, status, sought);
-  const list = useRef<FlatList<Account>>(null);
+  const sought = useDeferredValue(query.trim());
+  const {summary, filter, rows, namesakes} = useCustomerList(
+    all ?? NOBODY,
+    chosen,
+    order,
+    sought,
+  );
+
+  const list = useRef<FlatList<CustomerPosition>>(null);
   useEffect(
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [status, sought],
+    [filter, order, sought],
   );
   useLayoutEffect(
-    () => navigation.setOptions({headerRight: historyButton}),
+    () => navigation.setOptions({title, headerRight: historyButton}),
+    [navigation, title],
+  );
+
+  // Cleared on return and not at the tap, when a second tap would land on another customer.
+  const searchServed = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (searchServed.current) setQuery('');
+      searchServed.current = false;
+    }, []),
+  );
+
+  const open = useCallback(
+    ({id}: Account) => navigation.navigate('Ledger', {accountId: id}),
     [navigation],
   );
+  const record = useCallback(
+    ({id, status}: Account) => {
+      searchServed.current = true;
+      const type = status === 'archived' ? 'payment' : 'charge';
+      navigation.navigate('RecordEntry', {accountId: id, type, quick: true});
+    },
+    [navigation],
+  );
+  function add(name?: string): void {
+    searchServed.current = true;
+    navigation.navigate('AddCustomer', name ? {name} : undefined);
+  }
 
   function nobody(): ReactNode {
     if (!all) return <Unloaded query={customers} />;
     if (all.length === 0)
       return (
         <Placard icon="group-add" text={t('owner.customers.empty')}>
-          <AddButton />
+          <Button
+            icon="person-add"
+            title={t('owner.customers.add')}
+            onPress={() => add()}
+          />
         </Placard>
       );
-    return sought.trim() ? (
-      <Placard
-        icon="search-off"
-        text={t('owner.customers.noMatch', {query: sought})}
-      />
-    ) : (
-      <Placard icon="archive" text={t('owner.customers.noneActive')} />
-    );
+    if (!sought)
+      return (
+        <Placard
+          icon={filter === 'all' ? 'archive' : 'check-circle'}
+          text={t(`owner.customers.none.${filter}`, {days: DUE_SOON_DAYS})}
+        />
+      );
+    return null;
   }
+
+  // Straight under the box, where the keyboard does not hide it.
+  const addSought = sought ? (
+    <View style={styles.addSought}>
+      {rows.length === 0 && (
+        <Txt tone="neutral" align="center">
+          {t('owner.customers.noMatch', {query: sought})}
+        </Txt>
+      )}
+      <Button
+        look={rows.length === 0 ? 'filled' : 'plain'}
+        icon="person-add"
+        title={t('owner.customers.addNamed', {name: sought})}
+        onPress={() => add(sought)}
+      />
+    </View>
+  ) : null;
 
   return (
     <Screen scroll={false}>
-      {all?.length ? (
-        <View style={styles.search}>
-          <SearchBox
-            label={t('owner.customers.search')}
-            value={query}
-            onChange={setQuery}
-          />
-        </View>
-      ) : null}
       <FlatList
         {...LONG_LIST}
         refreshControl={pull}
         ref={list}
         testID="customers"
         contentContainerStyle={styles.content}
-        data={found}
-        extraData={show}
-        renderItem={({item}) => <CustomerRow account={item} show={show} />}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({item, index}) => (
+          <CustomerRow
+            customer={item}
+            detail={
+              namesakes.get(item.account.id) ?? foundBy(item.account, sought)
+            }
+            first={index === 0}
+            last={index === rows.length - 1}
+            onOpen={open}
+            onRecord={record}
+          />
+        )}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <UnsentNotice />
-            <StaleNotice query={customers} />
-            {anyArchived && (
-              <Chips<AccountStatus>
-                label={t('owner.customers.filter')}
-                value={status}
+          <>
+            <View style={styles.header}>
+              {all?.length ? <BookSummaryCard summary={summary} /> : null}
+              <UnsentNotice />
+              <StaleNotice query={customers} />
+              <QuestionsNotice />
+              {all?.length ? (
+                <View style={styles.finder}>
+                  <View style={styles.search}>
+                    <SearchBox
+                      label={t('owner.customers.search')}
+                      placeholder={t('owner.customers.searchHint')}
+                      value={query}
+                      onChange={setQuery}
+                    />
+                  </View>
+                  <OrderButton />
+                  <RoundAddButton onPress={() => add()} />
+                </View>
+              ) : null}
+            </View>
+            {all?.length && !sought ? (
+              <Filters
+                counts={summary.counts}
+                value={filter}
                 onChange={setChosen}
-                options={[
-                  {value: 'active', label: t('owner.customers.active')},
-                  {value: 'archived', label: t('owner.customers.archived')},
-                ]}
               />
+            ) : (
+              <View style={styles.gap} />
             )}
-            <View />
-          </View>
+          </>
         }
         ListEmptyComponent={<>{nobody()}</>}
+        ListFooterComponent={addSought}
       />
-      {all?.length ? <AddButton round /> : null}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: {padding: space.md},
-  header: {gap: space.md, paddingHorizontal: space.md},
-  content: {flexGrow: 1, paddingBottom: CLEAR_OF_ADD},
+  content: {flexGrow: 1, paddingBottom: space.md},
+  header: {gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm},
+  finder: {flexDirection: 'row', alignItems: 'center'},
+  search: {flex: 1},
+  gap: {height: space.sm},
+  addSought: {gap: space.md, padding: space.md},
 });

@@ -1,0 +1,90 @@
+import type {BookSummary, Fils} from '@credit-book/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '@/components/Card';
+import {MoneyFigure} from '@/components/MoneyFigure';
+import {Tag} from '@/components/Tag';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {usePalette} from '@/context/Look';
+import {useOwnStore} from '@/context/OwnStore';
+import {space} from '@/theme/metrics';
+
+/** A reversal of an earlier day's entry can take a day's total below nothing. */
+function Today({
+  of,
+  amount,
+}: {
+  of: 'given' | 'collected';
+  amount: Fils;
+}): ReactNode {
+  const {t} = useTranslation();
+  const figure = useFormat().amount(amount);
+  const tone = of === 'given' ? 'danger' : 'success';
+  return (
+    <View accessible style={styles.today}>
+      <Txt kind="detail">{t(`owner.customers.${of}`)}</Txt>
+      <Txt
+        kind="label"
+        tone={amount > 0 ? tone : 'neutral'}
+        testID={`today-${of}`}>
+        {amount < 0 ? `\u2066−${figure}\u2069` : figure}
+      </Txt>
+    </View>
+  );
+}
+
+export function BookSummaryCard({summary}: {summary: BookSummary}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {currency} = useOwnStore();
+  const borderColor = usePalette().line;
+  const {owed, overdue, today} = summary;
+  return (
+    <Card testID="summary" style={styles.card}>
+      <View>
+        <View accessible>
+          <View style={styles.line}>
+            <Txt kind="detail">{t('owner.customers.owed')}</Txt>
+            {overdue > 0 ? (
+              <Tag
+                tone="danger"
+                text={t('shops.summary.overdue', {
+                  amount: format.amount(overdue),
+                })}
+              />
+            ) : (
+              <Tag text={t('shops.summary.noneOverdue')} />
+            )}
+          </View>
+          <MoneyFigure amount={owed} currency={currency} testID="owed" />
+        </View>
+        {today && (
+          <View style={[styles.line, styles.foot, {borderColor}]}>
+            <Today of="given" amount={today.given} />
+            <Today of="collected" amount={today.collected} />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: space.sm, paddingHorizontal: space.md},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  foot: {paddingTop: space.xs, borderTopWidth: StyleSheet.hairlineWidth},
+  today: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: space.xs,
+  },
+});

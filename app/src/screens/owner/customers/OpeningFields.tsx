@@ -1,0 +1,92 @@
+import {choosableDays, type EntryType} from '@credit-book/core';
+import {useState, type ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@/components/Button';
+import {Chips} from '@/components/Chips';
+import {CurrencyUnit} from '@/components/CurrencyUnit';
+import {Dialog} from '@/components/Dialog';
+import {FormField} from '@/components/Field';
+import {useFormat} from '@/context/Localisation';
+import {useOwnStore} from '@/context/OwnStore';
+import {useToday} from '@/hooks/useNow';
+import {DayPicker} from '../calendar/DayPicker';
+import {PickField} from '../store/fields/PickField';
+import type {OpeningChoice} from './useAdding';
+import type {CustomerForm} from './useCustomerForm';
+
+interface Props {
+  form: CustomerForm;
+  choice: OpeningChoice;
+  onChoose(choice: OpeningChoice): void;
+  onSubmit(): void;
+}
+
+/** A balance brought from the paper book. Its direction and day are asked once it has an amount. */
+export function OpeningFields({
+  form: {control},
+  choice,
+  onChoose,
+  onSubmit,
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {currency, timeZone} = useOwnStore();
+  const today = useToday(timeZone);
+  const typed = useWatch({control, name: 'opening'}).trim() !== '';
+  const [picking, setPicking] = useState(false);
+  const day = choice.day ?? today;
+  const since = t(`owner.add.since.${choice.type}`);
+  return (
+    <>
+      <FormField
+        control={control}
+        name="opening"
+        kind="amount"
+        icon="menu-book"
+        label={t('common.optional', {label: t('owner.add.opening')})}
+        end={<CurrencyUnit currency={currency} />}
+        onSubmitEditing={onSubmit}
+        submitBehavior="submit"
+      />
+      {typed && (
+        <>
+          <Chips<EntryType>
+            label={t('owner.add.opening')}
+            value={choice.type}
+            onChange={type => onChoose({...choice, type})}
+            options={[
+              {value: 'charge', label: t('owner.add.owes')},
+              {value: 'payment', label: t('owner.add.inCredit')},
+            ]}
+          />
+          <PickField
+            icon="event"
+            label={since}
+            value={format.day(day, today)}
+            onPress={() => setPicking(true)}
+          />
+        </>
+      )}
+      {picking && (
+        <Dialog title={since} onClose={() => setPicking(false)}>
+          <DayPicker
+            opensAt={day}
+            from={day}
+            earliest={choosableDays(today).from}
+            latest={today}
+            onPick={picked => {
+              onChoose({...choice, day: picked === today ? null : picked});
+              setPicking(false);
+            }}
+          />
+          <Button
+            look="tinted"
+            title={t('common.cancel')}
+            onPress={() => setPicking(false)}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
