@@ -52,7 +52,7 @@ test('home leads with the shop’s figures, and filters and orders its customers
   );
 
   const order = async name => {
-    await page.getByRole('button', {name: /^Sorted/}).click();
+    await page.getByRole('button', {name: /^Sort by/}).click();
     await page.getByRole('dialog').getByRole('radio', {name}).click();
   };
   await choose('Due soon');
