@@ -12,8 +12,12 @@ import type {EntryPages} from './queries/entryPages';
 /** Raise this when a saved reply's shape changes, and say below what becomes of the copies before it. */
 export const SHAPE = '2';
 
+/** The day's totals stay out, since they are not known. */
 const account = <Saved extends Account>(saved: Saved): Saved =>
-  Object.assign({writtenOff: toAmount(0), openQuestions: 0}, saved);
+  Object.assign(
+    {writtenOff: toAmount(0), openQuestions: 0, lastEntryAt: null},
+    saved,
+  );
 
 /** It stays without a `balanceAfter`, which is not known. */
 const entry = (saved: Entry): Entry => ({

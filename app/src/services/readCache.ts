@@ -7,29 +7,26 @@ import {
   QueryClient,
   type Query,
   type QueryKey,
+  type QueryState,
 } from '@tanstack/react-query';
-import {inTodaysShape, SHAPE} from './olderCopies';
-import {cacheShelf} from './shelves';
+import {exclusive} from './device/tabs/exclusive';
+import {SHAPE} from './olderCopies';
+import {patchWith, type Patch} from './queries/copies';
+import {savedCopies, type SavedCopies} from './savedCopies';
 
-export interface ReadCache {
+export interface ReadCache extends Pick<SavedCopies, 'keys' | 'ledgerStamps'> {
   queries: QueryClient;
+  /** Saves what was fetched with no screen asking. It enters memory only in place of an older copy. */
+  save(queryKey: QueryKey, data: unknown): Promise<void>;
   /** Drops a query's data from memory and from the device, and returns what was saved. */
   forget<Data>(queryKey: QueryKey): Promise<Data | undefined>;
   /** So that an answer still on its way cannot outlive a sign-out. */
   stopSaving(): void;
+  /** Also removes what this tab saved before it heard of another's sign-out. */
+  discard(): void;
 }
 
 const isSaved = (query: Query): boolean => query.meta?.saved !== false;
-
-const SAVED_PAGES = 10;
-
-/** Saves only the newest pages of a long list, so that paging does not slow down as it goes. */
-function shortened(copy: PersistedQuery): PersistedQuery {
-  const pages = (copy.state.data as {pages?: unknown[]} | null)?.pages;
-  if (!pages) return copy;
-  const data = {pages: pages.slice(0, SAVED_PAGES)};
-  return {...copy, state: {...copy.state, data}};
-}
 
 /** Patching a part of a copy, which is what an updater function does, leaves the rest as old as it was. */
 class AgeKeepingClient extends QueryClient {
@@ -54,18 +51,22 @@ class AgeKeepingClient extends QueryClient {
  */
 export function openReadCache(scope: string): ReadCache {
   let open = true;
+  const saved = savedCopies(scope, () => open);
+  /** Work on one copy takes turns, in every tab. */
+  const inTurn = <Result>(hash: string, work: () => Promise<Result>) =>
+    exclusive(`${scope}/copy/${hash}`, work);
+
   const persister = experimental_createQueryPersister<PersistedQuery>({
     storage: {
-      getItem: key =>
-        cacheShelf
-          .read<PersistedQuery>(key)
-          .then(copy => copy && inTodaysShape(copy)),
-      setItem: (key, copy) => open && cacheShelf.write(key, copy),
-      removeItem: key => cacheShelf.remove(key),
+      getItem(key) {
+        const hash = key.slice(key.indexOf('['));
+        return inTurn(hash, () => saved.read(hash));
+      },
+      setItem: (_key, copy) => inTurn(copy.queryHash, () => saved.write(copy)),
+      removeItem: key => saved.remove(JSON.parse(key.slice(key.indexOf('[')))),
     },
-    serialize: shortened,
+    serialize: copy => copy,
     deserialize: copy => copy,
-    prefix: scope,
     buster: SHAPE,
     maxAge: Infinity,
     filters: {predicate: isSaved},
@@ -84,27 +85,87 @@ export function openReadCache(scope: string): ReadCache {
   });
 
   // The persister saves what was fetched; this adds what `setQueryData` was given.
+  const saving = new WeakMap<Query, Promise<void>>();
   queries.getQueryCache().subscribe(event => {
     const setByHand =
       event.type === 'updated' &&
       event.action.type === 'success' &&
       event.action.manual;
-    if (setByHand && isSaved(event.query))
-      persister.persistQuery(event.query).catch(() => {});
+    if (!setByHand || !isSaved(event.query)) return;
+    const written = persister.persistQuery(event.query).catch(() => {});
+    saving.set(event.query, written);
   });
+
+  function inMemory(queryKey: QueryKey): Query | undefined {
+    const query = queries.getQueryCache().get(hashKey(queryKey));
+    return query?.state.data === undefined ? undefined : query;
+  }
+
+  /** A screen may open the older copy while the saved one is being changed, and then gets the change too. */
+  async function change(
+    queryKey: QueryKey,
+    onDevice: (hash: string) => Promise<void>,
+    update: unknown,
+  ): Promise<void> {
+    if (!inMemory(queryKey)) {
+      const hash = hashKey(queryKey);
+      await inTurn(hash, () => onDevice(hash));
+      // The persister gives a restored copy its true age in a timer, unless it is changed first.
+      if (inMemory(queryKey)) await new Promise<void>(go => setTimeout(go, 0));
+    }
+    const query = inMemory(queryKey);
+    if (!query) return;
+    queries.setQueryData(queryKey, update);
+    await saving.get(query);
+  }
+
+  const copyOf = (
+    queryKey: QueryKey,
+    data: unknown,
+    dataUpdatedAt = Date.now(),
+  ): PersistedQuery => ({
+    queryKey,
+    queryHash: hashKey(queryKey),
+    buster: SHAPE,
+    state: {data, dataUpdatedAt, errorUpdatedAt: 0} as QueryState,
+  });
+
+  const patch: Patch = (queryKey, update) =>
+    change(
+      queryKey,
+      async hash => {
+        const state = (await saved.read(hash))?.state;
+        const data = update(state?.data as never);
+        if (data === undefined) return;
+        await saved.write(copyOf(queryKey, data, state?.dataUpdatedAt));
+      },
+      update,
+    );
+  patchWith(queries, patch);
 
   return {
     queries,
+    keys: saved.keys,
+    ledgerStamps: saved.ledgerStamps,
+    save: (queryKey, data) =>
+      change(queryKey, () => saved.write(copyOf(queryKey, data)), data),
     async forget<Data>(queryKey: QueryKey) {
-      // As the persister names it, whose own removal reads every saved copy.
-      const key = `${scope}-${hashKey(queryKey)}`;
-      const copy = await cacheShelf.read<PersistedQuery>(key);
-      await cacheShelf.remove(key);
+      const hash = hashKey(queryKey);
+      const copy = await inTurn(hash, async () => {
+        const old = await saved.read(hash);
+        await saved.remove(queryKey);
+        return old;
+      });
       void queries.resetQueries({queryKey, exact: true});
       return copy?.state.data as Data | undefined;
     },
     stopSaving() {
       open = false;
+    },
+    discard() {
+      open = false;
+      queries.clear();
+      saved.removeAll().catch(() => {});
     },
   };
 }

@@ -57,8 +57,7 @@ export function keepSessions(backend: Backend): Sessions {
   const listeners = new Set<() => void>();
 
   function show(next: Session | null): void {
-    session?.cache.stopSaving();
-    session?.cache.queries.clear();
+    session?.cache.discard();
     session = next;
     if (next) ending = 'signedOut';
     identifyForCrashes(next?.userId ?? null);

@@ -21,9 +21,10 @@ import {useRepository} from '@/context/Session';
 import {shownAccount} from '@/services/outbox/shown';
 import {customersQuery, keepAccounts} from '@/services/queries/customers';
 import {useToday} from '../useNow';
+import {useWithUnsentCustomers} from './useUnsent';
 
 /** Every account as the server last gave it. Owner home fetches it, and events keep it current. */
-export function useCustomers(
+export function useFetchedCustomers(
   refetchOnMount = false,
 ): UseQueryResult<Account[]> {
   const queries = useQueryClient();
@@ -34,6 +35,15 @@ export function useCustomers(
     ...customersQuery(queries, repository, tidy),
     refetchOnMount,
   });
+}
+
+/** The same, with the customers who are still only on this device. */
+export function useCustomers(
+  refetchOnMount = false,
+): UseQueryResult<Account[]> {
+  const query = useFetchedCustomers(refetchOnMount);
+  const data = useWithUnsentCustomers(query.data);
+  return data === query.data ? query : ({...query, data} as typeof query);
 }
 
 /** Turns a cached account into what is shown: as it stands today, with its pending entries. */

@@ -8,14 +8,17 @@ import {
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useRepository} from '@/context/Session';
 import {
+  confirmedAt,
   historySource,
   ledgerSource,
   loadPage,
+  NO_ENTRIES,
   pagesQuery,
   type EntrySource,
 } from '@/services/queries/entries';
 import type {EntryPages} from '@/services/queries/entryPages';
 import type {SavedCopy} from '../useStaleness';
+import {useIsUnsentCustomer} from './useUnsent';
 
 export interface PagedEntries<Item> {
   /** Refetching it reads the first page only. */
@@ -36,7 +39,13 @@ function usePagedEntries<Item extends Entry>(
   source: EntrySource<Item>,
 ): PagedEntries<Item> {
   const queries = useQueryClient();
-  const query = useQuery(pagesQuery(queries, source));
+  const fetched = useQuery(pagesQuery(queries, source));
+  // A ledger that has not changed is as current as the list that says so.
+  const confirmed = confirmedAt(queries, source.accountId ?? '', fetched.data);
+  const query =
+    confirmed > fetched.dataUpdatedAt
+      ? {...fetched, dataUpdatedAt: confirmed}
+      : fetched;
   const {mutate, isPending, isError, variables} = useMutation({
     mutationFn: (place: {cursor: string; round: number}) =>
       loadPage(queries, source, place),
@@ -62,16 +71,18 @@ function usePagedEntries<Item extends Entry>(
   }, [wanted, isPending, failedAt, round, mutate]);
 
   // Rows hold this function, and a new one for each page would draw them all again.
-  const latest = useRef(pages);
+  const latest = useRef({pages, confirmed});
   useEffect(() => {
-    latest.current = pages;
-  }, [pages]);
-  const fetchedAtOf = useCallback(
-    (id: string) =>
-      latest.current?.find(page => page.items.some(item => item.id === id))
-        ?.fetchedAt ?? 0,
-    [],
-  );
+    latest.current = {pages, confirmed};
+  }, [pages, confirmed]);
+  const fetchedAtOf = useCallback((id: string) => {
+    const held = latest.current;
+    const page = held.pages?.find(({items}) =>
+      items.some(item => item.id === id),
+    );
+    const isFirst = page?.cursor === null;
+    return Math.max(page?.fetchedAt ?? 0, isFirst ? held.confirmed : 0);
+  }, []);
 
   return {
     query,
@@ -98,7 +109,8 @@ function usePagedEntries<Item extends Entry>(
 }
 
 export function useLedger(accountId: string): PagedEntries<Entry> {
-  return usePagedEntries(ledgerSource(useRepository(), accountId));
+  const source = ledgerSource(useRepository(), accountId);
+  return usePagedEntries(useIsUnsentCustomer(accountId) ? NO_ENTRIES : source);
 }
 
 export function useHistory(filter: HistoryFilter): PagedEntries<HistoryEntry> {

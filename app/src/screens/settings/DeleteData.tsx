@@ -12,7 +12,7 @@ import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
 import {useOutbox} from '@/context/Outbox';
 import {useConfirm} from '@/context/Prompts';
-import {useCustomers} from '@/hooks/data/useCustomers';
+import {useFetchedCustomers} from '@/hooks/data/useCustomers';
 import {useOwnStoreQuery} from '@/hooks/data/useOwnStoreQuery';
 import {useShopAccounts} from '@/hooks/data/useShopAccounts';
 import {LostLedgers} from './LostLedgers';
@@ -32,7 +32,7 @@ export function DeleteData(): ReactNode {
 }
 
 function OwnerDeletion({store}: {store: Store}): ReactNode {
-  const customers = useCustomers(true);
+  const customers = useFetchedCustomers(true);
   if (!customers.data) return <Unloaded query={customers} />;
   return <Deletion owned={{store, customers}} />;
 }

@@ -26,3 +26,30 @@ export async function refresh(
   if (queries.isFetching({queryKey})) await fetchAgain();
   await fetchAgain();
 }
+
+/** An update gets undefined where there is no copy, and may run twice. */
+export type Patch = <Data>(
+  queryKey: QueryKey,
+  update: (data: Data | undefined) => Data | undefined,
+) => Promise<void>;
+
+const patches = new WeakMap<QueryClient, Patch>();
+
+/** Tells `patchCopy` how to reach a client's saved copies. */
+export function patchWith(queries: QueryClient, patch: Patch): void {
+  patches.set(queries, patch);
+}
+
+/**
+ * Changes a copy, at once if it is in memory, and resolves when the device has the change.
+ * It never rejects: a copy that could not be saved is only older, and says so.
+ */
+export async function patchCopy<Data>(
+  queries: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data | undefined) => Data | undefined,
+): Promise<void> {
+  const patch = patches.get(queries);
+  if (patch) await patch(queryKey, update).catch(() => {});
+  else queries.setQueryData(queryKey, update);
+}

@@ -1,17 +1,18 @@
 import type {Account, BookEvent} from '@credit-book/core';
 import type {QueryClient, UseQueryOptions} from '@tanstack/react-query';
 import type {Repository} from '../repository';
-import {refresh} from './copies';
+import {findDifferences} from './bookParts';
+import {patchCopy, refresh} from './copies';
 import {cachedStore} from './store';
 
 // The owner's accounts, archived ones too, are one cached list, which changes are merged into.
 
 export const customersKey = ['customers'];
 
-/** With more changes than this at once, the whole list is the cheaper fetch. */
+/** With more changes than this at once, comparing the whole list is cheaper. */
 const MOST_ONE_BY_ONE = 20;
 
-function cached(queries: QueryClient): Account[] | undefined {
+export function cachedCustomers(queries: QueryClient): Account[] | undefined {
   return queries.getQueryData(customersKey);
 }
 
@@ -19,7 +20,7 @@ export function cachedAccount(
   queries: QueryClient,
   id: string,
 ): Account | undefined {
-  return cached(queries)?.find(account => account.id === id);
+  return cachedCustomers(queries)?.find(account => account.id === id);
 }
 
 /** Of two copies of an account the higher revision stays, and of equals the later. */
@@ -35,24 +36,34 @@ function merged(
   return [...byId.values()];
 }
 
-/** The server's list, with whatever newer reached the cache while it was on its way. */
+/** The server's list, with whatever newer reached the cache while it was on its way. Only what differs is fetched. */
 export async function fetchCustomers(
   queries: QueryClient,
-  repository: Pick<Repository, 'accounts'>,
+  repository: Pick<Repository, 'bookParts'>,
 ): Promise<Account[]> {
-  const before = new Set(cached(queries));
-  const [active, archived] = await Promise.all([
-    repository.accounts('active'),
-    repository.accounts('archived'),
-  ]);
-  const meanwhile = cached(queries)?.filter(account => !before.has(account));
-  return merged(active, [...archived, ...(meanwhile ?? [])]);
+  const held = cachedCustomers(queries) ?? [];
+  const {accounts, gone} = await findDifferences(repository, held);
+  const list = cachedCustomers(queries) ?? [];
+  if (accounts.length === 0 && gone.length === 0) return list;
+
+  // The server's word stands against a higher revision that was held before, as after a restore.
+  const before = new Set(held);
+  const dropped = new Set(gone);
+  const byId = new Map(
+    [...list.filter(account => !dropped.has(account)), ...accounts].map(
+      account => [account.id, account],
+    ),
+  );
+  return merged(
+    [...byId.values()],
+    list.filter(account => !before.has(account)),
+  );
 }
 
 /** Events keep it current, so nothing else fetches it again. `onFetched` runs before the list is cached. */
 export function customersQuery(
   queries: QueryClient,
-  repository: Pick<Repository, 'accounts'>,
+  repository: Pick<Repository, 'bookParts'>,
   onFetched: () => void,
 ): UseQueryOptions<Account[]> {
   return {
@@ -68,13 +79,21 @@ export function customersQuery(
   };
 }
 
+/** Resolves once the device has them. */
 export function keepAccounts(
   queries: QueryClient,
   ...accounts: Account[]
-): void {
-  queries.setQueryData<Account[]>(
+): Promise<void> {
+  return patchCopy<Account[]>(
+    queries,
     customersKey,
     list => list && merged(list, accounts),
+  );
+}
+
+export function dropCustomer(queries: QueryClient, id: string): Promise<void> {
+  return patchCopy<Account[]>(queries, customersKey, list =>
+    list?.filter(account => account.id !== id),
   );
 }
 
@@ -89,18 +108,20 @@ export function followCustomers(
   async function fetchChanged(): Promise<void> {
     const ids = [...changed];
     changed.clear();
-    if (cached(queries) && ids.length <= MOST_ONE_BY_ONE) {
+    if (cachedCustomers(queries) && ids.length <= MOST_ONE_BY_ONE) {
       const accounts = await Promise.all(ids.map(repository.account)).catch(
         () => null,
       );
-      if (accounts) return keepAccounts(queries, ...accounts);
+      if (accounts) return void keepAccounts(queries, ...accounts);
     }
     await refresh(queries, customersKey);
   }
 
   return async ({storeId, accountId}) => {
     const ownStore = cachedStore(queries);
-    if (!accountId || storeId !== ownStore?.id) return;
+    if (!ownStore || storeId !== ownStore.id) return;
+    // Each account carries the store's currency.
+    if (!accountId) return refresh(queries, customersKey);
     changed.add(accountId);
     if (busy) return;
     busy = true;

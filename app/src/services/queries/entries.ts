@@ -12,10 +12,11 @@ import type {
   UseQueryOptions,
 } from '@tanstack/react-query';
 import type {Repository} from '../repository';
-import {UNSAVED} from './copies';
-import {keepAccounts} from './customers';
+import {patchCopy, UNSAVED} from './copies';
+import {cachedAccount, customersKey, keepAccounts} from './customers';
 import {
   withEntry,
+  withFirstPage,
   withPage,
   type EntryPages,
   type LoadedPage,
@@ -26,7 +27,7 @@ export const accountKey = (id: string): QueryKey => ['account', id];
 /** Every filter's list sits under this. */
 export const historyKey = ['history'];
 
-const ledgerKey = (accountId: string): QueryKey => [
+export const ledgerKey = (accountId: string): QueryKey => [
   ...accountKey(accountId),
   'ledger',
 ];
@@ -47,6 +48,8 @@ export interface EntrySource<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | null): Promise<Page<Item>>;
   saved: boolean;
+  /** Of a ledger. */
+  accountId?: string;
 }
 
 export function ledgerSource(
@@ -57,8 +60,16 @@ export function ledgerSource(
     queryKey: ledgerKey(accountId),
     fetchPage: cursor => ledger(accountId, cursor),
     saved: true,
+    accountId,
   };
 }
+
+/** The ledger of a customer whom the server does not know yet. */
+export const NO_ENTRIES: EntrySource<Entry> = {
+  queryKey: ['no-entries'],
+  fetchPage: async () => ({items: [], nextCursor: null}),
+  saved: false,
+};
 
 /** Date ranges are not kept for offline, since each would leave a copy behind. */
 export function historySource(
@@ -75,22 +86,15 @@ export function historySource(
 /** Reads only the first page. An infinite query would read every loaded page again, in turn, on each change. */
 export function pagesQuery<Item extends Entry>(
   queries: QueryClient,
-  {queryKey, fetchPage, saved}: EntrySource<Item>,
+  {queryKey, fetchPage, saved, accountId = ''}: EntrySource<Item>,
 ): UseQueryOptions<EntryPages<Item>> {
   return {
     queryKey,
     async queryFn() {
+      const stamp = cachedAccount(queries, accountId)?.stamp;
       const page = await fetchPage(null);
-      const loaded = queries.getQueryData<EntryPages<Item>>(queryKey) ?? {
-        pages: [],
-      };
-      const round = (loaded.pages[0]?.round ?? 0) + 1;
-      return withPage(loaded, {
-        ...page,
-        cursor: null,
-        round,
-        fetchedAt: Date.now(),
-      });
+      const loaded = queries.getQueryData<EntryPages<Item>>(queryKey);
+      return withFirstPage(loaded, page, stamp);
     },
     meta: {saved},
   };
@@ -119,34 +123,62 @@ export function entryQuery(
   };
 }
 
-/** Shows the answer to a post, an edit or a delete at once, then has the lists read again. */
-export function keepPosting(
+/** When the customer list last showed that a ledger's first page is still current, or 0. */
+export function confirmedAt(
+  queries: QueryClient,
+  accountId: string,
+  list: EntryPages<Entry> | undefined,
+): number {
+  const stamp = list?.pages[0]?.stamp;
+  return stamp && stamp === cachedAccount(queries, accountId)?.stamp
+    ? (queries.getQueryState(customersKey)?.dataUpdatedAt ?? 0)
+    : 0;
+}
+
+/**
+ * Shows the answer to a post, an edit or a delete at once, and has the lists read again.
+ * Resolves once the saved copies hold it, whether or not a screen has opened them.
+ */
+export async function keepPosting(
   queries: QueryClient,
   {entry, account}: Posting,
-): void {
-  keepAccounts(queries, account);
-  queries.setQueryData<EntryPages<Entry>>(
-    ledgerKey(account.id),
-    pages => pages && withEntry(pages, entry),
-  );
+): Promise<void> {
   const listed = {
     ...entry,
     customerName: account.name,
     customerDeleted: account.customerDeleted,
   };
-  queries.setQueryData<EntryPages<Entry>>(
-    filteredKey({}),
-    pages => pages && withEntry(pages, listed),
-  );
+  // After an account's first change its ledger is known, even with no copy.
+  const blank =
+    account.revision === 2
+      ? withFirstPage<Entry>(undefined, {items: [], nextCursor: null})
+      : undefined;
+  const saving = [
+    keepAccounts(queries, account),
+    patchCopy<EntryPages<Entry>>(
+      queries,
+      ledgerKey(account.id),
+      (pages = blank) => pages && withEntry(pages, entry),
+    ),
+    patchCopy<EntryPages<Entry>>(
+      queries,
+      filteredKey({}),
+      pages => pages && withEntry(pages, listed),
+    ),
+  ];
   void queries.invalidateQueries({queryKey: accountKey(account.id)});
   void queries.invalidateQueries({queryKey: historyKey});
+  await Promise.all(saving);
 }
 
 /** An edit also shows at once in the entry's own detail. */
-export function keepEdit(queries: QueryClient, posting: Posting): void {
+export function keepEdit(
+  queries: QueryClient,
+  posting: Posting,
+): Promise<void> {
   queries.setQueryData<EntryDetail>(
     entryKey(posting.entry),
     detail => detail && {...detail, ...posting.entry},
   );
-  keepPosting(queries, posting);
+  return keepPosting(queries, posting);
 }

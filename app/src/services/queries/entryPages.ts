@@ -10,6 +10,8 @@ export interface LoadedPage<Item> extends Page<Item> {
   round: number;
   /** When its oldest part was read, by the device's clock. A copy saved by the first release has none. */
   fetchedAt?: number;
+  /** On the first page of a shop's own ledger: its account's stamp before it was read. */
+  stamp?: number;
 }
 
 /** The part of a long list of entries that has been loaded, newest first. */
@@ -56,6 +58,28 @@ export function withPage<Item extends Dated>(
       : {...page, items: page.items.filter(isBelow)},
   );
   return {pages: [...upTo, below, ...further]};
+}
+
+/** Begins a new round with the newest page, just read. */
+export function withFirstPage<Item extends Dated>(
+  loaded: EntryPages<Item> = {pages: []},
+  page: Page<Item>,
+  stamp?: number,
+): EntryPages<Item> {
+  const round = (loaded.pages[0]?.round ?? 0) + 1;
+  const fetchedAt = Date.now();
+  return withPage(loaded, {...page, cursor: null, round, fetchedAt, stamp});
+}
+
+/** With the longest texts, about half of what Android can store in one value. */
+const MOST_SAVED = 500;
+
+/** Only the newest pages are saved, so that paging does not slow down as it goes. Pages grow as entries push in. */
+export function savedPages<Item>({
+  pages,
+}: EntryPages<Item>): LoadedPage<Item>[] {
+  let count = 0;
+  return pages.filter(({items}) => (count += items.length) <= MOST_SAVED);
 }
 
 /** Puts in an entry that this device has just posted, changed or deleted. */

@@ -12,7 +12,7 @@ import {userKey} from './user';
 function touchedBy({accountId, userId}: BookEvent): QueryKey[] {
   if (userId) return [userKey];
   return accountId
-    ? [shopsKey, accountKey(accountId), historyKey]
+    ? [shopsKey, accountKey(accountId), historyKey, ['questions']]
     : [shopsKey, storeKey];
 }
 

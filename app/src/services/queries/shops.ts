@@ -6,12 +6,6 @@ export const shopsKey = ['shops'];
 
 const RETRY_MS = 15_000;
 
-/** A copy saved by the first release has no `changes` or `payments`. */
-const completed = (saved: ShopAccount[]): ShopAccount[] =>
-  saved.map(account =>
-    account.changes ? account : {...account, changes: [], payments: []},
-  );
-
 /** The user's account at every shop. */
 export function shopsQuery(
   repository: Repository,
@@ -19,7 +13,6 @@ export function shopsQuery(
   return {
     queryKey: shopsKey,
     queryFn: repository.shopAccounts,
-    select: completed,
     // A request can fail while the stream stays open, and then no event prompts another.
     refetchInterval: query => query.state.status === 'error' && RETRY_MS,
   };
