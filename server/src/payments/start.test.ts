@@ -39,7 +39,7 @@ describe('paying by card', () => {
       isTest: false,
     });
     expect(await customer.list<ShopAccount>('/me/accounts')).toMatchObject([
-      {lastEntry: entry, openPayment: null},
+      {lastEntry: {id: entry!.id, amount: '15.000'}, openPayment: null},
     ]);
     for (const person of [owner, customer]) {
       const path = `/entries/${entry?.id}`;

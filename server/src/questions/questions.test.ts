@@ -31,6 +31,7 @@ test('a question changes no figure, and it and its answer reach both sides at on
   await expectEvents();
   expect(await owner.account(account)).toEqual({
     ...before,
+    stamp: expect.any(Number),
     openQuestions: 1,
     revision: before.revision + 1,
   });
