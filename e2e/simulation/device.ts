@@ -201,10 +201,14 @@ export class Tab {
     return this.outbox.snapshot()?.contents.items ?? [];
   }
 
+  get list() {
+    return this.queries.getQueryData<Account[]>(customersKey);
+  }
+
   /** What its screens show of an account. Nothing until it has read the outbox and a list. */
   shown(accountId: string) {
     const snapshot = this.outbox.snapshot();
-    const list = this.queries.getQueryData<Account[]>(customersKey);
+    const {list} = this;
     if (!snapshot || snapshot.unreadable || !list) return undefined;
     const {store} = this.device;
     const account = withUnsentCustomers(list, this.items, store).find(

@@ -167,7 +167,8 @@ export function ownerActions(
     tab.edit(entry.input.id, change).catch(() => {});
   }
 
-  function fixCustomer(tab: Tab, {id}: OutboxItem) {
+  function fixCustomer(tab: Tab, {id, state}: OutboxItem) {
+    if (state !== 'parked' && random.chance(0.8)) return;
     const choice = random.pick(['join', 'join', 'keep', 'discard']);
     if (choice === 'discard') discarded.add(id);
     const calls = {

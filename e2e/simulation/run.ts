@@ -35,6 +35,7 @@ export async function simulate(
   let diskOdds = random.pick([0, 0.01, 0.03]);
   const stored: Saved[] = [];
   const posted: Saved[] = [];
+  let writes = 0;
 
   /** Notes what a request has done to the book, and tells some of the tabs. */
   function onServed({method, url, data}, status: number) {
@@ -42,6 +43,7 @@ export async function simulate(
     const [, subject, id, verb] = url.split('/');
     if (!method || status >= 300 || !['entries', 'accounts'].includes(subject))
       return;
+    writes++;
     if (status === 200 && method === 'POST') count('repeats answered');
     const target = owner.saved.find(({input}) => input.id === id);
     if (target && (verb || method === 'DELETE')) target.removed = true;
@@ -132,6 +134,8 @@ export async function simulate(
   ];
 
   const seen = new WeakSet();
+  /** A screen is checked again only when it or the book has changed, which saves most of a seed's time. */
+  const checked = new WeakMap<Tab, unknown[]>();
   function look() {
     for (const {items} of tabs().filter(tab => !seen.has(tab.items))) {
       seen.add(items);
@@ -146,8 +150,12 @@ export async function simulate(
         for (const each of [entry, target]) if (each) each.strayed = true;
       }
     }
-    for (const tab of tabs())
+    for (const tab of tabs()) {
+      const now = [tab.outbox.snapshot(), tab.list, writes];
+      if (checked.get(tab)?.every((each, at) => each === now[at])) continue;
+      checked.set(tab, now);
       for (const customer of owner.customers) checkScreen(tab, customer);
+    }
   }
 
   for (let step = 0; step < STEPS; step++) {
