@@ -2,7 +2,6 @@ import type {
   Account,
   AccountChange,
   AccountRequest,
-  AccountStatus,
   BookParts,
   CardPayment,
   Correction,
@@ -53,7 +52,6 @@ export interface Repository {
   /** Sends the position coarsely, so the answer reaches a little past the radius. */
   storesAround(position: Point): Promise<PublicStore[]>;
 
-  accounts(status: AccountStatus): Promise<Account[]>;
   /** The empty prefix, by itself, is the whole book. */
   bookParts(prefixes: string[]): Promise<BookParts>;
   newestEntries(accountIds: string[]): Promise<NewestEntries[]>;

@@ -33,7 +33,6 @@ function memoryCalls(book) {
     deleteUser: () => void (book.user = madeUpUser()),
     ownStore: () => book.store,
     saveStore: store => (book.store = madeUpStore({...book.store, ...store})),
-    accounts: status => book.accounts.filter(each => each.status === status),
     bookParts: () => ({parts: [{prefix: '', accounts: book.accounts}]}),
     account,
     openAccount: opened => keep(madeUpAccount(opened)),

@@ -89,7 +89,6 @@ export function httpRepository(
     storesAround: position =>
       everyPage('/stores/nearby', {...coarsePoint(position), km: NEARBY_KM}),
 
-    accounts: status => everyPage('/accounts', {status}),
     bookParts: prefixes => get('/book/parts', {prefixes: prefixes.join()}),
     newestEntries: ids =>
       get<{ledgers: NewestEntries[]}>('/book/ledgers', {ids: ids.join()}).then(
