@@ -11,7 +11,7 @@ export class ApiError extends Error {
     readonly status: number | null = null,
     readonly details: Pick<
       ErrorBody['error'],
-      'fields' | 'link' | 'available' | 'liveCode' | 'current'
+      'fields' | 'link' | 'available' | 'liveCode' | 'existingId' | 'current'
     > = {},
     /** Seconds that the server asks to wait. */
     readonly retryAfter: number | null = null,
