@@ -1,5 +1,5 @@
 import {toFils, type Account, type EntryType} from '@credit-book/core';
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '@/components/Button';
@@ -19,6 +19,7 @@ import {useLedger} from '@/hooks/data/useLedger';
 import {useCorrectedHere, useUnsentMark} from '@/hooks/data/useUnsent';
 import type {BookScreenProps} from '@/navigation/routes';
 import {isLargeText} from '@/theme/textStyles';
+import {CustomerContact} from '../customers/CustomerContact';
 import {UnsentNotice} from '../outbox/UnsentNotice';
 import {useUnsentOf} from '../outbox/useUnsentLines';
 import {WithCustomer} from '../WithCustomer';
@@ -40,7 +41,13 @@ const settingsButton = (accountId: string) => () => (
   <SettingsButton accountId={accountId} />
 );
 
-function OpenLedger({account}: {account: Account}): ReactNode {
+function OpenLedger({
+  account,
+  quick,
+}: {
+  account: Account;
+  quick?: boolean;
+}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {timeZone} = useOwnStore();
@@ -62,7 +69,11 @@ function OpenLedger({account}: {account: Account}): ReactNode {
   );
 
   const record = (type: EntryType) => () =>
-    navigation.navigate('RecordEntry', {accountId, type});
+    quick
+      ? navigation.dispatch(
+          StackActions.replace('RecordEntry', {accountId, type, quick}),
+        )
+      : navigation.navigate('RecordEntry', {accountId, type});
 
   return (
     <Screen
@@ -99,6 +110,7 @@ function OpenLedger({account}: {account: Account}): ReactNode {
         header={
           <>
             <StaleNotice query={customers} of="figures" />
+            <CustomerContact account={account} />
             <StandingCard account={account}>
               <UnsentNotice accountId={accountId} />
             </StandingCard>
@@ -128,7 +140,13 @@ function OpenLedger({account}: {account: Account}): ReactNode {
 export function Ledger({route}: BookScreenProps<'Ledger'>): ReactNode {
   return (
     <WithCustomer accountId={route.params.accountId}>
-      {account => <OpenLedger key={account.id} account={account} />}
+      {account => (
+        <OpenLedger
+          key={account.id}
+          account={account}
+          quick={route.params.quick}
+        />
+      )}
     </WithCustomer>
   );
 }
