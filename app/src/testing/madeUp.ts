@@ -62,6 +62,8 @@ export const madeUpAccount = ({
   creditLimit,
   dueDay,
   status: 'active',
+  writtenOff: '0.000',
+  openQuestions: 0,
   revision: 0,
   createdAt: now(),
   ...accountFigures(openStanding(today()), toFils(creditLimit), dueDay),
@@ -98,6 +100,7 @@ export const ATLAS = {
 
 export const madeUpEntry = more => ({
   storeId: 'store',
+  balanceAfter: more.amount,
   note: '',
   photoKey: null,
   source: 'manual',
