@@ -8,14 +8,13 @@ import {useFormat} from '@/context/Localisation';
 import {useOutbox} from '@/context/Outbox';
 import {useOwnStore} from '@/context/OwnStore';
 import {useCustomers} from '@/hooks/data/useCustomers';
-import {useWithUnsentCustomers} from '@/hooks/data/useUnsent';
 import type {CustomerItem, OutboxItem} from '@/services/outbox/format';
 import {unsentLines, type UnsentLine} from '@/services/outbox/lines';
 import {itemsOf} from '@/services/outbox/shown';
 
 function Name({accountId}: {accountId: string}): ReactNode {
   const format = useFormat();
-  const accounts = useWithUnsentCustomers(useCustomers().data);
+  const accounts = useCustomers().data;
   const account = accounts?.find(({id}) => id === accountId);
   return (
     account && (
