@@ -29,7 +29,7 @@ test('acceptance 9: an offline payment is pending, then syncs once', async ({
   await at.record('payment', '10');
   await expect(at.shown('entry').first()).toContainText('Pending');
   await at.openOutbox();
-  await expect(at.text('Tries')).toBeVisible();
+  await expect(at.text('Tries:')).toBeVisible();
   await expect(at.button('Edit')).toBeVisible();
   await at.back();
   await expect(at.text('Includes 1 pending entry.')).toBeVisible();
