@@ -6,7 +6,7 @@ import {useOutbox} from '@/context/Outbox';
 import {useToast} from '@/context/Prompts';
 import {useKeptPhoto} from '@/hooks/data/usePicture';
 import type {BookScreenProps} from '@/navigation/routes';
-import {isPending} from '@/services/outbox/contents';
+import {isCounted} from '@/services/outbox/contents';
 import type {EntryItem} from '@/services/outbox/format';
 import {WithCustomer} from '../WithCustomer';
 import {CustomerChip} from './form/CustomerChip';
@@ -34,7 +34,7 @@ function Amending({current, item, onCustomer}: Props): ReactNode {
   const form = useEntryForm({amount: payload.amount, note: payload.note});
   const uri = useKeptPhoto(payload.photo?.ref ?? undefined);
   const moved = current.id !== payload.accountId;
-  const counted = isPending(item) && !moved ? effectOf(payload) : 0;
+  const counted = isCounted(item) && !moved ? effectOf(payload) : 0;
   const saving = useOutboxSave(
     form.formState.isDirty || moved || movement !== opened,
     {
