@@ -19,8 +19,8 @@ const ROWS: AmountKey[][] = [
 const NAMES = {'.': 'mark', '+': 'plus', '×': 'times', erase: 'erase'} as const;
 const GUTTER = 3;
 const TALLEST_KEY = 68;
-/** On a window of 640, which the whole form must fit, a key is 46 high. */
-const ABOVE_THE_KEYS = 364;
+/** On a window of 640, which the whole form must fit, a key is 45 high. */
+const ABOVE_THE_KEYS = 370;
 
 interface KeyProps {
   value: AmountKey;
