@@ -7,7 +7,7 @@ export const PHONE = {viewport: {width: 390, height: 844}};
 /** A shop and its linked customer, with a limit of 100, due on the 10th. */
 export async function linkedPair(world) {
   const owner = await world.owner();
-  const customer = await world.customer();
+  const customer = await world.customer({phone: '+96550000002'});
   const account = await owner.link(customer);
   return {
     owner,

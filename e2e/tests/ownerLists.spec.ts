@@ -35,7 +35,7 @@ test('History goes by the store’s date, and a range includes both its days', a
   await at.tap('Show entries');
   await expect(at.text('No entries match these filters.')).toBeVisible();
   await page.getByRole('radio', {name: 'All'}).click();
-  await expect(at.shown('entry')).toHaveText([/1\.000.*11:59 pm/]);
+  await expect(at.shown('entry')).toHaveText([/11:59 pm.*1\.000/]);
 });
 
 test('long lists mount few rows, and one change fetches little', async ({

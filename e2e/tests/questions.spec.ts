@@ -95,6 +95,9 @@ test('a reason outlasts a failure, and a lost reply does not double it', async (
 
 test('the customer’s list names each kind of entry', async ({world, open}) => {
   const pair = await linkedPair(world);
+  const seen = ({id, revision}) =>
+    pair.customer.call('POST', `/accounts/${id}/seen`, {revision});
+  await seen(pair.account);
   const page = await open(pair.customer);
   for (const [type, amount, kind, news] of [
     ['charge', '40', 'opening', 'Old debt of KD 40.000 recorded'],
@@ -108,9 +111,7 @@ test('the customer’s list names each kind of entry', async ({world, open}) => 
       kind,
     });
     await expect(page.getByTestId('shop-news')).toHaveText(news);
-    await pair.customer.call('POST', `/accounts/${account.id}/seen`, {
-      revision: account.revision,
-    });
+    await seen(account);
   }
   await pair.reverse(await pair.enter('payment', '6', {kind: 'discount'}));
   await expect(page.getByTestId('shop-news')).toHaveText(

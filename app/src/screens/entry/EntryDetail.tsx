@@ -1,4 +1,4 @@
-import {toFils} from '@credit-book/core';
+import {isStruck, toFils} from '@credit-book/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '@/components/Screen';
@@ -28,11 +28,16 @@ export function EntryDetail({
       </Screen>
     );
 
+  // The copy from an earlier visit can be older than the list's, and striking is never undone.
+  const loaded =
+    detail.data && (isStruck(detail.data) || !isStruck(params.entry))
+      ? detail.data
+      : undefined;
   const opened = {
     ...params,
     detail,
-    entry: detail.data ?? params.entry,
-    balance: detail.data ? toFils(detail.data.balanceAfter) : params.balance,
+    entry: loaded ?? params.entry,
+    balance: loaded ? toFils(loaded.balanceAfter) : params.balance,
   };
   return isOwner ? (
     <OwnerEntry {...opened} listedBalance={params.balance} />
