@@ -72,7 +72,7 @@ test('offline, a run of customers is added by name alone or with an old debt', a
   await at.back();
   await expect(at.shown('customer')).toHaveText([
     /Raju Demo.*Pending/,
-    /Mona Demo.*Overdue 28.500 since 10\sFebruary.*Pending/,
+    /Mona Demo.*Overdue 28.500 since 10\sFeb.*Pending/,
   ]);
   await expect(at.shown('owed')).toHaveText('KD 28.500');
   await expect(at.shown('today-given')).toHaveText('0.000');

@@ -48,7 +48,7 @@ test('home leads with the shop’s figures, and filters and orders its customers
   await expect(at.shown('today-collected')).toHaveText('20.000');
   await expect(names.first()).toHaveText('Khaled Demo');
   await expect(at.shown('customer').nth(1)).toContainText(
-    'Overdue 42.500 since 10 March',
+    'Overdue 42.500 since 10 Mar',
   );
 
   const order = async name => {

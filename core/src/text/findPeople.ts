@@ -26,6 +26,23 @@ const RANK = {
 /** Fewer digits are in most phones. */
 const PHONE_DIGITS = /^\d{3,}$/;
 
+/** A book of thousands has a few hundred different words, so each is read and compared once. */
+function perWord<Word, Value>(
+  work: (word: Word) => Value,
+): (word: Word) => Value {
+  const done = new Map<Word, Value>();
+  return word => {
+    if (!done.has(word)) done.set(word, work(word));
+    return done.get(word) as Value;
+  };
+}
+
+const nameReadings = perWord(readingsOf);
+
+/** A number is a page or a flat, which has no other spelling. */
+const spokenParts = (words: string[]): string[] =>
+  nameParts(words.filter(word => !/^\d+$/.test(word)));
+
 function wordsOf(text: string): string[] {
   return text
     .split(/[\s\-‐–,،/()]+/)
@@ -44,7 +61,7 @@ export function searchKeys(
     note: foldText(note),
     phone: phone ?? '',
     words: [...named, ...wordsOf(note)],
-    sounds: nameParts(named).map(readingsOf),
+    sounds: spokenParts(named).map(nameReadings),
   };
 }
 
@@ -57,8 +74,9 @@ function phoneDigits(typed: string): string | null {
 
 function wordRanker(word: string): (keys: SearchKeys) => number {
   const digits = phoneDigits(word);
-  // A number is a page or a flat, which has no other spelling.
-  const parts = /^\d+$/.test(word) ? [] : nameParts([word]).map(readingsOf);
+  const parts = spokenParts([word])
+    .map(readingsOf)
+    .map(typed => perWord((own: Readings) => likeness(own, typed)));
   return keys => {
     if (keys.name.includes(word) || keys.note.includes(word)) {
       if (keys.words.includes(word)) return RANK.word;
@@ -69,8 +87,8 @@ function wordRanker(word: string): (keys: SearchKeys) => number {
     if (digits && keys.phone.includes(digits)) return RANK.inside;
     if (parts.length === 0) return RANK.none;
     let rank = RANK.sound;
-    for (const part of parts) {
-      const found = keys.sounds.map(sounds => likeness(sounds, part));
+    for (const likenessOf of parts) {
+      const found = keys.sounds.map(likenessOf);
       if (found.includes('whole')) continue;
       if (!found.includes('start')) return RANK.none;
       rank = RANK.soundStart;

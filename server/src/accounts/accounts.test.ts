@@ -37,7 +37,7 @@ test('names are stored and found as text', async () => {
 test('a phone is read in the store’s country', async () => {
   const {owner} = await (await testServer()).shop();
   for (const phone of ['5000 0001', '٥٠٠٠٠٠٠١', '00965-5000-0001']) {
-    expect((await owner.addAccount({name: phone, phone})).phone).toBe(
+    expect((await owner.addAccount({phone, confirm: true})).phone).toBe(
       '+96550000001',
     );
   }

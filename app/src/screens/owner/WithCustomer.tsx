@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {Screen} from '@/components/Screen';
 import {Unloaded} from '@/components/States';
 import {useCustomers, useShownAccount} from '@/hooks/data/useCustomers';
-import {useWithUnsentCustomers} from '@/hooks/data/useUnsent';
 import {ApiError} from '@/services/http/ApiError';
 
 interface Props {
@@ -15,9 +14,7 @@ interface Props {
 export function WithCustomer({accountId, children}: Props): ReactNode {
   const {data, error, isFetching, refetch} = useCustomers();
   const show = useShownAccount();
-  const account = useWithUnsentCustomers(data)?.find(
-    ({id}) => id === accountId,
-  );
+  const account = data?.find(({id}) => id === accountId);
   if (account) return children(show(account));
   const why = isFetching ? null : (error ?? new ApiError('not_found'));
   return (

@@ -7,8 +7,12 @@ const total = (type: string) => sql`coalesce((
     and "isTest" = 0 and "deletedAt" is null), 0)`;
 
 /** In format 1 every charge was a purchase, and every payment was collected. */
-const fillTakings = sql`update accounts set takings =
+const update = sql`update accounts set takings =
   '{"day":"' || "asOf" || '","given":' || ${total('charge')} || ',"collected":' || ${total('payment')} || '}'`;
+
+export async function fillTakings(tx: Transaction): Promise<void> {
+  await tx.once(db => ({compile: () => update.compile(db)}));
+}
 
 export async function upgradeCustomers(tx: Transaction): Promise<void> {
   for (const name of ['privateNote', 'takings']) {
@@ -18,5 +22,5 @@ export async function upgradeCustomers(tx: Transaction): Promise<void> {
         .addColumn(name, 'text', column => column.notNull().defaultTo('')),
     );
   }
-  await tx.once(db => ({compile: () => fillTakings.compile(db)}));
+  await fillTakings(tx);
 }

@@ -1,4 +1,9 @@
-import type {Account, CustomerPosition, Distinction} from '@credit-book/core';
+import type {
+  Account,
+  CustomerPosition,
+  Day,
+  Distinction,
+} from '@credit-book/core';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -25,21 +30,32 @@ interface Props {
   onRecord(account: Account): void;
 }
 
-function Status({customer}: Pick<Props, 'customer'>): ReactNode {
+function Status({
+  customer,
+  detail,
+}: Pick<Props, 'customer' | 'detail'>): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const {account, balance, overdue, overdueSince, dueSoon} = customer;
   const {waiting, parked} = useUnsentMark(account.id);
+  const short = (day: Day): string =>
+    format.datePattern(
+      day,
+      day.slice(0, 4) < account.asOf.slice(0, 4)
+        ? 'D\u00a0MMM YYYY'
+        : 'D\u00a0MMM',
+    );
   return (
     <TagRow>
       <ScoreBadge score={account.score} />
+      {detail && <Detail account={account} of={detail} />}
       {overdueSince && (
         <View style={styles.overdue}>
           <Icon name="flag" size={14} tone="danger" />
           <Txt kind="tag" tone="danger" style={styles.shrink}>
             {t('owner.customers.overdueSince', {
               amount: format.amount(overdue),
-              date: format.date(overdueSince),
+              date: short(overdueSince),
             })}
           </Txt>
         </View>
@@ -48,7 +64,7 @@ function Status({customer}: Pick<Props, 'customer'>): ReactNode {
         <Txt kind="tag" tone={dueSoon === account.asOf ? 'warning' : 'neutral'}>
           {dueSoon === account.asOf
             ? t('owner.customers.dueToday')
-            : t('owner.customers.dueOn', {date: format.date(dueSoon)})}
+            : t('owner.customers.dueOn', {date: short(dueSoon)})}
         </Txt>
       )}
       {balance < 0 && <Tag tone="success" text={t('book.inCredit')} />}
@@ -78,7 +94,7 @@ function Detail({account, of}: {account: Account; of: Distinction}): ReactNode {
       }),
   };
   return (
-    <Txt kind="detail" numberOfLines={2}>
+    <Txt kind="detail" numberOfLines={2} style={styles.shrink}>
       {words[of]()}
     </Txt>
   );
@@ -127,8 +143,7 @@ export const CustomerRow = memo(function Row({
             tone={overdue > 0 ? 'danger' : balance < 0 ? 'success' : quiet}
           />
         </View>
-        {detail && <Detail account={account} of={detail} />}
-        <Status customer={customer} />
+        <Status customer={customer} detail={detail} />
       </Touch>
       <Touch
         testID="quick-entry"

@@ -29,7 +29,6 @@ import {useFormat} from '@/context/Localisation';
 import {useOwnStore} from '@/context/OwnStore';
 import {usePreferences} from '@/context/Preferences';
 import {useCustomers} from '@/hooks/data/useCustomers';
-import {useWithUnsentCustomers} from '@/hooks/data/useUnsent';
 import {space} from '@/theme/metrics';
 import {UnsentNotice} from '../outbox/UnsentNotice';
 import {QuestionsNotice} from '../questions/QuestionsNotice';
@@ -55,7 +54,7 @@ export function Customers(): ReactNode {
   const navigation = useNavigation();
   const title = useFormat().storeName(useOwnStore());
   const customers = useCustomers(true);
-  const all = useWithUnsentCustomers(customers.data);
+  const all = customers.data;
   const pull = usePull(customers.refetch);
   const order = usePreferences().preferences.customerOrder;
   const [query, setQuery] = useState('');

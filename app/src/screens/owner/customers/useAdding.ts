@@ -11,7 +11,6 @@ import {v4 as uuid} from 'uuid';
 import {useOutbox} from '@/context/Outbox';
 import {useOwnStore} from '@/context/OwnStore';
 import {useCustomers} from '@/hooks/data/useCustomers';
-import {useWithUnsentCustomers} from '@/hooks/data/useUnsent';
 import {useEntryTime, type DayQuestion} from '../entry/useEntryTime';
 import type {CustomerValues} from './useCustomerForm';
 
@@ -40,7 +39,7 @@ interface Adding {
 /** Adds one customer through the outbox however often it is called, asking first if they may be in the book. */
 export function useAdding(): Adding {
   const {outbox} = useOutbox();
-  const book = useWithUnsentCustomers(useCustomers().data);
+  const book = useCustomers().data;
   const time = useEntryTime(useOwnStore().timeZone);
   const [ids] = useState(() => ({account: uuid(), opening: uuid()}));
   const [sameQuestion, ask] = useState<SameQuestion>();

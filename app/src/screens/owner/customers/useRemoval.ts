@@ -9,7 +9,7 @@ import {useRepository} from '@/context/Session';
 import {useIsUnsentCustomer} from '@/hooks/data/useUnsent';
 import {failedWith} from '@/services/http/ApiError';
 import {itemsOf} from '@/services/outbox/shown';
-import {customersKey} from '@/services/queries/customers';
+import {dropCustomer} from '@/services/queries/customers';
 
 /** Deletes an account that has never had an entry, and is null for any other. `onGone` runs before it leaves the list. */
 export function useRemoval(
@@ -29,9 +29,7 @@ export function useRemoval(
         });
       }
       onGone();
-      queries.setQueryData<Account[]>(customersKey, list =>
-        list?.filter(account => account.id !== id),
-      );
+      await dropCustomer(queries, id);
     },
   });
   const used =
