@@ -16,8 +16,11 @@ jobs:
   checks:
     uses: ./.github/workflows/release-checks.yml
 
+  map:
+    uses: ./.github/workflows/ios-map.yml
+
   archive:
-    needs: checks
+    needs: [checks, map]
     runs-on: macos-26
     timeout-minutes: 180
     steps:
@@ -32,9 +35,10 @@ jobs:
           working-directory: app
           bundler-cache: true
       - run: npm ci
-      - run: npm run map:streets
-      - name: Install the browser that draws the map's tiles
-        run: node tools/setup/browser.mjs
+      - uses: actions/download-artifact@v5
+        with:
+          name: ios-map
+      - run: tar -xf ios-map.tar
 
       - name: Write the optional Firebase config
         env:

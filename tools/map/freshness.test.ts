@@ -4,7 +4,8 @@ import {expect, it, vi} from 'vitest';
 import {refresh, stampOf, type PackPart} from './freshness';
 import {writeInto} from './packWriter';
 import {findSources} from './settings';
-import {scratchDir} from './testing/tinyTiles';
+import {writeMbtiles} from './streets/mbtiles';
+import {roadTile, SALMIYA, scratchDir} from './testing/tinyTiles';
 
 const part = (stamp: string) =>
   ({
@@ -52,6 +53,14 @@ it('goes stale when streets arrive or change, but not for a country that was not
     stampAfter('kw.mbtiles', 'ab'),
   ];
   expect(new Set(stamps).size).toBe(3);
+});
+
+it('stays fresh when the same streets are downloaded again, or elsewhere', () => {
+  const [first, second] = [scratchDir(), scratchDir()].map(dir => {
+    writeMbtiles(path.join(dir, 'kw.mbtiles'), [roadTile(SALMIYA)]);
+    return stampOf(findSources({MAP_SOURCES: dir}));
+  });
+  expect(second).toBe(first);
 });
 
 it('names a wrong setting', () => {

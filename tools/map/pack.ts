@@ -47,7 +47,12 @@ await runCommand(async report => {
     build: async draftDir => {
       const {buildRasterPack} = await import('./raster/rasterPack');
       const vectorDir = path.join(packDir, 'android/map');
-      await buildRasterPack(draftDir, {vectorDir, area}, report);
+      const sheetsDir = path.join(packDir, 'ios.sheets');
+      await buildRasterPack(
+        draftDir,
+        {vectorDir, area, sheetsDir, stamp},
+        report,
+      );
     },
   });
 });

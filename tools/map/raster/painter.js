@@ -5,6 +5,7 @@ const SCALE = 2;
 /** Drawn and thrown away, so that a label near the edge is placed as on the next sheet. */
 const MARGIN_POINTS = 96;
 const QUALITY = 0.3;
+const DRAWING_CALLS = ['clear', 'drawArrays', 'drawElements'];
 
 const arabicReady = maplibregl.setRTLTextPlugin('/rtl-text.js', false);
 const maps = new Map();
@@ -28,6 +29,23 @@ function mapWith(style) {
     maps.set(style, map);
   }
   return maps.get(style);
+}
+
+/**
+ * MapLibre draws a frame as each tile arrives, a dozen for a sheet, and has no
+ * switch for that. Without a graphics card they are most of the work, so only
+ * the last one reaches WebGL.
+ */
+async function drawOnce(map, view) {
+  const gl = map.getCanvas().getContext('webgl2');
+  for (const call of DRAWING_CALLS) gl[call] = () => {};
+  await new Promise((resolve, reject) => {
+    map.once('idle', resolve);
+    map.once('error', ({error}) => reject(error));
+    map.resize().jumpTo(view).triggerRepaint();
+  });
+  for (const call of DRAWING_CALLS) delete gl[call];
+  map.redraw();
 }
 
 async function cut(sheet, [column, row]) {
@@ -55,11 +73,7 @@ globalThis.paint = async ({style, center, zoom, columns, rows, cells}) => {
     width: length(columns),
     height: length(rows),
   });
-  await new Promise((resolve, reject) => {
-    map.once('idle', resolve);
-    map.once('error', ({error}) => reject(error));
-    map.resize().jumpTo({center, zoom}).triggerRepaint();
-  });
+  await drawOnce(map, {center, zoom});
   const {width, height} = map.getCanvas();
   const sheet = new OffscreenCanvas(width, height);
   sheet

@@ -12,14 +12,19 @@ import {writeInto} from '../packWriter';
 import {MapToolError} from '../settings';
 import {THEMES} from '../style/mapStyle';
 import {distinctTiles, tilePath, tilesOver} from '../tileGrid';
-import {planSheets, rasterRegions, streetDensity} from './plan';
-import {openStudio} from './studio';
+import {planSheets, rasterRegions, streetDensity, type Sheet} from './plan';
+import {keepingSheets, type Drawn} from './sheetStore';
+import {openStudio, type Studio} from './studio';
 
 interface RasterJob {
   /** The plain vector pack to draw from. */
   vectorDir: string;
   /** A location: only its surroundings are drawn. */
   area?: string;
+  /** Where drawn sheets stay between runs. */
+  sheetsDir: string;
+  /** The vector pack's stamp. */
+  stamp: string;
 }
 
 const MOST_BYTES = 80e6;
@@ -32,10 +37,22 @@ function pointOf(area: string): Point {
   );
 }
 
+async function drawSheet(studio: Studio, sheet: Sheet): Promise<Drawn[]> {
+  const themes = THEMES.map(async theme => {
+    const pictures = await studio.paint(sheet, theme);
+    // react-native-maps reads its tile cache from files with no extension.
+    return sheet.tiles.map((tile, index): Drawn => [
+      `${theme}/${sheet.set}/${tilePath(tile)}`,
+      pictures[index]!,
+    ]);
+  });
+  return (await Promise.all(themes)).flat();
+}
+
 /** Fills `ios/map/` inside `dir`, and stops short of the size limit. */
 export async function buildRasterPack(
   dir: string,
-  {vectorDir, area}: RasterJob,
+  {vectorDir, area, sheetsDir, stamp}: RasterJob,
   report: Report,
 ): Promise<void> {
   const out = path.join(dir, 'ios/map');
@@ -61,23 +78,13 @@ export async function buildRasterPack(
 
   const progress = throttled(report);
   const studio = await openStudio(vectorDir);
+  const draw = keepingSheets(sheetsDir, stamp, sheet =>
+    drawSheet(studio, sheet),
+  );
   let [bytes, files] = [atlasFile.length, 0];
   try {
     for (const [done, sheet] of sheets.entries()) {
-      const drawn: [file: string, picture: Buffer][] = [];
-      for (const theme of THEMES) {
-        const pictures = await studio.paint(sheet, theme);
-        // react-native-maps reads its tile cache from files with no extension.
-        const names = sheet.tiles.map(
-          tile => `${theme}/${sheet.set}/${tilePath(tile)}`,
-        );
-        drawn.push(
-          ...pictures.map((picture, index): [string, Buffer] => [
-            `${names[index]}`,
-            picture,
-          ]),
-        );
-      }
+      const drawn = await draw(sheet);
       const size = drawn.reduce((sum, [, picture]) => sum + picture.length, 0);
       if (bytes + size > MOST_BYTES) {
         report(

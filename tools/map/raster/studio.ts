@@ -4,7 +4,7 @@ import {readFile} from 'node:fs/promises';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
-import {chromium} from 'playwright-core';
+import {chromium, type Page} from 'playwright-core';
 import {findChromium} from '../../setup/chromium.mjs';
 import {packageFile, RTL_PLUGIN} from '../packageFile';
 import {MapToolError} from '../settings';
@@ -14,7 +14,7 @@ import type {Sheet} from './plan';
 
 /** Headless Chromium with the vector pack open. */
 export interface Studio {
-  /** One picture for each of the sheet's tiles. */
+  /** One picture for each of the sheet's tiles. The themes can be painted at the same time. */
   paint(sheet: Sheet, theme: MapTheme): Promise<Buffer[]>;
   close(): Promise<void>;
 }
@@ -69,10 +69,14 @@ export async function openStudio(vectorDir: string): Promise<Studio> {
     // The graphics card where there is one, which is far quicker; else software.
     args: ['--enable-gpu', '--enable-unsafe-swiftshader'],
   });
-  const page = await browser.newPage();
-  await page.goto(
-    `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
-  );
+  const openPage = async (): Promise<Page> => {
+    const page = await browser.newPage();
+    await page.goto(
+      `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
+    );
+    return page;
+  };
+  const pages = {light: await openPage(), dark: await openPage()};
 
   return {
     async paint({set, z, tiles}, theme) {
@@ -94,7 +98,7 @@ export async function openStudio(vectorDir: string): Promise<Studio> {
         rows,
         cells: tiles.map(({x, y}) => [x - left, y - top]),
       };
-      const pictures = await page.evaluate<string[]>(
+      const pictures = await pages[theme].evaluate<string[]>(
         `paint(${JSON.stringify(order)})`,
       );
       return pictures.map(picture => Buffer.from(picture, 'base64'));
