@@ -1,7 +1,7 @@
 import {
   ascending,
-  foldText,
-  searchFor,
+  findPeople,
+  searchKeys,
   type Account,
   type AccountChange,
   type AccountStatus,
@@ -57,7 +57,7 @@ export function useShownAccount(): (account: Account) => Account {
   );
 }
 
-/** In the order of their names. */
+/** The best matches first, and otherwise in the order of their names. */
 export function useCustomerSearch(
   accounts: readonly Account[] | undefined,
   status: AccountStatus,
@@ -67,30 +67,23 @@ export function useCustomerSearch(
   const index = useMemo(
     () =>
       (accounts ?? [])
+        .filter(account => account.status === status)
         .map(account => ({
           account,
-          name: foldOnce(
+          keys: searchKeys(
             format.customerName(account.name, account.customerDeleted),
+            account.phone,
+            account.privateNote,
           ),
         }))
-        .sort((a, b) => ascending(a.name, b.name)),
-    [accounts, format],
+        .sort((a, b) => ascending(a.keys.name, b.keys.name)),
+    [accounts, status, format],
   );
-  return useMemo(() => {
-    const matches = searchFor(query);
-    return index
-      .filter(({account, name}) => account.status === status && matches(name))
-      .map(({account}) => account);
-  }, [index, status, query]);
-}
-
-/** Each change rebuilds the index, and folding is its slow part. */
-const foldedNames = new Map<string, string>();
-
-function foldOnce(name: string): string {
-  const folded = foldedNames.get(name) ?? foldText(name);
-  foldedNames.set(name, folded);
-  return folded;
+  return useMemo(
+    () =>
+      findPeople(index, query, ({keys}) => keys).map(({account}) => account),
+    [index, query],
+  );
 }
 
 export function useAccountChange(): UseMutationResult<

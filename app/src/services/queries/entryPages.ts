@@ -2,8 +2,6 @@ import {newestFirst, type Entry, type Page} from '@credit-book/core';
 
 type Dated = Pick<Entry, 'id' | 'day' | 'occurredAt'>;
 
-export {newestFirst};
-
 export interface LoadedPage<Item> extends Page<Item> {
   cursor: string | null;
   /** Counts refreshes of the list. A page of an earlier round than the first may be out of date. */

@@ -5,6 +5,7 @@ import type {Repository} from '../repository';
 import {refresh} from './copies';
 import {followCustomers} from './customers';
 import {accountKey, historyKey} from './entries';
+import {questionsKey} from './questions';
 import {shopsKey} from './shops';
 import {storeKey} from './store';
 import {userKey} from './user';
@@ -12,7 +13,7 @@ import {userKey} from './user';
 function touchedBy({accountId, userId}: BookEvent): QueryKey[] {
   if (userId) return [userKey];
   return accountId
-    ? [shopsKey, accountKey(accountId), historyKey, ['questions']]
+    ? [shopsKey, accountKey(accountId), historyKey, questionsKey]
     : [shopsKey, storeKey];
 }
 
