@@ -316,14 +316,16 @@ test('a shop of 200 works a day offline, and ends with the server’s figures', 
   for (const [name, type, amount] of [
     ['Demo 100', 'charge', '2.5'],
     ['Demo 299', 'payment', '4'],
-    ['Demo 207', 'charge', '9'],
   ]) {
     await find(name);
     await expect(at.shown('entry')).toContainText('10.000');
     await at.record(type, amount);
-    if (amount === '9') await at.tap('Undo');
     await at.back();
   }
+  await at.shown('quick-entry').first().click();
+  await at.field('Amount').fill('9');
+  await at.tap('Save');
+  await at.tap('Undo');
   await addByHand(page, {name: 'Hessa Demo', opening: '20'});
   await at.record('charge', '1.25');
   await page.reload();
