@@ -1,6 +1,7 @@
 import {expect, signIn, test} from '../harness';
 import {addByHand} from '../harness/addByHand';
 import {ownerAt} from '../harness/ownerSteps';
+import {ledgersSaved} from '../harness/savedBook';
 
 async function atLedger({world, open}, options?) {
   const owner = await world.owner();
@@ -50,6 +51,7 @@ test('with no server, after restarts, the owner searches, reads and records with
     {serviceWorkers: 'allow'},
   );
   await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await ledgersSaved(page, 2);
   await world.stop();
   await page.reload();
   await page.getByLabel('Search by name').fill('mona');
@@ -309,7 +311,7 @@ test('a shop of 200 works a day offline, and ends with the server’s figures', 
   };
   await expect(at.shown('owed')).toHaveText('KD 2,000.000');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.waitForTimeout(3000);
+  await ledgersSaved(page, 200);
   await world.stop();
   await page.reload();
 
@@ -355,4 +357,26 @@ test('a shop of 200 works a day offline, and ends with the server’s figures', 
     '16.250',
     '6.000',
   ]);
+});
+
+test('Save waits for a transaction that waits for the disk', async ({
+  world,
+  open,
+}) => {
+  const {page, at} = await atLedger({world, open});
+  await page.context().setOffline(true);
+  const completed = await page.evaluateHandle(() => {
+    const seen: string[] = [];
+    const {transaction} = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...args) {
+      const made = transaction.apply(this, args);
+      made.addEventListener('complete', () =>
+        seen.push(`${this.name} ${made.durability}`),
+      );
+      return made;
+    };
+    return seen;
+  });
+  await at.record('charge', '1');
+  expect(await completed.jsonValue()).toContain('unsent strict');
 });
