@@ -41,7 +41,7 @@ scenes('owner', async ({world, open, snap, t, language, showToCamera}) => {
     overLimitConfirmed: true,
   });
   await page.reload();
-  await at.text(t('book.overdue')).waitFor();
+  await at.shown('customer').nth(2).waitFor();
   await snap(page, 'owner-customers');
 
   await showToCamera(
