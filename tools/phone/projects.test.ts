@@ -110,6 +110,7 @@ describe('Android', () => {
       'ACCESS_NETWORK_STATE',
       'CAMERA',
       'INTERNET',
+      'READ_CONTACTS',
       'WRITE_EXTERNAL_STORAGE',
     ]);
   });
