@@ -182,3 +182,14 @@ test('a half-made entry comes back once if the app is ended behind the camera', 
   await at.openCustomer('Khaled');
   await expect(at.shown('balance')).toHaveText('KD 24.500');
 });
+
+test('the end of a long sum stays in view', async ({world, open}) => {
+  const {at} = await atLedger({world, open});
+  await at.tap('Charge');
+  await at.key('.125+'.repeat(6));
+  const hiddenAtTheEnd = () =>
+    at
+      .field('Amount')
+      .evaluate(sum => sum.scrollWidth - sum.clientWidth - sum.scrollLeft);
+  expect(await hiddenAtTheEnd()).toBeLessThan(3);
+});

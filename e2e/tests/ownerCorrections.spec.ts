@@ -23,10 +23,10 @@ test('an edit keeps the photo and the earlier value, raising asks, and a delete 
   await at.tap('Delete');
   await at.button('Delete').last().click();
   await expect(at.shown('balance')).toHaveText('KD 0.000');
-  await expect(at.text('No entries yet.')).toBeVisible();
+  await expect.poll(entries).toEqual([]);
 });
 
-test('after 24 hours an entry offers neither Edit nor Delete', async ({
+test('after 24 hours an entry offers Correct in place of Edit and Delete', async ({
   world,
   open,
 }) => {
@@ -36,8 +36,6 @@ test('after 24 hours an entry offers neither Edit nor Delete', async ({
   const at = ownerAt(await open(owner));
   await at.tap('History');
   await at.shown('entry').click();
-  await expect(
-    at.text('An entry can be changed for 24 hours only.'),
-  ).toBeVisible();
+  await expect(at.button('Correct')).toBeVisible();
   await expect(at.button('Edit').or(at.button('Delete'))).toHaveCount(0);
 });

@@ -1,9 +1,6 @@
 export const entry = {
   entry: {
     title: 'العملية',
-    new: {charge: 'دين جديد', payment: 'تسديد جديد'},
-    edit: 'تعديل العملية',
-    kindAndTime: '{{kind}}، {{time}}',
     amount: 'المبلغ',
     note: 'ملاحظة',
     noteHelp: 'يستطيع الزبون رؤية الملاحظة والصورة.',
@@ -27,7 +24,6 @@ export const entry = {
     earlier: 'قبل التعديل',
     replaced: 'عُدِّلت: {{when}}',
     deleteTitle: 'حذف هذه العملية؟',
-    deleteHelp: 'سيُحذف مبلغ {{amount}} من الحساب.',
     keys: {mark: 'الفاصلة', plus: 'زائد', times: 'ضرب', erase: 'إزالة آخر رقم'},
     direction: 'دين أو تسديد',
     owes: 'عليه {{amount}}',
@@ -96,7 +92,6 @@ export const entry = {
     undone: 'أُلغيت العملية.',
     notUndone: 'تعذّر التراجع عن العملية. احذفها من حساب الزبون.',
     resumed: 'أُغلق التطبيق قبل حفظ هذه العملية. أضف الصورة من جديد ثم احفظ.',
-    movedOn: 'أُرسلت هذه العملية في هذه الأثناء. عدّلها من حساب الزبون.',
     editing: {
       purchase: 'تعديل الدين',
       payment: 'تعديل التسديد',

@@ -1,9 +1,6 @@
 export const entry = {
   entry: {
     title: 'Entry',
-    new: {charge: 'New charge', payment: 'New payment'},
-    edit: 'Edit entry',
-    kindAndTime: '{{kind}}, {{time}}',
     amount: 'Amount',
     note: 'Note',
     noteHelp: 'The customer can see the note and the photo.',
@@ -27,7 +24,6 @@ export const entry = {
     earlier: 'Earlier values',
     replaced: 'Changed: {{when}}',
     deleteTitle: 'Delete this entry?',
-    deleteHelp: '{{amount}} will leave the ledger and the balance.',
     keys: {mark: 'Decimal mark', plus: 'Plus', times: 'Times', erase: 'Erase'},
     direction: 'Charge or payment',
     owes: 'Owes {{amount}}',
@@ -100,8 +96,6 @@ export const entry = {
     notUndone: 'The entry could not be taken back. Delete it from the ledger.',
     resumed:
       'The app closed before this was saved. Add the photo again, and save.',
-    movedOn:
-      'This entry has been sent meanwhile. Change it from the customer’s ledger.',
     editing: {
       purchase: 'Edit charge',
       payment: 'Edit payment',

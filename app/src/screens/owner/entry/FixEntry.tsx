@@ -58,7 +58,7 @@ function Amending({current, item, onCustomer}: Props): ReactNode {
         accountId: account.id,
       };
       if (await outbox.amend(item.id, change)) return navigation.goBack;
-      toast(t('owner.entry.movedOn'));
+      toast(t('owner.outbox.movedOn'));
       return null;
     }),
   );

@@ -3,7 +3,8 @@ import {
   LONGEST_SUM,
   parseAmount,
   toAmount,
-  type Currency,
+  toFils,
+  type Account,
   type EntryType,
   type Fils,
 } from '@credit-book/core';
@@ -26,7 +27,7 @@ interface Props extends PropsWithChildren {
   control: EntryFields['control'];
   input: Ref<TextInput>;
   type: EntryType;
-  currency: Currency;
+  account: Account;
   /** Without this entry. */
   balance: Fils;
   onFocus(): void;
@@ -38,7 +39,7 @@ export function AmountPanel({
   control,
   input,
   type,
-  currency,
+  account,
   balance,
   onFocus,
   onSubmit,
@@ -50,6 +51,7 @@ export function AmountPanel({
   const {format, decimalMark, digits} = useLocalisation();
   const {field, fieldState} = useController({control, name: 'amount'});
   const errorId = useId();
+  const {currency} = account;
   const tone = TONE[type];
   const read = parseAmount(field.value, decimalMark);
   const total = read.ok ? read.value : 0;
@@ -127,8 +129,8 @@ export function AmountPanel({
         </Txt>
       ) : (
         <View testID="new-balance" aria-live="polite" style={styles.line}>
-          <Txt kind="detail">{standing(balance)}</Txt>
-          {total > 0 && (
+          <Txt kind="detail">{standing(toFils(account.balance))}</Txt>
+          {total > 0 && after !== toFils(account.balance) && (
             <>
               <Icon name="arrow-forward" size={16} tone="neutral" />
               <Txt

@@ -112,8 +112,7 @@ export function EntryScreen(props: EntryScreenProps): ReactNode {
         <AmountPanel
           control={form.control}
           input={keys.input}
-          currency={account.currency}
-          {...{type, balance}}
+          {...{account, type, balance}}
           onFocus={() => setWritingNote(false)}
           onSubmit={save}>
           {onMove && <KindChip movement={movement} onChange={move} />}
@@ -124,6 +123,7 @@ export function EntryScreen(props: EntryScreenProps): ReactNode {
             {...{account, form, movement}}
             onMove={move}
             onAmount={keys.offer}
+            onNote={() => keys.input.current?.focus()}
           />
         )}
         {!account.customerDeleted && (

@@ -16,6 +16,7 @@ interface Props {
   movement: Movement;
   onMove(movement: Movement): void;
   onAmount(fils: Fils): void;
+  onNote(): void;
 }
 
 /** What one tap can fill in: the whole debt, its overdue part, and the shop's usual notes. */
@@ -25,6 +26,7 @@ export function Offers({
   movement,
   onMove,
   onAmount,
+  onNote,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
@@ -75,9 +77,12 @@ export function Offers({
             key={usual}
             label={usual}
             chosen={usual === note}
-            onPress={() =>
-              setValue('note', usual === note ? '' : usual, {shouldDirty: true})
-            }
+            onPress={() => {
+              setValue('note', usual === note ? '' : usual, {
+                shouldDirty: true,
+              });
+              onNote();
+            }}
           />
         ))}
     </ScrollView>

@@ -1,0 +1,43 @@
+import {expect, jest, test} from '@jest/globals';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {madeUpAccount, madeUpStore, madeUpUser} from '@/testing/madeUp';
+import {press, renderApp, seen, signIn} from '@/testing/renderApp';
+
+const mockDrawn = [];
+jest.mock('@/components/Txt', () => {
+  const {Txt} = jest.requireActual('@/components/Txt');
+  return {
+    Txt(props) {
+      mockDrawn.push(props.children);
+      return Txt(props);
+    },
+  };
+});
+
+const key = digit =>
+  act(async () => fireEvent.press(screen.getByTestId(`key-${digit}`)));
+
+test('a key draws the amount again, and neither the keys nor the screens beneath', async () => {
+  renderApp({
+    user: madeUpUser({displayName: 'Omar Demo', roles: ['owner']}),
+    store: madeUpStore(),
+    accounts: [madeUpAccount()],
+  });
+  await signIn();
+  await seen('Khaled Demo');
+  await press(/^Khaled Demo/);
+  await press('Charge');
+  await screen.findByTestId('key-1');
+  // The first key also turns on the question before leaving.
+  await key(1);
+  await act(() => new Promise(settled => setTimeout(settled, 200)));
+
+  mockDrawn.length = 0;
+  await key(2);
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
+  expect(mockDrawn).toEqual([
+    'Kuwaiti dinar',
+    'Owes nothing',
+    'Owes KD\u00a012.000',
+  ]);
+});
