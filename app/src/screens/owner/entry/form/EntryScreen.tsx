@@ -4,9 +4,11 @@ import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {Button} from '@/components/Button';
+import {StaleNotice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {usePalette} from '@/context/Look';
 import {useToast} from '@/context/Prompts';
+import {useCustomers} from '@/hooks/data/useCustomers';
 import {space} from '@/theme/metrics';
 import {FILL, turned, type Movement} from '../movement';
 import type {EntryFields} from '../useEntryForm';
@@ -38,6 +40,10 @@ export interface EntryScreenProps {
   /** Stands above the keys. */
   notice: ReactNode;
   save(): void;
+}
+
+function FiguresAge(): ReactNode {
+  return <StaleNotice query={useCustomers()} of="figures" />;
 }
 
 /** Every form that takes an entry's amount: red for a charge and green for a payment, with Save among the keys. */
@@ -126,6 +132,7 @@ export function EntryScreen(props: EntryScreenProps): ReactNode {
             onNote={() => keys.input.current?.focus()}
           />
         )}
+        <FiguresAge />
         {!account.customerDeleted && (
           <NoteLine
             form={form}
