@@ -51,7 +51,7 @@ function checkTrackers(platform: Platform, libraries: NativeLibrary[]): string {
   return 'none';
 }
 
-/** Generates the native interface of each library that declares one. */
+/** Generates the native interface of the app, and of each library that declares one. */
 function checkCodegen(
   platform: Platform,
   libraries: NativeLibrary[],
@@ -69,14 +69,14 @@ function checkCodegen(
   const generated = readdirSync(out, {recursive: true, encoding: 'utf8'}).join(
     '\n',
   );
-  const specs: string[] = libraries
-    .map(({root}) => readJson(path.join(root, 'package.json')).codegenConfig)
+  const specs: string[] = [inApp(), ...libraries.map(({root}) => root)]
+    .map(root => readJson(path.join(root, 'package.json')).codegenConfig)
     .filter(config => config && !config.includesGeneratedCode)
     .map(config => config.name);
   const missing = specs.filter(name => !generated.includes(name));
   if (missing.length > 0)
     throw new Error(`Codegen wrote nothing for ${missing.join(', ')}`);
-  return `${specs.length} libraries`;
+  return `${specs.length} interfaces`;
 }
 
 function checkBundle(
