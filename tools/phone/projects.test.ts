@@ -84,7 +84,7 @@ describe('Android', () => {
     }
   });
 
-  test("asks for six permissions, once the libraries' manifests are merged in", () => {
+  test("asks for seven permissions, once the libraries' manifests are merged in", () => {
     const ours = permissionsOf(manifestFile);
     const theirs = libraries.android
       .flatMap(({platforms}) =>
@@ -205,7 +205,7 @@ describe('iOS', () => {
         info,
         /<key>(CFBundleDisplayName|\w+UsageDescription)</g,
       );
-      expect(keys).toHaveLength(5);
+      expect(keys).toHaveLength(6);
       for (const key of keys) {
         expect(
           captures(strings, new RegExp(`^"${key}" = "(.+)";$`, 'gm')),
