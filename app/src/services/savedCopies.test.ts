@@ -48,7 +48,7 @@ test('no value grows with the customers, and one change writes one of them', asy
 
   const writes = jest.spyOn(cacheShelf, 'writeMany');
   const account = {...list[7], revision: 6};
-  await keepPosting(cache.queries, {account, entry: madeUpEntry()});
+  await keepPosting(cache.queries, {account, entry: madeUpEntry({})});
   await dropCustomer(cache.queries, 'c8');
   expect(
     writes.mock.calls.map(([values]) => Object.keys(values).length),
@@ -62,7 +62,7 @@ test('no value grows with the customers, and one change writes one of them', asy
 
 test('a list of entries that has grown too long is saved in part, or not at all', async () => {
   const cache = launch();
-  const page = size => pageOf(Array(size).fill(madeUpEntry())).pages[0];
+  const page = size => pageOf(Array(size).fill(madeUpEntry({}))).pages[0];
   await cache.save(ledgerKey('a'), {pages: [page(50), page(451), page(1)]});
   expect((await offline(ledgerKey('a'))).pages).toHaveLength(1);
   await cache.save(ledgerKey('a'), {pages: [page(501)]});
@@ -94,7 +94,7 @@ test('an entry sent before its ledger is opened reaches the saved copy, which ke
 
 test('what the first release saved still opens, with its age', async () => {
   const {writtenOff, openQuestions, ...account} = madeUpAccount();
-  const {kind, method, ...entry} = madeUpEntry({type: 'payment'});
+  const {kind, method, balanceAfter, ...entry} = madeUpEntry({type: 'payment'});
   for (const [queryKey, data] of [
     [customersKey, [account]],
     [ledgerKey('a'), {pages: [{items: [entry], nextCursor: null}]}],
