@@ -140,3 +140,19 @@ test('an entry from "+" clears the search, and counts once in the summary though
   await expect(at.shown('customer').first()).not.toContainText('Pending');
   await expectOnce();
 });
+
+test('an entry on its way is named in the summary, and moves no row', async ({
+  world,
+  open,
+}) => {
+  const {page, at} = await atHome({world, open});
+  await page.route('**/entries', () => {});
+  const second = at.shown('quick-entry').nth(1);
+  const place = await second.boundingBox();
+  await at.shown('quick-entry').first().click();
+  await at.field('Amount').fill('4');
+  await at.tap('Save');
+  await expect(at.shown('summary')).toContainText('Includes 1 pending entry.');
+  expect(await second.boundingBox()).toEqual(place);
+  await expect(at.text('Review')).toBeVisible();
+});

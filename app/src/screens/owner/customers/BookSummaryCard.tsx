@@ -35,7 +35,13 @@ function Today({
   );
 }
 
-export function BookSummaryCard({summary}: {summary: BookSummary}): ReactNode {
+interface Props {
+  summary: BookSummary;
+  /** Unsent entries that no notice speaks of. */
+  sending: number;
+}
+
+export function BookSummaryCard({summary, sending}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const {currency} = useOwnStore();
@@ -47,6 +53,18 @@ export function BookSummaryCard({summary}: {summary: BookSummary}): ReactNode {
         <View accessible>
           <View style={styles.line}>
             <Txt kind="detail">{t('owner.customers.owed')}</Txt>
+            {sending > 0 && (
+              <Txt
+                kind="tag"
+                tone="warning"
+                numberOfLines={1}
+                style={styles.sending}>
+                {t('owner.outbox.waiting', {count: sending})}
+              </Txt>
+            )}
+          </View>
+          <View style={styles.line}>
+            <MoneyFigure amount={owed} currency={currency} testID="owed" />
             {overdue > 0 ? (
               <Tag
                 tone="danger"
@@ -58,7 +76,6 @@ export function BookSummaryCard({summary}: {summary: BookSummary}): ReactNode {
               <Tag text={t('shops.summary.noneOverdue')} />
             )}
           </View>
-          <MoneyFigure amount={owed} currency={currency} testID="owed" />
         </View>
         {today && (
           <View style={[styles.line, styles.foot, {borderColor}]}>
@@ -80,6 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  sending: {flex: 1},
   foot: {paddingTop: space.xs, borderTopWidth: StyleSheet.hairlineWidth},
   today: {
     flexDirection: 'row',

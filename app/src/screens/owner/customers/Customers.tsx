@@ -36,6 +36,7 @@ import {BookSummaryCard} from './BookSummaryCard';
 import {CustomerRow} from './CustomerRow';
 import {Filters, OrderButton} from './ListControls';
 import {HistoryButton, RoundAddButton} from './Shortcuts';
+import {useBrieflyUnsent} from './useBrieflyUnsent';
 import {useCustomerList} from './useCustomerList';
 
 const NOBODY: Account[] = [];
@@ -55,6 +56,7 @@ export function Customers(): ReactNode {
   const title = useFormat().storeName(useOwnStore());
   const customers = useCustomers(true);
   const all = customers.data;
+  const sending = useBrieflyUnsent();
   const pull = usePull(customers.refetch);
   const order = usePreferences().preferences.customerOrder;
   const [query, setQuery] = useState('');
@@ -168,8 +170,10 @@ export function Customers(): ReactNode {
         ListHeaderComponent={
           <>
             <View style={styles.header}>
-              {all?.length ? <BookSummaryCard summary={summary} /> : null}
-              <UnsentNotice />
+              {all?.length ? (
+                <BookSummaryCard summary={summary} sending={sending} />
+              ) : null}
+              {sending === 0 && <UnsentNotice />}
               <StaleNotice query={customers} />
               <QuestionsNotice />
               {all?.length ? (

@@ -16,6 +16,7 @@ import {useFormat} from '@/context/Localisation';
 import {usePalette} from '@/context/Look';
 import {usePreferences} from '@/context/Preferences';
 import {PILL, space} from '@/theme/metrics';
+import {isLargeText} from '@/theme/textStyles';
 
 interface Props {
   counts: BookSummary['counts'];
@@ -104,7 +105,11 @@ export function OrderButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: {gap: 6, paddingHorizontal: space.md},
+  line: {
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: isLargeText() ? space.sm : 0,
+  },
   pill: {
     flexDirection: 'row',
     gap: space.xs,
