@@ -29,7 +29,7 @@ async function openBook() {
 
 async function openCharge() {
   const server = await openBook();
-  await press(/Khaled Demo/);
+  await press(/^Khaled Demo/);
   await press('Charge');
   return server;
 }
