@@ -1,5 +1,5 @@
 import {readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
-import {join} from 'node:path';
+import {basename, join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {build} from 'esbuild';
 import {dependencies} from '../../package.json';
@@ -31,10 +31,21 @@ function licencesOf(inputs: string[]): string {
     .join('\n\n');
 }
 
+/** What `startThread` runs. */
+const threads = readdirSync(join(ROOT, 'server/src'), {
+  recursive: true,
+  encoding: 'utf8',
+})
+  .filter(file => file.endsWith('Worker.ts'))
+  .map(file => [basename(file, '.ts'), join(ROOT, 'server/src', file)]);
+
 rmSync(OUT_DIR, {recursive: true, force: true});
 const {metafile} = await build({
   absWorkingDir: ROOT,
-  entryPoints: {'credit-book': 'server/src/operator/main.ts'},
+  entryPoints: {
+    'credit-book': 'server/src/operator/main.ts',
+    ...Object.fromEntries(threads),
+  },
   outdir: OUT_DIR,
   outExtension: {'.js': '.mjs'},
   bundle: true,

@@ -1,0 +1,26 @@
+import {createRequire} from 'node:module';
+import {basename} from 'node:path';
+import {Worker} from 'node:worker_threads';
+
+/** Runs a module of server/src, such as `exports/xlsxWorker`, on a thread of its own. The package has each as a file. */
+export function startThread(module: `${string}Worker`, heapMb: number): Worker {
+  const options = {
+    execArgv: [],
+    resourceLimits: {maxOldGenerationSizeMb: heapMb},
+  };
+  if (!import.meta.url.endsWith('.ts')) {
+    return new Worker(
+      new URL(`${basename(module)}.mjs`, import.meta.url),
+      options,
+    );
+  }
+  // A thread does not inherit the loader that compiles TypeScript.
+  const [loader, entry] = [
+    createRequire(import.meta.url).resolve('tsx/esm/api'),
+    new URL(`${module}.ts`, import.meta.url),
+  ].map(path => JSON.stringify(path));
+  return new Worker(`require(${loader}).register(); import(${entry})`, {
+    ...options,
+    eval: true,
+  });
+}
