@@ -35,7 +35,6 @@ export const book = {
   creditLimit: 'سقف الدين',
   available: 'المتاح',
   dueDay: 'يوم السداد',
-  nextDue: 'موعد السداد القادم',
   short: {limit: 'السقف', nextDue: 'موعد السداد'},
   pastDue: 'المتأخر',
   overdue: 'متأخر',

@@ -45,7 +45,6 @@ export const book = {
   creditLimit: 'Credit limit',
   available: 'Available',
   dueDay: 'Due day',
-  nextDue: 'Next due date',
   short: {limit: 'Limit', nextDue: 'Next due'},
   pastDue: 'Past due',
   overdue: 'Overdue',
