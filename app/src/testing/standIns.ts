@@ -62,7 +62,11 @@ function memoryCalls(book) {
         );
       if (overLimit && !overLimitConfirmed)
         throw new ApiError('over_limit', 409);
-      const entry = madeUpEntry({...request, overLimit});
+      const entry = madeUpEntry({
+        ...request,
+        day: request.day ?? today(),
+        overLimit,
+      });
       book.entries = [entry, ...book.entries];
       const after = projectAccount(before, today(), [
         {type: entry.type, amount, day: today()},

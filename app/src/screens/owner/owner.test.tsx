@@ -114,7 +114,7 @@ test('the gallery opens over no dialog, and its photo reaches History', async ()
     return {assets: [{uri: 'file:///caches/receipt.jpg'}]};
   });
   await press('Choose from gallery');
-  await seen('Remove photo');
+  await screen.findByRole('button', {name: 'Remove photo'});
   expect(dialogBeneath).toBeNull();
   await press('Save');
   await screen.findByTestId('standing');
@@ -152,7 +152,7 @@ test('an entry outlasts a failure and a refusal, and is sent once when mended', 
   await type('Amount', '12');
   const release = server.delay();
   await press('Save');
-  await seen(/may have reached the server/);
+  await screen.findByTestId('unsent');
   await act(async () => release());
   await seen('Everything has been sent.');
   expect(server.book.entries).toMatchObject([{amount: '12.000'}]);
