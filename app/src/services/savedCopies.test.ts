@@ -63,9 +63,9 @@ test('no value grows with the customers, and one change writes one of them', asy
 test('a list of entries that has grown too long is saved in part, or not at all', async () => {
   const cache = launch();
   const page = size => pageOf(Array(size).fill(madeUpEntry({}))).pages[0];
-  await cache.save(ledgerKey('a'), {pages: [page(50), page(451), page(1)]});
+  await cache.save(ledgerKey('a'), {pages: [page(50), page(201), page(1)]});
   expect((await offline(ledgerKey('a'))).pages).toHaveLength(1);
-  await cache.save(ledgerKey('a'), {pages: [page(501)]});
+  await cache.save(ledgerKey('a'), {pages: [page(251)]});
   expect(await cacheShelf.keys()).toEqual([]);
 });
 

@@ -69,8 +69,8 @@ export function withFirstPage<Item extends Dated>(
   return withPage(loaded, {...page, cursor: null, round, fetchedAt, stamp});
 }
 
-/** With the longest texts, about half of what Android can store in one value. */
-const MOST_SAVED = 500;
+/** With the longest notes, questions and answers, this still fits one value on Android. */
+const MOST_SAVED = 250;
 
 /** Only the newest pages are saved, so that paging does not slow down as it goes. Pages grow as entries push in. */
 export function savedPages<Item>({
