@@ -25,7 +25,6 @@ export * from './hours/occasions';
 export * from './hours/openState';
 export * from './hours/readHours';
 export * from './hours/writeHours';
-export * from './importing';
 export * from './logo/crop';
 export * from './money/currencies';
 export * from './money/fils';
