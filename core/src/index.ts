@@ -25,6 +25,7 @@ export * from './hours/occasions';
 export * from './hours/openState';
 export * from './hours/readHours';
 export * from './hours/writeHours';
+export * from './importing';
 export * from './logo/crop';
 export * from './money/currencies';
 export * from './money/fils';

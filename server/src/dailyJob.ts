@@ -2,6 +2,7 @@ import {rollAccounts} from './accounts/rollover';
 import {forgetOldCodes} from './auth/codes';
 import {forgetIdleSessions} from './auth/sessions';
 import {finishErasures} from './erasure/erasure';
+import {finishImports} from './imports/steps';
 import type {Job} from './jobs';
 import {sweepUploads} from './media/media';
 import type {Runtime} from './runtime';
@@ -18,6 +19,7 @@ const CHORES: Record<string, Chore> = {
   forgetOldCodes,
   forgetIdleSessions,
   finishErasures,
+  finishImports,
 };
 
 /** Runs the chores in turn. One that fails is logged, and left for the next run. */

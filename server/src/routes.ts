@@ -10,6 +10,7 @@ import {erasureRoutes} from './erasure/routes';
 import {eventRoutes} from './events/routes';
 import type {Api} from './http/api';
 import {openApiRoute} from './http/openApi';
+import {importRoutes} from './imports/routes';
 import {mediaRoutes} from './media/routes';
 import {paymentRoutes} from './payments/routes';
 import {questionRoutes} from './questions/routes';
@@ -42,6 +43,7 @@ export async function apiRoutes(
   erasureRoutes(api, runtime);
   storeRoutes(api, runtime);
   accountRoutes(api, runtime);
+  importRoutes(api, runtime);
   entryRoutes(api, runtime);
   questionRoutes(api, runtime);
   bookRoutes(api, runtime);

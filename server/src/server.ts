@@ -13,6 +13,7 @@ import {createApp, drainer, listen, type LogTarget} from './http/app';
 import {limitRate} from './http/limits';
 import {setHeaders} from './http/protection';
 import {webAppRoutes} from './http/webApp';
+import {finishImports} from './imports/steps';
 import {Jobs} from './jobs';
 import {keepSandboxFromRealBook} from './payments/gateways';
 import {openProvider} from './payments/provider';
@@ -92,6 +93,8 @@ export async function startServer(
   try {
     await keepSandboxFromRealBook(runtime);
     await runtime.events.connect(db, app.log);
+    // Before anyone can read a book that a crash left with half of a list.
+    await finishImports(runtime);
     setHeaders(app, runtime);
     guardRoutes(app, runtime);
     webAppRoutes(app, runtime.settings);

@@ -63,6 +63,7 @@ const TABLE = {
   'store.save':        ['caller', YES,   NO,       YES,             NO],
   'store.read':        ['caller', YES,   NO,       'no_store',      NO],
   'store.setKeys':     ['caller', YES,   NO,       'no_store',      NO],
+  'store.import':      ['caller', YES,   NO,       'no_store',      NO],
   'store.readLedgers': ['caller', YES,   NO,       'no_store',      NO],
   'store.readHistory': ['caller', YES,   NO,       'no_store',      NO],
 

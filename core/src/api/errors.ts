@@ -30,6 +30,7 @@ export const ERROR_STATUS = {
   customer_deleted: 409,
   duplicate_customer: 409,
   account_in_use: 409,
+  import_in_use: 409,
   stale_version: 409,
   currency_locked: 409,
   keys_missing: 409,
@@ -38,6 +39,7 @@ export const ERROR_STATUS = {
   payments_open: 409,
   too_large: 413,
   not_an_image: 415,
+  not_a_sheet: 415,
   rate_limited: 429,
   internal: 500,
   gateway_unavailable: 502,
@@ -57,6 +59,7 @@ export type FieldCode =
   | 'invalid_code'
   | 'invalid_phone'
   | 'invalid_due_day'
+  | 'duplicate'
   | 'future_day'
   | 'too_old'
   | 'wrong_direction'

@@ -6,6 +6,7 @@ export * from './entries';
 export * from './errors';
 export * from './events';
 export * from './fields';
+export * from './imports';
 export * from './media';
 export * from './paging';
 export * from './payments';

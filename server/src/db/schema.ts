@@ -1,6 +1,11 @@
 import type {AccountRow} from './rows/accounts';
 import type {ClockJumpRow, EntryRow, EntryRevisionRow} from './rows/entries';
 import type {ErasureRow, FormerLinkRow} from './rows/erasures';
+import type {
+  ImportedAccountRow,
+  ImportPartRow,
+  ImportRecordRow,
+} from './rows/imports';
 import type {MediaRow, StorePictureRow} from './rows/media';
 import type {PaymentRow, SandboxChargeRow} from './rows/payments';
 import type {StoreRow, StoreSecretRow} from './rows/stores';
@@ -10,6 +15,7 @@ export * from './rows/columns';
 export type * from './rows/accounts';
 export type * from './rows/entries';
 export type * from './rows/erasures';
+export type * from './rows/imports';
 export type * from './rows/media';
 export type * from './rows/payments';
 export type * from './rows/stores';
@@ -26,6 +32,9 @@ export interface Tables {
   storeSecrets: StoreSecretRow;
   storePictures: StorePictureRow;
   accounts: AccountRow;
+  imports: ImportRecordRow;
+  importParts: ImportPartRow;
+  importedAccounts: ImportedAccountRow;
   formerLinks: FormerLinkRow;
   erasures: ErasureRow;
   payments: PaymentRow;

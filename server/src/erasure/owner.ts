@@ -6,6 +6,7 @@ import type {Runtime} from '../runtime';
 import type {Queryable, Transaction} from '../db/database';
 import {query} from '../db/query';
 import type {AccountRow, StoreRow} from '../db/schema';
+import {forgetImports} from '../imports/records';
 import {closeStorePayments} from '../payments/reconcile';
 import {lockOwnStore} from '../stores/stores';
 import {PERSON_COLUMNS} from './customer';
@@ -94,6 +95,7 @@ export async function closeStore(
   const store = await lockOwnStore(tx, userId);
   if (!store) return null;
   await closeStorePayments(tx, store.id);
+  await forgetImports(tx, store.id);
   await tx.run(deleteSecrets, store);
   await tx.run(blankStore, {id: store.id, now: runtime.now()});
   return store.id;

@@ -101,6 +101,12 @@ const TABLE: Row[] = [
   {route: 'POST /accounts/:id/seen', statuses: theCustomer(204), about: account('/seen', {revision: 99})},
   {route: 'GET /accounts/:id/entries', statuses: bothSides, about: account('/entries')},
 
+  {route: 'POST /imports/preview', statuses: anyOwner(200), about: () => ({body: formWith(Buffer.from('name\nNew'))})},
+  {route: 'POST /imports', statuses: anyOwner(201), about: () => ({body: {id: randomUUID(), rows: [{name: 'New'}]}})},
+  {route: 'GET /imports', statuses: anyOwner(200)},
+  {route: 'GET /imports/template', statuses: anyOwner(200)},
+  {route: 'DELETE /imports/:id', of: 'an unknown id', statuses: signedIn(404), about: s => ({path: `/imports/${s.store.id}`})},
+
   {route: 'POST /entries', statuses: theOwner(201), about: s => ({body: entryFor(s.account, 'payment', '25')})},
   {route: 'POST /entries', of: 'a known id', statuses: theOwner(200), about: s => ({body: entryFor(s.account, 'charge', '4', {id: s.entry.id})})},
   {route: 'GET /entries/:id', statuses: bothSides, about: entry()},
@@ -212,7 +218,7 @@ test.each(
   for (const outsider of [new Client(server.url), stranger, otherOwner]) {
     const {status, text} = await attempt(row, sample, outsider);
     statuses.push(status);
-    const values = text.replaceAll('"privateNote":', '');
+    const values = text.replaceAll('"privateNote"', '');
     expect(hidden.filter(secret => values.includes(secret))).toEqual([]);
   }
   expect(await seenByBothSides(sample)).toEqual(before);

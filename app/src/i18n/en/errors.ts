@@ -34,6 +34,10 @@ export const errors = {
     no_open_question: 'This question has already been settled.',
     confirm_link: 'Confirm that this is the same person.',
     duplicate_customer: 'This name and phone are in your book already.',
+    import_in_use:
+      'One of these customers has a new entry or is linked, so this can no longer be undone.',
+    not_a_sheet:
+      'This file cannot be read as a list. Save it as XLSX or CSV, without a password, and choose it again.',
     account_in_use: 'This customer has entries, so they can only be archived.',
     already_linked: 'This customer is already linked.',
     customer_deleted: 'This customer has deleted their data.',
@@ -71,6 +75,7 @@ export const errors = {
     invalid_phone:
       'Check this number. For another country, start with + and its code.',
     invalid_due_day: 'Enter a day from 1 to 28.',
+    duplicate: 'An earlier row has the same name and phone.',
     future_day: 'Choose today or an earlier day.',
     too_old: 'Choose a day in the last ten years.',
     wrong_direction: 'This kind of entry goes the other way.',

@@ -1,6 +1,7 @@
 import type {Transaction} from '../database';
 import {upgradeCustomers} from './customers';
 import {upgradeErasure} from './erasure';
+import {upgradeImports} from './imports';
 import {upgradeKinds} from './kinds';
 import {upgradeLedgers} from './ledgers';
 import {upgradePayments} from './payments';
@@ -17,4 +18,5 @@ export async function upgradeToFormat2(tx: Transaction): Promise<void> {
   await upgradeKinds(tx);
   await upgradeCustomers(tx);
   await upgradeStamps(tx);
+  await upgradeImports(tx);
 }
