@@ -146,6 +146,8 @@ test('an entry outlasts a failure and a refusal, and is sent once when mended', 
   await press(/Includes 1 pending entry/);
   await seen(/Tries: /);
 
+  // The read that goes ahead of the entry is answered from here on.
+  server.backend.open().user = async () => server.book.user;
   server.refuse('balance_too_large', 409);
   await press('Send now');
   await press('Edit');
