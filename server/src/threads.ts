@@ -1,4 +1,3 @@
-import {createRequire} from 'node:module';
 import {basename} from 'node:path';
 import {Worker} from 'node:worker_threads';
 
@@ -16,11 +15,14 @@ export function startThread(module: `${string}Worker`, heapMb: number): Worker {
   }
   // A thread does not inherit the loader that compiles TypeScript.
   const [loader, entry] = [
-    createRequire(import.meta.url).resolve('tsx/esm/api'),
+    'tsx/esm/api',
     new URL(`${module}.ts`, import.meta.url),
   ].map(path => JSON.stringify(path));
-  return new Worker(`require(${loader}).register(); import(${entry})`, {
-    ...options,
-    eval: true,
-  });
+  return new Worker(
+    `import(${loader}).then(tsx => {tsx.register(); return import(${entry})})`,
+    {
+      ...options,
+      eval: true,
+    },
+  );
 }
