@@ -193,7 +193,7 @@ test('a start in 1970 changes nothing for good, after a fast clock too', async (
   await owner.call('PATCH', `/accounts/${account.id}`, {dueDay: 5});
   await runOn('2027-07-08');
   const read = async () => [
-    {...(await owner.account(account)), revision: 0},
+    {...(await owner.account(account)), revision: 0, stamp: 0},
     await entries(),
   ];
   const before = await read();
@@ -281,4 +281,13 @@ describe('a chosen day and a reversal', () => {
     });
     expect(await faults()).toEqual([]);
   });
+});
+
+test('putting the clock right keeps each customer’s time of last entry', async () => {
+  const {owner, account, first, runOn} = await oldShop();
+  const unused = await owner.addAccount();
+  await runOn('2027-10-01');
+  await runOn('2027-07-01');
+  expect((await owner.account(account)).lastEntryAt).toBe(first.occurredAt);
+  expect((await owner.account(unused)).lastEntryAt).toBeNull();
 });

@@ -201,6 +201,7 @@ export async function followClock(
   const shift = lengthOf(jump) * DAY_MS;
   const before: EntryRow[] = [];
   const after: EntryRow[] = [];
+  account.latestAt = 0;
   for (const entry of await tx.all(entriesOf, account)) {
     let [occurredAt, createdAt, day = entry.day] = kept.get(entry.id) ?? [
       entry.occurredAt,
@@ -213,6 +214,7 @@ export async function followClock(
     }
     occurredAt = Math.min(occurredAt, now);
     createdAt = Math.min(createdAt, now);
+    account.latestAt = Math.max(account.latestAt, occurredAt);
     // A chosen day came from a person and not the clock, so it moves only out of the future.
     if (!entry.dayChosen) day = dayAt(account, occurredAt);
     else if (day > today) day = today;
@@ -242,7 +244,6 @@ export async function followClock(
   if (former) putBack(account, former, now, today);
   bringToPresent(account, now, today);
   await replayTo(tx, account, today);
-  account.latestAt = now;
   await rebalance(tx, account, '');
   return true;
 }
