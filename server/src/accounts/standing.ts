@@ -1,4 +1,5 @@
 import {
+  addDays,
   applyMovement,
   laterDay,
   openStanding,
@@ -102,13 +103,14 @@ export async function replayTo(
 
 /** The new due day applies from the account's `asOf`, so roll it to today first. */
 export function changeDueDay(account: AccountRow, dueDay: number): void {
-  const earlier = fromJson(account.dueTerms);
   const from = account.asOf;
+  const yesterday = addDays(from, -1);
+  const earlier = fromJson(account.dueTerms).filter(term => term.from < from);
+  // On its first day an account's only term is replaced, unless entries of earlier days have aged under it.
+  if (earlier.length === 0 && fromJson(account.tally).start.asOf < yesterday)
+    earlier.push({from: yesterday, dueDay: account.dueDay});
   account.dueDay = dueDay;
-  account.dueTerms = toJson([
-    ...earlier.filter(term => term.from < from),
-    {from, dueDay},
-  ]);
+  account.dueTerms = toJson([...earlier, {from, dueDay}]);
 }
 
 /** Updates the figures for new entries or changed amounts, which `tx` must have written already. */

@@ -129,3 +129,37 @@ test('entries that arrive together and out of order each get their balance', asy
   const rows = await owner.list(`/accounts/${account.id}/entries`);
   expect(rows.map(row => Number(row.balanceAfter))).toEqual([6, 5, 4, 3, 2, 1]);
 });
+
+test.each([
+  ['2027-02-05', '2027-02-10', 62],
+  ['2027-02-28', '2027-02-28', 98],
+])(
+  'a due day changed on the account’s first day leaves a debt of %s as it has aged',
+  async (day, since, score) => {
+    const server = await testServer();
+    const {owner} = await server.shop();
+    const account = await owner.addAccount({dueDay: Number(since.slice(8))});
+    await owner.record(account, 'charge', '50', {kind: 'opening', day});
+    const aged = {arrears: [{since, amount: '50.000'}], score};
+    for (const dueDay of [3, 2]) {
+      expect(
+        await owner.call('PATCH', `/accounts/${account.id}`, {dueDay}),
+      ).toMatchObject(aged);
+    }
+    // These replay the ledger.
+    const {entry} = await owner.record(account, 'charge', '1', {day});
+    expect(
+      (await owner.call('DELETE', `/entries/${entry.id}`)).account,
+    ).toMatchObject(aged);
+  },
+);
+
+test('a due day that is put right before an old debt is recorded applies to it', async () => {
+  const {owner, account} = await (await testServer()).shop();
+  await owner.record(account, 'charge', '5');
+  await owner.call('PATCH', `/accounts/${account.id}`, {dueDay: 25});
+  const old = await owner.record(account, 'charge', '50', {day: '2027-02-05'});
+  expect(old.account.arrears).toEqual([
+    {since: '2027-02-25', amount: '50.000'},
+  ]);
+});

@@ -144,8 +144,10 @@ async function play(server, steps) {
     } else if ('wait' in next) {
       server.clock.advance({days: next.wait});
     } else if ('dueDay' in next) {
-      const {id, terms} = ledgers[next.ledger];
+      const {id, terms, entries} = ledgers[next.ledger];
       await owner.call('PATCH', `/accounts/${id}`, {dueDay: next.dueDay});
+      if (terms[0].from === today() && entries.some(({day}) => day < today()))
+        terms[0].from--;
       if (terms.at(-1).from === today()) terms.pop();
       terms.push({from: today(), dueDay: next.dueDay});
     } else if ('edit' in next) {
