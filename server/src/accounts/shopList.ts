@@ -5,7 +5,7 @@ import {toJson} from '../db/json';
 import type {Runtime} from '../runtime';
 import {query} from '../db/query';
 import {entriesByIds} from '../entries/lists';
-import {entryView} from '../entries/view';
+import {customerViewer} from '../entries/view';
 import {paymentsInView} from '../payments/inView';
 import {activePayMode} from '../stores/paymentKeys';
 import {publicStoreView} from '../stores/stores';
@@ -69,9 +69,8 @@ export async function listShops(
     ),
   ]);
   const storeById = new Map(stores.map(store => [store.id, store]));
-  const lastEntries = new Map(
-    entries.map(row => [row.accountId, entryView(row)]),
-  );
+  const view = customerViewer(userId);
+  const lastEntries = new Map(entries.map(row => [row.accountId, view(row)]));
   const now = runtime.now();
 
   const items = accounts.flatMap((account): ShopAccount[] => {

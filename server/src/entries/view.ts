@@ -21,7 +21,7 @@ const namesOf = query((db, p: {ids: string[]}, {oneOf}) =>
     .where(oneOf('id', p.ids)),
 );
 
-/** What either side may see. */
+/** With nothing that is the shop's alone. A reply goes through one of the viewers below. */
 export function entryView(row: EntryRow): Entry {
   return {
     id: row.id,
@@ -56,6 +56,15 @@ export function entryView(row: EntryRow): Entry {
   };
 }
 
+/** Whether its question, if it has one, is the words of someone else who was once linked to the ledger. */
+export const askedByAnother = (row: EntryRow, userId: string | null): boolean =>
+  row.askedBy !== null && row.askedBy !== userId;
+
+export function customerViewer(userId: string): Viewer {
+  return row =>
+    entryView(askedByAnother(row, userId) ? {...row, question: null} : row);
+}
+
 /** A card entry's `createdBy` is who paid, whose profile is not the shop's to read. */
 const recorderOf = (row: EntryRow): string | null =>
   row.paymentId ? null : row.createdBy;
@@ -87,7 +96,7 @@ export async function viewerFor(
   rows: readonly EntryRow[],
 ): Promise<Viewer> {
   return denialOf('entry.readShopSide', relationTo(parties, userId))
-    ? entryView
+    ? customerViewer(userId)
     : shopViewer(db, rows);
 }
 

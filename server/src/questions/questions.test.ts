@@ -169,3 +169,28 @@ test.each([
     faults: 0,
   });
 });
+
+test('whoever is linked next sees nothing of an earlier person’s questions, and can ask their own', async () => {
+  const {server, owner, customer, account, path, charge, ask, answer} =
+    await shopWithCharge();
+  const last = await charge();
+  for (const at of [path, last]) await ask('my-words', at);
+  await customer.call('DELETE', `/accounts/${account.id}/link`);
+  const next = await server.person();
+  await owner.call('POST', '/accounts/link', {
+    qrToken: next.user.qrToken,
+    accountId: account.id,
+    confirm: true,
+  });
+  await answer('About my-words', last);
+
+  for (const read of [path, `/accounts/${account.id}/entries`, '/me/accounts'])
+    expect(JSON.stringify(await next.get(read))).not.toContain('my-words');
+  expect(await next.list('/me/accounts')).toMatchObject([{news: []}]);
+  expect((await owner.get(last)).question.text).toBe('my-words');
+
+  expect(
+    await next.call('POST', `${path}/question`, {text: 'Why?'}),
+  ).toMatchObject({question: {text: 'Why?', state: 'open'}});
+  expect((await owner.account(account)).openQuestions).toBe(1);
+});

@@ -12,7 +12,7 @@ import {revise, saveAccounts} from '../accounts/storeAccount';
 import {toJson} from '../db/json';
 import {query} from '../db/query';
 import {lockEntry} from '../entries/saveChange';
-import {entryView, named, shopViewer} from '../entries/view';
+import {customerViewer, named, shopViewer} from '../entries/view';
 import {Refusal} from '../errors';
 import {pageFrom, readCursor} from '../http/paging';
 import {isoOf} from '../iso';
@@ -56,11 +56,14 @@ export function askQuestion(
   return runtime.db.transaction(async tx => {
     const {entry, account} = await lockEntry(runtime, tx, caller, id);
     permit(caller, account);
-    const before = entryView(entry);
+    const view = customerViewer(caller.userId);
+    const before = view(entry);
     if (before.question?.text === text) return before;
     const lock = questionLock(before, {closed: account.closedAt !== null});
     if (lock) throw new Refusal(lock);
 
+    // One that is still open is a former customer's, and gives way.
+    if (entry.openSince === null) account.openQuestions++;
     const now = runtime.now();
     entry.question = toJson<Question>({
       text,
@@ -71,10 +74,9 @@ export function askQuestion(
     entry.askedBy = caller.userId;
     entry.openSince = now;
     await tx.updateAll('entries', QUESTION_COLUMNS, [entry]);
-    account.openQuestions++;
     revise(account);
     await saveAccounts(runtime, tx, [account]);
-    return entryView(entry);
+    return view(entry);
   });
 }
 

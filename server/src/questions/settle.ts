@@ -2,6 +2,7 @@ import type {QUESTION_OUTCOMES} from '@credit-book/core';
 import type {News} from '../accounts/news';
 import {fromJson, toJson} from '../db/json';
 import type {AccountRow, EntryRow} from '../db/schema';
+import {askedByAnother} from '../entries/view';
 
 export const QUESTION_COLUMNS = ['question', 'askedBy', 'openSince'] as const;
 
@@ -20,5 +21,6 @@ export function settleQuestion(
   });
   entry.openSince = null;
   account.openQuestions--;
+  if (askedByAnother(entry, account.customerUserId)) return [];
   return [{kind: 'answer', entryId: entry.id, day: entry.day, outcome}];
 }
