@@ -38,6 +38,10 @@ const accountsNaming = query((db, p: {userId: string}) => {
       .selectFrom('entries')
       .select('accountId as id')
       .where('askedBy', '=', p.userId),
+    db
+      .selectFrom('payments')
+      .select('accountId as id')
+      .where('payerId', '=', p.userId),
   ]);
 });
 
