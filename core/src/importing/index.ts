@@ -4,3 +4,4 @@ export type {Cell, Grid} from './layout';
 export * from './matches';
 export * from './readRow';
 export * from './readSheet';
+export * from './review';

@@ -12,7 +12,7 @@ export type Grid = readonly (readonly Cell[])[];
 /** How far down the headings may be, and how many rows a guess looks at. */
 export const TOP_ROWS = 50;
 
-const NOTHING = /^(?:[-–—_/]*|n\/?a|null|none|لا ?يوجد|بدون)$/i;
+const NOTHING = /^(?:[-–—_/]*|none|لا ?يوجد|بدون)$/i;
 
 /** Without the wrapping that keeps a spreadsheet from computing it. Dashes and the like are nothing. */
 export function textOf(cell: Cell | undefined): string {

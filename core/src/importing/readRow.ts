@@ -32,6 +32,8 @@ export interface RowRules {
 
 type Reading<Value> = Parsed<Value, RowProblem>;
 
+const NOT_KNOWN = /^(?:n\/?a|null)$/i;
+
 const good = <Value>(value: Value): Reading<Value> => ({ok: true, value});
 const bad = (reason: RowProblem): Reading<never> => ({ok: false, reason});
 
@@ -87,7 +89,10 @@ function limit(cell: Cell | undefined, rules: RowRules): Reading<string> {
   return read.value < 0 ? bad('negative') : good(toAmount(read.value));
 }
 
-function since(text: string, {dateOrder, today}: RowRules): Reading<Day> {
+export function readSince(
+  text: string,
+  {dateOrder, today}: Pick<RowRules, 'dateOrder' | 'today'>,
+): Reading<Day> {
   const [dmy, mdy] = [readDay(text, 'dmy'), readDay(text, 'mdy')];
   if (!dateOrder && dmy && mdy && dmy !== mdy) return bad('ambiguous');
   const day = dateOrder === 'mdy' ? (mdy ?? dmy) : (dmy ?? mdy);
@@ -96,7 +101,7 @@ function since(text: string, {dateOrder, today}: RowRules): Reading<Day> {
   return refusal ? bad(refusal) : good(day);
 }
 
-/** One customer, from a file's cells or from what was typed to mend them. */
+/** One customer, from a file's cells or from a contact. */
 export function readRow(
   line: number,
   cells: RowCells,
@@ -115,6 +120,9 @@ export function readRow(
     text = textOf(cells[field]),
   ): Value | null {
     if (!text && field !== 'name') return null;
+    // A debt that is not known is not a debt of nothing.
+    if (NOT_KNOWN.test(text) && field !== 'name' && field !== 'balance')
+      return null;
     const reading = reader(text, rules);
     if (reading.ok) return reading.value;
     problems[field] = reading.reason;
@@ -133,7 +141,7 @@ export function readRow(
       () => balance(cells, rules),
       credit ? `${owed} -${credit}`.trim() : owed,
     ),
-    since: read('since', since),
+    since: read('since', readSince),
     creditLimit: read('creditLimit', () => limit(cells.creditLimit, rules)),
     dueDay: read('dueDay', text =>
       byField(typedDueDay, text.replace(/[.,]0+$/, '')),

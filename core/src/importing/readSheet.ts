@@ -32,6 +32,9 @@ interface Line {
   cells: RowCells;
 }
 
+/** A line drawn across a list, or the fence around a pasted one. */
+const RULED = /^[`=*~.:_-]{3,}$/;
+
 const widthOf = (row: readonly Cell[]): number =>
   row.reduce<number>((width, cell, at) => (textOf(cell) ? at + 1 : width), 0);
 
@@ -47,13 +50,19 @@ function customerLines(
   for (let index = headingRow + 1; index < grid.length; index++) {
     const row = grid[index]!;
     const said = placed.filter(([, at]) => textOf(row[at]));
-    if (said.every(([, at]) => row[at] === headings[at])) continue;
+    if (
+      said.every(
+        ([, at]) => row[at] === headings[at] || RULED.test(textOf(row[at])),
+      )
+    )
+      continue;
     const cells: RowCells = Object.fromEntries(
       said.map(([column, at]) => [column, row[at]]),
     );
     const labels = cells.name === undefined ? row : [cells.name];
     const isTotal =
-      (cells.name === undefined || cells.phone === undefined) &&
+      (cells.name === undefined ||
+        (cells.phone ?? cells.dueDay) === undefined) &&
       labels.some(cell => isTotalLabel(textOf(cell)));
     if (!isTotal) lines.push({line: index + 1, row, cells});
     if (lines.length > IMPORT_LIMITS.rows) break;

@@ -1,8 +1,9 @@
 import {once} from 'node:events';
-import {Worker} from 'node:worker_threads';
+import type {Worker} from 'node:worker_threads';
 import {IMPORT_LIMITS, type ImportPreview} from '@credit-book/core';
 import {Refusal} from '../errors';
 import {Turns} from '../media/turns';
+import {startThread} from '../threads';
 import type {WorkerReply} from './fileWorker';
 import type {FileToRead} from './readFile';
 
@@ -15,21 +16,6 @@ export const tooLarge = (): Refusal =>
   new Refusal('too_large', {
     message: `A list can be up to ${IMPORT_LIMITS.bytes / 2 ** 20} MB and ${IMPORT_LIMITS.rows} rows. Split it, or copy its columns to a new file.`,
   });
-
-function startWorker(): Worker {
-  const options = {
-    execArgv: [],
-    resourceLimits: {maxOldGenerationSizeMb: HEAP_MB},
-  };
-  if (!import.meta.url.endsWith('.ts'))
-    return new Worker(new URL('fileWorker.mjs', import.meta.url), options);
-  // From source. A thread does not inherit the loader that compiles TypeScript.
-  const source = `import('tsx/esm/api').then(({register}) => {
-    register();
-    return import(${JSON.stringify(new URL('fileWorker.ts', import.meta.url))});
-  })`;
-  return new Worker(source, {...options, eval: true});
-}
 
 /** Reads files one at a time on a thread of its own, so that none can hold up the server or exhaust its memory. */
 export class FileReader {
@@ -55,7 +41,10 @@ export class FileReader {
 
   async #ask(file: FileToRead): Promise<WorkerReply> {
     clearTimeout(this.#idle);
-    const worker = (this.#worker ??= startWorker());
+    const worker = (this.#worker ??= startThread(
+      'imports/fileWorker',
+      HEAP_MB,
+    ));
     try {
       worker.postMessage(file);
       const [reply] = await once(worker, 'message', {

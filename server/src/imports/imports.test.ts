@@ -148,7 +148,7 @@ test('an undo removes only its own customers, and a late repeat does not bring t
   expect(await owner.list('/history')).toEqual([]);
 });
 
-test.each(['entry', 'link'])('an %s ends the chance to undo', async use => {
+test.each(['entry', 'link'])('a new %s ends the chance to undo', async use => {
   const {server, owner, add, book} = await emptyShop();
   const {id} = (await add(many())).body;
   const account = (await book()).at(-1);

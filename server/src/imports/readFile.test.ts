@@ -130,6 +130,7 @@ test.each([
 test.each([
   ['Ali,9.655E+10,1,', {phone: 'digits_lost'}],
   ['Ali,,1.2345,', {balance: 'too_many_decimals'}],
+  ['Ali,n/a,n/a,', {balance: 'not_an_amount'}],
   ['Ali,,$5,', {balance: 'not_an_amount'}],
   ['???? ??,,1,', {name: 'text_lost'}],
   [',,1,', {name: 'required'}],
@@ -142,6 +143,16 @@ test.each([
     `name,phone,balance,since\nFirst,60000001,1,\n${row}`,
   );
   expect(rows.map(each => each.problems)).toEqual([{}, problems]);
+});
+
+test('ruled lines and a stray control character make no customer', async () => {
+  const preview = await read('```\nname,owed\n=====,=====\nAl\0i,5\n```');
+  expect(brief(preview)).toEqual([['Ali', null, '5.000']]);
+});
+
+test('a customer called Total has terms, and a total has none', async () => {
+  const preview = await read('name,owed,due day\nTotal,5,10\nTotal,5,');
+  expect(preview.rows).toMatchObject([{line: 2}]);
 });
 
 test('a Jordanian phone that lost its zero', async () => {

@@ -44,6 +44,10 @@ async function readForm(
       if (part.type === 'file') {
         bytes = await part.toBuffer();
         truncated = part.file.truncated;
+      } else if (part.fieldname === 'text') {
+        bytes = Buffer.from(String(part.value));
+        truncated = part.valueTruncated;
+        fields.set('encoding', 'utf-8');
       } else if (part.value !== '') fields.set(part.fieldname, part.value);
     }
   } catch {
@@ -96,7 +100,7 @@ export function importRoutes(api: Api, runtime: Runtime): void {
         fileSize: IMPORT_LIMITS.bytes,
         files: 1,
         fields: 8,
-        fieldSize: 1024,
+        fieldSize: IMPORT_LIMITS.bytes,
       },
     });
     const reader = new FileReader();
@@ -107,7 +111,7 @@ export function importRoutes(api: Api, runtime: Runtime): void {
         config,
         schema: {
           summary:
-            'Read a list of customers from the multipart field "file", and store nothing',
+            'Read a list of customers from the multipart field "file" or "text", and store nothing',
           response: {200: previewReply},
         },
       },

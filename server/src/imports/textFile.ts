@@ -17,6 +17,9 @@ const WINDOWS_ENCODINGS = ['windows-1256', 'windows-1252'];
 /** Room for an empty line after every row. */
 const MOST_LINES = 3 * IMPORT_LIMITS.rows;
 
+/** The start of a photo or an old workbook, which is full of control characters, or of a document. */
+const NOT_A_LIST = /(?:[\0-\x08][^\0-\x08]*){4}|^\s*(?:%PDF|<[?!a-z]|\{\\rtf)/i;
+
 function decode(bytes: Uint8Array, encoding: string): string {
   try {
     return new TextDecoder(encoding).decode(bytes);
@@ -96,9 +99,7 @@ export function readTextFile(
   const sure =
     chosenEncoding || /^(ASCII|UTF-8|UTF-16.E|windows-1256)$/.test(encoding);
   const text = decode(bytes, sure ? encoding : WINDOWS_ENCODINGS[0]!);
-  // No text has control characters, and every photo and old workbook does.
-  if (/[\0-\x08]|^\s*(%PDF|<[?!a-z]|\{\\rtf)/i.test(text))
-    throw new Refusal('not_a_sheet');
+  if (NOT_A_LIST.test(text.slice(0, 2000))) throw new Refusal('not_a_sheet');
   return {
     grid: gridOf(text.replace(/\r\n?/g, '\n'), country),
     questions: sure || !/[^\s -~]/.test(text) ? [] : [encodingQuestion(bytes)],
