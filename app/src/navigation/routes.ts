@@ -74,6 +74,7 @@ export type BookRoutes = {
   };
   Profile: undefined;
   DeleteData: undefined;
+  ExportBook: undefined;
 };
 
 export type BookScreenProps<Name extends keyof BookRoutes> =

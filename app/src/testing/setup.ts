@@ -83,6 +83,9 @@ jest.mock('react-native-geolocation-service', () => ({
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: {saveAsset: jest.fn(async () => ({}))},
 }));
+jest.mock('react-native-contacts', () => ({
+  getAllWithoutPhotos: jest.fn(async () => []),
+}));
 jest.mock('react-native-share', () => ({
   open: jest.fn(async () => ({success: true, message: ''})),
 }));

@@ -65,6 +65,7 @@ const TABLE = {
   'store.setKeys':     ['caller', YES,   NO,       'no_store',      NO],
   'store.import':      ['caller', YES,   NO,       'no_store',      NO],
   'store.readLedgers': ['caller', YES,   NO,       'no_store',      NO],
+  'store.export':      ['caller', YES,   NO,       'no_store',      NO],
   'store.readHistory': ['caller', YES,   NO,       'no_store',      NO],
 
   'account.list':      ['caller', YES,   NO,       'no_store',      NO],

@@ -5,6 +5,7 @@ export * from './book';
 export * from './entries';
 export * from './errors';
 export * from './events';
+export * from './exports';
 export * from './fields';
 export * from './imports';
 export * from './media';

@@ -3,6 +3,7 @@ import {book} from './book';
 import {common} from './common';
 import {entry} from './entry';
 import {errors} from './errors';
+import {contacts, exporting} from './export';
 import {map} from './map';
 import {owner} from './owner';
 import {pay} from './pay';
@@ -17,8 +18,10 @@ export const ar = {
   auth,
   book,
   common,
+  contacts,
   entry,
   errors,
+  export: exporting,
   map,
   owner,
   pay,

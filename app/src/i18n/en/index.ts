@@ -3,6 +3,7 @@ import {book} from './book';
 import {common} from './common';
 import {entry} from './entry';
 import {errors} from './errors';
+import {contacts, exporting} from './export';
 import {map} from './map';
 import {owner} from './owner';
 import {pay} from './pay';
@@ -16,8 +17,10 @@ export const en = {
   auth,
   book,
   common,
+  contacts,
   entry,
   errors,
+  export: exporting,
   map,
   owner,
   pay,
