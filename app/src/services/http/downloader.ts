@@ -1,0 +1,45 @@
+import {EXPORT_TYPES} from '@credit-book/core';
+import axios from 'axios';
+import {download} from '../device/downloads';
+import type {Handover} from '../device/downloads/types';
+import {ApiError, type FailureCode} from './ApiError';
+import type {Authorised} from './authorised';
+
+export type Downloader = (
+  path: string,
+  params: object,
+  /** Ends in `.xlsx` or `.csv`. */
+  name: string,
+  signal?: AbortSignal,
+) => Promise<Handover>;
+
+/** A phone's download gives a refusal's status, and not its body. */
+const REFUSALS: Record<number, FailureCode> = {
+  413: 'too_large',
+  429: 'rate_limited',
+  502: 'server_down',
+  503: 'unavailable',
+  504: 'server_down',
+};
+
+export function downloader(
+  server: string,
+  {send, accessToken}: Authorised,
+): Downloader {
+  return async (path, params, name, signal) => {
+    // Any request renews an expired token, or finds that the session has ended.
+    await send({url: '/me'});
+    if (signal?.aborted) return 'cancelled';
+    const outcome = await download({
+      url: axios.getUri({baseURL: server, url: path, params}),
+      headers: {Authorization: `Bearer ${accessToken()}`},
+      name,
+      mimeType: EXPORT_TYPES[name.endsWith('.csv') ? 'csv' : 'xlsx'],
+      signal,
+    });
+    if (typeof outcome === 'string') return outcome;
+    throw outcome === null
+      ? new ApiError('network')
+      : new ApiError(REFUSALS[outcome] ?? 'internal', outcome);
+  };
+}
