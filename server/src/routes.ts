@@ -8,6 +8,7 @@ import {healthCheck} from './db/health';
 import {entryRoutes} from './entries/routes';
 import {erasureRoutes} from './erasure/routes';
 import {eventRoutes} from './events/routes';
+import {exportRoutes} from './exports/routes';
 import type {Api} from './http/api';
 import {openApiRoute} from './http/openApi';
 import {importRoutes} from './imports/routes';
@@ -47,6 +48,7 @@ export async function apiRoutes(
   entryRoutes(api, runtime);
   questionRoutes(api, runtime);
   bookRoutes(api, runtime);
+  exportRoutes(api, runtime);
   paymentRoutes(api, runtime);
   mediaRoutes(api, runtime);
   eventRoutes(api, runtime);

@@ -31,6 +31,7 @@ import type {
   UserChange,
   BookEvent,
 } from '@credit-book/core';
+import type {Downloader} from './http/downloader';
 
 export interface BookWatcher {
   onOpen(): void;
@@ -89,6 +90,9 @@ export interface Repository {
   uploadPicture(form: FormData, crop?: Crop): Promise<string>;
   /** Resolves to a data URI. */
   picture(key: string, size: MediaSize): Promise<string>;
+
+  /** Gives a spreadsheet of the server's to the share sheet, or to the browser's downloads. */
+  download: Downloader;
 
   /** Opens one stream of changes, and returns what closes it. */
   watch(watcher: BookWatcher): () => void;

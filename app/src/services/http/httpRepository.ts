@@ -12,6 +12,7 @@ import {exclusive} from '../device/tabs/exclusive';
 import type {Repository} from '../repository';
 import {failedWith} from './ApiError';
 import type {Authorised} from './authorised';
+import {downloader} from './downloader';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -140,6 +141,8 @@ export function httpRepository(
         params: {size},
         responseType: 'blob',
       }).then(toDataUri),
+
+    download: downloader(server, {send, accessToken}),
 
     watch: watcher =>
       openEventStream(`${server}/events`, accessToken(), {
