@@ -50,6 +50,11 @@ test.each([
   ['750', 28000, 750],
   ['٧٥٠', 28000, 750],
   ['250+500', 28000, 750],
+  ['1+250', 28000, 1250],
+  ['1.5+3×250+', 28000, 2250],
+  ['100 fils + 250', 28000, 350],
+  ['30+250', 28000, null],
+  ['750', -1000, null],
   ['750', 750, 750],
   ['750', 749, null],
   ['750', 750000, null],
@@ -57,5 +62,5 @@ test.each([
   ['KD 750', 28000, null],
   ['30', 28000, null],
 ])('%s against %d fils may have meant %s', (typed, room, fils) => {
-  expect(filsReading(typed, parseAmount(typed).value, room)).toBe(fils);
+  expect(filsReading(typed, room)).toBe(fils);
 });

@@ -11,7 +11,7 @@ import {
   type Fils,
 } from '@credit-book/core';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '@/context/Localisation';
+import {useLocalisation} from '@/context/Localisation';
 import {useConfirm, type Question} from '@/context/Prompts';
 import type {Movement} from './movement';
 import type {EntryFields} from './useEntryForm';
@@ -39,38 +39,38 @@ export function useAmountQuestions(
   balance: Fils,
 ): AmountQuestions {
   const {t} = useTranslation();
-  const format = useFormat();
+  const {format, decimalMark} = useLocalisation();
   const confirm = useConfirm();
   const limit = toFils(account.creditLimit);
   const name = format.customerName(account.name, account.customerDeleted);
   const money = (amount: Amount | Fils): string =>
     format.money(amount, account.currency);
 
-  /** Offers the amount as fils first, if it would then fit in `room`. */
+  function asFils(room: Fils, overLimitConfirmed = false): AgreedAmount | null {
+    const fils = filsReading(form.getValues('amount'), room, decimalMark);
+    return fils === null ? null : {amount: toAmount(fils), overLimitConfirmed};
+  }
+
+  /** Offers the `likelier` reading first. */
   async function ask(
     question: Question,
     asTyped: AgreedAmount,
-    room: Fils,
+    likelier: AgreedAmount | null,
   ): Promise<AgreedAmount | null> {
-    const fils = filsReading(
-      form.getValues('amount'),
-      toFils(asTyped.amount),
-      room,
-    );
     let meant: AgreedAmount | null = null;
     const yes = await confirm({
       ...question,
       instead:
-        fils === null
+        likelier === null
           ? undefined
           : {
               title: t('owner.entry.meantFils', {
-                fils,
+                fils: toFils(likelier.amount),
                 unit: t(`owner.entry.smallUnit.${account.currency}`),
-                amount: money(fils),
+                amount: money(likelier.amount),
               }),
               onPress() {
-                meant = {amount: toAmount(fils), overLimitConfirmed: false};
+                meant = likelier;
               },
             },
     });
@@ -98,7 +98,8 @@ export function useAmountQuestions(
         danger: true,
       },
       {amount, overLimitConfirmed: true},
-      available,
+      // With no credit left every charge asks, and the answer becomes a habit.
+      asFils(available) ?? asFils(limit, true),
     );
   };
 
@@ -132,7 +133,7 @@ export function useAmountQuestions(
           confirm: t('owner.entry.overDebt.confirm', {amount: money(amount)}),
         },
         asTyped,
-        balance,
+        asFils(balance),
       );
     },
   };
