@@ -1,16 +1,14 @@
-import {choosableDays, type EntryType} from '@credit-book/core';
+import type {EntryType} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@/components/Button';
 import {Chips} from '@/components/Chips';
 import {CurrencyUnit} from '@/components/CurrencyUnit';
-import {Dialog} from '@/components/Dialog';
 import {FormField} from '@/components/Field';
 import {useFormat} from '@/context/Localisation';
 import {useOwnStore} from '@/context/OwnStore';
 import {useToday} from '@/hooks/useNow';
-import {DayPicker} from '../calendar/DayPicker';
+import {PastDayDialog} from '../calendar/PastDayDialog';
 import {PickField} from '../store/fields/PickField';
 import type {OpeningChoice} from './useAdding';
 import type {CustomerForm} from './useCustomerForm';
@@ -69,23 +67,12 @@ export function OpeningFields({
         </>
       )}
       {picking && (
-        <Dialog title={since} onClose={() => setPicking(false)}>
-          <DayPicker
-            opensAt={day}
-            from={day}
-            earliest={choosableDays(today).from}
-            latest={today}
-            onPick={picked => {
-              onChoose({...choice, day: picked === today ? null : picked});
-              setPicking(false);
-            }}
-          />
-          <Button
-            look="tinted"
-            title={t('common.cancel')}
-            onPress={() => setPicking(false)}
-          />
-        </Dialog>
+        <PastDayDialog
+          title={since}
+          {...{day, today}}
+          onPick={picked => onChoose({...choice, day: picked})}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
   );

@@ -1,13 +1,10 @@
-import {addDays, choosableDays, type Day} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@/components/Button';
-import {Chip, Chips} from '@/components/Chips';
-import {Dialog} from '@/components/Dialog';
+import {Chip} from '@/components/Chips';
 import {useFormat} from '@/context/Localisation';
 import {useOwnStore} from '@/context/OwnStore';
 import {useToday} from '@/hooks/useNow';
-import {DayPicker} from '@/screens/owner/calendar/DayPicker';
+import {PastDayDialog} from '@/screens/owner/calendar/PastDayDialog';
 import type {Movement} from '../movement';
 
 interface Props {
@@ -21,15 +18,9 @@ export function DayChip({movement, onChange}: Props): ReactNode {
   const format = useFormat();
   const today = useToday(useOwnStore().timeZone);
   const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   const day = movement.day ?? today;
   const named = format.day(day, today);
   const since = movement.kind === 'opening';
-
-  function pick(picked: Day): void {
-    close();
-    onChange({...movement, day: picked === today ? undefined : picked});
-  }
 
   return (
     <>
@@ -42,27 +33,12 @@ export function DayChip({movement, onChange}: Props): ReactNode {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog
+        <PastDayDialog
           title={t(since ? 'owner.entry.sinceWhen' : 'owner.entry.when')}
-          onClose={close}>
-          <Chips
-            label={t('owner.entry.when')}
-            options={[today, addDays(today, -1)].map(value => ({
-              value,
-              label: format.day(value, today),
-            }))}
-            value={day}
-            onChange={pick}
-          />
-          <DayPicker
-            opensAt={day}
-            from={day}
-            earliest={choosableDays(today).from}
-            latest={today}
-            onPick={pick}
-          />
-          <Button look="tinted" title={t('common.cancel')} onPress={close} />
-        </Dialog>
+          {...{day, today}}
+          onPick={picked => onChange({...movement, day: picked ?? undefined})}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );
