@@ -22,7 +22,7 @@ export const book = {
   reversalOf: {
     purchase: 'Reversal of a charge',
     payment: 'Reversal of a payment',
-    opening: 'Reversal of an old balance',
+    opening: 'Reversal of an opening balance',
     return: 'Reversal of a return',
     discount: 'Reversal of a discount',
     write_off: 'Reversal of a write-off',

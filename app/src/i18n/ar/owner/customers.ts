@@ -48,7 +48,7 @@ export const customers = {
     nextDue: 'موعد السداد القادم: {{date}}',
     note: 'ملاحظة خاصة',
     noteHelp: 'رقم الصفحة أو الشقة مثلًا. لا يراها الزبون.',
-    opening: 'حساب سابق',
+    opening: 'حساب قديم',
     owes: 'عليه',
     inCredit: 'له',
     since: {charge: 'عليه منذ', payment: 'له منذ'},
@@ -62,7 +62,7 @@ export const customers = {
       phone: 'هذا الهاتف موجود في دفترك.',
       name: 'هذا الاسم موجود في دفترك.',
       open: 'نعم، افتح حسابه',
-      openingLeft: 'لم يُضف الحساب السابق إلى هذا الزبون.',
+      openingLeft: 'لم يُضف الحساب القديم إلى هذا الزبون.',
     },
   },
   scan: {

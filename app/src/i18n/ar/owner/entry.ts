@@ -38,7 +38,7 @@ export const entry = {
     whatHappened: 'ما نوع العملية؟',
     kindIs: 'النوع: {{kind}}',
     choices: {
-      purchase: {title: 'مشتريات', detail: 'بضاعة أخذها بالدين'},
+      purchase: {title: 'شراء', detail: 'بضاعة أخذها بالدين'},
       opening_charge: {title: 'دين قديم', detail: 'منقول من دفتر آخر'},
       refund: {title: 'ردّ مبلغ', detail: 'نقود أعدتها إلى الزبون'},
       cash: {title: 'نقدًا'},
@@ -51,7 +51,7 @@ export const entry = {
     when: 'في أي يوم؟',
     sinceWhen: 'منذ متى؟',
     since: 'منذ {{day}}',
-    dayIs: 'اليوم: {{day}}',
+    dayIs: 'التاريخ: {{day}}',
     whose: 'لمن هذه العملية؟',
     customerIs: 'الزبون: {{name, isolate}}',
     search: 'ابحث عن زبون',

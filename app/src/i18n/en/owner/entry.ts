@@ -99,7 +99,7 @@ export const entry = {
     editing: {
       purchase: 'Edit charge',
       payment: 'Edit payment',
-      opening: 'Edit old balance',
+      opening: 'Edit opening balance',
       return: 'Edit return',
       discount: 'Edit discount',
       write_off: 'Edit write-off',
