@@ -111,7 +111,11 @@ test('a name or phone that is in the book asks first', async ({
   await tryToAdd('Mona Demo', '5000 0002', 'This phone is');
   await at.tap('Yes, open their ledger');
   await expect(at.shown('private-note')).toHaveText('Flat 12');
-  await expect(at.button('Call')).toBeVisible();
+  await page.evaluate(() => {
+    window.open = url => void (window.opened = url);
+  });
+  await at.tap('Call');
+  expect(await page.evaluate(() => window.opened)).toBe('tel:+96550000002');
   await at.back();
   await at.tap('Add customer');
   await tryToAdd('KHALED DEMO', '+965 50000002', 'This name and phone are');

@@ -15,15 +15,15 @@ export function resemblance(one: Named, other: Named): Resemblance | null {
   return name ? 'both' : 'phone';
 }
 
-/** The customer that a new one is most likely to be. */
+/** The customers that a new one is most likely to be. */
 export function closestTo<Known extends Named>(
   wanted: Named,
   book: readonly Known[],
-): {known: Known; shares: Resemblance} | null {
+): {known: Known[]; shares: Resemblance} | null {
   const alike = book.map(known => resemblance(wanted, known));
   for (const shares of ['both', 'phone', 'name'] as const) {
-    const known = book[alike.indexOf(shares)];
-    if (known) return {known, shares};
+    const known = book.filter((_, at) => alike[at] === shares);
+    if (known.length > 0) return {known, shares};
   }
   return null;
 }

@@ -1,11 +1,11 @@
-import type {ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {Dialog} from '@/components/Dialog';
 import {Row} from '@/components/Row';
 import {Txt} from '@/components/Txt';
-import {useFormat} from '@/context/Localisation';
 import type {SameQuestion} from './useAdding';
+import {useWhoIs} from './useWhoIs';
 
 export function SameCustomerDialog({
   known,
@@ -13,21 +13,19 @@ export function SameCustomerDialog({
   answer,
 }: SameQuestion): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
-  const facts = [
-    known.phone && format.phone(known.phone),
-    known.privateNote,
-    known.status === 'archived' && t('owner.customers.isArchived'),
-  ];
+  const whoIs = useWhoIs();
   return (
     <Dialog title={t('owner.add.same.title')} onClose={() => answer(null)}>
       <Txt>{t(`owner.add.same.${shares}`)}</Txt>
-      <Row
-        icon="person"
-        title={known.name}
-        detail={facts.filter(Boolean).join('\n')}
-      />
-      <Button title={t('owner.add.same.open')} onPress={() => answer('same')} />
+      {known.map(account => (
+        <Fragment key={account.id}>
+          <Row icon="person" title={account.name} detail={whoIs(account)} />
+          <Button
+            title={t('owner.add.same.open')}
+            onPress={() => answer(account)}
+          />
+        </Fragment>
+      ))}
       <Button
         look="tinted"
         title={t('owner.scan.someoneElse')}

@@ -21,9 +21,10 @@ export interface OpeningChoice {
 }
 
 export interface SameQuestion {
-  known: Account;
+  known: Account[];
   shares: Resemblance;
-  answer(choice: 'same' | 'other' | null): void;
+  /** Who it is, `other` for none of them, or null to go back. */
+  answer(choice: Account | 'other' | null): void;
 }
 
 interface Adding {
@@ -51,10 +52,12 @@ export function useAdding(): Adding {
       const others = (book ?? []).filter(({id}) => id !== ids.account);
       const alike = closestTo(details, others);
       if (alike) {
-        const choice = await new Promise(answer => ask({...alike, answer}));
+        const choice = await new Promise<Account | 'other' | null>(answer =>
+          ask({...alike, answer}),
+        );
         ask(undefined);
         if (!choice) return null;
-        if (choice === 'same') return {accountId: alike.known.id, isNew: false};
+        if (choice !== 'other') return {accountId: choice.id, isNew: false};
       }
       const occurredAt = await time.occurredAt();
       if (!occurredAt) return null;

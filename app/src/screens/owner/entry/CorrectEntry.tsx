@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {Button} from '@/components/Button';
+import {kindName} from '@/components/ledger/entryLine';
 import {Notice} from '@/components/Notice';
 import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
@@ -137,7 +138,7 @@ function Correction({current, listed, onCustomer}: Props): ReactNode {
             <View style={styles.words}>
               <Txt kind="label">
                 {t('owner.entry.correct.was', {
-                  type: t(`book.${entry.type}`),
+                  type: kindName(entry, t),
                   amount,
                 })}
               </Txt>

@@ -12,6 +12,7 @@ import {
   type PaymentMethod,
   type RecordedKind,
 } from '@credit-book/core';
+import type {TFunction} from 'i18next';
 
 /** What happened, apart from how much. */
 export interface Movement {
@@ -62,4 +63,16 @@ export function effectOf({
   amount: Amount;
 }): Fils {
   return signedAmount({type, amount: toFils(amount)});
+}
+
+/** A balance in words: owes, in credit or settled. */
+export function standingWords(
+  balance: Fils,
+  t: TFunction,
+  money: (fils: Fils) => string,
+): string {
+  if (balance === 0) return t('owner.entry.settled');
+  return t(`owner.entry.${balance > 0 ? 'owes' : 'inCredit'}`, {
+    amount: money(balance),
+  });
 }

@@ -20,7 +20,7 @@ import {usePalette} from '@/context/Look';
 import {useErrorText} from '@/hooks/useErrorText';
 import {RADIUS, space, TOUCH} from '@/theme/metrics';
 import {cappedText, textStyles} from '@/theme/textStyles';
-import {effectOf, TONE} from '../movement';
+import {effectOf, standingWords, TONE} from '../movement';
 import type {EntryFields} from '../useEntryForm';
 
 interface Props extends PropsWithChildren {
@@ -60,16 +60,7 @@ export function AmountPanel({
   const sum = isWorkedOut(field.value);
   const {style, ...cap} = cappedText(sum ? 22 : 40);
   const standing = (fils: Fils): string =>
-    t(
-      fils === 0
-        ? 'owner.entry.settled'
-        : fils > 0
-          ? 'owner.entry.owes'
-          : 'owner.entry.inCredit',
-      {
-        amount: format.money(fils, currency),
-      },
-    );
+    standingWords(fils, t, amount => format.money(amount, currency));
 
   return (
     <View style={[styles.panel, {backgroundColor: palette.wash[tone]}]}>

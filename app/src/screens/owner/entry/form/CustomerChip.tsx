@@ -10,6 +10,7 @@ import {SearchBox} from '@/components/SearchBox';
 import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
 import {useCustomers, useCustomerSearch} from '@/hooks/data/useCustomers';
+import {useWhoIs} from '@/screens/owner/customers/useWhoIs';
 
 const MOST_LISTED = 6;
 
@@ -25,6 +26,7 @@ function CustomerDialog({
 }: Props & {onClose(): void}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const whoIs = useWhoIs();
   const [query, setQuery] = useState('');
   const found = useCustomerSearch(useCustomers().data, 'active', query);
   return (
@@ -35,20 +37,18 @@ function CustomerDialog({
         onChange={setQuery}
       />
       <View role="radiogroup" aria-label={t('owner.entry.whose')}>
-        {found
-          .slice(0, MOST_LISTED)
-          .map(({id, name, phone, customerDeleted}) => (
-            <RadioRow
-              key={id}
-              title={format.customerName(name, customerDeleted)}
-              detail={phone ? format.phone(phone) : undefined}
-              chosen={id === account.id}
-              onPress={() => {
-                onClose();
-                onChange(id);
-              }}
-            />
-          ))}
+        {found.slice(0, MOST_LISTED).map(one => (
+          <RadioRow
+            key={one.id}
+            title={format.customerName(one.name, one.customerDeleted)}
+            detail={whoIs(one)}
+            chosen={one.id === account.id}
+            onPress={() => {
+              onClose();
+              onChange(one.id);
+            }}
+          />
+        ))}
       </View>
       {found.length === 0 && <Txt kind="detail">{t('owner.entry.nobody')}</Txt>}
       {found.length > MOST_LISTED && (

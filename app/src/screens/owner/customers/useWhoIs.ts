@@ -1,0 +1,23 @@
+import {toFils, type Account} from '@credit-book/core';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '@/context/Localisation';
+import {useShownAccount} from '@/hooks/data/useCustomers';
+import {standingWords} from '../entry/movement';
+
+/** What goes under a name where the owner chooses a customer, since names repeat. */
+export function useWhoIs(): (account: Account) => string {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const show = useShownAccount();
+  return account =>
+    [
+      account.privateNote,
+      account.phone && format.phone(account.phone),
+      standingWords(toFils(show(account).balance), t, fils =>
+        format.money(fils, account.currency),
+      ),
+      account.status === 'archived' && t('owner.customers.isArchived'),
+    ]
+      .filter(Boolean)
+      .join('\n');
+}
