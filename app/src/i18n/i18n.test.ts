@@ -71,6 +71,9 @@ test.each([
   ['عملية', /قيد|قيود/],
   ['عليه or له', /رصيد/],
   ['أغلق دفتره', /محل مغلق/],
+  ['إسقاط دين', /شطب (ال)?دين|المشطوب/],
+  ['ردّ مبلغ', /ردّ نقود/],
+  ['حساب قديم', /حساب (ال)?سابق/],
   ['حاول مجددًا', /حاول مرة أخرى/],
 ])('Arabic says %s, and has no second word for it', (_word, other) => {
   expect(Object.keys(arabic).filter(key => other.test(arabic[key]))).toEqual(
