@@ -6,7 +6,7 @@ import type {Cell, ColumnType, Sheet} from './sheet';
 import type {Words} from './words';
 
 /** Few enough that reading and writing them holds up no other request. */
-export const PAGE_ROWS = 500;
+export const PAGE_ROWS = 200;
 
 export interface Scope extends Pick<ExportRequest, 'from' | 'to' | 'lang'> {
   store: Pick<StoreRow, 'id' | 'currency' | 'timeZone'>;

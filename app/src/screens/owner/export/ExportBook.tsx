@@ -1,0 +1,18 @@
+import {lazy, Suspense, type ReactNode} from 'react';
+import {Unloaded, Waiting} from '@/components/States';
+import {useOwnStoreQuery} from '@/hooks/data/useOwnStoreQuery';
+
+const ExportForm = lazy(async () => ({
+  default: (await import('./ExportForm')).ExportForm,
+}));
+
+/** Also opens from Delete my data, where an owner may be in their customer's role. */
+export function ExportBook(): ReactNode {
+  const store = useOwnStoreQuery();
+  if (!store.data) return <Unloaded query={store} />;
+  return (
+    <Suspense fallback={<Waiting />}>
+      <ExportForm store={store.data} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,70 @@
+import {addDays, type Day} from '@credit-book/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chips} from '@/components/Chips';
+import {Txt} from '@/components/Txt';
+import {useFormat} from '@/context/Localisation';
+import {RangeDialog, type DayRange} from '../calendar/RangeDialog';
+
+const PERIODS = ['all', 'thisMonth', 'lastMonth', 'chosen'] as const;
+
+export interface Period extends DayRange {
+  name: (typeof PERIODS)[number];
+}
+
+const monthUpTo = (to: Day): DayRange => ({from: `${to.slice(0, 8)}01`, to});
+
+interface Props {
+  value: Period;
+  today: Day;
+  onChange(period: Period): void;
+}
+
+export function PeriodChips({value, today, onChange}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [choosing, setChoosing] = useState(false);
+  const thisMonth = monthUpTo(today);
+  const ranges = {
+    all: {},
+    thisMonth,
+    lastMonth: monthUpTo(addDays(thisMonth.from!, -1)),
+  };
+  const {from, to} = value;
+  return (
+    <>
+      <Chips
+        label={t('export.period')}
+        options={PERIODS.map(name => ({
+          value: name,
+          label: t(`export.periods.${name}`),
+        }))}
+        value={value.name}
+        onChange={name =>
+          name === 'chosen'
+            ? setChoosing(true)
+            : onChange({name, ...ranges[name]})
+        }
+      />
+      {from && to ? (
+        <Txt kind="detail">
+          {t('owner.history.range', {
+            from: format.date(from),
+            to: format.date(to),
+          })}
+        </Txt>
+      ) : null}
+      {choosing && (
+        <RangeDialog
+          range={{from, to}}
+          today={today}
+          onClose={() => setChoosing(false)}
+          onChoose={range => {
+            setChoosing(false);
+            onChange({name: range.from ? 'chosen' : 'all', ...range});
+          }}
+        />
+      )}
+    </>
+  );
+}
