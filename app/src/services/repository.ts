@@ -27,6 +27,7 @@ import type {
   ShopAccount,
   Store,
   StoreRequest,
+  UnconfirmedEntry,
   User,
   UserChange,
   BookEvent,
@@ -71,7 +72,8 @@ export interface Repository {
   entry(id: string): Promise<EntryDetail>;
   postEntry(entry: EntryRequest): Promise<Posting>;
   changeEntry(id: string, change: EntryChange): Promise<Posting>;
-  deleteEntry(id: string): Promise<Posting>;
+  /** With `unconfirmed`, it also holds against an entry that arrives later. */
+  deleteEntry(id: string, unconfirmed?: UnconfirmedEntry): Promise<Posting>;
   replaceEntry(id: string, request: ReplaceRequest): Promise<Correction>;
   reverseEntry(id: string, request: ReverseRequest): Promise<Correction>;
   askQuestion(entryId: string, text: string): Promise<Entry>;

@@ -48,6 +48,15 @@ export const entryChange = entryRequest
 export type EntryChange = z.input<typeof entryChange>;
 
 /** A replacement that names no day takes that of the entry that it replaces. */
+/** An entry that was sent without an answer, as its deletion describes it. */
+export const unconfirmedEntry = entryRequest.pick({
+  accountId: true,
+  type: true,
+  kind: true,
+  amount: true,
+});
+export type UnconfirmedEntry = z.input<typeof unconfirmedEntry>;
+
 export const replaceRequest = z.object({replacement: entryRequest});
 export type ReplaceRequest = z.input<typeof replaceRequest>;
 

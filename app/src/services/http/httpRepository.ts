@@ -110,7 +110,8 @@ export function httpRepository(
     postEntry: entry => write('POST', '/entries', entry),
     changeEntry: (id, change) =>
       writeOnLatest('PATCH', `/entries/${id}`, change),
-    deleteEntry: id => remove(`/entries/${id}`),
+    deleteEntry: (id, params) =>
+      send({method: 'DELETE', url: `/entries/${id}`, params}),
     replaceEntry: (id, body) => write('POST', `/entries/${id}/replace`, body),
     reverseEntry: (id, body) => write('POST', `/entries/${id}/reverse`, body),
     askQuestion: (id, text) => write('POST', `/entries/${id}/question`, {text}),
