@@ -47,7 +47,6 @@ export const entryChange = entryRequest
   });
 export type EntryChange = z.input<typeof entryChange>;
 
-/** A replacement that names no day takes that of the entry that it replaces. */
 /** An entry that was sent without an answer, as its deletion describes it. */
 export const unconfirmedEntry = entryRequest.pick({
   accountId: true,
@@ -57,6 +56,7 @@ export const unconfirmedEntry = entryRequest.pick({
 });
 export type UnconfirmedEntry = z.input<typeof unconfirmedEntry>;
 
+/** A replacement that names no day takes that of the entry that it replaces. */
 export const replaceRequest = z.object({replacement: entryRequest});
 export type ReplaceRequest = z.input<typeof replaceRequest>;
 
