@@ -26,7 +26,7 @@ import type {Runtime} from '../runtime';
 import {holdStore, readStore} from '../stores/stores';
 import {tooLarge} from './fileReader';
 import {eachInTurn, knownCustomers} from './knownCustomers';
-import {importById, importView, latestImports} from './records';
+import {importById, importView, latestImports, unfinishedOf} from './records';
 import {CUSTOMERS_PER_STEP, finishImport, takeStep} from './steps';
 
 interface CheckedList {
@@ -88,7 +88,8 @@ async function accept(
   {customers, digest}: CheckedList,
 ): Promise<boolean> {
   const [previous] = await latestImports(runtime.db, storeId, 1);
-  if (previous) await finishImport(runtime, previous.id);
+  for (const earlier of await runtime.db.all(unfinishedOf, {storeId}))
+    await finishImport(runtime, earlier.id);
   const known = await knownCustomers(runtime.db, storeId);
   const fresh = [...customers].flatMap(([key, customer]) =>
     known.has(key) ? [] : customer,

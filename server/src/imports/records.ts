@@ -17,6 +17,14 @@ const newestOf = query((db, p: {storeId: string; limit: number}) =>
     .limit(p.limit),
 );
 
+export const unfinishedOf = query((db, p: {storeId: string}) =>
+  db
+    .selectFrom('imports')
+    .select('id')
+    .where('storeId', '=', p.storeId)
+    .where('state', 'in', ['adding', 'undoing']),
+);
+
 const deleteAllOf = query((db, p: {storeId: string}) =>
   db.deleteFrom('imports').where('storeId', '=', p.storeId),
 );

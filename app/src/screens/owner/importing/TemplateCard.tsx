@@ -1,0 +1,37 @@
+import type {Language} from '@credit-book/core';
+import {useMutation} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {FailureNotice} from '@/components/Notice';
+import {Txt} from '@/components/Txt';
+import {useRepository} from '@/context/Session';
+
+export function TemplateCard(): ReactNode {
+  const {t} = useTranslation();
+  const {download} = useRepository();
+  const template = useMutation({
+    mutationFn: (lang: Language) =>
+      download('/imports/template', {lang}, `customers-${lang}.xlsx`),
+  });
+  return (
+    <Card title={t('owner.import.template')}>
+      <Txt kind="detail">{t('owner.import.templateHelp')}</Txt>
+      <ButtonRow>
+        {(['ar', 'en'] as const).map(lang => (
+          <Button
+            key={lang}
+            grow
+            look="tinted"
+            icon="download"
+            title={t(`settings.locale.${lang}`)}
+            busy={template.isPending && template.variables === lang}
+            onPress={() => template.mutate(lang)}
+          />
+        ))}
+      </ButtonRow>
+      <FailureNotice error={template.error} />
+    </Card>
+  );
+}
