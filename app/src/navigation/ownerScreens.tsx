@@ -5,6 +5,7 @@ import {CorrectEntry} from '@/screens/owner/entry/CorrectEntry';
 import {EditEntry} from '@/screens/owner/entry/EditEntry';
 import {FixEntry} from '@/screens/owner/entry/FixEntry';
 import {RecordEntry} from '@/screens/owner/entry/RecordEntry';
+import {ImportCustomers} from '@/screens/owner/importing/ImportCustomers';
 import {CustomerSettings} from '@/screens/owner/ledger/CustomerSettings';
 import {Ledger} from '@/screens/owner/ledger/Ledger';
 import {LinkCustomer} from '@/screens/owner/ledger/LinkCustomer';
@@ -26,6 +27,11 @@ export function ownerScreens(t: TFunction): ReactNode {
         name="AddCustomer"
         component={AddCustomer}
         options={{title: t('owner.customers.add')}}
+      />
+      <Stack.Screen
+        name="ImportCustomers"
+        component={ImportCustomers}
+        options={{title: t('owner.import.title')}}
       />
       <Stack.Screen name="Ledger" component={Ledger} options={{title: ''}} />
       <Stack.Screen

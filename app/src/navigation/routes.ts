@@ -45,6 +45,8 @@ export type BookRoutes = {
   CorrectEntry: {entry: Entry};
   /** With a name, it opens on the form. */
   AddCustomer: {name: string} | undefined;
+  /** With `people`, it opens on their preview. */
+  ImportCustomers: {people: {name: string; phone: string}[]} | undefined;
   CustomerSettings: {accountId: string};
   LinkCustomer: {accountId: string};
   Outbox: undefined;

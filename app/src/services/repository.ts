@@ -11,6 +11,9 @@ import type {
   EntryDetail,
   EntryRequest,
   HistoryEntry,
+  Import,
+  ImportPreview,
+  ImportRow,
   HistoryFilter,
   LinkRequest,
   MediaSize,
@@ -80,6 +83,12 @@ export interface Repository {
   answerQuestion(entryId: string, text: string): Promise<Entry>;
   /** The store's entries with an open question. */
   questions(): Promise<HistoryEntry[]>;
+
+  previewImport(form: FormData): Promise<ImportPreview>;
+  addImport(list: {id: string; rows: ImportRow[]}): Promise<Import>;
+  /** The latest, newest first. */
+  imports(): Promise<Import[]>;
+  undoImport(id: string): Promise<void>;
 
   shopAccounts(): Promise<ShopAccount[]>;
   markSeen(accountId: string, revision: number): Promise<void>;

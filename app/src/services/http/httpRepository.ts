@@ -4,6 +4,7 @@ import {
   PAGE,
   type BookEvent,
   type NewestEntries,
+  type Import,
   type Page,
   type Store,
 } from '@credit-book/core';
@@ -126,6 +127,24 @@ export function httpRepository(
     payment: id => get(`/payments/${id}`),
     cancelPayment: id => write('POST', `/payments/${id}/cancel`),
     markPaymentSeen: id => write('POST', `/payments/${id}/seen`),
+
+    previewImport: data =>
+      send({
+        method: 'POST',
+        url: '/imports/preview',
+        data,
+        headers: {'Content-Type': 'multipart/form-data'},
+        timeout: UPLOAD_TIMEOUT_MS,
+      }),
+    addImport: data =>
+      send({method: 'POST', url: '/imports', data, timeout: UPLOAD_TIMEOUT_MS}),
+    imports: () => get<Page<Import>>('/imports').then(page => page.items),
+    undoImport: id =>
+      send({
+        method: 'DELETE',
+        url: `/imports/${id}`,
+        timeout: UPLOAD_TIMEOUT_MS,
+      }),
 
     uploadPicture: (form, crop) =>
       send<{key: string}>({
