@@ -135,24 +135,22 @@ function writerTo(client: pg.PoolClient): Writer {
   const run = async (text: string, ...values: unknown[]): Promise<void> => {
     await send(client, named(text, values));
   };
-  const given = (table: string): string =>
-    `json_populate_recordset(null::"${table}", $1) as given`;
   return {
     ...connectionTo(client),
     insertAll(table, rows) {
       const columns = Object.keys(rows[0] ?? {});
       return run(
-        `insert into "${table}" select * from ${given(table)}`,
+        `insert into "${table}" select * from json_populate_recordset(null::"${table}", $1)`,
         JSON.stringify(rows.map(row => asRecord(row, columns))),
       );
     },
     updateAll(table, columns, rows) {
-      const changes = columns.map(column => `"${column}" = given."${column}"`);
-      const sent = ['id', ...columns];
-      // The list of ids lets the planner use the index whatever it guesses of the JSON.
+      const list = columns.map(column => `"${column}"`);
+      const byId = rows.map(row => [row.id, asRecord(row, columns)]);
+      // Each row looks up its own values. A join to a list of them would take quadratic time.
       return run(
-        `update "${table}" as kept set ${changes} from ${given(table)} where kept.id = given.id and kept.id = any($2)`,
-        JSON.stringify(rows.map(row => asRecord(row, sent))),
+        `update "${table}" as kept set (${list}) = (select ${list} from jsonb_populate_record(null::"${table}", $1::jsonb -> kept.id)) where kept.id = any($2)`,
+        JSON.stringify(Object.fromEntries(byId)),
         rows.map(row => row.id),
       );
     },
