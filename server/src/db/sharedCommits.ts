@@ -10,6 +10,7 @@ interface Lane<Item, Result> {
 /**
  * Items that arrive together share one commit, and are answered only after it. If that
  * meets a lock, they part by `laneOf`, and only the lanes that need the lock wait for it.
+ * An item that `mayBeSlow` goes to its lane at once.
  */
 export function sharedCommits<Item, Result>(
   db: Database,
@@ -18,6 +19,7 @@ export function sharedCommits<Item, Result>(
     tx: Transaction,
     items: Item[],
   ) => Promise<(NoInfer<Result> | Error)[]>,
+  mayBeSlow: (item: Item) => boolean = () => false,
 ): (item: Item) => Promise<Result> {
   const lanes = new Map<unknown, Lane<Item, Result>>();
 
@@ -58,5 +60,7 @@ export function sharedCommits<Item, Result>(
   });
 
   return item =>
-    lanes.has(laneOf(item)) ? postApart(item) : postTogether(item);
+    lanes.has(laneOf(item)) || mayBeSlow(item)
+      ? postApart(item)
+      : postTogether(item);
 }

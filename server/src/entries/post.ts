@@ -258,5 +258,7 @@ export function entryPoster(
     runtime.db,
     (draft: NewEntry) => draft.createdBy,
     (tx, drafts) => postEntries(runtime, tx, drafts),
+    // An entry of a chosen day rewrites the balance after each later one.
+    draft => Boolean(draft.day),
   );
 }
