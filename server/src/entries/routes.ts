@@ -12,11 +12,13 @@ import {
   postingReply,
   replaceRequest,
   reverseRequest,
+  unconfirmedEntry,
 } from '@credit-book/core';
 import type {Runtime} from '../runtime';
 import {idParams as params, type Api} from '../http/api';
 import {deleteEntry, editEntry} from './change';
 import {replaceEntry, reverseEntry} from './correct';
+import {forestallEntry} from './forestall';
 import {listHistory, listLedger, readEntry} from './lists';
 import {entryPoster} from './post';
 
@@ -77,9 +79,23 @@ export function entryRoutes(api: Api, runtime: Runtime): void {
     '/entries/:id',
     {
       config: {action: 'entry.change'},
-      schema: {summary: 'Delete an entry within 24 hours', params, response},
+      schema: {
+        summary: 'Delete an entry within 24 hours',
+        params,
+        querystring: unconfirmedEntry.partial(),
+        response,
+      },
     },
-    ({caller, params: {id}}) => deleteEntry(runtime, caller, id),
+    async ({caller, params: {id}, query: {accountId, type, kind, amount}}) => {
+      if (accountId && type && amount)
+        await forestallEntry(runtime, caller, id, {
+          accountId,
+          type,
+          kind,
+          amount,
+        });
+      return deleteEntry(runtime, caller, id);
+    },
   );
 
   api.post(

@@ -1,0 +1,51 @@
+import {
+  kindOf,
+  methodOf,
+  misfitFields,
+  toFils,
+  type UnconfirmedEntry,
+} from '@credit-book/core';
+import {permit, type Caller} from '../access/permit';
+import {dayAt} from '../accounts/standing';
+import {lockAccounts, revise, saveAccounts} from '../accounts/storeAccount';
+import {invalidFields} from '../errors';
+import type {Runtime} from '../runtime';
+import {entriesByIds} from './lists';
+import {newRow} from './newRow';
+import {placeEntries} from './runningBalance';
+
+/** Stores an entry that has not arrived as already deleted, so that its request, however late, records nothing. */
+export function forestallEntry(
+  runtime: Runtime,
+  {userId}: Caller,
+  id: string,
+  draft: UnconfirmedEntry,
+): Promise<void> {
+  return runtime.db.transaction(async tx => {
+    const [locked] = await lockAccounts(runtime, tx, [draft.accountId]);
+    const account = permit({userId, action: 'entry.record'}, locked);
+    if (await tx.first(entriesByIds, {ids: [id]})) return;
+    const now = runtime.now();
+    const misfits = misfitFields(draft, dayAt(account, now));
+    if (Object.keys(misfits).length > 0) throw invalidFields(misfits);
+
+    revise(account);
+    const entry = {
+      ...newRow(account, {
+        id,
+        type: draft.type,
+        kind: kindOf(draft),
+        amount: toFils(draft.amount),
+        createdBy: userId,
+        occurredAt: now,
+        createdAt: now,
+      }),
+      method: methodOf(draft),
+      balanceAfter: account.balance,
+      deletedAt: now,
+    };
+    await tx.insertAll('entries', [entry]);
+    await placeEntries(tx, account, [entry]);
+    await saveAccounts(runtime, tx, [account]);
+  });
+}
