@@ -12,6 +12,7 @@ import {useUserState} from '@/hooks/data/useUser';
 import {RoleChoice} from '@/screens/auth/RoleChoice';
 import {SignIn} from '@/screens/auth/SignIn';
 import {EntryDetail} from '@/screens/entry/EntryDetail';
+import {ExportBook} from '@/screens/owner/export/ExportBook';
 import {useSettingUp} from '@/screens/owner/store/setup/useStoreCreation';
 import {StoreSetup} from '@/screens/owner/store/StoreSetup';
 import {DeleteData} from '@/screens/settings/DeleteData';
@@ -48,6 +49,11 @@ function accountScreens(t: TFunction): ReactNode {
         name="DeleteData"
         component={DeleteData}
         options={{title: t('settings.erase.title')}}
+      />
+      <Stack.Screen
+        name="ExportBook"
+        component={ExportBook}
+        options={{title: t('export.title')}}
       />
     </>
   );
