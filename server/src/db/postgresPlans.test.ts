@@ -24,6 +24,7 @@ test.runIf(ON_POSTGRES)(
 
     // The pool hands out the connection that was used last, and so served those requests.
     const plans = await db.transaction(async tx => {
+      await tx.updateAll('accounts', ['name'], [account]);
       const found = [];
       for (const {name, count} of await run(
         tx,
@@ -32,10 +33,15 @@ test.runIf(ON_POSTGRES)(
         const blanks = count ? `(${Array(count).fill('null')})` : '';
         found.push(await planOf(tx, `execute ${name}${blanks}`));
       }
-      return found.join('\n');
+      return found;
     });
-    expect(plans).toContain('entries_accountId_day');
-    expect(plans).not.toMatch(/Seq Scan|Bitmap|Hash Join|Merge Join/);
+    expect(plans.join()).toContain('entries_accountId_day');
+    expect(plans.join()).not.toMatch(/Seq Scan|Bitmap|Hash Join|Merge Join/);
+
+    // Joined to its new values, an update of n rows would take n² steps.
+    const updates = plans.filter(plan => plan.startsWith('Update on accounts'));
+    expect(updates).not.toEqual([]);
+    expect(updates.join()).not.toContain('Nested Loop');
 
     const report =
       'select name, sum(amount) from entries join accounts on accounts.id = "accountId" group by name';
