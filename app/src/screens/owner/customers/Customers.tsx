@@ -116,6 +116,12 @@ export function Customers(): ReactNode {
             title={t('owner.customers.add')}
             onPress={() => add()}
           />
+          <Button
+            look="tinted"
+            icon="upload-file"
+            title={t('owner.import.offer')}
+            onPress={() => navigation.navigate('ImportCustomers')}
+          />
         </Placard>
       );
     if (!sought)
