@@ -135,7 +135,7 @@ test('an entry from "+" clears the search, and counts once in the summary though
   await page.reload();
   await expect(at.shown('customer').first()).toContainText('Pending');
   await expectOnce();
-  await page.unroute('**/entries');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
   await page.reload();
   await expect(at.shown('customer').first()).not.toContainText('Pending');
   await expectOnce();
