@@ -1,23 +1,6 @@
+import {chooseFile} from '../chooseFile.web';
 import {PHOTO_EDGE, PHOTO_QUALITY} from './photoSize';
-import type {PhotoSource, PickPhoto} from './types';
-
-function chooseFile(source: PhotoSource): Promise<File | undefined> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  // Without HEIC in this list, Safari converts it.
-  input.accept = 'image/jpeg,image/png,image/webp';
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  input.hidden = true;
-  // Safari fires no event on an input outside the document.
-  document.body.append(input);
-  return new Promise(resolve => {
-    input.onchange = input.oncancel = () => {
-      resolve(input.files?.[0]);
-      input.remove();
-    };
-    input.click();
-  });
-}
+import type {PickPhoto} from './types';
 
 /** An upright, downsized JPEG as a data URL. Rejects a file that is no picture. */
 async function toJpeg(file: File): Promise<string> {
@@ -40,7 +23,11 @@ async function toJpeg(file: File): Promise<string> {
 }
 
 export const pickPhoto: PickPhoto = async source => {
-  const file = await chooseFile(source);
+  const file = await chooseFile({
+    // Without HEIC in this list, Safari converts it.
+    accept: 'image/jpeg,image/png,image/webp',
+    ...(source === 'camera' && {capture: 'environment'}),
+  });
   if (!file) return {status: 'cancelled'};
   try {
     return {status: 'picked', photo: {uri: await toJpeg(file)}};
