@@ -239,8 +239,12 @@ test('what is no list, or too large, is refused', async () => {
     {'xl/a.xml': new Uint8Array(IMPORT_LIMITS.unpackedBytes + 1)},
     {level: 1},
   );
+  const sparse = zipSync({
+    'xl/worksheets/sheet1.xml': strToU8('<c r="XFD9999"><v>1</v></c>'),
+  });
   for (const file of [
     swollen,
+    sparse,
     `name\n${'Ali\n'.repeat(IMPORT_LIMITS.rows + 1)}`,
   ])
     await expect(read(file)).rejects.toMatchObject({code: 'too_large'});

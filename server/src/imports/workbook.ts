@@ -12,13 +12,34 @@ const ERROR_CELL = /(<c\s[^<>]*\bt=")e"/g;
 const UNCOMPUTED_CELL =
   /<c\s(?![^<>]*\bt="str")[^<>]*?\b(r="\w+")[^<>]*><f\b[^<>]*>(?:[^<]*<\/f>)?(?:<v\s*\/>|<v><\/v>)?<\/c>/g;
 
+const FILLED_CELL = /<c r="([A-Z]+)(\d+)"[^<>/]*>/g;
+/** Another sheet may be longer than the list. */
+const MOST_FILLED_ROWS = 3 * IMPORT_LIMITS.rows;
+const MOST_CELLS = 10_000_000;
+
+/** Spares the reader, which would build every cell from the first to the farthest. */
+function refuseOversized(xml: string): void {
+  let [rows, last, width] = [0, 0, 0];
+  for (const [, column = '', row] of xml.matchAll(FILLED_CELL)) {
+    if (Number(row) !== last) rows++;
+    last = Number(row);
+    width = Math.max(
+      width,
+      [...column].reduce(
+        (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
+        0,
+      ),
+    );
+    if (rows > MOST_FILLED_ROWS || last * width > MOST_CELLS)
+      throw new Refusal('too_large');
+  }
+}
+
 /** The reader takes `#REF!`, and a formula that was never computed, for an empty cell, which would be a debt of nothing. */
-const showingErrors = (xml: Uint8Array): Uint8Array<ArrayBuffer> =>
-  strToU8(
-    strFromU8(xml)
-      .replace(ERROR_CELL, '$1str"')
-      .replace(UNCOMPUTED_CELL, '<c $1 t="str"><v>#VALUE!</v></c>'),
-  );
+const showingErrors = (xml: string): string =>
+  xml
+    .replace(ERROR_CELL, '$1str"')
+    .replace(UNCOMPUTED_CELL, '<c $1 t="str"><v>#VALUE!</v></c>');
 
 /** Each part is unpacked into a buffer of the size that it declares, so one that lies gains nothing. */
 function boundedCopy(bytes: Uint8Array): Buffer {
@@ -32,8 +53,11 @@ function boundedCopy(bytes: Uint8Array): Buffer {
       return true;
     },
   });
-  for (const [name, xml] of Object.entries(parts)) {
-    if (name.includes('worksheets/')) parts[name] = showingErrors(xml);
+  for (const [name, part] of Object.entries(parts)) {
+    if (!name.includes('worksheets/')) continue;
+    const xml = strFromU8(part);
+    refuseOversized(xml);
+    parts[name] = strToU8(showingErrors(xml));
   }
   return Buffer.from(zipSync(parts, {level: 0}).buffer);
 }
