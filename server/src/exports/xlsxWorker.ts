@@ -13,6 +13,14 @@ export type WorkbookPart = {rows: Cell[][]} | {layout: Layout};
  */
 const safe = (text: string): string => (text in {} ? `${text}\0` : text);
 
+const LINE_POINTS = 17;
+
+/** A row does not always grow by itself, and would hide all but a note's last line. */
+const roomFor = (lines: number): {wrap: boolean; height: number} => ({
+  wrap: lines > 1,
+  height: Math.min(lines, 20) * LINE_POINTS,
+});
+
 const CELLS: Record<
   ColumnType,
   (cell: string | number, side: 'left' | 'right') => XlsxCell
@@ -20,7 +28,7 @@ const CELLS: Record<
   // The format keeps it text when someone edits the cell, too.
   text: (cell, align) => ({
     value: safe(String(cell)),
-    wrap: String(cell).includes('\n'),
+    ...roomFor(String(cell).split('\n').length),
     format: '@',
     align,
     indent: 1,
@@ -52,6 +60,7 @@ function workbook(
   };
   const headings = columns.map(({heading, type}): XlsxCell => ({
     value: heading,
+    ...roomFor(1),
     fontWeight: 'bold',
     textColor: '#ffffff',
     backgroundColor: '#1976d2',

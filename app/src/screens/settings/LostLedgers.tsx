@@ -6,6 +6,7 @@ import {Card} from '@/components/Card';
 import {Notice, StaleNotice} from '@/components/Notice';
 import {Row} from '@/components/Row';
 import {useFormat} from '@/context/Localisation';
+import {ExportOffer} from '../owner/export/ExportOffer';
 
 interface Props {
   store: Store;
@@ -46,6 +47,7 @@ export function LostLedgers({store, customers}: Props): ReactNode {
             })}
           />
         )}
+        <ExportOffer />
       </Card>
     </>
   );

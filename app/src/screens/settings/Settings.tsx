@@ -13,6 +13,7 @@ import {useRole, useRoleSwitch} from '@/hooks/data/useRole';
 import {useUser, useUserChange} from '@/hooks/data/useUser';
 import {useSignOut} from '@/hooks/useSignOut';
 import {APPEARANCES} from '@/services/preferences';
+import {BookCard} from './BookCard';
 
 export function Settings(): ReactNode {
   const {t} = useTranslation();
@@ -48,6 +49,7 @@ export function Settings(): ReactNode {
           <FailureNotice error={roleSwitch.error} />
         </Card>
       )}
+      {role === 'owner' && <BookCard />}
       <Card title={t('settings.language')} icon="translate">
         <Chips
           label={t('settings.language')}

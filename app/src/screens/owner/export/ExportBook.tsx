@@ -1,4 +1,5 @@
 import {lazy, Suspense, type ReactNode} from 'react';
+import {CrashGuard} from '@/components/CrashGuard';
 import {Unloaded, Waiting} from '@/components/States';
 import {useOwnStoreQuery} from '@/hooks/data/useOwnStoreQuery';
 
@@ -11,8 +12,10 @@ export function ExportBook(): ReactNode {
   const store = useOwnStoreQuery();
   if (!store.data) return <Unloaded query={store} />;
   return (
-    <Suspense fallback={<Waiting />}>
-      <ExportForm store={store.data} />
-    </Suspense>
+    <CrashGuard>
+      <Suspense fallback={<Waiting />}>
+        <ExportForm store={store.data} />
+      </Suspense>
+    </CrashGuard>
   );
 }
