@@ -77,6 +77,7 @@ export type BookRoutes = {
   Profile: undefined;
   DeleteData: undefined;
   ExportBook: undefined;
+  PickContacts: undefined;
 };
 
 export type BookScreenProps<Name extends keyof BookRoutes> =
