@@ -10,7 +10,7 @@ import {
   type PreviewOptions,
 } from '../api/imports';
 import {HOMELANDS} from '../money/currencies';
-import {toAmount} from '../money/fils';
+import {toAmount, toFils} from '../money/fils';
 import {findDecimalMark, readAmount} from './amounts';
 import {findDateOrder, readDay} from './dates';
 import {isTotalLabel} from './headings';
@@ -125,6 +125,18 @@ function slipped(read: ImportRow, row: readonly Cell[]): ImportRow {
   };
 }
 
+/** "Total" with a due day is somebody's name, unless every column was summed. */
+function withoutSums(rows: ImportRow[]): ImportRow[] {
+  let sum = 0;
+  return rows.filter(({name, phone, balance, problems}, above) => {
+    const fils = toFils(balance ?? '0');
+    const summed = problems.dueDay ?? (above > 1 && sum !== 0 && fils === sum);
+    if (summed && !phone && isTotalLabel(name ?? '')) return false;
+    sum += fils;
+    return true;
+  });
+}
+
 /** A sheet's customers, or null if there are more than can be brought in at once. */
 export function readSheet(
   grid: Grid,
@@ -159,7 +171,7 @@ export function readSheet(
     widthOf(headings),
   );
   return {
-    rows: markDuplicates(rows),
+    rows: markDuplicates(withoutSums(rows)),
     needs: [
       ...(inDoubt && !options.columns && body.length > 0
         ? (['columns'] as const)

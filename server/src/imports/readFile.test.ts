@@ -153,6 +153,8 @@ test('ruled lines and a stray control character make no customer', async () => {
 test('a customer called Total has terms, and a total has none', async () => {
   const preview = await read('name,owed,due day\nTotal,5,10\nTotal,5,');
   expect(preview.rows).toMatchObject([{line: 2}]);
+  const summed = await read('name,owed,due day\nAli,5,1\nMona,2,1\nTotal,7,2');
+  expect(summed.rows).toMatchObject([{name: 'Ali'}, {name: 'Mona'}]);
 });
 
 test('a Jordanian phone that lost its zero', async () => {
