@@ -3,8 +3,10 @@ import type {DecimalMark} from '../text/numberStyle';
 import {FILS_IN_UNIT, type Fils} from './fils';
 import {parseAmount} from './parseAmount';
 
-/** Nobody buys on credit or pays with less, so a smaller number means dinars. */
+/** Paying 30 on a debt of 28 is common and 30 fils is not, so a smaller number alone means dinars. */
 const LEAST_MEANT: Fils = 50;
+/** Among other prices in fils, the smallest that a shelf has. */
+const LEAST_PRICE: Fils = 25;
 const BARE = /^[\d\s×*x]+$/i;
 
 /**
@@ -17,13 +19,16 @@ export function filsReading(
   decimalMark?: DecimalMark,
 ): Fils | null {
   let asTyped = 0;
-  let meant = 0;
+  const wholes: Fils[] = [];
   for (const item of plainTyping(typed).split('+').filter(Boolean)) {
     const price = parseAmount(item, decimalMark);
     if (!price.ok) return null;
-    const fils = price.value / FILS_IN_UNIT;
     asTyped += price.value;
-    meant += BARE.test(item) && fils >= LEAST_MEANT ? fils : price.value;
+    if (BARE.test(item)) wholes.push(price.value / FILS_IN_UNIT);
   }
+  if (!wholes.some(whole => whole >= LEAST_MEANT)) return null;
+  const meant = wholes
+    .filter(whole => whole >= LEAST_PRICE)
+    .reduce((total, whole) => total - whole * FILS_IN_UNIT + whole, asTyped);
   return asTyped > room && meant <= room ? meant : null;
 }
