@@ -23,6 +23,8 @@ interface Props {
   customer: CustomerPosition;
   /** What to show beside a name that is not enough. */
   detail: Distinction | undefined;
+  /** Its entry is on the way for the usual moment, when a tag that came and went would move the rows. */
+  sending: boolean;
   /** Its place in the list, whose rows make up one card. */
   first: boolean;
   last: boolean;
@@ -33,7 +35,8 @@ interface Props {
 function Status({
   customer,
   detail,
-}: Pick<Props, 'customer' | 'detail'>): ReactNode {
+  sending,
+}: Pick<Props, 'customer' | 'detail' | 'sending'>): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const {account, balance, overdue, overdueSince, dueSoon} = customer;
@@ -71,7 +74,7 @@ function Status({
       {account.status === 'archived' && (
         <Tag icon="archive" text={t('owner.customers.isArchived')} />
       )}
-      {waiting && (
+      {waiting && !sending && (
         <Tag tone="warning" icon="schedule" text={t('book.pending')} />
       )}
       {parked && (
@@ -103,6 +106,7 @@ function Detail({account, of}: {account: Account; of: Distinction}): ReactNode {
 export const CustomerRow = memo(function Row({
   customer,
   detail,
+  sending,
   first,
   last,
   onOpen,
@@ -143,7 +147,7 @@ export const CustomerRow = memo(function Row({
             tone={overdue > 0 ? 'danger' : balance < 0 ? 'success' : quiet}
           />
         </View>
-        <Status customer={customer} detail={detail} />
+        <Status {...{customer, detail, sending}} />
       </Touch>
       <Touch
         testID="quick-entry"

@@ -167,6 +167,9 @@ export function Customers(): ReactNode {
             detail={
               namesakes.get(item.account.id) ?? foundBy(item.account, sought)
             }
+            sending={sending.some(
+              ({payload}) => payload.accountId === item.account.id,
+            )}
             first={index === 0}
             last={index === rows.length - 1}
             onOpen={open}
@@ -177,9 +180,9 @@ export function Customers(): ReactNode {
           <>
             <View style={styles.header}>
               {all?.length ? (
-                <BookSummaryCard summary={summary} sending={sending} />
+                <BookSummaryCard summary={summary} sending={sending.length} />
               ) : null}
-              {sending === 0 && <UnsentNotice />}
+              {sending.length === 0 && <UnsentNotice />}
               <StaleNotice query={customers} />
               <QuestionsNotice />
               {all?.length ? (

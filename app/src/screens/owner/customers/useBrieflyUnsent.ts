@@ -1,14 +1,15 @@
 import {useEffect, useState} from 'react';
 import {useOutbox} from '@/context/Outbox';
 import {isCounted} from '@/services/outbox/contents';
+import type {OutboxItem} from '@/services/outbox/format';
 
 const BRIEF_MS = 4000;
 
 /**
- * How many commands are on their way for the usual moment after Save, and 0 once any is held up.
+ * The commands that are on their way for the usual moment after Save, and none once any is held up.
  * A notice that came and went for that moment would move the rows under the owner's finger.
  */
-export function useBrieflyUnsent(): number {
+export function useBrieflyUnsent(): readonly OutboxItem[] {
   const {items} = useOutbox();
   const any = items.length > 0;
   const [heldUp, setHeldUp] = useState(any);
@@ -17,5 +18,5 @@ export function useBrieflyUnsent(): number {
     return () => clearTimeout(timer);
   }, [any]);
   const smooth = items.every(item => isCounted(item) && !item.lastError);
-  return smooth && !heldUp ? items.length : 0;
+  return smooth && !heldUp ? items : [];
 }
