@@ -79,3 +79,26 @@ test('namesakes are told apart wherever the owner chooses one', async ({
   await at.button('Yes, open their ledger').last().click();
   await expect(at.shown('private-note')).toHaveText(notes[1].split('\n')[0]);
 });
+
+test('offline, an entry that another device edited is corrected from its new amount', async ({
+  world,
+  open,
+}) => {
+  const {owner, page, at, entries} = await atLedger({world, open}, '28');
+  const loaded = page.waitForResponse(/\/entries\/[\w-]{36}/);
+  await at.shown('entry').click();
+  await loaded;
+  await at.back();
+  const [{id}] = await entries();
+  await owner.call('PATCH', `/entries/${id}`, {amount: '40'});
+  await expect(at.shown('entry')).toContainText('+40.000');
+  await page.context().setOffline(true);
+  await at.shown('entry').click();
+  await expect(at.shown('entry-detail')).toContainText('40.000', {
+    timeout: 3000,
+  });
+  await at.tap('Correct');
+  await at.key('4');
+  await at.tap('Save');
+  await expect(at.shown('balance')).toHaveText('KD 4.000');
+});

@@ -4,6 +4,7 @@ import {memo, useCallback, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View, type ViewToken} from 'react-native';
 import {useFormat} from '@/context/Localisation';
+import {useListedEntry} from '@/hooks/data/useEntry';
 import type {PagedEntries} from '@/hooks/data/useLedger';
 import {useToday} from '@/hooks/useNow';
 import {space} from '@/theme/metrics';
@@ -83,18 +84,21 @@ export function EntryList({
     Promise.allSettled([query.refetch(), onRefresh?.()]),
   );
 
+  const preferListed = useListedEntry();
   const open = useCallback(
-    (line: EntryLine, after: Fils | null) =>
-      'unsent' in line
-        ? navigation.navigate('Outbox')
-        : navigation.navigate('EntryDetail', {
-            entry: line,
-            balance: after ?? undefined,
-            fetchedAt: fetchedAtOf(line.id),
-            currency,
-            timeZone,
-          }),
-    [navigation, fetchedAtOf, currency, timeZone],
+    (line: EntryLine, after: Fils | null) => {
+      if ('unsent' in line) return navigation.navigate('Outbox');
+      const fetchedAt = fetchedAtOf(line.id);
+      preferListed(line, fetchedAt);
+      navigation.navigate('EntryDetail', {
+        entry: line,
+        balance: after ?? undefined,
+        fetchedAt,
+        currency,
+        timeZone,
+      });
+    },
+    [navigation, fetchedAtOf, preferListed, currency, timeZone],
   );
   const noteInView = useCallback(
     ({viewableItems}: {viewableItems: ViewToken<ListRow>[]}) =>

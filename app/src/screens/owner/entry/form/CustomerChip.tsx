@@ -1,7 +1,7 @@
 import type {Account} from '@credit-book/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/Button';
 import {Chip} from '@/components/Chips';
 import {Dialog} from '@/components/Dialog';
@@ -11,6 +11,7 @@ import {Txt} from '@/components/Txt';
 import {useFormat} from '@/context/Localisation';
 import {useCustomers, useCustomerSearch} from '@/hooks/data/useCustomers';
 import {useWhoIs} from '@/screens/owner/customers/useWhoIs';
+import {space} from '@/theme/metrics';
 
 const MOST_LISTED = 6;
 
@@ -36,7 +37,10 @@ function CustomerDialog({
         value={query}
         onChange={setQuery}
       />
-      <View role="radiogroup" aria-label={t('owner.entry.whose')}>
+      <View
+        style={styles.list}
+        role="radiogroup"
+        aria-label={t('owner.entry.whose')}>
         {found.slice(0, MOST_LISTED).map(one => (
           <RadioRow
             key={one.id}
@@ -80,3 +84,5 @@ export function CustomerChip(props: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({list: {gap: space.sm}});
