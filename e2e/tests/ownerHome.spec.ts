@@ -153,7 +153,9 @@ test('an entry on its way is named in the summary, and moves no row', async ({
   await at.field('Amount').fill('4');
   await at.tap('Save');
   await expect(at.shown('summary')).toContainText('Includes 1 pending entry.');
-  expect(await at.shown('customer').first().innerText()).not.toContain('Pending');
+  expect(await at.shown('customer').first().innerText()).not.toContain(
+    'Pending',
+  );
   expect(await second.boundingBox()).toEqual(place);
   await expect(at.text('Review')).toBeVisible();
   await expect(at.shown('customer').first()).toContainText('Pending');
