@@ -377,6 +377,10 @@ test('Save waits for a transaction that waits for the disk', async ({
     };
     return seen;
   });
-  await at.record('charge', '1');
-  expect(await completed.jsonValue()).toContain('unsent strict');
+  await at.record('charge', '1', {photo: true});
+  expect(await completed.jsonValue()).toEqual(
+    expect.arrayContaining(['unsent strict', 'credit-book-photos strict']),
+  );
+  await page.context().setOffline(false);
+  await expect.poll(() => completed.jsonValue()).toContain('cache strict');
 });

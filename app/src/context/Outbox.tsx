@@ -32,6 +32,7 @@ const [Context, useOutbox] = requiredContext<Unsent>('OutboxProvider');
 export {useOutbox};
 
 function outboxOf({scope, repository, cache: {queries}}: Session): Outbox {
+  const cache = outboxCache(queries);
   return createOutbox({
     scope,
     shelf: unsentShelf,
@@ -49,7 +50,14 @@ function outboxOf({scope, repository, cache: {queries}}: Session): Outbox {
         return () => clearTimeout(timer);
       },
     },
-    cache: outboxCache(queries),
+    cache: {
+      ...cache,
+      // Otherwise a power cut could leave a sent entry in neither the outbox nor the saved ledger.
+      async takeIn(answer) {
+        await cache.takeIn(answer);
+        await syncShelf('cache').catch(reportCrash);
+      },
+    },
   });
 }
 

@@ -1,7 +1,13 @@
 /* eslint-disable @react-native/no-deep-imports -- React Native's own FormData is under test */
 import * as files from '@dr.pogodin/react-native-fs';
 import {expect, jest, test} from '@jest/globals';
+import DiskSync from '../diskSync/NativeDiskSync';
 import {dropKeptPhoto, keepPhoto, openKeptPhoto, photoForm} from './photoFiles';
+
+jest.mock('../diskSync/NativeDiskSync', () => ({
+  __esModule: true,
+  default: {syncFile: require('@jest/globals').jest.fn(async () => {})},
+}));
 
 const receipt = {uri: 'file:///tmp/my%20cache/receipt.jpg'};
 
@@ -18,6 +24,13 @@ test('a kept photo is a copy, until it is dropped', async () => {
   await dropKeptPhoto(ref);
   await dropKeptPhoto(ref);
   expect(await openKeptPhoto(ref)).toBeNull();
+});
+
+test('a kept photo is synced to the disk', async () => {
+  const ref = await keepPhoto(receipt);
+  expect(DiskSync?.syncFile).toHaveBeenLastCalledWith(
+    `/documents/photos/${ref}`,
+  );
 });
 
 test('one photo kept twice is two copies', async () => {

@@ -6,6 +6,8 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import {v4 as uuid} from 'uuid';
+import {reportCrash} from '../crashReports';
+import DiskSync from '../diskSync/NativeDiskSync';
 import type {
   DropKeptPhoto,
   KeepPhoto,
@@ -26,6 +28,7 @@ export const keepPhoto: KeepPhoto = async photo => {
   const ref = `${uuid()}.${formatOf(photo)}`;
   await mkdir(folder());
   await copyFile(decodeURI(photo.uri.replace(/^file:\/\//, '')), pathOf(ref));
+  await DiskSync?.syncFile(pathOf(ref)).catch(reportCrash);
   return ref;
 };
 

@@ -1,4 +1,4 @@
-import {createStore, del, get, set} from 'idb-keyval';
+import {createStore, del, get, promisifyRequest} from 'idb-keyval';
 import {v4 as uuid} from 'uuid';
 import {base64File} from './base64File.web';
 import type {
@@ -14,7 +14,13 @@ const photos = createStore('credit-book-photos', 'photos');
 
 export const keepPhoto: KeepPhoto = async ({uri}) => {
   const ref = uuid();
-  await set(ref, {uri}, photos);
+  // Only a strict transaction waits for the disk.
+  const database = await photos('readonly', store => store.transaction.db);
+  const strict = database.transaction('photos', 'readwrite', {
+    durability: 'strict',
+  });
+  strict.objectStore('photos').put({uri}, ref);
+  await promisifyRequest(strict);
   return ref;
 };
 
