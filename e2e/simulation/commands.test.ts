@@ -153,3 +153,11 @@ test.each(['delete', 'reverse'])(
     expect([tab.items, shown()]).toEqual([[], ['0.000', '8.000']]);
   },
 );
+
+test('Undo pressed twice at once takes an entry out once', async () => {
+  const {conditions, tab, account, record, finish} = await counter();
+  conditions.fault = offline;
+  const entry = await record('charge', '7');
+  await finish(Promise.all([tab.outbox.undo(entry), tab.outbox.undo(entry)]));
+  expect([tab.items, tab.shown(account.id).balance]).toEqual([[], '0.000']);
+});

@@ -31,6 +31,7 @@ vi.mock('@/services/device/tabs/exclusive', () => ({
   exclusive: (name, work) => calling.getStore().exclusive(name, work),
 }));
 vi.mock('@/services/device/eventStream', () => ({}));
+vi.mock('@/services/device/downloads', () => ({}));
 
 /** `late` is given up on by the app, and reaches the server afterwards. A number is a status from a proxy. */
 export type Fault =

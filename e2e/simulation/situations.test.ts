@@ -239,3 +239,19 @@ test.each([
   expect(tab.items).toEqual([]);
   expect((await shop.owner.account(account)).balance).toBe(balance);
 });
+
+test('a discarded entry stays out, though its first request lands after the deletion', async () => {
+  const {conditions, shop, account, device, tab, save, finish, rest} =
+    await counter();
+  await shop.owner.record(account, 'charge', '50');
+  conditions.fault = ({url}) =>
+    url === '/entries' && device.lateRequests.length === 0 ? 'late' : undefined;
+  const id = await save('charge', '60');
+  await rest();
+  await finish(tab.outbox.discard(id));
+  await rest();
+  expect(tab.items).toEqual([]);
+  await shop.owner.record(account, 'payment', '50');
+  await device.deliverLateRequests();
+  expect((await shop.owner.account(account)).balance).toBe('0.000');
+});

@@ -79,3 +79,25 @@ test('no stored value grows with the queue, and a power cut loses no saved entry
   await finish(tab.outbox.tidy());
   expect(tab.shown(account.id).balance).toBe('-1000.000');
 });
+
+test('an entry left in doubt by format 1 is not counted twice in the day’s totals', async () => {
+  const {shop, conditions, device, tab, account, finish} = await counter();
+  tab.crash();
+  conditions.fault = offline;
+  const {givenToday: _g, collectedToday: _c, ...figures} = account;
+  const {id, ...payload} = shop.input(account, 'charge', '7');
+  const item = {id, payload, kind: 'entry', state: 'in_doubt', tries: 1};
+  device.shelf.set(
+    `${device.credentials.userId}/outbox`,
+    JSON.stringify({
+      format: 1,
+      items: [{...item, lastError: 'network'}],
+      bases: {[account.id]: {figures, notedAt: 0}},
+    }),
+  );
+  await shop.owner.record(account, 'charge', '7', {id});
+  const upgraded = device.open([await shop.owner.account(account)]);
+  await finish(upgraded.outbox.tidy());
+  const {balance, givenToday} = upgraded.shown(account.id);
+  expect([balance, givenToday]).toEqual(['7.000', undefined]);
+});

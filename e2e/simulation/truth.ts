@@ -134,8 +134,8 @@ export function checkEnd(entry: Saved, standing: Entry[]) {
   );
   const stays =
     items.some(item => corrects(item, entry)) ||
-    // A stray can land after even its deletion was answered.
-    (entry.unwanted && entry.strayed);
+    // Nothing is sent after a discarded correction, so a stray one can still land.
+    (entry.unwanted && entry.strayed && Boolean(entry.replaces));
   check(stays || entry.outcomes.includes(amount), `Ended as ${amount}:`, entry);
   if (posted[0] && entry.needsPhoto)
     check(posted[0].photoKey !== null, 'Lost its photo:', entry);

@@ -22,6 +22,7 @@ import {
   type EntryInput,
 } from './inputs';
 import type {OutboxPorts} from './ports';
+import {createRechecker} from './rechecks';
 import {createSender, type Sender} from './sender';
 import {openStorage, type OutboxStorage} from './storage';
 import {cancelledOut, targetOf, withdrawn} from './withdrawing';
@@ -52,6 +53,7 @@ export function createOutbox(ports: OutboxPorts): Outbox {
   const {photos, cache, clock, newId} = ports;
   const storage = openStorage(ports);
   const sender = createSender(storage, ports);
+  const recheck = createRechecker(storage, ports);
   const undone = new Set<string>();
 
   const upToDate = (contents: Contents): Contents =>
@@ -138,6 +140,7 @@ export function createOutbox(ports: OutboxPorts): Outbox {
     const contents = storage.snapshot()?.contents;
     if (contents && newerCopies(contents, cache.account).length > 0)
       storage.update(upToDate).catch(() => {});
+    recheck();
   }
 
   return {
@@ -146,7 +149,11 @@ export function createOutbox(ports: OutboxPorts): Outbox {
     subscribe: storage.subscribe,
 
     start() {
-      const stops = [sender.start(), cache.onAccountsChange(followAccounts)];
+      const stops = [
+        sender.start(),
+        cache.onAccountsChange(followAccounts),
+        storage.subscribe(recheck),
+      ];
       storage.read().then(followAccounts, () => {});
       return () => stops.forEach(stop => stop());
     },
@@ -160,8 +167,9 @@ export function createOutbox(ports: OutboxPorts): Outbox {
 
     async undo(saved) {
       const {id} = saved;
-      if (undone.has(id)) return;
       await store(contents => {
+        if (undone.has(id)) return undefined;
+        undone.add(id);
         const item = findItem(contents, id) as EntryItem | undefined;
         const payload = item?.payload ?? payloadOf(saved, null);
         const {accountId} = payload;
@@ -169,8 +177,10 @@ export function createOutbox(ports: OutboxPorts): Outbox {
         const occurredAt = new Date(clock.now()).toISOString();
         const deletion = {id: newId(), entry, occurredAt};
         return withCorrection(contents, {...deletion, how: 'delete'}, null);
+      }).catch(error => {
+        undone.delete(id);
+        throw error;
       });
-      undone.add(id);
     },
 
     correct: correction =>

@@ -36,10 +36,15 @@ async function correct(
   }
   if (replacement)
     return partsOf(await repository.replaceEntry(entry.id, {replacement}));
+  const {type, kind, amount} = entry;
+  // A stray that has not landed still might, so the server is told what to expect.
+  const unconfirmed = stray
+    ? {accountId: payload.accountId, type, kind, amount}
+    : undefined;
   try {
-    return answerOf([await repository.deleteEntry(entry.id)]);
+    return answerOf([await repository.deleteEntry(entry.id, unconfirmed)]);
   } catch (error) {
-    // The stray that it was sent after has not landed.
+    // Without its customer it never will.
     if (stray && failedWith(error, 'not_found')) return answerOf([]);
     throw error;
   }

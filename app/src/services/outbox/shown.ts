@@ -145,8 +145,16 @@ export function shownAccount(
     movementsOf(item, account.id, timeZone),
   );
   const added = own.find(item => item.kind === 'customer');
-  const basis =
+  const figures =
     bases[account.id]?.figures ?? (added && firstFigures(added, timeZone));
+  // A basis of format 1 lacks the day's totals, and those of another revision do not go with it.
+  const basis =
+    figures && figures.revision !== account.revision
+      ? Object.assign(
+          {givenToday: undefined, collectedToday: undefined},
+          figures,
+        )
+      : figures;
   if (pending.length === 0) {
     const isNewer = basis && basis.revision > account.revision;
     return projectAccount(isNewer ? {...account, ...basis} : account, today);
