@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '@/components/Card';
 import {Row} from '@/components/Row';
 import {OwnStoreContext} from '@/context/OwnStore';
+import {ContactsRow} from '../owner/contacts/ContactsRow';
 
 /** The ways in and out of an owner's book. Nothing until there is a store. */
 export function BookCard(): ReactNode {
@@ -18,6 +19,7 @@ export function BookCard(): ReactNode {
         detail={t('owner.import.offerHelp')}
         onPress={() => navigation.navigate('ImportCustomers')}
       />
+      <ContactsRow />
       <Row
         icon="file-download"
         title={t('export.title')}

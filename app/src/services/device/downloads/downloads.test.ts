@@ -1,5 +1,5 @@
-import {downloadFile, stopDownload} from '@dr.pogodin/react-native-fs';
 import {afterEach, expect, jest, test} from '@jest/globals';
+import {downloadFile, stopDownload} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import {downloader} from '../../http/downloader';
 
