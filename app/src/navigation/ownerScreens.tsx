@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
+import {PickContacts} from '@/screens/owner/contacts/PickContacts';
 import {AddCustomer} from '@/screens/owner/customers/AddCustomer';
 import {CorrectEntry} from '@/screens/owner/entry/CorrectEntry';
 import {EditEntry} from '@/screens/owner/entry/EditEntry';
@@ -73,6 +74,11 @@ export function ownerScreens(t: TFunction): ReactNode {
         name="Questions"
         component={Questions}
         options={{title: t('entry.queue.title')}}
+      />
+      <Stack.Screen
+        name="PickContacts"
+        component={PickContacts}
+        options={{title: t('contacts.title')}}
       />
       {storeScreens(t)}
     </>
