@@ -8,6 +8,7 @@ import {
   type Credentials,
 } from './credentials';
 import {identifyForCrashes} from './device/crashReports';
+import {dropDownloads} from './device/downloads';
 import {announce, onAnnounce} from './device/tabs/tabSignal';
 import {dropUnsent, dropUnsentOfErased} from './leftovers';
 import {openReadCache, type ReadCache} from './readCache';
@@ -116,7 +117,11 @@ export function keepSessions(backend: Backend): Sessions {
     if (ending !== 'erased') ending = how;
     // The screens stay up while storage is wiped, and still need what is in memory.
     session?.cache.stopSaving();
-    await Promise.all([eraseCredentials(), cacheShelf.clear()]);
+    await Promise.all([
+      eraseCredentials(),
+      cacheShelf.clear(),
+      dropDownloads(),
+    ]);
     // Should this fail, it is tried again with the other leftovers.
     if (how === 'erased' && scope) await dropUnsent(scope).catch(() => {});
     show(null);
