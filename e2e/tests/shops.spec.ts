@@ -63,7 +63,15 @@ for (const [language, day] of [
     const shops = page.getByTestId('shop');
     await expect(page.getByTestId('summary')).toBeInViewport({ratio: 1});
     await expect(shops.nth(2)).toBeInViewport({ratio: 1});
-    await page.getByTestId('shops').evaluate(list => list.scrollBy(0, 500));
+    // The list grows after its first rows, and scrolls no further than it reaches.
+    await expect
+      .poll(() =>
+        page.getByTestId('shops').evaluate(list => {
+          list.scrollTop = 500;
+          return list.scrollTop;
+        }),
+      )
+      .toBe(500);
     await expect(shops.nth(5)).toBeInViewport({ratio: 1});
   });
 
