@@ -131,6 +131,8 @@ describe('the sandbox never clears real debt', () => {
       ...before,
       pastDue: '40.000',
       revision: before.revision + 1,
+      stamp: expect.any(Number),
+      lastEntryAt: '2027-03-12T09:00:00.000Z',
     });
 
     // An entry of an earlier day replays the whole ledger.
