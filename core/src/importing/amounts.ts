@@ -25,6 +25,14 @@ export function sideIn(text: string): number {
   return OWED.test(text) ? 1 : 0;
 }
 
+/** Nothing but such a word. */
+export const isSide = (text: string): boolean =>
+  text.replace(IN_CREDIT, '').replace(OWED, '') === '';
+
+/** `1.250.000` is how some write 1,250.000. */
+export const repeatsMark = (text: string, mark: DecimalMark): boolean =>
+  figureIn(text).split(mark).length > 2;
+
 /** With no mark, an amount of two readings is refused. */
 export function readAmount(
   written: string,
@@ -68,9 +76,10 @@ export function findDecimalMark(
   const fits = (mark: DecimalMark): boolean =>
     !grouping.has(mark) &&
     !decimal.has(other(mark)) &&
-    (grouping.has(other(mark)) ||
+    ((grouping.has(other(mark)) && (decimal.has(mark) || !usual)) ||
       (!open.has(other(mark)) && (decimal.has(mark) || usual.includes(mark))));
   const example = open.get(',') ?? open.get('.');
-  const mark = example ? (['.', ','] as const).find(fits) : '.';
+  const plain = grouping.has('.') && !decimal.has('.') ? ',' : '.';
+  const mark = example ? (['.', ','] as const).find(fits) : plain;
   return mark ? {mark} : {example: example!};
 }

@@ -1,6 +1,7 @@
 import type {ColumnPlaces, ImportColumn, ImportField} from '../api/imports';
 import type {Language} from '../text/numberStyle';
 import {foldText} from '../text/search';
+import {sideIn} from './amounts';
 
 /** The headings that we write, in the template and in exports. */
 // prettier-ignore
@@ -30,11 +31,11 @@ const WORDS: Record<Meaning, string> = {
   net: `remaining, remaining amount, remaining balance, closing balance, current balance, net balance, outstanding,
     outstanding balance, balance due, balance, net, المتبقي, المبلغ المتبقي, الرصيد المتبقي, الباقي, الرصيد الحالي,
     الرصيد النهائي, الرصيد, الصافي, solde`,
-  balance: `owed, owes, owing, amount owed, amount due, total due, debt, total debt, debit, amount, opening balance,
+  balance: `debit balance, رصيد مدين, owed, owes, owing, amount owed, amount due, total due, debt, total debt, debit, amount, opening balance,
     total, due, عليه, المبلغ عليه, مدين, الدين, الديون, مبلغ الدين, قيمة الدين, إجمالي الدين, المديونية, المستحق,
     المبلغ المستحق, المطلوب, المبلغ, الرصيد الافتتاحي, القيمة, الإجمالي, المجموع, الحساب, montant`,
-  credit:
-    'in credit, credit, paid, amount paid, له, المبلغ له, دائن, المدفوع, المبلغ المدفوع, المسدد, الواصل',
+  credit: `credit balance, رصيد دائن, in credit, credit, paid, amount paid, له, المبلغ له, دائن, المدفوع,
+    المبلغ المدفوع, المسدد, الواصل`,
   side: 'side, dr/cr, عليه/له, له/عليه, مدين/دائن, دائن/مدين, نوع الرصيد',
   since: `owed since, since, owing since, debt date, date, منذ, عليه منذ, من تاريخ, تاريخ الدين, التاريخ`,
   creditLimit: `credit limit, limit, سقف الدين, السقف, حد الدين, الحد, الحد الائتماني, حد الائتمان, الحد الأقصى`,
@@ -44,7 +45,9 @@ const WORDS: Record<Meaning, string> = {
 };
 
 const TOTALS = `total, totals, grand total, subtotal, sum, total owed, total debt, total balance, المجموع,
-  المجموع الكلي, المجموع العام, المجموع الفرعي, مجموع الديون, الإجمالي, الإجمالي الكلي, الإجمالي العام, إجمالي الديون, الجملة`;
+  المجموع الكلي, المجموع العام, المجموع الفرعي, مجموع الديون, الإجمالي, الإجمالي الكلي, الإجمالي العام, إجمالي الديون, الجملة,
+  المجموع النهائي, الإجمالي النهائي, إجمالي الأرصدة, مجموع الأرصدة, إجمالي المبالغ, مجموع المبالغ`;
+const TOTAL_OF = /^(?:(?:grand )?total|(?:ال)?(?:مجموع|[إا]جمال[يى]))\s+/i;
 
 const UNIT =
   /\b(?:[kbjtli]\.?d|kwd|bhd|omr|jod|tnd|lyd|iqd)\b|(?:بال)?(?:دينار|ريال)|(?:^|\s)(?:د\.? ?[كبأاتلع]|ر\.? ?ع)\.?$/gi;
@@ -68,7 +71,7 @@ type Known = {meaning: Meaning; rank: number};
 let known: Map<string, Known> | undefined;
 let totals: Set<string> | undefined;
 
-function meaningOf(heading: string): Known | undefined {
+function wordIn(heading: string): Known | undefined {
   known ??= new Map(
     Object.entries(WORDS).flatMap(([meaning, list]) =>
       gistsOf(list).map((word, rank) => [word, {meaning, rank} as Known]),
@@ -84,6 +87,38 @@ function meaningOf(heading: string): Known | undefined {
   }
   return undefined;
 }
+
+const isMoney = (found: Known | undefined): boolean =>
+  ['net', 'balance', 'credit'].includes(found?.meaning ?? '');
+
+/** `Balance (Cr)` is one of a pair of columns. */
+function meaningOf(heading: string): Known | undefined {
+  const found = wordIn(heading);
+  const side = sideIn(/\( ?([^\s/()]+) ?\)/.exec(heading)?.[1] ?? '');
+  return side && isMoney(found)
+    ? {meaning: side > 0 ? 'balance' : 'credit', rank: -1}
+    : found;
+}
+
+/** Two lists side by side, or two columns that may each be the debt. */
+export function hasRivalHeadings(row: readonly string[]): boolean {
+  const found = row.map(meaningOf);
+  const ranks = (meaning: Meaning): number[] =>
+    found.flatMap(each => (each?.meaning === meaning ? each.rank : []));
+  const repeats = (meaning: Meaning): boolean =>
+    new Set(ranks(meaning)).size < ranks(meaning).length;
+  return (
+    repeats('name') ||
+    repeats('net') ||
+    (ranks('net').length === 0 && ranks('balance').length > 1)
+  );
+}
+
+/** Its column counts thousandths. */
+export const isInFils = (heading: string): boolean =>
+  /\b(?:fils|baisas?|millimes?)\b|فلس|بيس[ةه]|مليم/i.test(heading) &&
+  !/dinar|ri[y]?al|دينار|ريال/i.test(heading) &&
+  heading.search(UNIT) < 0;
 
 /** The columns that a row names, if it is a row of headings. */
 export function placesByHeading(row: readonly string[]): ColumnPlaces {
@@ -103,5 +138,11 @@ export function placesByHeading(row: readonly string[]): ColumnPlaces {
 }
 
 export function isTotalLabel(text: string): boolean {
-  return (totals ??= new Set(gistsOf(TOTALS))).has(gist(text));
+  return (
+    (totals ??= new Set(gistsOf(TOTALS))).has(gist(text)) ||
+    (startsAsTotal(text) && isMoney(wordIn(text.replace(TOTAL_OF, ''))))
+  );
 }
+
+/** A customer's name may too. */
+export const startsAsTotal = (text: string): boolean => TOTAL_OF.test(text);

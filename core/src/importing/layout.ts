@@ -1,9 +1,9 @@
 import type {ColumnPlaces} from '../api/imports';
 import {plainTyping} from '../text/digits';
 import {parsePhone, type CountryCode} from '../text/phone';
-import {readAmount} from './amounts';
+import {isSide, readAmount} from './amounts';
 import {readDay} from './dates';
-import {placesByHeading} from './headings';
+import {isTotalLabel, placesByHeading} from './headings';
 
 /** A workbook's numbers have no separators to doubt. Its dates come as `YYYY-MM-DD`. */
 export type Cell = string | number;
@@ -53,6 +53,7 @@ export function guessPlaces(
   country: CountryCode,
 ): ColumnPlaces {
   const places = {...named};
+  const complete = named.name !== undefined && named.balance !== undefined;
   const top = body.slice(0, TOP_ROWS);
   const width = Math.max(0, ...top.map(row => row.length));
   for (let place = 0; place < width; place++) {
@@ -65,12 +66,37 @@ export function guessPlaces(
     );
     if (numbersRows && (place === 0 || cells.length > 2)) continue;
     if (mostly(cell => parsePhone(cell, country).ok)) places.phone ??= place;
+    else if (mostly(isSide)) places.side ??= place;
+    else if (complete) continue;
     else if (mostly(cell => readAmount(cell, '.').ok)) places.balance ??= place;
     else if (mostly(cell => readDay(cell, 'dmy') ?? readDay(cell, 'mdy')))
       places.since ??= place;
     else places.name ??= place;
   }
   return places;
+}
+
+/** Whether a column that is not read has figures just where the balance has none. */
+export function leavesOutAmounts(body: Grid, places: ColumnPlaces): boolean {
+  const figure = (cell: Cell | undefined): boolean =>
+    /[1-9١-٩]/.test(textOf(cell)) && readAmount(textOf(cell), '.').ok;
+  const read = new Set(Object.values(places));
+  const [instead, beside] = [new Set<number>(), new Set<number>()];
+  for (const row of body) {
+    const name = textOf(row[places.name ?? -1]);
+    if (!name || isTotalLabel(name)) continue;
+    const owes = [places.balance, places.credit].some(at =>
+      figure(row[at ?? -1]),
+    );
+    const seen = owes ? beside : instead;
+    row.forEach((cell, at) => {
+      if (!read.has(at) && !beside.has(at) && figure(cell)) seen.add(at);
+    });
+  }
+  return (
+    body.some(row => figure(row[places.balance ?? -1])) &&
+    [...instead].some(at => !beside.has(at))
+  );
 }
 
 /** Parts a line of a message, such as `Abu Khaled 50000001 12.500`, into name, phone and amount. */

@@ -16,7 +16,7 @@ import {plainTyping} from '../text/digits';
 import type {DecimalMark} from '../text/numberStyle';
 import {parsePhone} from '../text/phone';
 import type {Day} from '../time/days';
-import {readAmount, sideIn} from './amounts';
+import {readAmount, repeatsMark, sideIn} from './amounts';
 import {readDay} from './dates';
 import {textOf, type Cell} from './layout';
 
@@ -62,8 +62,11 @@ function phone(text: string, {currency}: RowRules): Reading<string> {
 }
 
 function fils(cell: Cell | undefined, rules: RowRules): Reading<Fils> {
-  if (typeof cell !== 'number')
-    return textOf(cell) ? readAmount(textOf(cell), rules.decimalMark) : good(0);
+  if (typeof cell !== 'number') {
+    const [text, mark] = [textOf(cell), rules.decimalMark];
+    if (mark && repeatsMark(text, mark)) return bad('ambiguous');
+    return text ? readAmount(text, mark) : good(0);
+  }
   if (Math.abs(cell) > MAX_FILS) return bad('too_large');
   // A formula can leave a speck, such as 1e-13 for nothing.
   return readAmount(cell.toFixed(Math.abs(cell) < 1e6 ? 8 : 5), '.');

@@ -13,10 +13,16 @@ import {HOMELANDS} from '../money/currencies';
 import {toAmount, toFils} from '../money/fils';
 import {findDecimalMark, readAmount} from './amounts';
 import {findDateOrder, readDay} from './dates';
-import {isTotalLabel} from './headings';
+import {
+  hasRivalHeadings,
+  isInFils,
+  isTotalLabel,
+  startsAsTotal,
+} from './headings';
 import {
   findHeadings,
   guessPlaces,
+  leavesOutAmounts,
   textOf,
   type Cell,
   type Grid,
@@ -35,6 +41,8 @@ interface Line {
 /** A line drawn across a list, or the fence around a pasted one. */
 const RULED = /^[`=*~.:_-]{3,}$/;
 
+const AMOUNTS: ImportColumn[] = ['balance', 'credit', 'creditLimit'];
+
 const widthOf = (row: readonly Cell[]): number =>
   row.reduce<number>((width, cell, at) => (textOf(cell) ? at + 1 : width), 0);
 
@@ -46,6 +54,9 @@ function customerLines(
 ): Line[] {
   const placed = Object.entries(places) as [ImportColumn, number][];
   const headings = grid[headingRow] ?? [];
+  const inFils = AMOUNTS.filter(column =>
+    isInFils(textOf(headings[places[column] ?? -1])),
+  );
   const lines: Line[] = [];
   for (let index = headingRow + 1; index < grid.length; index++) {
     const row = grid[index]!;
@@ -59,6 +70,12 @@ function customerLines(
     const cells: RowCells = Object.fromEntries(
       said.map(([column, at]) => [column, row[at]]),
     );
+    for (const column of inFils) {
+      // Fils are whole, so a separator can only part thousands.
+      const count = textOf(cells[column]).replace(/[,٬ ](?=[\d٠-٩]{3})/g, '');
+      if (count)
+        cells[column] = count.replace(/[\d٠-٩](?=[^\d٠-٩]*$)/, '$& fils');
+    }
     const labels = cells.name === undefined ? row : [cells.name];
     const isTotal =
       (cells.name === undefined ||
@@ -88,10 +105,7 @@ function conventions(
 
   const amounts = options.decimalMark
     ? {mark: options.decimalMark}
-    : findDecimalMark(
-        textsOf(lines, 'balance', 'credit', 'creditLimit'),
-        shop.currency,
-      );
+    : findDecimalMark(textsOf(lines, ...AMOUNTS), shop.currency);
   if ('mark' in amounts) rules.decimalMark = amounts.mark;
   else {
     const answers = (['.', ','] as const).flatMap(value => {
@@ -131,7 +145,8 @@ function withoutSums(rows: ImportRow[]): ImportRow[] {
   return rows.filter(({name, phone, balance, problems}, above) => {
     const fils = toFils(balance ?? '0');
     const summed = problems.dueDay ?? (above > 1 && sum !== 0 && fils === sum);
-    if (summed && !phone && isTotalLabel(name ?? '')) return false;
+    const label = isTotalLabel(name ?? '') || startsAsTotal(name ?? '');
+    if (summed && !phone && label) return false;
     sum += fils;
     return true;
   });
@@ -146,24 +161,30 @@ export function readSheet(
   const {headingRow, places: named} = findHeadings(grid);
   const headings = grid[headingRow] ?? [];
   const body = grid.slice(headingRow + 1).filter(row => widthOf(row) > 0);
-  const guessed =
-    named.name === undefined || named.balance === undefined
-      ? guessPlaces(body, named, HOMELANDS[shop.currency].country)
-      : named;
+  const guessed = guessPlaces(body, named, HOMELANDS[shop.currency].country);
   const places = options.columns ?? guessed;
   // "Credit" alone may be what was given on credit, or the limit.
   const inDoubt =
     guessed.name === undefined ||
     Object.keys(guessed).length > Object.keys(named).length ||
-    (named.credit !== undefined && named.balance === undefined);
+    (named.credit !== undefined && named.balance === undefined) ||
+    hasRivalHeadings(headings.map(textOf)) ||
+    leavesOutAmounts(body, guessed);
 
   const lines = customerLines(grid, headingRow, places);
   if (lines.length > IMPORT_LIMITS.rows) return null;
   const {rules, questions} = conventions(lines, options, shop);
+  const even = lines.some(({row}) => row.length === headings.length);
+  const isTooWide = (row: readonly Cell[]): boolean =>
+    widthOf(row) > headings.length ||
+    // The cell that was pushed out may be an empty one.
+    (even &&
+      row.length > headings.length &&
+      /^[\d٠-٩]{1,3}$/.test(textOf(row[(places.balance ?? -2) + 1])));
   const rows = lines.map(({line, row, cells}) => {
     const read = readRow(line, cells, rules);
-    const tooWide = headingRow >= 0 && widthOf(row) > headings.length;
-    return tooWide ? slipped(read, row) : read;
+    // A lone heading over wider rows is a title.
+    return headings.length > 1 && isTooWide(row) ? slipped(read, row) : read;
   });
 
   const width = body.reduce(

@@ -76,7 +76,10 @@ function gridOf(text: string, country: CountryCode): Grid {
   const {data, errors} = parse(text, separator ?? '\t', MOST_LINES + 1);
   if (data.length > MOST_LINES) throw new Refusal('too_large');
   // From there on, the rest of the file would be read as one cell.
-  const open = errors.find(({code}) => code === 'MissingQuotes');
+  const open = errors.find(
+    ({code, row = 0}) =>
+      code === 'MissingQuotes' || data[row]?.some(cell => cell.includes('\n')),
+  );
   if (open) {
     throw new Refusal('not_a_sheet', {
       message: `A quotation mark in row ${(open.row ?? 0) + 1} is never closed. Remove it, or save the list as XLSX.`,
