@@ -19,6 +19,7 @@ const MONTHS = [
   names => new RegExp(`(?:^|[\\s\\d,/.-])(?:${names})(?:$|[\\s\\d,/.-])`, 'i'),
 );
 
+const LONGEST_DATE = 100;
 const TIME = /[T\s,]+\d{1,2}:\d\d.*$/;
 /** A spreadsheet counts days from here. */
 const SERIAL_START = '1899-12-30';
@@ -35,6 +36,7 @@ function dayOf(year = '', month = '', date = ''): Day | null {
 
 /** `order` matters only where both the day and the month are numbers before the year. */
 export function readDay(written: string, order: DateOrder): Day | null {
+  if (written.length > LONGEST_DATE) return null;
   const text = plainTyping(written).replace(TIME, '');
   if (/^[3-6]\d{4}(\.\d+)?$/.test(text))
     return addDays(SERIAL_START, Math.floor(Number(text)));

@@ -12,16 +12,16 @@ export type Grid = readonly (readonly Cell[])[];
 /** How far down the headings may be, and how many rows a guess looks at. */
 export const TOP_ROWS = 50;
 
+/** Longer than any field takes, so what is cut is refused all the same. */
+const LONGEST_CELL = 5000;
+
 const NOTHING = /^(?:[-–—_/]*|none|لا ?يوجد|بدون)$/i;
 
-/** Without the wrapping that keeps a spreadsheet from computing it. Dashes and the like are nothing. */
+/** Dashes and the like are nothing. */
 export function textOf(cell: Cell | undefined): string {
   // A spreadsheet shows 15 digits. The rest is the noise of binary fractions.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
-  const text = (cell ?? '')
-    .trim()
-    .replace(/^="(.*)"$/, '$1')
-    .replace(/^'(?='*[=+\-@\t\r＝＋－＠])/, '');
+  const text = (cell ?? '').trim().slice(0, LONGEST_CELL);
   return NOTHING.test(plainTyping(text)) ? '' : text;
 }
 

@@ -68,9 +68,6 @@ test('the customers file imports again to the same names, phones, balances and t
       as,
     ).toEqual([]);
     await heir.call('POST', '/imports', {id: randomUUID(), rows});
-    // The import takes that apostrophe off in a workbook too, where we add none.
-    const kept = line => as.startsWith('csv') || !line.includes("'=1+1");
-    const after = held(await heir.list('/accounts'));
-    expect(after.filter(kept), as).toEqual(before.filter(kept));
+    expect(held(await heir.list('/accounts')), as).toEqual(before);
   }
 }, 60_000);

@@ -71,6 +71,21 @@ function separatorOf(text: string): string | undefined {
   )?.separator;
 }
 
+/** A spreadsheet saves every row that was ever formatted, as separators alone. */
+function withoutEmptyEnd(text: string): string {
+  let last = text.length - 1;
+  while (last >= 0 && '\n\t ,;'.includes(text[last]!)) last--;
+  const end = text.indexOf('\n', last);
+  return end < 0 ? text : text.slice(0, end);
+}
+
+/** Without the wrapping that keeps a spreadsheet from computing it. */
+const unwrapped = (cell: string): string =>
+  cell
+    .trim()
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^'(?='*[=+\-@\t\r＝＋－＠])/, '');
+
 function gridOf(text: string, country: CountryCode): Grid {
   const separator = separatorOf(text);
   const {data, errors} = parse(text, separator ?? '\t', MOST_LINES + 1);
@@ -85,10 +100,11 @@ function gridOf(text: string, country: CountryCode): Grid {
       message: `A quotation mark in row ${(open.row ?? 0) + 1} is never closed. Remove it, or save the list as XLSX.`,
     });
   }
-  if (separator) return data.map(row => row.slice(0, IMPORT_LIMITS.columns));
+  if (separator)
+    return data.map(row => row.slice(0, IMPORT_LIMITS.columns).map(unwrapped));
   // Under a lone heading, each line is a name, whatever figures it ends in.
   return findHeadings(data).headingRow >= 0
-    ? data
+    ? data.map(row => row.map(unwrapped))
     : data.map(([line = '']) => splitLine(line.slice(0, 500), country));
 }
 
@@ -104,7 +120,7 @@ export function readTextFile(
   const text = decode(bytes, sure ? encoding : WINDOWS_ENCODINGS[0]!);
   if (NOT_A_LIST.test(text.slice(0, 2000))) throw new Refusal('not_a_sheet');
   return {
-    grid: gridOf(text.replace(/\r\n?/g, '\n'), country),
+    grid: gridOf(withoutEmptyEnd(text.replace(/\r\n?/g, '\n')), country),
     questions: sure || !/[^\s -~]/.test(text) ? [] : [encodingQuestion(bytes)],
   };
 }
