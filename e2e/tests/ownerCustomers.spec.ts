@@ -43,6 +43,31 @@ test('customers added by hand are stored, shown and found as text', async ({
 const accountsOf = async (owner, status = 'active') =>
   (await owner.call('GET', `/accounts?status=${status}`)).items;
 
+test('a new customer whose reply is lost is added once, with their old debt', async ({
+  world,
+  open,
+}) => {
+  const owner = await world.owner();
+  const page = await open(owner);
+  const at = ownerAt(page);
+  await page.route(
+    '**/accounts',
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
+  await at.tap('Add customer');
+  await page.getByRole('radio', {name: 'By hand'}).click();
+  await at.field('Name').fill('Khaled Demo');
+  await at.field('Opening balance').fill('12.5');
+  await at.tap('Save');
+  await expect
+    .poll(() => accountsOf(owner))
+    .toMatchObject([{name: 'Khaled Demo', balance: '12.500'}]);
+  await at.back();
+  await expect(at.shown('customer')).toHaveCount(1);
+  await expect(at.shown('owed')).toHaveText('KD 12.500');
+});
+
 test('offline, a run of customers is added by name alone or with an old debt', async ({
   world,
   open,
