@@ -34,9 +34,10 @@ export const IMPORT_FIELDS = [
 ] as const;
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
-/** `credit` is taken from `balance`, `side` says which way it runs, and `lastName` follows `name`. */
+/** `fils` ends `balance`, `credit` is taken from it, `side` says which way it runs, and `lastName` follows `name`. */
 export const IMPORT_COLUMNS = [
   ...IMPORT_FIELDS,
+  'fils',
   'credit',
   'side',
   'lastName',

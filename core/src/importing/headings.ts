@@ -34,6 +34,7 @@ const WORDS: Record<Meaning, string> = {
   balance: `debit balance, رصيد مدين, owed, owes, owing, amount owed, amount due, total due, debt, total debt, debit, amount, opening balance,
     total, due, عليه, المبلغ عليه, مدين, الدين, الديون, مبلغ الدين, قيمة الدين, إجمالي الدين, المديونية, المستحق,
     المبلغ المستحق, المطلوب, المبلغ, الرصيد الافتتاحي, القيمة, الإجمالي, المجموع, الحساب, montant`,
+  fils: 'fils, baisa, millimes, فلس, بيسة, مليم',
   credit: `credit balance, رصيد دائن, in credit, credit, paid, amount paid, له, المبلغ له, دائن, المدفوع,
     المبلغ المدفوع, المسدد, الواصل`,
   side: 'side, dr/cr, عليه/له, له/عليه, مدين/دائن, دائن/مدين, نوع الرصيد',

@@ -67,6 +67,9 @@ export function guessPlaces(
     if (numbersRows && (place === 0 || cells.length > 2)) continue;
     if (mostly(cell => parsePhone(cell, country).ok)) places.phone ??= place;
     else if (mostly(isSide)) places.side ??= place;
+    // Under "Amount", a second row of headings may part dinars from fils.
+    else if ('fils' in placesByHeading(cells.slice(0, 1)))
+      places.fils ??= place;
     else if (complete) continue;
     else if (mostly(cell => readAmount(cell, '.').ok)) places.balance ??= place;
     else if (mostly(cell => readDay(cell, 'dmy') ?? readDay(cell, 'mdy')))
@@ -85,7 +88,7 @@ export function leavesOutAmounts(body: Grid, places: ColumnPlaces): boolean {
   for (const row of body) {
     const name = textOf(row[places.name ?? -1]);
     if (!name || isTotalLabel(name)) continue;
-    const owes = [places.balance, places.credit].some(at =>
+    const owes = [places.balance, places.fils, places.credit].some(at =>
       figure(row[at ?? -1]),
     );
     const seen = owes ? beside : instead;

@@ -10,7 +10,7 @@ import type {
 } from '../api/imports';
 import {dayRefusal} from '../entries/rules';
 import {HOMELANDS, type Currency} from '../money/currencies';
-import {MAX_FILS, toAmount, type Fils} from '../money/fils';
+import {FILS_IN_UNIT, MAX_FILS, toAmount, type Fils} from '../money/fils';
 import type {Parsed} from '../parsed';
 import {plainTyping} from '../text/digits';
 import type {DecimalMark} from '../text/numberStyle';
@@ -72,10 +72,18 @@ function fils(cell: Cell | undefined, rules: RowRules): Reading<Fils> {
   return readAmount(cell.toFixed(Math.abs(cell) < 1e6 ? 8 : 5), '.');
 }
 
+/** Paper books keep whole dinars in one column and their fils in the next. */
+function withFils(cells: RowCells, rules: RowRules): Reading<Fils> {
+  const whole = fils(cells.balance, rules);
+  const part = plainTyping(textOf(cells.fils));
+  if (!whole.ok || !part) return whole;
+  if (!/^\d{1,3}$/.test(part) || whole.value % FILS_IN_UNIT !== 0)
+    return bad('not_an_amount');
+  return good(whole.value + (whole.value < 0 ? -1 : 1) * Number(part));
+}
+
 function balance(cells: RowCells, rules: RowRules): Reading<string> {
-  const [owed, credit] = [cells.balance, cells.credit].map(cell =>
-    fils(cell, rules),
-  ) as [Reading<Fils>, Reading<Fils>];
+  const [owed, credit] = [withFils(cells, rules), fils(cells.credit, rules)];
   if (!owed.ok) return owed;
   if (!credit.ok) return credit;
   const net = owed.value - Math.abs(credit.value);
@@ -132,7 +140,8 @@ export function readRow(
     written[field] = text.slice(0, 300);
     return null;
   }
-  const owed = joined(' ', 'balance') && joined(' ', 'balance', 'side');
+  const owed =
+    joined(' ', 'balance', 'fils') && joined(' ', 'balance', 'fils', 'side');
   const credit = joined(' ', 'credit');
 
   const row: ImportRow = {

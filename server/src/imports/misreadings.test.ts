@@ -15,6 +15,8 @@ const balances = ({rows}) =>
 test.each([
   'الاسم;المبلغ (فلس)\nعلي;12,500\nسالم;(3000)',
   'Name,Balance (fils)\nAli,12500\nSam,3000 Cr',
+  'Name,Amount (KD),Fils\nAli,12,500\nSam,-3,',
+  'الاسم,فلس,المبلغ\nعلي,٥٠٠,١٢\nسالم,0,-3',
   'Name,Balance (KD.fils)\nAli,12.500\nSam,-3',
   'الاسم,الرصيد (له),الرصيد (عليه)\nعلي,,12.500\nسالم,3,',
   'Name,Balance (Dr),Balance (Cr)\nAli,12.500,\nSam,,3',
@@ -36,6 +38,15 @@ test.each([
   'الاسم,المبلغ,,الاسم,المبلغ\nعلي,1,,سالم,2',
 ])('money is not left out without a question: %j', async file => {
   expect((await read(file)).needs).toEqual(['columns']);
+});
+
+test('dinars and fils in two columns are one amount', async () => {
+  const rows = 'علي,12,500\nسالم,,50\nنور,-3,250\nهدى,1.5,250';
+  const amounts = ['12.500', '0.050', '-3.250', 'not_an_amount'];
+  expect(balances(await read(`الاسم,دينار,فلس\n${rows}`))).toEqual(amounts);
+  const twoRows = await read(`الاسم,المبلغ,\n,دينار,فلس\n${rows}`);
+  expect(twoRows.needs).toEqual(['columns']);
+  expect(balances(twoRows).slice(1)).toEqual(amounts);
 });
 
 test('phones and sides are found under any heading, or under a title', async () => {

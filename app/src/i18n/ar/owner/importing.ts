@@ -43,6 +43,7 @@ export const importing = {
       creditLimit: 'سقف الدين',
       dueDay: 'يوم السداد',
       privateNote: 'ملاحظة خاصة',
+      fils: 'خانة الفلس',
       credit: 'له، أو ما سدّده',
       side: 'كلمة «عليه» أو «له»',
       lastName: 'اسم العائلة',

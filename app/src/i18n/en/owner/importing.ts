@@ -47,6 +47,7 @@ export const importing = {
       creditLimit: 'Credit limit',
       dueDay: 'Due day',
       privateNote: 'Private note',
+      fils: 'Fils of the balance',
       credit: 'In credit, or paid',
       side: 'Says “owes” or “credit”',
       lastName: 'Family name',
