@@ -3,7 +3,7 @@ import {dirname, join} from 'node:path';
 import ts from 'typescript';
 import {expect, test} from 'vitest';
 
-const ROOT = import.meta.dirname;
+const ROOT = dirname(import.meta.dirname);
 
 /** Each source file with those that it imports, for types too. */
 function importGraph() {
