@@ -1,20 +1,14 @@
-import type {Language} from '@credit-book/core';
-import {useMutation} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {FailureNotice} from '@/components/Notice';
 import {Txt} from '@/components/Txt';
-import {useRepository} from '@/context/Session';
+import {useTemplate} from './useTemplate';
 
 export function TemplateCard(): ReactNode {
   const {t} = useTranslation();
-  const {download} = useRepository();
-  const template = useMutation({
-    mutationFn: (lang: Language) =>
-      download('/imports/template', {lang}, `customers-${lang}.xlsx`),
-  });
+  const template = useTemplate();
   return (
     <Card title={t('owner.import.template')}>
       <Txt kind="detail">{t('owner.import.templateHelp')}</Txt>
