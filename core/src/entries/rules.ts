@@ -29,14 +29,14 @@ export function dayRefusal(
 
 /** The fields of a new entry that do not fit its direction, its kind or the date. */
 export function misfitFields(
-  draft: Kinded & {method?: PaymentMethod | null; day?: Day | null},
+  incoming: Kinded & {method?: PaymentMethod | null; day?: Day | null},
   today: Day,
 ): Record<string, FieldCode> {
-  const rules = rulesOf(draft);
-  const day = draft.day && dayRefusal(draft.day, today);
+  const rules = rulesOf(incoming);
+  const day = incoming.day && dayRefusal(incoming.day, today);
   return {
-    ...(rules.type === OPPOSITE[draft.type] && {kind: 'wrong_direction'}),
-    ...(draft.method && !rules.collects && {method: 'invalid'}),
+    ...(rules.type === OPPOSITE[incoming.type] && {kind: 'wrong_direction'}),
+    ...(incoming.method && !rules.collects && {method: 'invalid'}),
     ...(day && {day}),
   };
 }

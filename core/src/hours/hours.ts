@@ -1,3 +1,4 @@
+import {ascending} from '../ascending';
 import {addDays, type Day} from '../time/days';
 
 export const DAY_MINUTES = 1440;
@@ -143,5 +144,5 @@ export function shareDates(
 }
 
 export function byDate(special: readonly SpecialHours[]): SpecialHours[] {
-  return [...special].sort((a, b) => (a.from < b.from ? -1 : 1));
+  return [...special].sort((a, b) => ascending(a.from, b.from));
 }

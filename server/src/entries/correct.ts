@@ -54,8 +54,8 @@ async function postReplacement(
   replaces: EntryRow,
   replacement: EntryRequest,
 ): Promise<void> {
-  const draft = {...replacement, createdBy: userId, replaces};
-  const {created} = await postEntry(runtime, tx, draft);
+  const incoming = {...replacement, createdBy: userId, replaces};
+  const {created} = await postEntry(runtime, tx, incoming);
   if (!created) throw new Refusal('id_reused');
 }
 

@@ -19,28 +19,28 @@ export function forestallEntry(
   runtime: Runtime,
   {userId}: Caller,
   id: string,
-  draft: UnconfirmedEntry,
+  incoming: UnconfirmedEntry,
 ): Promise<void> {
   return runtime.db.transaction(async tx => {
-    const [locked] = await lockAccounts(runtime, tx, [draft.accountId]);
+    const [locked] = await lockAccounts(runtime, tx, [incoming.accountId]);
     const account = permit({userId, action: 'entry.record'}, locked);
     if (await tx.first(entriesByIds, {ids: [id]})) return;
     const now = runtime.now();
-    const misfits = misfitFields(draft, dayAt(account, now));
+    const misfits = misfitFields(incoming, dayAt(account, now));
     if (Object.keys(misfits).length > 0) throw invalidFields(misfits);
 
     revise(account);
     const entry = {
       ...newRow(account, {
         id,
-        type: draft.type,
-        kind: kindOf(draft),
-        amount: toFils(draft.amount),
+        type: incoming.type,
+        kind: kindOf(incoming),
+        amount: toFils(incoming.amount),
         createdBy: userId,
         occurredAt: now,
         createdAt: now,
       }),
-      method: methodOf(draft),
+      method: methodOf(incoming),
       balanceAfter: account.balance,
       deletedAt: now,
     };

@@ -61,23 +61,23 @@ interface PostingAccount extends StoreAccount {
   added: EntryRow[];
 }
 
-export function checkRepeat(draft: EntryRequest, stored: EntryRow): void {
+export function checkRepeat(incoming: EntryRequest, stored: EntryRow): void {
   const same =
-    stored.accountId === draft.accountId &&
-    stored.type === draft.type &&
-    stored.firstAmount === toFils(draft.amount);
+    stored.accountId === incoming.accountId &&
+    stored.type === incoming.type &&
+    stored.firstAmount === toFils(incoming.amount);
   if (!same) throw new Refusal('id_reused');
 }
 
 /** An archived account takes payments, and whatever was first saved before it was archived. */
 function checkOpen(
-  draft: NewEntry,
+  incoming: NewEntry,
   account: StoreAccount,
   savedAt: Instant,
 ): void {
-  const corrects = draft.replaces?.accountId === account.id;
+  const corrects = incoming.replaces?.accountId === account.id;
   if (
-    draft.type === 'charge' &&
+    incoming.type === 'charge' &&
     !corrects &&
     savedAt >= (account.archivedAt ?? Infinity)
   ) {
@@ -85,21 +85,21 @@ function checkOpen(
   }
 }
 
-/** Adds a draft to its ledger, or refuses it and leaves the ledger as it was. */
+/** Adds a new entry to its ledger, or refuses it and leaves the ledger as it was. */
 function admit(
-  draft: NewEntry,
+  incoming: NewEntry,
   account: PostingAccount,
   holders: Holders,
   now: Instant,
 ): EntryRow {
-  const {type, card, replaces} = draft;
-  const misfits = misfitFields(draft, dayAt(account, now));
+  const {type, card, replaces} = incoming;
+  const misfits = misfitFields(incoming, dayAt(account, now));
   if (Object.keys(misfits).length > 0) throw invalidFields(misfits);
-  const kind = kindOf(draft);
-  const amount = toFils(draft.amount);
-  const savedAt = timeOfSaving(draft, now);
+  const kind = kindOf(incoming);
+  const amount = toFils(incoming.amount);
+  const savedAt = timeOfSaving(incoming, now);
   const occurredAt = Math.max(savedAt, Math.min(account.createdAt, now));
-  checkOpen(draft, account, savedAt);
+  checkOpen(incoming, account, savedAt);
   checkWriteOff({type, kind, amount}, account.runningBalance);
   const balance =
     account.runningBalance + (card?.isTest ? 0 : signedAmount({type, amount}));
@@ -110,25 +110,25 @@ function admit(
   );
   const overLimit =
     KINDS[kind].asksAboutLimit &&
-    confirmedOverLimit(amount, available, draft.overLimitConfirmed);
+    confirmedOverLimit(amount, available, incoming.overLimitConfirmed);
   // Nothing more is kept about a customer who has deleted their data.
-  const note = account.customerDeleted ? null : draft.note;
-  const photoKey = account.customerDeleted ? null : draft.photoKey;
-  if (photoKey) requireUsable(holders, photoKey, draft.createdBy);
+  const note = account.customerDeleted ? null : incoming.note;
+  const photoKey = account.customerDeleted ? null : incoming.photoKey;
+  if (photoKey) requireUsable(holders, photoKey, incoming.createdBy);
 
   revise(account);
   const entry = newRow(account, {
-    id: draft.id,
+    id: incoming.id,
     type,
     kind,
     amount,
     occurredAt,
     createdAt: now,
-    createdBy: draft.createdBy,
+    createdBy: incoming.createdBy,
   });
-  const day = draft.day ?? replaces?.day ?? entry.day;
+  const day = incoming.day ?? replaces?.day ?? entry.day;
   Object.assign(entry, {
-    method: card ? 'card' : methodOf(draft),
+    method: card ? 'card' : methodOf(incoming),
     balanceAfter: balance,
     note: note ?? '',
     photoKey: photoKey ?? null,
@@ -150,19 +150,19 @@ function admit(
 }
 
 /**
- * Posts drafts in order, with the same few statements for one or for many. A refused
- * draft leaves the others alone. Each account is as the whole batch leaves it.
+ * Posts entries in order, with the same few statements for one or for many. A refused
+ * entry leaves the others alone. Each account is as the whole batch leaves it.
  */
 export async function postEntries(
   runtime: Runtime,
   tx: Transaction,
-  drafts: readonly NewEntry[],
+  arrivals: readonly NewEntry[],
 ): Promise<(Posted | Refusal)[]> {
   const ledgers = new Map<string, PostingAccount>();
   for (const account of await lockAccounts(
     runtime,
     tx,
-    drafts.map(draft => draft.accountId),
+    arrivals.map(incoming => incoming.accountId),
   )) {
     // In this order: adding to a driver's row gives each one a shape of its own in V8, which is slow.
     ledgers.set(account.id, {
@@ -172,29 +172,29 @@ export async function postEntries(
     });
   }
   const stored = await tx.all(entriesByIds, {
-    ids: drafts.map(draft => draft.id),
+    ids: arrivals.map(incoming => incoming.id),
   });
   const known = new Map(stored.map(entry => [entry.id, entry]));
   const holders = await holdersOf(
     tx,
-    drafts.flatMap(draft => draft.photoKey ?? []),
+    arrivals.flatMap(incoming => incoming.photoKey ?? []),
   );
   const unwantedPhotos: string[] = [];
   const now = runtime.now();
 
-  const outcomes = drafts.map(draft => {
+  const outcomes = arrivals.map(incoming => {
     try {
-      const account = ledgers.get(draft.accountId);
+      const account = ledgers.get(incoming.accountId);
       if (!account) throw new Refusal('not_found');
       requireAllowed(
         'entry.record',
-        draft.card ? 'gateway' : relationTo(account, draft.createdBy),
+        incoming.card ? 'gateway' : relationTo(account, incoming.createdBy),
       );
-      const repeat = known.get(draft.id);
-      if (repeat) checkRepeat(draft, repeat);
-      const entry = repeat ?? admit(draft, account, holders, now);
+      const repeat = known.get(incoming.id);
+      if (repeat) checkRepeat(incoming, repeat);
+      const entry = repeat ?? admit(incoming, account, holders, now);
       known.set(entry.id, entry);
-      const {photoKey, createdBy} = draft;
+      const {photoKey, createdBy} = incoming;
       if (
         account.customerDeleted &&
         photoKey &&
@@ -242,9 +242,9 @@ export async function postEntries(
 export async function postEntry(
   runtime: Runtime,
   tx: Transaction,
-  draft: NewEntry,
+  incoming: NewEntry,
 ): Promise<Posted> {
-  const [outcome] = await postEntries(runtime, tx, [draft]);
+  const [outcome] = await postEntries(runtime, tx, [incoming]);
   if (outcome instanceof Refusal) throw outcome;
   return outcome as Posted;
 }
@@ -252,13 +252,13 @@ export async function postEntry(
 /** Entries that arrive together share one commit, and are answered only after it. */
 export function entryPoster(
   runtime: Runtime,
-): (draft: NewEntry) => Promise<Posted> {
+): (incoming: NewEntry) => Promise<Posted> {
   // An owner has one shop, so a locked ledger holds up no other shop.
   return sharedCommits(
     runtime.db,
-    (draft: NewEntry) => draft.createdBy,
-    (tx, drafts) => postEntries(runtime, tx, drafts),
+    (incoming: NewEntry) => incoming.createdBy,
+    (tx, arrivals) => postEntries(runtime, tx, arrivals),
     // An entry of a chosen day rewrites the balance after each later one.
-    draft => Boolean(draft.day),
+    incoming => Boolean(incoming.day),
   );
 }

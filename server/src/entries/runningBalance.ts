@@ -7,7 +7,7 @@ import type {AccountRow, EntryRow} from '../db/schema';
 // Each entry stores the balance after it, so any page, receipt or statement reads it for nothing.
 // An entry at the ledger's end costs no more to write. Any other rewrites those after it.
 
-type Ledger = Pick<AccountRow, 'id' | 'balance'>;
+type AccountBalance = Pick<AccountRow, 'id' | 'balance'>;
 type Balanced = Pick<EntryRow, 'id' | 'balanceAfter'>;
 
 const entriesSince = query((db, p: {id: string; from: Day}) =>
@@ -22,7 +22,7 @@ const entriesSince = query((db, p: {id: string; from: Day}) =>
 /** The entries from a day on whose stored balance is wrong, with the right one. */
 export async function wrongBalances(
   db: Queryable,
-  {id, balance}: Ledger,
+  {id, balance}: AccountBalance,
   from: Day,
 ): Promise<Balanced[]> {
   const wrong: Balanced[] = [];
@@ -39,7 +39,7 @@ export async function wrongBalances(
 /** Puts them right, and the rows in `held` too. The account must have its new balance. */
 export async function rebalance(
   tx: Transaction,
-  account: Ledger,
+  account: AccountBalance,
   from: Day,
   held: readonly EntryRow[] = [],
 ): Promise<void> {

@@ -88,18 +88,18 @@ async function cancelUnsettled(
 async function createCharge(
   runtime: Runtime,
   gateway: PaymentGateway,
-  draft: NewPayment,
+  incoming: NewPayment,
 ): Promise<Charge> {
-  const {id: paymentId, amount, currency, mode} = draft;
+  const {id: paymentId, amount, currency, mode} = incoming;
   const returnUrl = runtime.publicUrl() + RETURN_PATH;
   const request = {paymentId, amount, currency, mode, returnUrl};
-  const called = await callGateway(runtime, draft, async call =>
+  const called = await callGateway(runtime, incoming, async call =>
     chargeShape.parse(await gateway.createCharge(request, call)),
   );
   if (!called.ok) {
     await noteKeyFault(
       runtime,
-      draft,
+      incoming,
       called.keyRefused ? 'refused' : 'no_form',
     );
     throw new Refusal(
@@ -108,10 +108,10 @@ async function createCharge(
   }
   // A test key entered as live would clear debt with test cards. The other way round, money would be taken and not counted.
   if (called.answer.mode !== mode) {
-    await noteKeyFault(runtime, draft, 'wrong_mode');
+    await noteKeyFault(runtime, incoming, 'wrong_mode');
     throw new Refusal('payments_off');
   }
-  await noteKeyFault(runtime, draft, null);
+  await noteKeyFault(runtime, incoming, null);
   return called.answer;
 }
 
@@ -119,24 +119,24 @@ async function createCharge(
 function savePayment(
   runtime: Runtime,
   caller: Caller,
-  draft: NewPayment,
+  incoming: NewPayment,
   charge: Charge,
 ): Promise<PaymentRow | undefined> {
   return runtime.db.transaction(async tx => {
-    const found = await lockAccount(runtime, tx, draft.accountId);
+    const found = await lockAccount(runtime, tx, incoming.accountId);
     const account = accountToPay(caller, found);
-    const unsettled = await unsettledOf(tx, draft.accountId);
+    const unsettled = await unsettledOf(tx, incoming.accountId);
     if (unsettled.some(isOpen)) return undefined;
-    requirePayable(draft.amount, account, unsettled);
+    requirePayable(incoming.amount, account, unsettled);
     const now = runtime.now();
     const payment: PaymentRow = {
-      ...draft,
+      ...incoming,
       providerChargeId: charge.chargeId,
-      formUrl: runtime.vault.seal(charge.formUrl, draft.storeId),
+      formUrl: runtime.vault.seal(charge.formUrl, incoming.storeId),
       askAt: nextAsk(now, now),
       createdAt: now,
     };
-    await dropFailedEndings(tx, draft.accountId);
+    await dropFailedEndings(tx, incoming.accountId);
     await tx.insertAll('payments', [payment]);
     runtime.events.accountChanged(tx, account);
     return payment;
@@ -157,7 +157,7 @@ export async function startPayment(
     await readStoreAccount(runtime.db, accountId),
   );
   const {gateway, mode, secretKey} = await cardTerms(runtime, account.storeId);
-  const draft: NewPayment = {
+  const incoming: NewPayment = {
     id: randomUUID(),
     accountId,
     storeId: account.storeId,
@@ -172,17 +172,17 @@ export async function startPayment(
     inView: 1,
   };
   // An amount that is wrong whatever becomes of the open payment leaves that alone.
-  requirePayable(draft.amount, account, []);
+  requirePayable(incoming.amount, account, []);
 
   await cancelUnsettled(runtime, accountId);
   requirePayable(
-    draft.amount,
+    incoming.amount,
     accountToPay(caller, await readStoreAccount(runtime.db, accountId)),
     (await unsettledOf(runtime.db, accountId)).filter(row => !isOpen(row)),
   );
-  const charge = await createCharge(runtime, gateway, draft);
+  const charge = await createCharge(runtime, gateway, incoming);
   for (;;) {
-    const payment = await savePayment(runtime, caller, draft, charge);
+    const payment = await savePayment(runtime, caller, incoming, charge);
     if (payment) {
       return {
         ...paymentView(runtime, payment, caller.userId),
