@@ -69,7 +69,6 @@ export type ReverseRequest = z.input<typeof reverseRequest>;
 export const questionRequest = z.object({
   text: noteField.refine(text => plainTyping(text) !== '', 'required'),
 });
-export type QuestionRequest = z.input<typeof questionRequest>;
 
 export const deletedQuery = z.object({deleted: z.literal('show').optional()});
 export const ledgerQuery = pageQuery.extend(deletedQuery.shape);

@@ -145,7 +145,6 @@ export const importedCustomer = z.object({
   privateNote: privateNoteField.nullish(),
   problems: z.strictObject({}).nullish(),
 });
-export type ImportedCustomer = z.input<typeof importedCustomer>;
 
 /** The rows are checked a few at a time, by `importedCustomer`. */
 export const importRequest = z.object({

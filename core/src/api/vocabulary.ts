@@ -41,7 +41,6 @@ export type UntoldKind = (typeof UNTOLD_KINDS)[number];
 
 /** What a shop can have changed since its customer last looked. */
 export const NEWS_KINDS = [...UNTOLD_KINDS, 'answer'] as const;
-export type NewsKind = (typeof NEWS_KINDS)[number];
 
 export const QUESTION_OUTCOMES = ['answered', 'corrected'] as const;
 export const QUESTION_STATES = ['open', ...QUESTION_OUTCOMES] as const;
