@@ -1,9 +1,9 @@
-import type {SignInReply, Tokens} from '@credit-book/core';
+import type {SignInReply} from '@credit-book/core';
 import fc from 'fast-check';
-import {describe, expect, test, vi} from 'vitest';
-import {StorageError} from '../db/driver';
+import {describe, expect, test} from 'vitest';
 import {Client} from '../testing/client';
 import {testServer, type TestServer} from '../testing/testServer';
+import {times} from '../testing/times';
 
 const email = 'someone@example.com';
 const ask = (server: TestServer, address = email) =>
@@ -12,10 +12,6 @@ const verify = (server: TestServer, code = server.codes.get(email)) =>
   server.nobody.outcome('POST', '/auth/verify', {email, code});
 const guess = (server: TestServer) =>
   verify(server, server.codes.get(email) === '123456' ? '654321' : '123456');
-const times = <Result>(
-  count: number,
-  call: (index: number) => Promise<Result>,
-) => Promise.all(Array.from({length: count}, (_, index) => call(index)));
 
 describe('codes', () => {
   test('an address and a code are read as people type them, and give the same user each time', async () => {
@@ -229,175 +225,4 @@ describe('codes', () => {
     expect(server.logged).toHaveLength(1);
     expect(server.logged[0]).not.toContain(email);
   });
-});
-
-describe('sessions', () => {
-  const refresh = (
-    server: TestServer,
-    {refreshToken}: Pick<Tokens, 'refreshToken'>,
-  ) => server.nobody.send<Tokens>('POST', '/auth/refresh', {refreshToken});
-  const me = (server: TestServer, {accessToken}: Partial<Tokens>) =>
-    new Client(server.url, accessToken).outcome('GET', '/me');
-
-  test('a missing, altered or hour-old token gets 401', async () => {
-    const server = await testServer();
-    const tokens = await server.signIn(email);
-    const [session, expiry, signature] = tokens.accessToken.split('.');
-    for (const accessToken of [
-      undefined,
-      'x',
-      '..',
-      `${session}.9${expiry}.${signature}`,
-      tokens.refreshToken,
-    ]) {
-      expect(await me(server, {accessToken})).toBe('401 unauthorized');
-    }
-    server.clock.advance({minutes: 60});
-    expect(await me(server, tokens)).toBe('401 unauthorized');
-    expect(await me(server, (await refresh(server, tokens)).body)).toBe('200');
-  });
-
-  test('lost replies and racing refreshes sign nobody out; a token ends when its successor is used', async () => {
-    const server = await testServer();
-    const first = await server.signIn(email);
-    const replies = await times(5, () => refresh(server, first));
-    server.clock.advance({days: 30});
-    const second = (await refresh(server, first)).body;
-    expect(second.refreshToken).not.toBe(first.refreshToken);
-    expect(replies.map(({body}) => body.refreshToken)).toEqual(
-      Array(5).fill(second.refreshToken),
-    );
-
-    const third = (await refresh(server, second)).body;
-    expect((await refresh(server, first)).status).toBe(401);
-    expect(await me(server, third)).toBe('200');
-    const stored = JSON.stringify(
-      await server.runtime.db.once(db => db.selectFrom('sessions').selectAll()),
-    );
-    for (const {refreshToken} of [second, third])
-      expect(stored).not.toContain(refreshToken);
-  });
-
-  test('while the book cannot be written, a device refreshes and goes on reading', async () => {
-    const server = await testServer();
-    let tokens: Tokens = await server.signIn(email);
-    await server.runtime.jobs.stop();
-    const writes = vi
-      .spyOn(server.runtime.db, 'transaction')
-      .mockRejectedValue(new StorageError('outage', new Error('disk is full')));
-    for (let hours = 0; hours < 3; hours++) {
-      server.clock.advance({minutes: 61});
-      tokens = (await refresh(server, tokens)).body;
-      expect(await me(server, tokens)).toBe('200');
-    }
-    expect((await refresh(server, {refreshToken: 'x'})).status).toBe(401);
-    writes.mockRestore();
-    const next = (await refresh(server, tokens)).body;
-    expect(next.refreshToken).not.toBe(tokens.refreshToken);
-    expect(await me(server, next)).toBe('200');
-  });
-
-  test('a new device is told the side last used, and never sent to set-up from the customer’s', async () => {
-    const server = await testServer();
-    const person = await server.person({roles: ['owner']});
-    const sideAfter = async change => {
-      await person.call('PATCH', '/me', change);
-      return (await server.signIn(person.user.email)).side;
-    };
-    expect(await sideAfter({})).toBe('owner');
-    expect(await sideAfter({roles: ['owner', 'customer'], side: 'owner'})).toBe(
-      'customer',
-    );
-    await person.saveStore();
-    expect(await sideAfter({})).toBe('owner');
-    expect(await sideAfter({side: 'customer'})).toBe('customer');
-  });
-
-  test('signing out ends that device’s access at once, and no other’s', async () => {
-    const server = await testServer();
-    const [phone, counter] = [
-      await server.signIn(email),
-      await server.signIn(email),
-    ];
-    const signOut = () =>
-      server.nobody.outcome('POST', '/auth/sign-out', {
-        refreshToken: phone.refreshToken,
-      });
-    expect([await signOut(), await signOut()]).toEqual(['204', '204']);
-    expect([await me(server, phone), await me(server, counter)]).toEqual([
-      '401 unauthorized',
-      '200',
-    ]);
-    expect((await refresh(server, phone)).status).toBe(401);
-  });
-
-  test('without a body, signing out ends the session of the access token', async () => {
-    const server = await testServer();
-    const [phone, counter] = [
-      await server.signIn(email),
-      await server.signIn(email),
-    ];
-    const signOut = (accessToken?: string) =>
-      new Client(server.url, accessToken).outcome('POST', '/auth/sign-out');
-    expect([await signOut(), await signOut(phone.accessToken)]).toEqual([
-      '401 unauthorized',
-      '204',
-    ]);
-    expect([await me(server, phone), await me(server, counter)]).toEqual([
-      '401 unauthorized',
-      '200',
-    ]);
-    expect((await refresh(server, phone)).status).toBe(401);
-  });
-
-  test('a device that stays away for over a year signs in again', async () => {
-    const server = await testServer();
-    const tokens = await server.signIn(email);
-    server.clock.advance({days: 366});
-    expect((await refresh(server, tokens)).status).toBe(401);
-  });
-});
-
-test('a profile changes field by field, and never its address or code', async () => {
-  const person = await (
-    await testServer()
-  ).person({
-    displayName: 'Name',
-    phone: '+965 5000 0001',
-    roles: ['owner', 'owner'],
-  });
-  const changed = await person.call('PATCH', '/me', {
-    locale: 'ar',
-    email,
-    qrToken: 'mine',
-  });
-  expect(changed).toEqual({
-    ...person.user,
-    locale: 'ar',
-    phone: '+96550000001',
-    roles: ['owner'],
-  });
-  expect(await person.call('PATCH', '/me', {phone: ''})).toMatchObject({
-    phone: null,
-  });
-  expect(
-    (await person.send('PATCH', '/me', {roles: ['admin']})).error?.fields,
-  ).toEqual({roles: 'invalid'});
-});
-
-test('a new user’s profile can be sent back as it came, but a name once given cannot be blanked', async () => {
-  const person = await (await testServer()).person();
-  const changed = {...person.user, locale: 'ar'};
-  expect(await person.call('PATCH', '/me', changed)).toEqual(changed);
-
-  await person.call('PATCH', '/me', {displayName: 'Name'});
-  for (const [displayName, why] of [
-    ['', 'required'],
-    [' ', 'required'],
-    ['x'.repeat(81), 'too_long'],
-  ]) {
-    expect(
-      (await person.send('PATCH', '/me', {displayName})).error?.fields,
-    ).toEqual({displayName: why});
-  }
 });
